@@ -1,0 +1,56 @@
+import { CONTRACT_TYPES_BY_CATEGORY } from '../vocabulary/contracts.js';
+import { COUNTRIES } from '../vocabulary/countries.js';
+import { LEVELS } from '../vocabulary/levels.js';
+import { LICENCES_BY_CATEGORY } from '../vocabulary/licences.js';
+import { AGE_BANDS, FEET, GAMES, READINESS } from '../vocabulary/people.js';
+import { POSITIONS_BY_CATEGORY } from '../vocabulary/positions.js';
+import { CATEGORIES, ROLES_BY_CATEGORY, valuesFor } from '../vocabulary/roles.js';
+
+const inCategories = (values, categories = CATEGORIES) =>
+  Object.fromEntries(
+    CATEGORIES.map((category) => [category, categories.includes(category) ? values : []]),
+  );
+
+const VALUES_BY_CATEGORY = {
+  category: inCategories(CATEGORIES),
+  level: inCategories(LEVELS),
+  role: ROLES_BY_CATEGORY,
+  position: POSITIONS_BY_CATEGORY,
+  licence: LICENCES_BY_CATEGORY,
+  contractType: CONTRACT_TYPES_BY_CATEGORY,
+  readiness: inCategories(READINESS),
+  country: inCategories(COUNTRIES),
+  movesTo: inCategories(COUNTRIES),
+  game: inCategories(GAMES),
+  ageBand: inCategories(AGE_BANDS, ['player']),
+  foot: inCategories(FEET, ['player']),
+  verified: inCategories(['true']),
+  confirmed: inCategories(['true']),
+};
+
+const SHARED_FILTERS = [
+  'category',
+  'level',
+  'role',
+  'position',
+  'licence',
+  'contractType',
+  'country',
+  'game',
+  'verified',
+];
+
+/** The two lists, each with its filters and its orders, the default order first. */
+export const LISTS = {
+  board: { filters: SHARED_FILTERS, sorts: ['newest', 'fit', 'closing'] },
+  people: {
+    filters: [...SHARED_FILTERS, 'confirmed', 'readiness', 'movesTo', 'ageBand', 'foot'],
+    sorts: ['ready', 'fit'],
+  },
+};
+
+export const BOARD_KINDS = ['opening', 'club'];
+
+/** A filter's values that apply to any of the chosen categories; all of them when none is chosen. */
+export const filterValues = (filter, categories) =>
+  valuesFor(VALUES_BY_CATEGORY[filter], categories?.length ? categories : CATEGORIES);

@@ -1,0 +1,75 @@
+import * as z from 'zod';
+import { MAX_AMOUNT, MAX_LENGTH } from '../limits.js';
+
+const LINE_END = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+// PostgreSQL stores neither a NUL nor half of a surrogate pair.
+const UNPRINTABLE = /[^\P{Cc}\n\t]|\p{Cs}/gu;
+const BADGE_LOOKALIKE = /[✓✔✅☑√⍻🗸🗹🮱🛡⛨⛉⛊🔰]/u;
+const DIRECTION_OVERRIDE = /[\u202A-\u202E\u2066-\u2069]/;
+const LETTER_OR_DIGIT = /(?!\p{Default_Ignorable_Code_Point})[\p{L}\p{N}]/u;
+const HAS_SCHEME = /^[a-z][a-z\d+-]*:/i;
+
+/** Options for `refine` that report a fault under a code which the app can translate. */
+export const fault = (code, { path, limit } = {}) => ({
+  path: path?.split('.'),
+  params: limit === undefined ? { code } : { code, limit },
+});
+
+const isBlank = (value) => value === undefined || (typeof value === 'string' && !value.trim());
+
+/** Left out, null and an empty box all mean "none". */
+export const optional = (schema) =>
+  z.preprocess((value) => (isBlank(value) ? null : value), schema.nullable()).default(null);
+
+const tidy = (text) => text.replace(LINE_END, '\n').replace(UNPRINTABLE, '').normalize().trim();
+
+/** Text of several lines. May be empty. */
+export const paragraphs = (limit) => z.string().overwrite(tidy).max(limit);
+
+/** Text of one line, with single spaces. May be empty. */
+export const line = (limit) =>
+  z
+    .string()
+    .overwrite((text) => tidy(text).replace(/\s+/g, ' '))
+    .max(limit);
+
+/** A line that is shown beside a badge, so it must not be able to pass for one. */
+export const name = (limit) =>
+  line(limit)
+    .min(1)
+    .refine((text) => !BADGE_LOOKALIKE.test(text), fault('imitates_badge'))
+    .refine((text) => !DIRECTION_OVERRIDE.test(text), fault('direction_override'))
+    .refine((text) => LETTER_OR_DIGIT.test(text), fault('needs_letters'));
+
+export const note = optional(paragraphs(MAX_LENGTH.note));
+
+export const id = z.uuid().toLowerCase();
+
+export const date = z.iso.date().refine((day) => day >= '1900', fault('invalid'));
+
+export const amount = z.number().min(1).max(MAX_AMOUNT);
+
+/** Any of `values`, each once, in the order given. */
+export const someOf = (values, limit = values.length) =>
+  z
+    .array(z.enum(values))
+    .overwrite((chosen) => [...new Set(chosen)])
+    .max(limit);
+
+const webAddress = z.httpUrl();
+
+export const link = line(MAX_LENGTH.link)
+  .min(1)
+  .overwrite((text) => (HAS_SCHEME.test(text) ? text : `https://${text}`))
+  .overwrite((text) => text.replace(HAS_SCHEME, (scheme) => scheme.toLowerCase()))
+  .refine((text) => !text.includes(' ') && webAddress.safeParse(text).success, fault('bad_link'));
+
+/** A rule that the value or values at `path` are among those of the input's category. */
+export const ofCategory = (path, byCategory) =>
+  z.refine(
+    (input) => {
+      const chosen = path.split('.').reduce((parent, key) => parent[key], input) ?? [];
+      return [chosen].flat().every((value) => byCategory[input.category].includes(value));
+    },
+    fault('not_in_category', { path }),
+  );

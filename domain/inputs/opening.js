@@ -1,0 +1,83 @@
+import * as z from 'zod';
+import { MAX_LENGTH } from '../limits.js';
+import { APPLICATION_STATUSES, OPENING_STATUSES } from '../statuses.js';
+import { earliestToday } from '../time.js';
+import {
+  CONTRACT_TYPES,
+  CONTRACT_TYPES_BY_CATEGORY,
+  CURRENCIES,
+  PAY_PERIODS,
+} from '../vocabulary/contracts.js';
+import { COUNTRIES } from '../vocabulary/countries.js';
+import { LEVELS } from '../vocabulary/levels.js';
+import { LICENCES, LICENCES_BY_CATEGORY } from '../vocabulary/licences.js';
+import { GAMES } from '../vocabulary/people.js';
+import { POSITIONS, POSITIONS_BY_CATEGORY } from '../vocabulary/positions.js';
+import { CATEGORIES, ROLES, ROLES_BY_CATEGORY } from '../vocabulary/roles.js';
+import {
+  amount,
+  date,
+  fault,
+  id,
+  line,
+  name,
+  note,
+  ofCategory,
+  optional,
+  paragraphs,
+} from './fields.js';
+
+const UNPAID = { unpaid: true, min: null, max: null, currency: null, period: null };
+
+const statedWhenPaid = (path) =>
+  z.refine((pay) => pay.unpaid || pay[path], fault('required', { path }));
+
+/** Either "unpaid", or an amount (`min`) or range with its currency and period. */
+const pay = z
+  .object({
+    unpaid: z.boolean().default(false),
+    min: optional(amount),
+    max: optional(amount),
+    currency: optional(z.enum(CURRENCIES)),
+    period: optional(z.enum(PAY_PERIODS)),
+  })
+  .overwrite((stated) => (stated.unpaid ? UNPAID : stated))
+  .check(statedWhenPaid('min'), statedWhenPaid('currency'), statedWhenPaid('period'))
+  .refine(({ min, max }) => !max || max >= min, fault('below_minimum', { path: 'max' }));
+
+/** A whole opening, as of the date `now`. Only a draft may lack its description. */
+export const openingInput = (now) =>
+  z
+    .object({
+      title: name(MAX_LENGTH.title),
+      category: z.enum(CATEGORIES),
+      role: z.enum(ROLES),
+      position: optional(z.enum(POSITIONS)),
+      level: z.enum(LEVELS),
+      game: optional(z.enum(GAMES)),
+      licence: optional(z.enum(LICENCES)),
+      country: z.enum(COUNTRIES),
+      city: optional(line(MAX_LENGTH.name)),
+      contractType: z.enum(CONTRACT_TYPES),
+      pay: optional(pay),
+      closesOn: optional(date),
+      description: paragraphs(MAX_LENGTH.description).default(''),
+      status: z.enum(OPENING_STATUSES).default('draft'),
+    })
+    .check(
+      ofCategory('role', ROLES_BY_CATEGORY),
+      ofCategory('position', POSITIONS_BY_CATEGORY),
+      ofCategory('licence', LICENCES_BY_CATEGORY),
+      ofCategory('contractType', CONTRACT_TYPES_BY_CATEGORY),
+    )
+    .refine(
+      ({ status, description }) => status === 'draft' || description,
+      fault('required', { path: 'description' }),
+    )
+    .refine(
+      ({ status, closesOn }) => status !== 'open' || !closesOn || closesOn >= earliestToday(now),
+      fault('in_past', { path: 'closesOn' }),
+    );
+
+export const applicationInput = z.object({ profileId: id, note });
+export const applicationStatusInput = z.object({ status: z.enum(APPLICATION_STATUSES) });

@@ -1,0 +1,110 @@
+import * as z from 'zod';
+import { MAX_COUNT, MAX_LENGTH } from '../limits.js';
+import { latestToday } from '../time.js';
+import { DEFAULT_FIELD_VISIBILITY, VISIBILITIES } from '../visibility.js';
+import { CONTRACT_TYPES, CONTRACT_TYPES_BY_CATEGORY, CURRENCIES } from '../vocabulary/contracts.js';
+import { COUNTRIES, REGIONS } from '../vocabulary/countries.js';
+import { LEVELS } from '../vocabulary/levels.js';
+import { LICENCES, LICENCES_BY_CATEGORY } from '../vocabulary/licences.js';
+import { ADULT_AGE, FEET, GAMES, READINESS } from '../vocabulary/people.js';
+import { POSITIONS, POSITIONS_BY_CATEGORY } from '../vocabulary/positions.js';
+import { CATEGORIES, ROLES, ROLES_BY_CATEGORY } from '../vocabulary/roles.js';
+import {
+  amount,
+  date,
+  fault,
+  id,
+  line,
+  link,
+  name,
+  note,
+  ofCategory,
+  optional,
+  someOf,
+} from './fields.js';
+
+const FIRST_BIRTH_YEAR = 1930;
+
+const expectations = z
+  .object({
+    salaryMin: optional(amount.refine(Number.isInteger, fault('not_whole'))),
+    currency: optional(z.enum(CURRENCIES)),
+    regions: someOf(REGIONS, MAX_COUNT.regions).default([]),
+    contractTypes: someOf(CONTRACT_TYPES).default([]),
+  })
+  .refine(
+    ({ salaryMin, currency }) => !salaryMin || currency,
+    fault('required', { path: 'currency' }),
+  );
+
+// Strict, because a misspelt field that was quietly ignored would stay public.
+const fieldVisibility = z.strictObject(
+  Object.fromEntries(
+    Object.entries(DEFAULT_FIELD_VISIBILITY).map(([field, usual]) => [
+      field,
+      z.enum(VISIBILITIES).default(usual),
+    ]),
+  ),
+);
+
+const highlight = z.object({ url: link, title: optional(line(MAX_LENGTH.name)) });
+
+/** A whole profile, as of the date `now`. An edit is checked merged into what is stored. */
+export const profileInput = (now) =>
+  z
+    .object({
+      category: z.enum(CATEGORIES),
+      role: z.enum(ROLES),
+      alias: name(MAX_LENGTH.alias),
+      country: z.enum(COUNTRIES),
+      area: optional(line(MAX_LENGTH.name)),
+      realName: optional(name(MAX_LENGTH.name)),
+      photoUrl: optional(line(MAX_LENGTH.link)),
+      bio: note,
+      positions: someOf(POSITIONS, MAX_COUNT.positions).default([]),
+      level: optional(z.enum(LEVELS)),
+      readiness: optional(z.enum(READINESS)),
+      game: optional(z.enum(GAMES)),
+      foot: optional(z.enum(FEET)),
+      birthYear: optional(
+        z
+          .int()
+          .min(FIRST_BIRTH_YEAR)
+          .refine(
+            (year) => now.getUTCFullYear() - year >= ADULT_AGE,
+            fault('under_age', { limit: ADULT_AGE }),
+          ),
+      ),
+      licences: someOf(LICENCES).default([]),
+      highlights: z.array(highlight).max(MAX_COUNT.highlights).default([]),
+      expectations: expectations.prefault({}),
+      searchable: z.boolean().default(true),
+      anonymous: z.boolean().default(true),
+      fieldVisibility: fieldVisibility.prefault({}),
+    })
+    .check(
+      ofCategory('role', ROLES_BY_CATEGORY),
+      ofCategory('positions', POSITIONS_BY_CATEGORY),
+      ofCategory('licences', LICENCES_BY_CATEGORY),
+      ofCategory('expectations.contractTypes', CONTRACT_TYPES_BY_CATEGORY),
+    )
+    .overwrite((profile) =>
+      profile.category === 'player' ? profile : { ...profile, foot: null, birthYear: null },
+    );
+
+export const experienceInput = (now) =>
+  z
+    .object({
+      title: name(MAX_LENGTH.name),
+      organization: name(MAX_LENGTH.name),
+      level: optional(z.enum(LEVELS)),
+      fromDate: date.refine((day) => day <= latestToday(now), fault('in_future')),
+      toDate: optional(date),
+    })
+    .refine(
+      ({ fromDate, toDate }) => !toDate || toDate >= fromDate,
+      fault('before_start', { path: 'toDate' }),
+    );
+
+export const confirmationRequestInput = z.object({ pageId: id });
+export const confirmationAnswerInput = z.object({ status: z.enum(['confirmed', 'declined']) });

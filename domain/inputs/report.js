@@ -1,0 +1,23 @@
+import * as z from 'zod';
+import { MAX_LENGTH } from '../limits.js';
+import { id, note, paragraphs } from './fields.js';
+
+export const REPORT_TARGETS = ['profile', 'page', 'opening'];
+
+/** The reasons that the app offers. Other clients may give theirs in words. */
+export const REPORT_REASONS = [
+  'asked_for_money',
+  'impersonation',
+  'false_information',
+  'harassment',
+  'child_safety',
+  'spam',
+  'other',
+];
+
+export const reportInput = z.object({
+  targetType: z.enum(REPORT_TARGETS),
+  targetId: id,
+  reason: paragraphs(MAX_LENGTH.note).min(1),
+  details: note,
+});

@@ -1,0 +1,5 @@
+/** Each language under its own name, as the picker lists it. */
+export const LANGUAGE_NAMES = { en: 'English', es: 'Español' };
+
+export const LANGUAGES = Object.keys(LANGUAGE_NAMES);
+export const DEFAULT_LANGUAGE = 'en';

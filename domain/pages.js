@@ -1,0 +1,7 @@
+export const PAGE_TYPES = ['club', 'scout', 'agency'];
+
+const VERIFIED_DETAILS = ['name', 'type', 'country', 'level'];
+
+/** Whether an edit changes something that a moderator checked, and so costs the page its badge. */
+export const changesVerifiedDetails = (page, edited) =>
+  VERIFIED_DETAILS.some((detail) => page[detail] !== edited[detail]);

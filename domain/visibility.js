@@ -1,0 +1,105 @@
+import { ageBandOf } from './vocabulary/people.js';
+
+export const VISIBILITIES = ['public', 'unlocked', 'hidden'];
+
+export const DEFAULT_FIELD_VISIBILITY = {
+  realName: 'public',
+  photo: 'public',
+  bio: 'public',
+  experience: 'public',
+  highlights: 'public',
+  licences: 'public',
+  country: 'public',
+  age: 'public',
+  expectations: 'public',
+  salary: 'unlocked',
+};
+
+export const GUARDED_FIELDS = Object.keys(DEFAULT_FIELD_VISIBILITY);
+export const IDENTIFYING_FIELDS = ['realName', 'photo', 'bio', 'experience', 'highlights'];
+
+/** Whom a person can preview their profile as, least trusted first. */
+export const AUDIENCES = ['anyone', 'verified_page', 'unlocking_page'];
+
+/** A field's setting once anonymity is applied: what identifies is never public then. */
+export function effectiveVisibility({ anonymous, fieldVisibility }, field) {
+  const setting = fieldVisibility[field];
+  const capped = anonymous && setting === 'public' && IDENTIFYING_FIELDS.includes(field);
+  return capped ? 'unlocked' : setting;
+}
+
+function maySee(profile, audience, field) {
+  const visibility = effectiveVisibility(profile, field);
+  switch (audience) {
+    case 'owner':
+      return true;
+    case 'unlocking_page':
+      return visibility === 'public' || visibility === 'unlocked';
+    case 'verified_page':
+      return visibility === 'public';
+    default:
+      return visibility === 'public' && !profile.anonymous;
+  }
+}
+
+/**
+ * The one way from a stored profile to what an audience may see. It names every value that it
+ * lets out, so a new column stays private until it is added here. A withheld value looks exactly
+ * like one that was never filled in.
+ */
+export function visibleProfile(profile, audience, { now, mediaUrl }) {
+  const shown = (field, value, blank = null) => (maySee(profile, audience, field) ? value : blank);
+  const { expectations } = profile;
+  const realName = shown('realName', profile.realName);
+  const photoId = shown('photo', profile.photoId);
+  const birthYear = shown('age', profile.birthYear);
+
+  return {
+    id: profile.id,
+    kind: 'profile',
+    name: realName ?? profile.alias,
+    alias: profile.alias,
+    category: profile.category,
+    role: profile.role,
+    positions: profile.positions,
+    level: profile.level,
+    readiness: profile.readiness,
+    game: profile.game,
+    foot: profile.foot,
+    anonymous: profile.anonymous,
+    verified: profile.verified,
+    confirmed: profile.confirmed,
+    realName,
+    photoUrl: photoId && mediaUrl(photoId),
+    bio: shown('bio', profile.bio),
+    experience: shown('experience', profile.experience, []).map(
+      ({ title, organization, level, fromDate, toDate }) => ({
+        title,
+        organization,
+        level,
+        fromDate,
+        toDate,
+      }),
+    ),
+    highlights: shown('highlights', profile.highlights, []),
+    licences: shown('licences', profile.licences, []),
+    country: shown('country', profile.country),
+    area: shown('country', profile.area),
+    ageBand: birthYear && ageBandOf(birthYear, now()),
+    expectations: {
+      regions: shown('expectations', expectations.regions, []),
+      contractTypes: shown('expectations', expectations.contractTypes, []),
+      salaryMin: shown('salary', expectations.salaryMin),
+      currency: shown('salary', expectations.currency),
+    },
+    unlocked: audience === 'unlocking_page',
+    lockedFields:
+      audience === 'verified_page'
+        ? GUARDED_FIELDS.filter((field) => effectiveVisibility(profile, field) === 'unlocked')
+        : [],
+  };
+}
+
+/** All that search, counts, order, alerts and a club's fit may read, whoever is looking. */
+export const publicValues = (profile, now) =>
+  visibleProfile(profile, 'verified_page', { now, mediaUrl: () => null });
