@@ -1,0 +1,78 @@
+const NOT_ASCII = /[\u0080-\uffff]/;
+const ASCII_WORD = /[a-z\d]+/g;
+
+// Accents of Latin, Greek and Cyrillic, Hebrew points, Arabic marks and tatweel. Other marks, such
+// as the kana's dakuten, make a different letter and stay.
+const ACCENTS = /(?=[\u0300-\u06ff])\p{M}|\u0640/gu;
+const APOSTROPHES = /['`´‘’′ʹʻʼʾʿ＇]/g;
+const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
+// Decomposing would spell some of them out: "™" as "tm".
+const PICTOGRAPHS = /\p{Extended_Pictographic}/gu;
+
+/** Each plain spelling, with the letters that Unicode does not decompose into it. */
+const UNDECOMPOSED = {
+  ae: 'æ',
+  b: 'ɓ',
+  d: 'ðđɖɗ',
+  e: 'əǝɛ',
+  h: 'ħ',
+  i: 'ı',
+  k: 'ƙ',
+  l: 'ł',
+  n: 'ŋ',
+  o: 'øɔ',
+  oe: 'œ',
+  ss: 'ß',
+  t: 'ŧ',
+  th: 'þ',
+  σ: 'ς',
+  ا: 'ٱ',
+  ك: 'ک',
+  ه: 'ة',
+  ي: 'ىی',
+};
+const DIGITS = ['٠١٢٣٤٥٦٧٨٩', '۰۱۲۳۴۵۶۷۸۹'];
+
+const PLAIN = new Map([
+  ...Object.entries(UNDECOMPOSED).flatMap(([plain, all]) => [...all].map((one) => [one, plain])),
+  ...DIGITS.flatMap((digits) => [...digits].map((digit, value) => [digit, value])),
+]);
+const NOT_PLAIN = new RegExp(`[${[...PLAIN.keys()].join('')}]`, 'g');
+
+const UNSPACED = ['Han', 'Hiragana', 'Katakana', 'Hangul', 'Thai', 'Lao', 'Khmer', 'Myanmar']
+  .map((script) => `\\p{scx=${script}}`)
+  .join('');
+
+// In a script without spaces each character is a word. Any part of a name is then a run of whole
+// words, a one-character surname included, which bigrams would miss, and no dictionary is needed.
+const WORD = new RegExp(
+  `(?=[\\p{L}\\p{N}])(?:[${UNSPACED}]\\p{M}*|(?:(?![${UNSPACED}])[\\p{L}\\p{N}]\\p{M}*)+)`,
+  'gu',
+);
+
+// The dot between two lone letters, so that "F.C." is "fc" while "St.Pauli" stays two words.
+const DOT_IN_INITIALS = /(?<=(?<![\p{L}\p{N}])\p{L})\.(?=\p{L}(?![\p{L}\p{N}]))/gu;
+
+const foldLetters = (text) =>
+  text
+    .replace(PICTOGRAPHS, ' ')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(INVISIBLE, '')
+    .replace(NOT_PLAIN, (letter) => PLAIN.get(letter))
+    .replaceAll('l·l', 'll')
+    .normalize();
+
+/** Text as search compares it: without case, accents, apostrophes or the dots of initials. */
+export function fold(text) {
+  const bare = text.replace(APOSTROPHES, '');
+  const folded = NOT_ASCII.test(bare) ? foldLetters(bare) : bare.toLowerCase();
+  return folded.includes('.') ? folded.replace(DOT_IN_INITIALS, '') : folded;
+}
+
+/** The folded words of stored text or of a query. Punctuation, symbols and emoji make no word. */
+export function wordsOf(text) {
+  const folded = fold(text);
+  return folded.match(NOT_ASCII.test(folded) ? WORD : ASCII_WORD) ?? [];
+}
