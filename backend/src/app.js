@@ -1,0 +1,27 @@
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import { answerError, answerNotFound } from './middleware/errors.js';
+import { requestLog } from './middleware/requestLog.js';
+import { securityHeaders } from './middleware/securityHeaders.js';
+import { healthRoutes } from './routes/health.js';
+import { apiRoutes } from './routes/index.js';
+import { webAppRoutes } from './routes/webApp.js';
+
+const PREFLIGHT_SECONDS = 7200;
+
+export function createApp(ctx) {
+  const { config, log } = ctx;
+  return express()
+    .set('trust proxy', config.trustProxy)
+    .set('etag', false)
+    .use(requestLog(log), securityHeaders(config), healthRoutes(ctx))
+    .use(
+      '/api',
+      cors({ origin: config.appUrl, maxAge: PREFLIGHT_SECONDS }),
+      apiRoutes(ctx),
+      answerNotFound,
+    )
+    .use(compression(), webAppRoutes(config))
+    .use(answerNotFound, answerError(log));
+}

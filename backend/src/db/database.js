@@ -1,0 +1,46 @@
+import { camelCase } from 'change-case';
+
+function remembered(compute) {
+  const known = new Map();
+  return (key) => known.get(key) ?? known.set(key, compute(key, known.size)).get(key);
+}
+
+const propertyOf = remembered((column) => camelCase(column));
+// Named statements are planned once per connection. SQL text never holds input, so they are few.
+const statementName = remembered((_text, index) => `s${index}`);
+
+function queries(connection) {
+  async function many({ text, values }) {
+    const query = { name: statementName(text), text, values, rowMode: 'array' };
+    const { fields, rows } = await connection.query(query);
+    const properties = fields.map(({ name }) => propertyOf(name));
+    return rows.map((cells) => {
+      const row = {};
+      properties.forEach((property, index) => (row[property] = cells[index]));
+      return row;
+    });
+  }
+  return { many, one: async (query) => (await many(query))[0], run: many };
+}
+
+/** Runs `sql` templates on a pool, and gives rows with camelCase keys. */
+export function createDatabase(pool) {
+  async function begin(work) {
+    const client = await pool.connect();
+    const db = { ...queries(client), begin: (inner) => inner(db) };
+    try {
+      await client.query('BEGIN');
+      const result = await work(db);
+      await client.query('COMMIT');
+      client.release();
+      return result;
+    } catch (error) {
+      await client.query('ROLLBACK').then(() => client.release(), client.release);
+      throw error;
+    }
+  }
+  return { ...queries(pool), begin };
+}
+
+/** Hands `work` a context whose queries share one transaction. Inside one, it joins it. */
+export const transaction = (ctx, work) => ctx.db.begin((db) => work({ ...ctx, db }));

@@ -1,0 +1,16 @@
+import { snakeCase } from 'change-case';
+import pg from 'pg';
+import sql, { join, raw } from 'sql-template-tag';
+
+export { default as sql, empty } from 'sql-template-tag';
+
+const identifier = (name) => raw(pg.escapeIdentifier(snakeCase(name)));
+
+export const insert = (table, row) => sql`
+  INSERT INTO ${identifier(table)} (${join(Object.keys(row).map(identifier))})
+  VALUES (${join(Object.values(row))})`;
+
+export const update = (table, id, changes) => sql`
+  UPDATE ${identifier(table)}
+  SET ${join(Object.entries(changes).map(([key, value]) => sql`${identifier(key)} = ${value}`))}
+  WHERE id = ${id}`;

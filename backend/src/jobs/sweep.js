@@ -1,0 +1,13 @@
+import { DAY, later } from '@levelpitch/domain/time.js';
+import { sql } from '../db/sql.js';
+
+/** Deletes what has expired, and uploads that were never used. */
+export async function sweep(ctx) {
+  const now = ctx.now();
+  await ctx.db.run(sql`DELETE FROM sessions WHERE expires_at <= ${now}`);
+  await ctx.db.run(sql`DELETE FROM codes WHERE expires_at <= ${now}`);
+  await ctx.db.run(sql`DELETE FROM rate_counters WHERE expires_at <= ${now}`);
+  await ctx.db.run(
+    sql`DELETE FROM media WHERE actor_id IS NULL AND created_at < ${later(now, -DAY)}`,
+  );
+}

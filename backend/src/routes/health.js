@@ -1,0 +1,14 @@
+import { Refusal } from '@levelpitch/domain/refusals.js';
+import { Router } from 'express';
+import { sql } from '../db/sql.js';
+import { ok } from './answers.js';
+
+export const healthRoutes = (ctx) =>
+  Router().get(
+    '/healthz',
+    ok(() =>
+      ctx.db
+        .one(sql`SELECT 'ok' AS status`)
+        .catch(() => Promise.reject(new Refusal('unavailable'))),
+    ),
+  );

@@ -1,0 +1,20 @@
+const application = ({ subjectId }) => `/applications/${subjectId}`;
+
+/** Each kind of notification: the screen that it leads to, and whether it is also e-mailed. */
+export const NOTIFICATIONS = {
+  application_received: { path: application },
+  application_withdrawn: { path: application },
+  application_viewed: { path: application, mailed: true },
+  application_shortlisted: { path: application, mailed: true },
+  application_offered: { path: application, mailed: true },
+  application_rejected: { path: application, mailed: true },
+  opening_closed: { path: application, mailed: true },
+  opening_expired: { path: ({ subjectId }) => `/openings/${subjectId}` },
+};
+
+export const notificationPath = (notification) =>
+  NOTIFICATIONS[notification.kind].path(notification);
+
+/** One sentence, the same in the app and in an e-mail. */
+export const notificationText = (t, { kind, source, details }) =>
+  t(`notices:${kind}`, { count: details.count, replace: { ...details, source: source?.name } });

@@ -1,0 +1,56 @@
+import { check } from './inputs/check.js';
+
+/** Every way the server says no: its HTTP status and English text. The app translates the code. */
+export const REFUSALS = {
+  invalid_input: [400, 'Some fields need another look'],
+  unreadable_request: [400, 'The request could not be read'],
+  signed_out: [401, 'Sign in to continue'],
+  wrong_credentials: [401, 'Wrong e-mail or password'],
+  suspended: [403, 'This account is suspended'],
+  email_unconfirmed: [403, 'Confirm your e-mail first'],
+  not_yours: [403, 'Only its owner can do this'],
+  unknown_actor: [403, 'This account cannot act as that profile or page'],
+  admins_only: [403, 'Only an admin of the page can do this'],
+  hidden_from_page: [403, 'This profile is hidden from that page'],
+  status_not_allowed: [403, 'The status cannot be changed to that'],
+  not_found: [404, 'Not found'],
+  email_taken: [409, 'This e-mail already has an account'],
+  already_applied: [409, 'Already applied'],
+  too_large: [413, 'The request is over the size limit'],
+  opening_closed: [422, 'This opening is closed'],
+  limit_reached: [422, 'No more of these can be added'],
+  too_many_sign_ins: [429, 'Too many failed sign-ins'],
+  too_many_codes: [429, 'Too many codes were asked for'],
+  too_many_sign_ups: [429, 'Too many sign-ups from this network'],
+  too_many_requests: [429, 'Too many requests'],
+  server_fault: [500, 'Something went wrong on our side'],
+  unavailable: [503, 'The service is unavailable for a moment'],
+};
+
+/** An expected "no", safe to show. `details` may name the `fields` at fault or a `limit`. */
+export class Refusal extends Error {
+  constructor(code, details = {}) {
+    const [status, message] = REFUSALS[code];
+    super(message);
+    Object.assign(this, { code, status, details });
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, ...this.details };
+  }
+}
+
+export const invalidField = (field, code, limit) =>
+  new Refusal('invalid_input', { fields: { [field]: { code, limit } } });
+
+/** The cleaned input, or a refusal that names each field at fault. */
+export function accept(schema, input) {
+  const { data, fields } = check(schema, input ?? {});
+  if (fields) throw new Refusal('invalid_input', { fields });
+  return data;
+}
+
+export function found(value) {
+  if (!value) throw new Refusal('not_found');
+  return value;
+}
