@@ -1,0 +1,31 @@
+import { Router } from 'express';
+import { askForCode } from '../services/accounts/codes.js';
+import { resetPassword, signIn, signInWithCode, signUp } from '../services/accounts/signIn.js';
+import { created, ok } from './answers.js';
+
+export const authRoutes = (ctx) =>
+  Router()
+    .post(
+      '/auth/signup',
+      created(({ body, ip }) => signUp(ctx, body, ip)),
+    )
+    .post(
+      '/auth/login',
+      ok(({ body, ip }) => signIn(ctx, body, ip)),
+    )
+    .post(
+      '/auth/code',
+      ok(({ body }) => askForCode(ctx, 'sign_in', body)),
+    )
+    .post(
+      '/auth/code/login',
+      ok(({ body }) => signInWithCode(ctx, body)),
+    )
+    .post(
+      '/auth/password/code',
+      ok(({ body }) => askForCode(ctx, 'reset', body)),
+    )
+    .post(
+      '/auth/password/reset',
+      ok(({ body }) => resetPassword(ctx, body)),
+    );

@@ -1,0 +1,55 @@
+import { randomInt } from 'node:crypto';
+import { emailInput } from '@levelpitch/domain/inputs/account.js';
+import { CODE } from '@levelpitch/domain/limits.js';
+import { accept, invalidField } from '@levelpitch/domain/refusals.js';
+import { later, MINUTE } from '@levelpitch/domain/time.js';
+import { sql } from '../../db/sql.js';
+import { digest } from '../../digest.js';
+import { enqueue } from '../../jobs/queue.js';
+import { sendMail } from '../mail.js';
+import { allowance } from './rates.js';
+import { findAccount, findAccountByEmail } from './store.js';
+
+/** Does the same work whether or not the address has an account, so the answer tells nothing. */
+export async function askForCode(ctx, purpose, input) {
+  const { email } = accept(emailInput, input);
+  await allowance(ctx, 'codesSent', email).spend();
+  const account = await findAccountByEmail(ctx, email);
+  await enqueue(ctx, 'mailCode', { accountId: account?.id ?? null, purpose });
+}
+
+/** The code is drawn here, in the job, so that the queue never holds one. */
+export async function mailCode(ctx, { accountId, purpose }) {
+  const account = await findAccount(ctx, accountId);
+  if (!account) return;
+
+  const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0');
+  await ctx.db.run(sql`
+    INSERT INTO codes (account_id, purpose, digest, expires_at)
+    VALUES (${accountId}, ${purpose}, ${digest(ctx, 'code', accountId, code)}, ${later(ctx.now(), CODE.lifetime)})
+    ON CONFLICT (account_id, purpose)
+    DO UPDATE SET digest = excluded.digest, expires_at = excluded.expires_at, tries = 0`);
+
+  await sendMail(ctx, account, (t) => ({
+    subject: t(`code.${purpose}.subject`, { code }),
+    paragraphs: [
+      t(`code.${purpose}.lead`),
+      code,
+      purpose === 'sign_in' && !account.emailVerified && t('code.clearsPassword'),
+      t('code.advice', { minutes: CODE.lifetime / MINUTE }),
+    ],
+  }));
+}
+
+/** Call it outside a transaction: a wrong try must count although the request is refused. */
+export async function redeemCode(ctx, purpose, accountId, code) {
+  const ours = sql`account_id = ${accountId} AND purpose = ${purpose}`;
+  const live = await ctx.db.one(sql`
+    UPDATE codes SET tries = tries + 1
+    WHERE ${ours} AND tries < ${CODE.tries} AND expires_at > ${ctx.now()} RETURNING tries`);
+  const redeemed =
+    live &&
+    (await ctx.db.one(sql`
+      DELETE FROM codes WHERE ${ours} AND digest = ${digest(ctx, 'code', accountId, code)} RETURNING tries`));
+  if (!redeemed) throw invalidField('code', 'wrong_code');
+}

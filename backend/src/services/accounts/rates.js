@@ -1,0 +1,43 @@
+import { RATES } from '@levelpitch/domain/limits.js';
+import { Refusal } from '@levelpitch/domain/refusals.js';
+import { later, MINUTE } from '@levelpitch/domain/time.js';
+import { sql } from '../../db/sql.js';
+import { digest } from '../../digest.js';
+
+const REFUSAL_OF = {
+  failedSignIns: 'too_many_sign_ins',
+  codesSent: 'too_many_codes',
+  signUps: 'too_many_sign_ups',
+};
+
+/** One of `RATES`, for whoever `subject` names. It is counted in PostgreSQL, for all processes. */
+export function allowance(ctx, rate, ...subject) {
+  const { limit, window } = RATES[rate];
+  const key = digest(ctx, rate, ...subject);
+
+  const refusal = ({ expiresAt }) =>
+    new Refusal(REFUSAL_OF[rate], {
+      limit,
+      retryInMinutes: Math.ceil((expiresAt - ctx.now()) / MINUTE),
+    });
+
+  return {
+    async requireSomeLeft() {
+      const spent = await ctx.db.one(sql`
+        SELECT expires_at FROM rate_counters
+        WHERE digest = ${key} AND count >= ${limit} AND expires_at > ${ctx.now()}`);
+      if (spent) throw refusal(spent);
+    },
+
+    async spend() {
+      const now = ctx.now();
+      const counter = await ctx.db.one(sql`
+        INSERT INTO rate_counters AS held VALUES (${key}, 1, ${later(now, window)})
+        ON CONFLICT (digest) DO UPDATE SET
+          count = CASE WHEN held.expires_at > ${now} THEN held.count + 1 ELSE 1 END,
+          expires_at = CASE WHEN held.expires_at > ${now} THEN held.expires_at ELSE excluded.expires_at END
+        RETURNING count, expires_at`);
+      if (counter.count > limit) throw refusal(counter);
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import {
+  codeSignInInput,
+  passwordResetInput,
+  signInInput,
+  signUpInput,
+} from '@levelpitch/domain/inputs/account.js';
+import { accept, Refusal } from '@levelpitch/domain/refusals.js';
+import { transaction } from '../../db/database.js';
+import { insert, sql } from '../../db/sql.js';
+import { getAccount } from './account.js';
+import { askForCode, redeemCode } from './codes.js';
+import { allowance } from './rates.js';
+import { endAllSessions, startSession } from './sessions.js';
+import { changeStanding } from './standing.js';
+import { findAccountByEmail, lockAccount } from './store.js';
+
+/** Starts a session, unless the password was reset while the holder was proving who they are. */
+async function admit(ctx, { id, passwordHash }) {
+  const token = await transaction(ctx, async (ctx) => {
+    const account = await lockAccount(ctx, id);
+    if (account.passwordHash !== passwordHash) throw new Refusal('wrong_credentials');
+    return startSession(ctx, account);
+  });
+  return { token, account: await getAccount(ctx, id) };
+}
+
+/** Hands the account to whoever reads its e-mail, and shuts everyone else out. */
+async function reclaim(ctx, id, passwordHash) {
+  await transaction(ctx, async (ctx) => {
+    await changeStanding(ctx, id, { emailVerified: true, passwordHash });
+    await endAllSessions(ctx, id);
+  });
+  return admit(ctx, { id, passwordHash });
+}
+
+export async function signUp(ctx, input, networkAddress) {
+  const { email, password, language } = accept(signUpInput, input);
+  await allowance(ctx, 'signUps', networkAddress).spend();
+  const passwordHash = await ctx.passwords.hash(password);
+
+  const account = await transaction(ctx, async (ctx) => {
+    const row = { email, passwordHash, language, termsAcceptedAt: ctx.now(), createdAt: ctx.now() };
+    const added = await ctx.db.one(
+      sql`${insert('accounts', row)} ON CONFLICT (email) DO NOTHING RETURNING *`,
+    );
+    if (!added) throw new Refusal('email_taken', { fields: { email: { code: 'taken' } } });
+    await askForCode(ctx, 'confirm', { email });
+    return added;
+  });
+  return admit(ctx, account);
+}
+
+export async function signIn(ctx, input, networkAddress) {
+  const { email, password } = accept(signInInput, input);
+  const failures = allowance(ctx, 'failedSignIns', email, networkAddress);
+  await failures.requireSomeLeft();
+
+  const account = await findAccountByEmail(ctx, email);
+  if (!(await ctx.passwords.matches(password, account?.passwordHash))) {
+    await failures.spend();
+    throw new Refusal('wrong_credentials');
+  }
+  // Guesses that are sent all at once pass the first check together.
+  await failures.requireSomeLeft();
+  return admit(ctx, account);
+}
+
+async function holderOfCode(ctx, purpose, { email, code }) {
+  const account = await findAccountByEmail(ctx, email);
+  await redeemCode(ctx, purpose, account?.id ?? null, code);
+  return account;
+}
+
+export async function signInWithCode(ctx, input) {
+  const account = await holderOfCode(ctx, 'sign_in', accept(codeSignInInput, input));
+  // Anyone can sign up with another's address, and must not stay in once its owner arrives.
+  return account.emailVerified ? admit(ctx, account) : reclaim(ctx, account.id, null);
+}
+
+export async function resetPassword(ctx, input) {
+  const { password, ...proof } = accept(passwordResetInput, input);
+  const account = await holderOfCode(ctx, 'reset', proof);
+  return reclaim(ctx, account.id, await ctx.passwords.hash(password));
+}
