@@ -1,0 +1,36 @@
+import { Router } from 'express';
+import { createProfile, updateProfile } from '../services/profiles/editing.js';
+import {
+  addExperience,
+  removeExperience,
+  updateExperience,
+} from '../services/profiles/experience.js';
+import { getProfile } from '../services/profiles/reading.js';
+import { created, ok } from './answers.js';
+
+export const profileRoutes = (ctx) =>
+  Router()
+    .post(
+      '/profiles',
+      created(({ viewer, body }) => createProfile(ctx, viewer, body)),
+    )
+    .get(
+      '/profiles/:id',
+      ok(({ viewer, params }) => getProfile(ctx, viewer, params.id)),
+    )
+    .patch(
+      '/profiles/:id',
+      ok(({ viewer, params, body }) => updateProfile(ctx, viewer, params.id, body)),
+    )
+    .post(
+      '/profiles/:id/experience',
+      created(({ viewer, params, body }) => addExperience(ctx, viewer, params.id, body)),
+    )
+    .patch(
+      '/profiles/:id/experience/:entryId',
+      ok(({ viewer, params, body }) => updateExperience(ctx, viewer, params, body)),
+    )
+    .delete(
+      '/profiles/:id/experience/:entryId',
+      ok(({ viewer, params }) => removeExperience(ctx, viewer, params)),
+    );

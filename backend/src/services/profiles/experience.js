@@ -1,0 +1,34 @@
+import { patched } from '@levelpitch/domain/inputs/patch.js';
+import { experienceInput } from '@levelpitch/domain/inputs/profile.js';
+import { MAX_COUNT } from '@levelpitch/domain/limits.js';
+import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
+import { insert, sql, update } from '../../db/sql.js';
+import { editOwnProfile } from './editing.js';
+
+export const entryOf = (profile, entryId) =>
+  found(profile.experience.find(({ id }) => id === entryId));
+
+export const addExperience = (ctx, viewer, profileId, input) =>
+  editOwnProfile(ctx, viewer, profileId, async (ctx, { experience }) => {
+    const entry = accept(experienceInput(ctx.now()), input);
+    if (experience.length >= MAX_COUNT.experiences) {
+      throw new Refusal('limit_reached', { limit: MAX_COUNT.experiences });
+    }
+    await ctx.db.run(insert('experiences', { profileId, ...entry }));
+  });
+
+export const updateExperience = (ctx, viewer, { id, entryId }, patch) =>
+  editOwnProfile(ctx, viewer, id, async (ctx, profile) => {
+    const stored = entryOf(profile, entryId);
+    const entry = accept(experienceInput(ctx.now()), patched(stored, patch));
+    if (Object.keys(entry).every((field) => entry[field] === stored[field])) return;
+
+    await ctx.db.run(update('experiences', entryId, entry));
+    // The club confirmed, or was asked about, the entry as it stood.
+    await ctx.db.run(sql`DELETE FROM confirmations WHERE experience_id = ${entryId}`);
+  });
+
+export const removeExperience = (ctx, viewer, { id, entryId }) =>
+  editOwnProfile(ctx, viewer, id, (ctx, profile) =>
+    ctx.db.run(sql`DELETE FROM experiences WHERE id = ${entryOf(profile, entryId).id}`),
+  );

@@ -1,0 +1,91 @@
+import { completionOf } from '@levelpitch/domain/completion.js';
+import { found, Refusal } from '@levelpitch/domain/refusals.js';
+import { visibleProfile } from '@levelpitch/domain/visibility.js';
+import { sql } from '../../db/sql.js';
+import { requireConfirmedEmail } from '../accounts/viewer.js';
+import { notHiddenFrom } from '../privacy/hidden.js';
+import { WHOLE_PROFILE } from './store.js';
+
+const unlockedBy = ({ actorId }) => sql`
+  EXISTS (SELECT FROM unlocks WHERE profile_id = profiles.id AND page_id = ${actorId} AND NOT revoked)`;
+
+const appliedTo = ({ accountId }) => sql`
+  EXISTS (
+    SELECT FROM applications
+    JOIN openings ON openings.id = opening_id
+    JOIN page_members USING (page_id)
+    WHERE profile_id = profiles.id AND page_members.account_id = ${accountId}
+  )`;
+
+/** An unsearchable profile is reached only through what it did itself, or an earlier unlock. */
+const reachableBy = (viewer) => sql`
+  profiles.active AND ${notHiddenFrom(viewer, sql`profiles.id`)}
+  AND (searchable OR ${unlockedBy(viewer)} OR ${appliedTo(viewer)})`;
+
+function audienceOf(viewer, { unlocked }) {
+  if (!viewer.isVerifiedPage) return 'anyone';
+  return unlocked ? 'unlocking_page' : 'verified_page';
+}
+
+function cardOf(ctx, stored, audience) {
+  const view = visibleProfile({ ...stored, experience: [] }, audience, ctx);
+  const { bio, experience, highlights, expectations, lockedFields, ...card } = view;
+  return card;
+}
+
+/** A profile as its owner sees it: everything, with its settings and its completion. */
+export function ownProfile(ctx, viewer, stored) {
+  const view = visibleProfile(stored, 'owner', ctx);
+  const { percent, missing } = completionOf(view, viewer);
+  return {
+    ...view,
+    experience: stored.experience,
+    birthYear: stored.birthYear,
+    searchable: stored.searchable,
+    fieldVisibility: stored.fieldVisibility,
+    readinessInDoubt: stored.readinessInDoubt,
+    completionPct: percent,
+    missing,
+    createdAt: stored.createdAt,
+  };
+}
+
+/** The stored profile, if it is the viewer's own or they may know that it exists. */
+export async function reachProfile(ctx, viewer, id) {
+  const stored = await ctx.db.one(sql`
+    SELECT ${WHOLE_PROFILE}, ${unlockedBy(viewer)} AS unlocked FROM profiles
+    WHERE id = ${id} AND (account_id = ${viewer.accountId} OR ${reachableBy(viewer)})`);
+  if (stored?.accountId !== viewer.accountId) requireConfirmedEmail(viewer);
+  return found(stored);
+}
+
+export async function requireOwnProfile(ctx, viewer, id) {
+  const stored = await reachProfile(ctx, viewer, id);
+  if (stored.accountId !== viewer.accountId) throw new Refusal('not_yours');
+  return stored;
+}
+
+export async function getProfile(ctx, viewer, id) {
+  const stored = await reachProfile(ctx, viewer, id);
+  if (stored.accountId === viewer.accountId) return ownProfile(ctx, viewer, stored);
+  return visibleProfile(stored, audienceOf(viewer, stored), ctx);
+}
+
+/**
+ * Cards by id, for profiles that the caller has already found the viewer may reach. The viewer's
+ * own look as they do to others, so a list never suggests that more is public than is.
+ */
+export async function profileCards(ctx, viewer, ids) {
+  if (ids.length === 0) return new Map();
+  const rows = await ctx.db.many(sql`
+    SELECT *, ${unlockedBy(viewer)} AS unlocked FROM profiles WHERE id = ANY(${ids})`);
+  return new Map(
+    rows.map((stored) => [stored.id, cardOf(ctx, stored, audienceOf(viewer, stored))]),
+  );
+}
+
+export async function ownProfileCards(ctx, accountId) {
+  const rows = await ctx.db.many(sql`
+    SELECT * FROM profiles WHERE account_id = ${accountId} ORDER BY created_at, id`);
+  return rows.map((stored) => cardOf(ctx, stored, 'owner'));
+}

@@ -1,0 +1,35 @@
+import { isDeepStrictEqual } from 'node:util';
+import { isClubConfirmed, isVerified } from '@levelpitch/domain/badges.js';
+import { found } from '@levelpitch/domain/refusals.js';
+import { publicValues } from '@levelpitch/domain/visibility.js';
+import { transaction } from '../../db/database.js';
+import { sql, update } from '../../db/sql.js';
+import { lockAccount } from '../accounts/store.js';
+import { findProfile } from './store.js';
+
+/**
+ * Every write that bears on a profile goes through here. It runs `change(ctx, stored)` under the
+ * account's lock, then brings what follows from the profile up to date in the same transaction.
+ */
+export const reviseProfile = (ctx, id, change) =>
+  transaction(ctx, async (ctx) => {
+    const account = found(
+      await lockAccount(ctx, sql`(SELECT account_id FROM profiles WHERE id = ${id})`),
+    );
+    const before = await findProfile(ctx, id);
+    await change?.(ctx, before);
+    const after = change ? await findProfile(ctx, id) : before;
+
+    const looksTheSame = isDeepStrictEqual(
+      publicValues(before, ctx.now),
+      publicValues(after, ctx.now),
+    );
+    const derived = {
+      active: account.emailVerified && !account.suspended,
+      verified: isVerified(after, account),
+      confirmed: isClubConfirmed(after, ctx.now()),
+      updatedAt: looksTheSame ? after.updatedAt : ctx.now(),
+    };
+    await ctx.db.run(update('profiles', id, derived));
+    return { ...after, ...derived };
+  });
