@@ -1,0 +1,29 @@
+import { MAX_JSON_BYTES } from '@levelpitch/domain/limits.js';
+import { json, Router } from 'express';
+import { neverCached } from '../middleware/securityHeaders.js';
+import { signedIn } from '../middleware/signedIn.js';
+import { accountRoutes } from './account.js';
+import { applicationRoutes } from './applications.js';
+import { authRoutes } from './auth.js';
+import { healthRoutes } from './health.js';
+import { mediaFileRoutes, uploadRoutes } from './media.js';
+import { notificationRoutes } from './notifications.js';
+import { openingRoutes } from './openings.js';
+import { pageRoutes } from './pages.js';
+import { profileRoutes } from './profiles.js';
+
+export const apiRoutes = (ctx) =>
+  Router()
+    .use(neverCached, json({ limit: MAX_JSON_BYTES }))
+    .use(healthRoutes(ctx))
+    .use(authRoutes(ctx))
+    .use(mediaFileRoutes(ctx))
+    // Everything below needs a session.
+    .use(signedIn(ctx))
+    .use(accountRoutes(ctx))
+    .use(profileRoutes(ctx))
+    .use(pageRoutes(ctx))
+    .use(openingRoutes(ctx))
+    .use(applicationRoutes(ctx))
+    .use(notificationRoutes(ctx))
+    .use(uploadRoutes(ctx));

@@ -1,0 +1,48 @@
+import { WAITING_STATUSES } from '@levelpitch/domain/statuses.js';
+import { earliestToday } from '@levelpitch/domain/time.js';
+import { transaction } from '../../db/database.js';
+import { sql, update } from '../../db/sql.js';
+import { notify } from '../notifications/notify.js';
+import { lockPage } from '../pages/revise.js';
+import { writeOpening } from './store.js';
+
+/** Call it just before an opening is marked closed. If it already is, nobody is told twice. */
+export async function tellWaitingApplicants(ctx, openingId) {
+  const waiting = await ctx.db.many(sql`
+    SELECT applications.id, profile_id, page_id, title
+    FROM applications JOIN openings ON openings.id = opening_id
+    WHERE opening_id = ${openingId} AND openings.status = 'open'
+      AND applications.status = ANY(${WAITING_STATUSES})`);
+  await notify(
+    ctx,
+    waiting.map(({ id, profileId, pageId, title }) => ({
+      kind: 'opening_closed',
+      actorId: profileId,
+      sourceId: pageId,
+      subjectId: id,
+      details: { title },
+    })),
+  );
+}
+
+export async function closeExpiredOpenings(ctx) {
+  const expired = sql`
+    SELECT id, page_id, title FROM openings WHERE status = 'open' AND closes_on < ${earliestToday(ctx.now())}`;
+
+  for (const { id, pageId, title } of await ctx.db.many(expired)) {
+    await transaction(ctx, async (ctx) => {
+      await lockPage(ctx, pageId);
+      // A member may have moved the date since the list was read.
+      if (!(await ctx.db.one(sql`${expired} AND id = ${id}`))) return;
+
+      await tellWaitingApplicants(ctx, id);
+      await writeOpening(ctx, pageId, () => update('openings', id, { status: 'closed' }));
+      await notify(ctx, {
+        kind: 'opening_expired',
+        actorId: pageId,
+        subjectId: id,
+        details: { title },
+      });
+    });
+  }
+}

@@ -1,0 +1,49 @@
+import { openingInput } from '@levelpitch/domain/inputs/opening.js';
+import { patched } from '@levelpitch/domain/inputs/patch.js';
+import { accept, Refusal } from '@levelpitch/domain/refusals.js';
+import { insert, sql, update } from '../../db/sql.js';
+import { requireConfirmedEmail } from '../accounts/viewer.js';
+import { requireMember } from '../pages/reading.js';
+import { tellWaitingApplicants } from './closing.js';
+import { getOpening, reachOpening, requireOwnOpening } from './reading.js';
+import { writeOpening } from './store.js';
+
+const NEXT_STATUS = { draft: 'open', open: 'closed', closed: 'open' };
+const UNWRITTEN = { status: 'draft', publishedAt: null };
+
+function columnsOf(ctx, viewer, stored, input) {
+  const values = accept(openingInput(ctx.now()), input);
+  if (![stored.status, NEXT_STATUS[stored.status]].includes(values.status))
+    throw new Refusal('status_not_allowed');
+  if (values.status === 'draft') return values;
+
+  requireConfirmedEmail(viewer);
+  // Reopening keeps the first date, or it would be a way to the top of the list.
+  return { ...values, publishedAt: stored.publishedAt ?? ctx.now() };
+}
+
+export async function createOpening(ctx, viewer, pageId, input) {
+  await requireMember(ctx, viewer, pageId);
+  const row = { pageId, ...columnsOf(ctx, viewer, UNWRITTEN, input), createdAt: ctx.now() };
+  const { id } = await writeOpening(ctx, pageId, () => insert('openings', row));
+  return getOpening(ctx, viewer, id);
+}
+
+export async function updateOpening(ctx, viewer, id, patch) {
+  const { pageId } = await requireOwnOpening(ctx, viewer, id);
+  await writeOpening(ctx, pageId, async (ctx) => {
+    const stored = await reachOpening(ctx, viewer, id);
+    const columns = columnsOf(ctx, viewer, stored, patched(stored, patch));
+    if (columns.status === 'closed') await tellWaitingApplicants(ctx, id);
+    return update('openings', id, columns);
+  });
+  return getOpening(ctx, viewer, id);
+}
+
+export async function deleteDraft(ctx, viewer, id) {
+  await requireOwnOpening(ctx, viewer, id);
+  const deleted = await ctx.db.one(
+    sql`DELETE FROM openings WHERE id = ${id} AND status = 'draft' RETURNING id`,
+  );
+  if (!deleted) throw new Refusal('status_not_allowed');
+}

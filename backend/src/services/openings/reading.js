@@ -1,0 +1,105 @@
+import { found, Refusal } from '@levelpitch/domain/refusals.js';
+import { OPENING_STATUSES } from '@levelpitch/domain/statuses.js';
+import { earliestToday } from '@levelpitch/domain/time.js';
+import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
+import { newestFirst } from '../../db/paging.js';
+import { sql } from '../../db/sql.js';
+import { countApplicants } from '../applications/applicants.js';
+import { memberRoleOf, pageCards, pageShownTo, reachPage } from '../pages/reading.js';
+
+/** SQL: an opening is closed once its closing date has passed, before any job has marked it so. */
+export const currentStatus = (ctx) => sql`
+  CASE WHEN openings.status = 'open' AND closes_on < ${earliestToday(ctx.now())}
+    THEN 'closed' ELSE openings.status END`;
+
+/** SQL: the openings that the viewer may see, drafts of their own pages included. Add `AND …`. */
+export const openingsShownTo = (ctx, viewer) => sql`
+  SELECT openings.id, page_id, title, category, openings.role, position, openings.level, game,
+    licence, openings.country, openings.city, contract_type, pay, closes_on, published_at,
+    openings.created_at, ${currentStatus(ctx)} AS status, ${memberRoleOf(viewer)} AS member_role,
+    EXISTS (
+      SELECT FROM saved_openings WHERE opening_id = openings.id AND account_id = ${viewer.accountId}
+    ) AS saved
+  FROM openings JOIN pages ON pages.id = page_id
+  WHERE ${pageShownTo(viewer)} AND (status <> 'draft' OR ${memberRoleOf(viewer)} IS NOT NULL)`;
+
+/** Cards for rows of `openingsShownTo`, in their order. */
+export async function cardsOf(ctx, rows) {
+  const pages = await pageCards(
+    ctx,
+    rows.map(({ pageId }) => pageId),
+  );
+  return rows.map((row) => {
+    const { memberRole, sortAt, ...opening } = row;
+    return { ...opening, kind: 'opening', page: pages.get(opening.pageId) };
+  });
+}
+
+/** Cards by id, of those among `ids` that the viewer may see. */
+export async function openingCards(ctx, viewer, ids) {
+  const rows = await ctx.db.many(
+    sql`${openingsShownTo(ctx, viewer)} AND openings.id = ANY(${ids})`,
+  );
+  return new Map((await cardsOf(ctx, rows)).map((card) => [card.id, card]));
+}
+
+export const reachOpening = async (ctx, viewer, id) =>
+  found(
+    await ctx.db.one(sql`
+      SELECT shown.*, description FROM (${openingsShownTo(ctx, viewer)}) AS shown JOIN openings USING (id)
+      WHERE id = ${id}`),
+  );
+
+export async function requireOwnOpening(ctx, viewer, id) {
+  const opening = await reachOpening(ctx, viewer, id);
+  if (!opening.memberRole) throw new Refusal('not_yours');
+  return opening;
+}
+
+async function withApplicantCounts(ctx, viewer, cards) {
+  const counts = await countApplicants(
+    ctx,
+    viewer,
+    cards.map(({ id }) => id),
+  );
+  return cards.map((card) => ({ ...card, applicantCount: counts.get(card.id) ?? 0 }));
+}
+
+export async function getOpening(ctx, viewer, id) {
+  const opening = await reachOpening(ctx, viewer, id);
+  const [cards, ownApplications] = await Promise.all([
+    cardsOf(ctx, [opening]),
+    ctx.db.many(sql`
+      SELECT applications.id, profile_id, status FROM applications JOIN profiles ON profiles.id = profile_id
+      WHERE opening_id = ${id} AND account_id = ${viewer.accountId}`),
+  ]);
+  const [card] = opening.memberRole ? await withApplicantCounts(ctx, viewer, cards) : cards;
+  return { ...card, ownApplications };
+}
+
+/** A page's openings, with how many there are at each level. Outsiders get the open ones only. */
+export async function listPageOpenings(
+  ctx,
+  viewer,
+  pageId,
+  { status = OPENING_STATUSES, level = LEVELS, ...paging },
+) {
+  const { memberRole } = await reachPage(ctx, viewer, pageId);
+  const ofPage = sql`
+    (${openingsShownTo(ctx, viewer)}) AS shown
+    WHERE page_id = ${pageId} AND status = ANY(${memberRole ? status : ['open']})`;
+
+  const [{ rows, meta }, counts] = await Promise.all([
+    newestFirst(
+      ctx,
+      sql`SELECT *, created_at AS sort_at FROM ${ofPage} AND level = ANY(${level})`,
+      paging,
+    ),
+    ctx.db.many(sql`SELECT level, count(*) FROM ${ofPage} GROUP BY level`),
+  ]);
+  const cards = await cardsOf(ctx, rows);
+  return {
+    data: memberRole ? await withApplicantCounts(ctx, viewer, cards) : cards,
+    meta: { ...meta, levels: Object.fromEntries(counts.map((row) => [row.level, row.count])) },
+  };
+}
