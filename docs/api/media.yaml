@@ -1,0 +1,28 @@
+paths:
+  /media:
+    post:
+      summary: Upload a photo of up to 20 MB and 50 megapixels. Its metadata is removed.
+      requestBody:
+        content:
+          multipart/form-data:
+            schema: { required: [file], properties: { file: { type: string, format: binary } } }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema:
+                properties:
+                  data: { properties: { url: { type: string } } }
+        default: { $ref: 'common.yaml#/responses/refused' }
+  /media/{id}:
+    parameters: [{ $ref: 'common.yaml#/parameters/id' }]
+    get:
+      summary: A file, by a signed URL from another answer
+      security: []
+      parameters:
+        - { name: expires, in: query, required: true, schema: { type: integer } }
+        - { name: signature, in: query, required: true, schema: { type: string } }
+      responses:
+        '200': { description: The file, content: { image/webp: {} } }
+        default: { $ref: 'common.yaml#/responses/refused' }
