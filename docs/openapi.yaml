@@ -44,6 +44,10 @@ paths:
     $ref: api/accounts.yaml#/paths/~1auth~1password~1reset
   /auth/signup:
     $ref: api/accounts.yaml#/paths/~1auth~1signup
+  /blocks:
+    $ref: api/privacy.yaml#/paths/~1blocks
+  /blocks/{id}:
+    $ref: api/privacy.yaml#/paths/~1blocks~1%7Bid%7D
   /healthz:
     $ref: api/accounts.yaml#/paths/~1healthz
   /media:
@@ -64,6 +68,10 @@ paths:
     $ref: api/pages.yaml#/paths/~1pages
   /pages/{id}:
     $ref: api/pages.yaml#/paths/~1pages~1%7Bid%7D
+  /pages/{id}/confirmations:
+    $ref: api/confirmations.yaml#/paths/~1pages~1%7Bid%7D~1confirmations
+  /pages/{id}/confirmations/{requestId}:
+    $ref: api/confirmations.yaml#/paths/~1pages~1%7Bid%7D~1confirmations~1%7BrequestId%7D
   /pages/{id}/openings:
     $ref: api/openings.yaml#/paths/~1pages~1%7Bid%7D~1openings
   /profiles:
@@ -74,6 +82,16 @@ paths:
     $ref: api/profiles.yaml#/paths/~1profiles~1%7Bid%7D~1experience
   /profiles/{id}/experience/{entryId}:
     $ref: api/profiles.yaml#/paths/~1profiles~1%7Bid%7D~1experience~1%7BentryId%7D
+  /profiles/{id}/experience/{entryId}/confirmation:
+    $ref: api/confirmations.yaml#/paths/~1profiles~1%7Bid%7D~1experience~1%7BentryId%7D~1confirmation
+  /profiles/{id}/hidden-from:
+    $ref: api/privacy.yaml#/paths/~1profiles~1%7Bid%7D~1hidden-from
+  /profiles/{id}/hidden-from/{pageId}:
+    $ref: api/privacy.yaml#/paths/~1profiles~1%7Bid%7D~1hidden-from~1%7BpageId%7D
+  /profiles/{id}/preview:
+    $ref: api/privacy.yaml#/paths/~1profiles~1%7Bid%7D~1preview
+  /profiles/{id}/unlocks:
+    $ref: api/privacy.yaml#/paths/~1profiles~1%7Bid%7D~1unlocks
   /saved-openings:
     $ref: api/openings.yaml#/paths/~1saved-openings
   /saved-openings/{id}:

@@ -2,6 +2,13 @@ const application = ({ subjectId }) => `/applications/${subjectId}`;
 
 /** Each kind of notification: the screen that it leads to, and whether it is also e-mailed. */
 export const NOTIFICATIONS = {
+  profile_unlocked: { path: ({ actorId }) => `/profiles/${actorId}/privacy`, mailed: true },
+  confirmation_requested: {
+    path: ({ actorId }) => `/pages/${actorId}/confirmations`,
+    mailed: true,
+  },
+  confirmation_confirmed: { path: ({ actorId }) => `/profiles/${actorId}` },
+  confirmation_declined: { path: ({ actorId }) => `/profiles/${actorId}/edit` },
   application_received: { path: application },
   application_withdrawn: { path: application },
   application_viewed: { path: application, mailed: true },

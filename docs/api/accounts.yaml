@@ -213,7 +213,12 @@ Session:
 
 Party:
   description: A profile or a page, as the viewer may see it.
-  oneOf: [{ $ref: 'profiles.yaml#/ProfileCard' }, { $ref: 'pages.yaml#/PageCard' }]
+  properties:
+    id: { $ref: 'common.yaml#/Id' }
+    kind: { enum: [profile, page] }
+    name: { type: string }
+    photoUrl: { $ref: 'common.yaml#/PhotoUrl' }
+    verified: { type: boolean }
 
 Account:
   properties:
@@ -226,4 +231,6 @@ Account:
     activeProfileId: { $ref: 'common.yaml#/OptionalId' }
     moderator: { type: boolean }
     createdAt: { $ref: 'common.yaml#/Time' }
-    actors: { type: array, items: { $ref: '#/Party' } }
+    actors:
+      type: array
+      items: { oneOf: [{ $ref: 'profiles.yaml#/ProfileCard' }, { $ref: 'pages.yaml#/PageCard' }] }

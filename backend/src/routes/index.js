@@ -5,11 +5,13 @@ import { signedIn } from '../middleware/signedIn.js';
 import { accountRoutes } from './account.js';
 import { applicationRoutes } from './applications.js';
 import { authRoutes } from './auth.js';
+import { confirmationRoutes } from './confirmations.js';
 import { healthRoutes } from './health.js';
 import { mediaFileRoutes, uploadRoutes } from './media.js';
 import { notificationRoutes } from './notifications.js';
 import { openingRoutes } from './openings.js';
 import { pageRoutes } from './pages.js';
+import { privacyRoutes } from './privacy.js';
 import { profileRoutes } from './profiles.js';
 
 export const apiRoutes = (ctx) =>
@@ -22,6 +24,8 @@ export const apiRoutes = (ctx) =>
     .use(signedIn(ctx))
     .use(accountRoutes(ctx))
     .use(profileRoutes(ctx))
+    .use(privacyRoutes(ctx))
+    .use(confirmationRoutes(ctx))
     .use(pageRoutes(ctx))
     .use(openingRoutes(ctx))
     .use(applicationRoutes(ctx))

@@ -18,3 +18,8 @@ export const findViewer = (ctx, accountId, actorId = null) =>
 export function requireConfirmedEmail(viewer) {
   if (!viewer.emailVerified) throw new Refusal('email_unconfirmed');
 }
+
+export function requireActor({ actorId }) {
+  if (!actorId) throw new Refusal('profile_needed');
+  return actorId;
+}

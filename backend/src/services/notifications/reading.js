@@ -1,6 +1,6 @@
 import { newestFirst } from '../../db/paging.js';
 import { empty, sql } from '../../db/sql.js';
-import { partyCards } from '../parties.js';
+import { partiesOf } from '../parties.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
 
 const RECIPIENT = {
@@ -13,7 +13,7 @@ export const SHOWN_NOTIFICATIONS = sql`
   SELECT *, created_at AS sort_at FROM notifications WHERE ${notHiddenFrom(RECIPIENT, sql`source_id`)}`;
 
 export async function presentNotifications(ctx, viewer, rows) {
-  const parties = await partyCards(
+  const parties = await partiesOf(
     ctx,
     viewer,
     rows.flatMap(({ sourceId }) => sourceId ?? []),

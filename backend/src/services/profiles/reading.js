@@ -89,3 +89,7 @@ export async function ownProfileCards(ctx, accountId) {
     SELECT * FROM profiles WHERE account_id = ${accountId} ORDER BY created_at, id`);
   return rows.map((stored) => cardOf(ctx, stored, 'owner'));
 }
+
+/** The viewer's own profile as one of `AUDIENCES` sees it. */
+export const previewProfile = async (ctx, viewer, id, audience = 'anyone') =>
+  visibleProfile(await requireOwnProfile(ctx, viewer, id), audience, ctx);

@@ -24,10 +24,12 @@ export const reviseProfile = (ctx, id, change) =>
       publicValues(before, ctx.now),
       publicValues(after, ctx.now),
     );
+    const verified = isVerified(after, account);
     const derived = {
       active: account.emailVerified && !account.suspended,
-      verified: isVerified(after, account),
-      confirmed: isClubConfirmed(after, ctx.now()),
+      verified,
+      // A club vouched for the checked name, so the badge cannot pass to another one.
+      confirmed: verified && isClubConfirmed(after, ctx.now()),
       updatedAt: looksTheSame ? after.updatedAt : ctx.now(),
     };
     await ctx.db.run(update('profiles', id, derived));

@@ -1,0 +1,75 @@
+import { confirmationAnswerInput } from '@levelpitch/domain/inputs/profile.js';
+import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
+import { newestFirst } from '../../db/paging.js';
+import { sql } from '../../db/sql.js';
+import { notify } from '../notifications/notify.js';
+import { requireMember } from '../pages/reading.js';
+import { notHiddenFrom } from '../privacy/hidden.js';
+import { reviseProfile } from '../profiles/revise.js';
+import { requireMayConfirm } from './asking.js';
+
+const requestsTo = (pageId, { accountId }) => sql`
+  SELECT confirmations.id, status, confirmations.created_at AS sort_at, checked_name, profile_id,
+    account_id, title, organization, experiences.level, from_date, to_date
+  FROM confirmations
+  JOIN experiences ON experiences.id = experience_id
+  JOIN profiles ON profiles.id = profile_id
+  JOIN accounts ON accounts.id = account_id
+  WHERE page_id = ${pageId} AND profiles.active
+    AND ${notHiddenFrom({ accountId, actorId: pageId }, sql`profile_id`)}`;
+
+/** The checked name and the entry: never the alias, nor anything that leads to the profile. */
+const present = ({
+  id,
+  status,
+  sortAt,
+  checkedName,
+  title,
+  organization,
+  level,
+  fromDate,
+  toDate,
+}) => ({
+  id,
+  status,
+  createdAt: sortAt,
+  checkedName,
+  entry: { title, organization, level, fromDate, toDate },
+});
+
+export async function listConfirmations(ctx, viewer, pageId, paging) {
+  await requireMember(ctx, viewer, pageId);
+  const requests = requestsTo(pageId, viewer);
+  const [{ rows, meta }, { pending }] = await Promise.all([
+    newestFirst(ctx, requests, paging),
+    ctx.db.one(
+      sql`SELECT count(*) AS pending FROM (${requests} AND status = 'pending') AS waiting`,
+    ),
+  ]);
+  return { data: rows.map(present), meta: { ...meta, pending } };
+}
+
+export async function answerConfirmation(ctx, viewer, { id: pageId, requestId }, input) {
+  const page = await requireMember(ctx, viewer, pageId);
+  const { status } = accept(confirmationAnswerInput, input);
+  const request = found(
+    await ctx.db.one(sql`${requestsTo(pageId, viewer)} AND confirmations.id = ${requestId}`),
+  );
+  if (request.accountId === viewer.accountId) throw new Refusal('not_oneself');
+  if (status === 'confirmed') requireMayConfirm(page, request.level);
+
+  const { profileId, title } = request;
+  await reviseProfile(ctx, profileId, async (ctx) => {
+    // An edit of the entry deletes its request, so this cannot confirm what the club never saw.
+    const answered = await ctx.db.one(sql`
+      UPDATE confirmations SET status = ${status} WHERE id = ${requestId} AND status = 'pending' RETURNING id`);
+    if (!answered) throw new Refusal('already_answered');
+    await notify(ctx, {
+      kind: `confirmation_${status}`,
+      actorId: profileId,
+      sourceId: pageId,
+      details: { title },
+    });
+  });
+  return present({ ...request, status });
+}

@@ -1,0 +1,35 @@
+import { confirmationRequestInput } from '@levelpitch/domain/inputs/profile.js';
+import { accept, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
+import { levelsAbove } from '@levelpitch/domain/vocabulary/levels.js';
+import { insert, sql } from '../../db/sql.js';
+import { notify } from '../notifications/notify.js';
+import { reachPage } from '../pages/reading.js';
+import { requireNotHiding } from '../privacy/hidden.js';
+import { editOwnProfile } from '../profiles/editing.js';
+import { entryOf } from '../profiles/experience.js';
+
+export function requireMayConfirm(page, level) {
+  if (!page.verified || page.type !== 'club') throw new Refusal('verified_clubs_only');
+  if (levelsAbove(level, page.level) > 0) throw new Refusal('above_club_level');
+}
+
+export const askForConfirmation = (ctx, viewer, { id, entryId }, input) =>
+  editOwnProfile(ctx, viewer, id, async (ctx, profile) => {
+    const { pageId } = accept(confirmationRequestInput, input);
+    const { level } = entryOf(profile, entryId);
+    if (!level) throw invalidField('level', 'required');
+    // The club vouches for the checked name, so the profile must be that person's.
+    if (!profile.verified) throw new Refusal('own_profile_unverified');
+    requireMayConfirm(await reachPage(ctx, { ...viewer, actorId: id }, pageId), level);
+    await requireNotHiding(ctx, id, pageId);
+
+    const request = await ctx.db.one(sql`
+      ${insert('confirmations', { experienceId: entryId, pageId, createdAt: ctx.now() })}
+      ON CONFLICT (experience_id) DO UPDATE SET
+        id = excluded.id, page_id = excluded.page_id, status = 'pending', created_at = excluded.created_at
+      WHERE confirmations.status <> 'confirmed' AND confirmations.page_id <> excluded.page_id
+      RETURNING id`);
+    if (!request) throw new Refusal('already_asked');
+    // With no source: the club must not learn which profile is asking.
+    await notify(ctx, { kind: 'confirmation_requested', actorId: pageId });
+  });

@@ -1,0 +1,44 @@
+import { invalidField, Refusal, found } from '@levelpitch/domain/refusals.js';
+import { transaction } from '../../db/database.js';
+import { insert, sql } from '../../db/sql.js';
+import { notify } from '../notifications/notify.js';
+import { listParties } from '../parties.js';
+import { getProfile, reachProfile, requireOwnProfile } from '../profiles/reading.js';
+
+/** Unlocks a profile for the acting page, tells the person, and returns it as the page now sees it. */
+export async function unlock(ctx, viewer, profileId) {
+  const profile = await reachProfile(ctx, viewer, profileId);
+  if (!viewer.isVerifiedPage) throw new Refusal('verified_pages_only');
+  const pageId = viewer.actorId;
+
+  await transaction(ctx, async (ctx) => {
+    const earlier = await ctx.db.one(sql`
+      SELECT revoked FROM unlocks WHERE profile_id = ${profileId} AND page_id = ${pageId}`);
+    if (earlier?.revoked) throw new Refusal('unlock_revoked');
+    if (earlier) return;
+    if (!profile.verified) throw new Refusal('profile_unverified');
+
+    const row = { profileId, pageId, createdAt: ctx.now() };
+    const added = await ctx.db.one(
+      sql`${insert('unlocks', row)} ON CONFLICT DO NOTHING RETURNING id`,
+    );
+    if (added)
+      await notify(ctx, { kind: 'profile_unlocked', actorId: profileId, sourceId: pageId });
+  });
+  return getProfile(ctx, viewer, profileId);
+}
+
+export async function revokeUnlock(ctx, viewer, profileId, pageId) {
+  await requireOwnProfile(ctx, viewer, profileId);
+  if (!pageId) throw invalidField('pageId', 'required');
+  found(
+    await ctx.db.one(sql`
+      UPDATE unlocks SET revoked = true WHERE profile_id = ${profileId} AND page_id = ${pageId} RETURNING id`),
+  );
+}
+
+export async function listUnlocks(ctx, viewer, profileId, paging) {
+  await requireOwnProfile(ctx, viewer, profileId);
+  const unlocks = sql`SELECT page_id AS id, created_at AS sort_at, revoked FROM unlocks WHERE profile_id = ${profileId}`;
+  return listParties(ctx, viewer, unlocks, paging);
+}
