@@ -48,6 +48,8 @@ paths:
     $ref: api/privacy.yaml#/paths/~1blocks
   /blocks/{id}:
     $ref: api/privacy.yaml#/paths/~1blocks~1%7Bid%7D
+  /board:
+    $ref: api/finding.yaml#/paths/~1board
   /healthz:
     $ref: api/accounts.yaml#/paths/~1healthz
   /media:
@@ -74,6 +76,8 @@ paths:
     $ref: api/confirmations.yaml#/paths/~1pages~1%7Bid%7D~1confirmations~1%7BrequestId%7D
   /pages/{id}/openings:
     $ref: api/openings.yaml#/paths/~1pages~1%7Bid%7D~1openings
+  /people:
+    $ref: api/finding.yaml#/paths/~1people
   /profiles:
     $ref: api/profiles.yaml#/paths/~1profiles
   /profiles/{id}:

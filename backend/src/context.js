@@ -5,6 +5,7 @@ import { createPasswordHasher } from './adapters/passwords.js';
 import { createDatabase } from './db/database.js';
 import { migrate } from './db/migrate.js';
 import { createPool } from './db/pool.js';
+import { openCatalogue } from './services/finding/catalogue.js';
 import { signedMediaUrl } from './services/media/links.js';
 
 /**
@@ -19,6 +20,7 @@ export async function openContext(config, handed) {
     config,
     pool,
     db: createDatabase(pool),
+    catalogue: await openCatalogue(createDatabase(pool)),
     key: createSecretKey(config.secret, 'utf8'),
     now: () => new Date(),
     mailer: createMailer(config.mail),

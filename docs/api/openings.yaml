@@ -160,6 +160,7 @@ OpeningCard:
     pageId: { $ref: 'common.yaml#/Id' }
     page: { $ref: 'pages.yaml#/PageCard' }
     saved: { type: boolean }
+    fit: { $ref: 'finding.yaml#/Fit' }
     applicantCount: { type: integer, description: For members only. }
     publishedAt: { $ref: 'common.yaml#/OptionalTime' }
     createdAt: { $ref: 'common.yaml#/Time' }

@@ -1,5 +1,6 @@
 paths:
   /pages:
+    get: { $ref: 'finding.yaml#/findPages' }
     post:
       summary: Create a page, with you as its admin
       requestBody:

@@ -1,5 +1,5 @@
 import { CONTRACT_TYPES_BY_CATEGORY } from '../vocabulary/contracts.js';
-import { COUNTRIES } from '../vocabulary/countries.js';
+import { COUNTRIES, REGIONS } from '../vocabulary/countries.js';
 import { LEVELS } from '../vocabulary/levels.js';
 import { LICENCES_BY_CATEGORY } from '../vocabulary/licences.js';
 import { AGE_BANDS, FEET, GAMES, READINESS } from '../vocabulary/people.js';
@@ -54,3 +54,6 @@ export const BOARD_KINDS = ['opening', 'club'];
 /** A filter's values that apply to any of the chosen categories; all of them when none is chosen. */
 export const filterValues = (filter, categories) =>
   valuesFor(VALUES_BY_CATEGORY[filter], categories?.length ? categories : CATEGORIES);
+
+/** What a search may ask of a filter. A destination may also be a whole confederation. */
+export const acceptedValues = (filter) => (filter === 'movesTo' ? REGIONS : filterValues(filter));

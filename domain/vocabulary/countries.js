@@ -31,3 +31,9 @@ export const REGIONS = [...CONFEDERATIONS, ...COUNTRIES];
 export const countriesIn = (regions) => [
   ...new Set(regions.flatMap((region) => MEMBERS[region] ?? region)),
 ];
+
+const CONFEDERATION_OF = new Map(
+  CONFEDERATIONS.flatMap((code) => MEMBERS[code].map((country) => [country, code])),
+);
+
+export const confederationOf = (country) => CONFEDERATION_OF.get(country);

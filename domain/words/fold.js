@@ -42,6 +42,7 @@ const NOT_PLAIN = new RegExp(`[${[...PLAIN.keys()].join('')}]`, 'g');
 const UNSPACED = ['Han', 'Hiragana', 'Katakana', 'Hangul', 'Thai', 'Lao', 'Khmer', 'Myanmar']
   .map((script) => `\\p{scx=${script}}`)
   .join('');
+const STARTS_UNSPACED = new RegExp(`^[${UNSPACED}]`, 'u');
 
 // In a script without spaces each character is a word. Any part of a name is then a run of whole
 // words, a one-character surname included, which bigrams would miss, and no dictionary is needed.
@@ -75,4 +76,16 @@ export function fold(text) {
 export function wordsOf(text) {
   const folded = fold(text);
   return folded.match(NOT_ASCII.test(folded) ? WORD : ASCII_WORD) ?? [];
+}
+
+/** Whether a folded word is a character of a script that is written without spaces. */
+export const isUnspaced = (word) => STARTS_UNSPACED.test(word);
+
+/**
+ * The words that stored text is found by. An apostrophe may also part two words, as in
+ * "L'Hospitalet", so that spelling follows, after an empty word that keeps the two apart.
+ */
+export function storedWordsOf(text) {
+  const parted = text.replace(APOSTROPHES, ' ');
+  return parted === text ? wordsOf(text) : [...wordsOf(text), '', ...wordsOf(parted)];
 }

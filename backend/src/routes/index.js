@@ -6,6 +6,7 @@ import { accountRoutes } from './account.js';
 import { applicationRoutes } from './applications.js';
 import { authRoutes } from './auth.js';
 import { confirmationRoutes } from './confirmations.js';
+import { findingRoutes } from './finding.js';
 import { healthRoutes } from './health.js';
 import { mediaFileRoutes, uploadRoutes } from './media.js';
 import { notificationRoutes } from './notifications.js';
@@ -22,6 +23,7 @@ export const apiRoutes = (ctx) =>
     .use(mediaFileRoutes(ctx))
     // Everything below needs a session.
     .use(signedIn(ctx))
+    .use(findingRoutes(ctx))
     .use(accountRoutes(ctx))
     .use(profileRoutes(ctx))
     .use(privacyRoutes(ctx))

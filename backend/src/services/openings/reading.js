@@ -5,6 +5,7 @@ import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { newestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { countApplicants } from '../applications/applicants.js';
+import { actingProfile, withFit } from '../finding/ownFit.js';
 import { memberRoleOf, pageCards, pageShownTo, reachPage } from '../pages/reading.js';
 
 /** SQL: an opening is closed once its closing date has passed, before any job has marked it so. */
@@ -67,14 +68,15 @@ async function withApplicantCounts(ctx, viewer, cards) {
 
 export async function getOpening(ctx, viewer, id) {
   const opening = await reachOpening(ctx, viewer, id);
-  const [cards, ownApplications] = await Promise.all([
+  const [cards, profile, ownApplications] = await Promise.all([
     cardsOf(ctx, [opening]),
+    actingProfile(ctx, viewer),
     ctx.db.many(sql`
       SELECT applications.id, profile_id, status FROM applications JOIN profiles ON profiles.id = profile_id
       WHERE opening_id = ${id} AND account_id = ${viewer.accountId}`),
   ]);
   const [card] = opening.memberRole ? await withApplicantCounts(ctx, viewer, cards) : cards;
-  return { ...card, ownApplications };
+  return { ...withFit(card, profile), ownApplications };
 }
 
 /** A page's openings, with how many there are at each level. Outsiders get the open ones only. */

@@ -1,5 +1,6 @@
 import { newestFirst } from '../../db/paging.js';
 import { insert, sql } from '../../db/sql.js';
+import { actingProfile, withFit } from '../finding/ownFit.js';
 import { cardsOf, openingsShownTo, reachOpening } from './reading.js';
 
 export async function saveOpening(ctx, viewer, openingId) {
@@ -20,5 +21,6 @@ export async function listSavedOpenings(ctx, viewer, paging) {
     FROM saved_openings JOIN (${openingsShownTo(ctx, viewer)}) AS shown ON shown.id = opening_id
     WHERE account_id = ${viewer.accountId}`;
   const { rows, meta } = await newestFirst(ctx, saved, paging);
-  return { data: await cardsOf(ctx, rows), meta };
+  const [cards, profile] = await Promise.all([cardsOf(ctx, rows), actingProfile(ctx, viewer)]);
+  return { data: cards.map((card) => withFit(card, profile)), meta };
 }

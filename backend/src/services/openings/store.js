@@ -1,5 +1,6 @@
 import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
+import { relistOpening } from '../finding/relisting.js';
 import { lockPage } from '../pages/revise.js';
 
 /**
@@ -8,6 +9,8 @@ import { lockPage } from '../pages/revise.js';
  */
 export const writeOpening = (ctx, pageId, prepare) =>
   transaction(ctx, async (ctx) => {
-    await lockPage(ctx, pageId);
-    return ctx.db.one(sql`${await prepare(ctx)} RETURNING *`);
+    const page = await lockPage(ctx, pageId);
+    const opening = await ctx.db.one(sql`${await prepare(ctx)} RETURNING *`);
+    if (opening) await relistOpening(ctx, opening, page);
+    return opening;
   });

@@ -1,6 +1,7 @@
 import { found } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
+import { relistPage } from '../finding/relisting.js';
 
 /** Writes to a page or its openings take turns on this lock. */
 export const lockPage = async (ctx, id) =>
@@ -22,7 +23,7 @@ export const revisePage = (ctx, id, change) =>
     await change?.(ctx, before);
 
     const hasCheckedAdmin = hasMember(sql`role = 'admin' AND kyc_status = 'verified'`);
-    return ctx.db.one(sql`
+    const page = await ctx.db.one(sql`
       UPDATE pages SET
         active = ${hasMember(sql`true`)},
         verification_status = CASE
@@ -30,4 +31,6 @@ export const revisePage = (ctx, id, change) =>
           ELSE verification_status
         END
       WHERE id = ${id} RETURNING *`);
+    await relistPage(ctx, page);
+    return page;
   });

@@ -5,6 +5,7 @@ import { publicValues } from '@levelpitch/domain/visibility.js';
 import { transaction } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
 import { lockAccount } from '../accounts/store.js';
+import { relistProfile } from '../finding/relisting.js';
 import { findProfile } from './store.js';
 
 /**
@@ -33,5 +34,7 @@ export const reviseProfile = (ctx, id, change) =>
       updatedAt: looksTheSame ? after.updatedAt : ctx.now(),
     };
     await ctx.db.run(update('profiles', id, derived));
-    return { ...after, ...derived };
+    const revised = { ...after, ...derived };
+    await relistProfile(ctx, revised);
+    return revised;
   });

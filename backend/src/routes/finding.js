@@ -1,0 +1,45 @@
+import { acceptedValues, BOARD_KINDS, LISTS } from '@levelpitch/domain/finding/filters.js';
+import { MAX_LENGTH } from '@levelpitch/domain/limits.js';
+import { PAGE_TYPES } from '@levelpitch/domain/pages.js';
+import { Router } from 'express';
+import { findOnBoard } from '../services/finding/board.js';
+import { findPages } from '../services/finding/pages.js';
+import { findPeople } from '../services/finding/people.js';
+import { listQuery, optionalQuery, paged } from './answers.js';
+
+const TYPED = optionalQuery('q')
+  .isLength({ max: MAX_LENGTH.query })
+  .withMessage({ code: 'too_long', limit: MAX_LENGTH.query });
+
+const filterQuery = (filter) => listQuery(filter, acceptedValues(filter));
+
+const searchQuery = ({ filters, sorts }) => [
+  TYPED,
+  optionalQuery('literal').isBoolean().toBoolean(),
+  optionalQuery('sort').isIn(sorts),
+  ...filters.map(filterQuery),
+];
+
+export const findingRoutes = (ctx) =>
+  Router()
+    .get(
+      '/people',
+      paged(
+        ({ viewer, query }) => findPeople(ctx, viewer, query),
+        [...searchQuery(LISTS.people), optionalQuery('openingId').isUUID()],
+      ),
+    )
+    .get(
+      '/board',
+      paged(
+        ({ viewer, query }) => findOnBoard(ctx, viewer, query),
+        [...searchQuery(LISTS.board), optionalQuery('kind').isIn(BOARD_KINDS)],
+      ),
+    )
+    .get(
+      '/pages',
+      paged(
+        ({ viewer, query }) => findPages(ctx, viewer, query),
+        [TYPED, filterQuery('verified'), listQuery('type', PAGE_TYPES)],
+      ),
+    );

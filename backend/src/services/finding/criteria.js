@@ -1,0 +1,26 @@
+import { LISTS } from '@levelpitch/domain/finding/filters.js';
+import { isStartOf } from '@levelpitch/domain/words/match.js';
+import { readQuery } from '@levelpitch/domain/words/query.js';
+
+/** `readQuery` on a search's `q`, with `filters`: those that it chose and those understood. */
+export function readSearch({ table, scope, list, language }, { q = '', literal, ...chosen }) {
+  const isName = (words) =>
+    scope.countShared(table.withWords(table.shape.names, words, isStartOf)) > 0;
+  const reading =
+    literal || !q
+      ? { understood: {}, text: q.trim(), suggestions: [] }
+      : readQuery(q, { language, list, isName });
+
+  const filters = LISTS[list].filters
+    .map((filter) => [filter, [chosen, reading.understood].flatMap((from) => from[filter] ?? [])])
+    .filter(([, values]) => values.length > 0)
+    .map(([filter, values]) => [filter, [...new Set(values)]]);
+  return { ...reading, filters: Object.fromEntries(filters) };
+}
+
+/** The search that asks for exactly this text and these filters. */
+export function writeSearch(view, { text, filters }) {
+  if (!text) return filters;
+  const staysText = readSearch(view, { q: text }).text === text;
+  return { q: text, ...(!staysText && { literal: true }), ...filters };
+}
