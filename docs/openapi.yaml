@@ -26,6 +26,36 @@ paths:
     $ref: api/accounts.yaml#/paths/~1account~1email~1confirm
   /account/email/resend:
     $ref: api/accounts.yaml#/paths/~1account~1email~1resend
+  /account/kyc:
+    $ref: api/identity.yaml#/paths/~1account~1kyc
+  /admin/accounts:
+    $ref: api/moderation.yaml#/paths/~1admin~1accounts
+  /admin/accounts/{id}/restoration:
+    $ref: api/moderation.yaml#/paths/~1admin~1accounts~1%7Bid%7D~1restoration
+  /admin/accounts/{id}/suspension:
+    $ref: api/moderation.yaml#/paths/~1admin~1accounts~1%7Bid%7D~1suspension
+  /admin/audit:
+    $ref: api/moderation.yaml#/paths/~1admin~1audit
+  /admin/identity-results:
+    $ref: api/moderation.yaml#/paths/~1admin~1identity-results
+  /admin/identity-results/{id}/review:
+    $ref: api/moderation.yaml#/paths/~1admin~1identity-results~1%7Bid%7D~1review
+  /admin/overview:
+    $ref: api/moderation.yaml#/paths/~1admin~1overview
+  /admin/page-requests:
+    $ref: api/moderation.yaml#/paths/~1admin~1page-requests
+  /admin/pages:
+    $ref: api/moderation.yaml#/paths/~1admin~1pages
+  /admin/pages/{id}/decision:
+    $ref: api/moderation.yaml#/paths/~1admin~1pages~1%7Bid%7D~1decision
+  /admin/pages/{id}/withdrawal:
+    $ref: api/moderation.yaml#/paths/~1admin~1pages~1%7Bid%7D~1withdrawal
+  /admin/reports:
+    $ref: api/moderation.yaml#/paths/~1admin~1reports
+  /admin/reports/{id}/decision:
+    $ref: api/moderation.yaml#/paths/~1admin~1reports~1%7Bid%7D~1decision
+  /admin/reports/{id}/restoration:
+    $ref: api/moderation.yaml#/paths/~1admin~1reports~1%7Bid%7D~1restoration
   /applications:
     $ref: api/applications.yaml#/paths/~1applications
   /applications/{id}:
@@ -52,6 +82,8 @@ paths:
     $ref: api/finding.yaml#/paths/~1board
   /healthz:
     $ref: api/accounts.yaml#/paths/~1healthz
+  /kyc/callback:
+    $ref: api/identity.yaml#/paths/~1kyc~1callback
   /media:
     $ref: api/media.yaml#/paths/~1media
   /media/{id}:
@@ -76,6 +108,8 @@ paths:
     $ref: api/confirmations.yaml#/paths/~1pages~1%7Bid%7D~1confirmations~1%7BrequestId%7D
   /pages/{id}/openings:
     $ref: api/openings.yaml#/paths/~1pages~1%7Bid%7D~1openings
+  /pages/{id}/verification:
+    $ref: api/verification.yaml#/paths/~1pages~1%7Bid%7D~1verification
   /people:
     $ref: api/finding.yaml#/paths/~1people
   /profiles:
@@ -96,6 +130,8 @@ paths:
     $ref: api/privacy.yaml#/paths/~1profiles~1%7Bid%7D~1preview
   /profiles/{id}/unlocks:
     $ref: api/privacy.yaml#/paths/~1profiles~1%7Bid%7D~1unlocks
+  /reports:
+    $ref: api/moderation.yaml#/paths/~1reports
   /saved-openings:
     $ref: api/openings.yaml#/paths/~1saved-openings
   /saved-openings/{id}:

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from './time.js';
+import { DAY, HOUR, MINUTE } from './time.js';
 
 const KB = 1024;
 const MB = 1024 * KB;
@@ -27,6 +27,7 @@ export const MAX_COUNT = {
 
 export const MAX_JSON_BYTES = 256 * KB;
 export const MAX_AMOUNT = 100_000_000_000;
+export const MIN_ACCOUNT_QUERY = 3;
 export const PHOTO = { maxBytes: 20 * MB, maxPixels: 50_000_000, side: 1024 };
 export const PAGE_SIZE = { usual: 20, max: 100 };
 
@@ -39,5 +40,7 @@ export const RATES = {
   failedSignIns: { limit: 10, window: 15 * MINUTE },
   codesSent: { limit: 5, window: HOUR },
   signUps: { limit: 100, window: HOUR },
+  pageRequests: { limit: 20, window: DAY },
+  reports: { limit: 100, window: DAY },
   requests: { limit: 1200, window: MINUTE },
 };

@@ -1,4 +1,6 @@
 const application = ({ subjectId }) => `/applications/${subjectId}`;
+const identity = () => '/verification';
+const pageVerification = ({ actorId }) => `/pages/${actorId}/verification`;
 
 /** Each kind of notification: the screen that it leads to, and whether it is also e-mailed. */
 export const NOTIFICATIONS = {
@@ -9,6 +11,17 @@ export const NOTIFICATIONS = {
   },
   confirmation_confirmed: { path: ({ actorId }) => `/profiles/${actorId}` },
   confirmation_declined: { path: ({ actorId }) => `/profiles/${actorId}/edit` },
+  identity_verified: { path: identity },
+  identity_rejected: { path: identity },
+  page_verified: { path: pageVerification, mailed: true },
+  page_rejected: { path: pageVerification, mailed: true },
+  page_unverified: { path: pageVerification, mailed: true },
+  profile_removed: { path: ({ actorId }) => `/profiles/${actorId}/edit`, mailed: true },
+  page_removed: { path: ({ actorId }) => `/pages/${actorId}`, mailed: true },
+  opening_removed: { path: ({ actorId }) => `/pages/${actorId}`, mailed: true },
+  application_removed: { path: () => '/applications', mailed: true },
+  report_upheld: { path: () => '/notifications' },
+  report_dismissed: { path: () => '/notifications' },
   application_received: { path: application },
   application_withdrawn: { path: application },
   application_viewed: { path: application, mailed: true },

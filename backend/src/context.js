@@ -1,4 +1,5 @@
 import { createSecretKey } from 'node:crypto';
+import { createIdentityClient } from './adapters/identity.js';
 import { createMailer } from './adapters/mail.js';
 import { createMediaFiles } from './adapters/mediaFiles.js';
 import { createPasswordHasher } from './adapters/passwords.js';
@@ -23,6 +24,7 @@ export async function openContext(config, handed) {
     catalogue: await openCatalogue(createDatabase(pool)),
     key: createSecretKey(config.secret, 'utf8'),
     now: () => new Date(),
+    identity: createIdentityClient(config),
     mailer: createMailer(config.mail),
     mediaFiles: await createMediaFiles(config.mediaDir),
     passwords: createPasswordHasher(),

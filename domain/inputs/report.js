@@ -3,6 +3,7 @@ import { MAX_LENGTH } from '../limits.js';
 import { id, note, paragraphs } from './fields.js';
 
 export const REPORT_TARGETS = ['profile', 'page', 'opening'];
+export const REPORT_STATUSES = ['open', 'resolved'];
 
 /** The reasons that the app offers. Other clients may give theirs in words. */
 export const REPORT_REASONS = [

@@ -9,6 +9,7 @@ import { sql } from '@levelpitch/backend/src/db/sql.js';
 import { startServer } from '@levelpitch/backend/src/server.js';
 import getPort from 'get-port';
 import { dropDatabase, ensureDatabase } from '../../dev/databases.js';
+import { startIdentityProvider } from '../../dev/identity/index.js';
 import { startMailbox } from '../../dev/mailbox.js';
 import { castOf } from './cast.js';
 import { createClient } from './client.js';
@@ -32,6 +33,7 @@ export async function startWorld(settings = {}) {
   const databaseUrl = await ensureDatabase(database);
   const port = await getPort({ host: '127.0.0.1' });
   const origin = `http://127.0.0.1:${port}`;
+  const identity = await startIdentityProvider({ redirectUri: `${origin}/api/kyc/callback` });
 
   const config = readConfig({
     DATABASE_URL: databaseUrl,
@@ -40,10 +42,7 @@ export async function startWorld(settings = {}) {
     PORT: String(port),
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'Levelpitch <hello@levelpitch.test>',
-    KYC_ISSUER: origin,
-    KYC_CLIENT_ID: 'levelpitch',
-    KYC_CLIENT_SECRET: randomUUID(),
-    KYC_ASSURANCE_LEVELS: 'substantial,high',
+    ...identity.settings,
     MEDIA_DIR: mediaDir,
     ...settings,
   });
@@ -73,6 +72,7 @@ export async function startWorld(settings = {}) {
       await close();
       await Promise.all([
         mailbox.close(),
+        identity.close(),
         dropDatabase(database),
         rm(mediaDir, { recursive: true }),
       ]);

@@ -1,4 +1,5 @@
 import { mailCode } from '../services/accounts/codes.js';
+import { mailPageRequest, mailStanding } from '../services/moderation/mailing.js';
 import { mailNotification } from '../services/notifications/mailing.js';
 import { closeExpiredOpenings } from '../services/openings/closing.js';
 import { sweep } from './sweep.js';
@@ -8,6 +9,8 @@ export const TASKS = {
   closeExpiredOpenings,
   mailCode,
   mailNotification,
+  mailPageRequest,
+  mailStanding,
   removeMediaFile: (ctx, { id }) => ctx.mediaFiles.remove(id),
   sweep,
 };

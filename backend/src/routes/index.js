@@ -8,28 +8,35 @@ import { authRoutes } from './auth.js';
 import { confirmationRoutes } from './confirmations.js';
 import { findingRoutes } from './finding.js';
 import { healthRoutes } from './health.js';
+import { identityCallbackRoutes, identityRoutes } from './identity.js';
 import { mediaFileRoutes, uploadRoutes } from './media.js';
+import { moderationRoutes } from './moderation.js';
 import { notificationRoutes } from './notifications.js';
 import { openingRoutes } from './openings.js';
 import { pageRoutes } from './pages.js';
 import { privacyRoutes } from './privacy.js';
 import { profileRoutes } from './profiles.js';
+import { verificationRoutes } from './verification.js';
 
 export const apiRoutes = (ctx) =>
   Router()
     .use(neverCached, json({ limit: MAX_JSON_BYTES }))
     .use(healthRoutes(ctx))
     .use(authRoutes(ctx))
+    .use(identityCallbackRoutes(ctx))
     .use(mediaFileRoutes(ctx))
     // Everything below needs a session.
     .use(signedIn(ctx))
     .use(findingRoutes(ctx))
     .use(accountRoutes(ctx))
+    .use(identityRoutes(ctx))
     .use(profileRoutes(ctx))
     .use(privacyRoutes(ctx))
     .use(confirmationRoutes(ctx))
     .use(pageRoutes(ctx))
+    .use(verificationRoutes(ctx))
     .use(openingRoutes(ctx))
     .use(applicationRoutes(ctx))
     .use(notificationRoutes(ctx))
+    .use(moderationRoutes(ctx))
     .use(uploadRoutes(ctx));

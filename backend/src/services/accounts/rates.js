@@ -8,6 +8,8 @@ const REFUSAL_OF = {
   failedSignIns: 'too_many_sign_ins',
   codesSent: 'too_many_codes',
   signUps: 'too_many_sign_ups',
+  pageRequests: 'too_many_today',
+  reports: 'too_many_today',
 };
 
 /** One of `RATES`, for whoever `subject` names. It is counted in PostgreSQL, for all processes. */

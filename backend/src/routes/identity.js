@@ -1,0 +1,22 @@
+import { Router } from 'express';
+import { finishCheck, startCheck } from '../services/identity/checks.js';
+import { ok } from './answers.js';
+
+export const identityRoutes = (ctx) =>
+  Router()
+    .post(
+      '/account/kyc',
+      ok(({ viewer }) => startCheck(ctx, viewer)),
+    )
+    .get(
+      '/account/kyc',
+      ok(({ viewer }) => ({ kycStatus: viewer.kycStatus })),
+    );
+
+/** A browser arrives here with no session, and is led back to the app whatever happens. */
+export const identityCallbackRoutes = (ctx) =>
+  Router().get('/kyc/callback', async (req, res) => {
+    const { searchParams } = new URL(req.originalUrl, ctx.config.publicUrl);
+    await finishCheck(ctx, searchParams).catch((error) => ctx.log.error(error.stack));
+    res.redirect(`${ctx.config.appUrl}/verification`);
+  });

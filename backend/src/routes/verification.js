@@ -1,0 +1,14 @@
+import { Router } from 'express';
+import { getVerification, requestVerification } from '../services/pages/verification.js';
+import { ok } from './answers.js';
+
+export const verificationRoutes = (ctx) =>
+  Router()
+    .post(
+      '/pages/:id/verification',
+      ok(({ viewer, params, body }) => requestVerification(ctx, viewer, params.id, body)),
+    )
+    .get(
+      '/pages/:id/verification',
+      ok(({ viewer, params }) => getVerification(ctx, viewer, params.id)),
+    );

@@ -1,0 +1,87 @@
+import { randomBytes } from 'node:crypto';
+import { Refusal } from '@levelpitch/domain/refusals.js';
+import { HOUR, later } from '@levelpitch/domain/time.js';
+import { transaction } from '../../db/database.js';
+import { insert, sql } from '../../db/sql.js';
+import { digest } from '../../digest.js';
+import { changeStanding } from '../accounts/standing.js';
+import { lockAccount } from '../accounts/store.js';
+import { requireConfirmedEmail } from '../accounts/viewer.js';
+import { notify } from '../notifications/notify.js';
+import { verdictOn } from './verdict.js';
+
+const LIFETIME = HOUR;
+const STATE_BYTES = 32;
+
+/** Derived from the state with the server's key, so the database holds none of them. */
+const secretsOf = (ctx, state) => ({
+  state,
+  nonce: digest(ctx, 'identity nonce', state),
+  verifier: digest(ctx, 'identity verifier', state),
+});
+
+const stateDigest = (ctx, state) => digest(ctx, 'identity state', state);
+
+/** Logs the kind of fault alone: the rest of such an error can hold a person's claims. */
+const warn = (ctx) => (fault) => {
+  const code = fault.error ?? fault.code ?? fault.cause?.code;
+  ctx.log.warn(`Identity provider: ${fault.message} ${JSON.stringify(code ?? fault.name)}`);
+};
+
+function requireUnchecked({ kycStatus }) {
+  if (kycStatus === 'verified') throw new Refusal('already_verified');
+}
+
+export async function startCheck(ctx, viewer) {
+  requireConfirmedEmail(viewer);
+  requireUnchecked(viewer);
+
+  const state = randomBytes(STATE_BYTES).toString('base64url');
+  const url = await ctx.identity.begin(secretsOf(ctx, state), viewer.language).catch(warn(ctx));
+  if (!url) throw new Refusal('identity_unavailable');
+
+  await transaction(ctx, async (ctx) => {
+    // An earlier check may have passed while the provider was answering.
+    requireUnchecked(await lockAccount(ctx, viewer.accountId));
+    await ctx.db.run(sql`
+      INSERT INTO identity_checks
+      VALUES (${viewer.accountId}, ${stateDigest(ctx, state)}, ${later(ctx.now(), LIFETIME)})
+      ON CONFLICT (account_id)
+      DO UPDATE SET state_digest = excluded.state_digest, expires_at = excluded.expires_at`);
+    await changeStanding(ctx, viewer.accountId, { kycStatus: 'pending' });
+  });
+  return { url };
+}
+
+async function keepResult(ctx, accountId, answer) {
+  const now = ctx.now();
+  const { assuranceLevels } = ctx.config.identity;
+  const { outcome, checkedName = null } = verdictOn(answer, assuranceLevels, now);
+  const passed = outcome === 'passed';
+  const kycStatus = passed ? 'verified' : 'rejected';
+  const subjectDigest = passed ? digest(ctx, 'identity subject', answer.subject) : null;
+
+  await ctx.db.run(
+    insert('identity_results', { accountId, outcome, subjectDigest, createdAt: now }),
+  );
+  await changeStanding(ctx, accountId, { kycStatus, checkedName });
+  await notify(ctx, { kind: `identity_${kycStatus}`, accountId });
+}
+
+/** Takes the provider's callback. Anything but the result of a live check changes nothing. */
+export async function finishCheck(ctx, parameters) {
+  const state = parameters.get('state');
+  const live = sql`
+    identity_checks WHERE state_digest = ${stateDigest(ctx, state)} AND expires_at > ${ctx.now()}`;
+  const check = await ctx.db.one(sql`SELECT account_id FROM ${live}`);
+  if (!check) return;
+
+  const answer = await ctx.identity.finish(secretsOf(ctx, state), parameters).catch(warn(ctx));
+  if (!answer) return;
+
+  await transaction(ctx, async (ctx) => {
+    await lockAccount(ctx, check.accountId);
+    const isFirst = await ctx.db.one(sql`DELETE FROM ${live} RETURNING account_id`);
+    if (isFirst) await keepResult(ctx, check.accountId, answer);
+  });
+}

@@ -1,0 +1,31 @@
+import { accountSearchInput } from '@levelpitch/domain/inputs/moderation.js';
+import { accept } from '@levelpitch/domain/refusals.js';
+import { newestFirst } from '../../db/paging.js';
+import { sql } from '../../db/sql.js';
+
+/** SQL: the e-mails of the other accounts whose check the same person passed. */
+export const sameIdentityAs = (accountId) => sql`
+  SELECT twin.email FROM identity_results AS own
+  JOIN identity_results AS other USING (subject_digest)
+  JOIN accounts AS twin ON twin.id = other.account_id
+  WHERE own.account_id = ${accountId} AND other.account_id <> own.account_id
+  ORDER BY twin.email`;
+
+/** Accounts by id, as the desk shows them. Nothing here leads to a profile. */
+export async function accountCards(ctx, ids) {
+  const cards = await ctx.db.many(sql`
+    SELECT id, email, email_verified, kyc_status, checked_name, moderator, suspended,
+      ARRAY(${sameIdentityAs(sql`accounts.id`)}) AS same_identity_as
+    FROM accounts WHERE id = ANY(${ids})`);
+  return new Map(cards.map((card) => [card.id, card]));
+}
+
+/** By the start of an address only: who has an account at all is not there to be browsed. */
+export async function searchAccounts(ctx, query) {
+  const { q } = accept(accountSearchInput, query);
+  const matches = sql`SELECT id, created_at AS sort_at FROM accounts WHERE starts_with(email, ${q})`;
+  const { rows, meta } = await newestFirst(ctx, matches, query);
+  const ids = rows.map(({ id }) => id);
+  const cards = await accountCards(ctx, ids);
+  return { data: ids.map((id) => cards.get(id)), meta };
+}

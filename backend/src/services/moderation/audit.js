@@ -1,0 +1,39 @@
+import { newestFirst } from '../../db/paging.js';
+import { insert, sql } from '../../db/sql.js';
+import { partiesOf } from '../parties.js';
+
+const ANYONE = { accountId: null, actorId: null, isVerifiedPage: false };
+
+/** Profiles and pages as anyone sees them, whatever the moderator's own page has unlocked. */
+export const publicParties = (ctx, ids) => partiesOf(ctx, ANYONE, ids);
+
+/** Call it in the decision's own transaction. `moderator` is null for the operator's command. */
+export async function audit(ctx, moderator, action, { accountId, actorId, note }) {
+  const moderatorId = moderator?.accountId;
+  const entry = { moderatorId, action, accountId, actorId, note, createdAt: ctx.now() };
+  const { id } = await ctx.db.one(sql`${insert('audit_log', entry)} RETURNING id`);
+  return id;
+}
+
+export async function listAudit(ctx, paging) {
+  const entries = sql`
+    SELECT *, created_at AS sort_at,
+      (SELECT email FROM accounts WHERE id = moderator_id) AS moderator_email,
+      (SELECT email FROM accounts WHERE id = account_id) AS account_email
+    FROM audit_log`;
+  const { rows, meta } = await newestFirst(ctx, entries, paging);
+  const parties = await publicParties(
+    ctx,
+    rows.flatMap(({ actorId }) => actorId ?? []),
+  );
+  const data = rows.map((row) => ({
+    id: row.id,
+    action: row.action,
+    moderatorEmail: row.moderatorEmail,
+    accountEmail: row.accountEmail,
+    party: parties.get(row.actorId) ?? null,
+    note: row.note,
+    createdAt: row.createdAt,
+  }));
+  return { data, meta };
+}

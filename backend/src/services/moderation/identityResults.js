@@ -1,0 +1,48 @@
+import { found, Refusal } from '@levelpitch/domain/refusals.js';
+import { transaction } from '../../db/database.js';
+import { newestFirst } from '../../db/paging.js';
+import { sql, update } from '../../db/sql.js';
+import { accountCards, sameIdentityAs } from './accounts.js';
+import { audit } from './audit.js';
+
+const resultsWhere = (condition) => sql`
+  SELECT *, created_at AS sort_at FROM identity_results WHERE ${condition}`;
+
+const IS_SHARED = sql`
+  outcome = 'passed' AND EXISTS (${sameIdentityAs(sql`identity_results.account_id`)})`;
+
+/** SQL for each list. `shared` holds the open passes of people who passed for another account too. */
+export const IDENTITY_RESULTS = {
+  open: resultsWhere(sql`status = 'open'`),
+  shared: resultsWhere(sql`status = 'open' AND ${IS_SHARED}`),
+  resolved: resultsWhere(sql`status = 'resolved'`),
+};
+
+export async function listIdentityResults(ctx, { status = 'open', ...paging }) {
+  const { rows, meta } = await newestFirst(ctx, IDENTITY_RESULTS[status], paging);
+  const accounts = await accountCards(
+    ctx,
+    rows.map(({ accountId }) => accountId),
+  );
+  const data = rows.map((row) => ({
+    id: row.id,
+    outcome: row.outcome,
+    status: row.status,
+    account: accounts.get(row.accountId),
+    createdAt: row.createdAt,
+  }));
+  return { data, meta };
+}
+
+/** Takes a result out of the queue. What it said stands: only the provider decides that. */
+export const reviewIdentityResult = (ctx, viewer, id) =>
+  transaction(ctx, async (ctx) => {
+    const { accountId, status } = found(
+      await ctx.db.one(sql`SELECT * FROM identity_results WHERE id = ${id} FOR UPDATE`),
+    );
+    if (accountId === viewer.accountId) throw new Refusal('own_case');
+    if (status !== 'open') throw new Refusal('already_decided');
+
+    await ctx.db.run(update('identity_results', id, { status: 'resolved' }));
+    await audit(ctx, viewer, 'identity_reviewed', { accountId });
+  });

@@ -1,0 +1,53 @@
+import { pageSearchInput } from '@levelpitch/domain/inputs/moderation.js';
+import { accept } from '@levelpitch/domain/refusals.js';
+import { newestFirst } from '../../db/paging.js';
+import { sql } from '../../db/sql.js';
+import { pageCard } from '../pages/reading.js';
+import { PAGES_WITH_VERIFICATION, verificationOf } from '../pages/verification.js';
+import { accountCards } from './accounts.js';
+
+const ACCENTS = '[\u0300-\u036f]';
+
+const plain = (text) => sql`lower(regexp_replace(normalize(${text}, NFKD), ${ACCENTS}, '', 'g'))`;
+
+export const WAITING_PAGES = sql`${PAGES_WITH_VERIFICATION} WHERE verification_status = 'pending'`;
+
+export const wholePage = (ctx, page) => ({
+  ...pageCard(ctx, page),
+  about: page.about,
+  website: page.website,
+});
+
+async function list(ctx, pages, paging) {
+  const { rows, meta } = await newestFirst(ctx, pages, paging);
+  const members = await ctx.db.many(sql`
+    SELECT * FROM page_members WHERE page_id = ANY(${rows.map(({ id }) => id)})
+    ORDER BY role, account_id`);
+  const accounts = await accountCards(
+    ctx,
+    members.map(({ accountId }) => accountId),
+  );
+
+  const data = rows.map((page) => ({
+    ...wholePage(ctx, page),
+    requestId: page.requestId,
+    verification: verificationOf(page),
+    members: members
+      .filter(({ pageId }) => pageId === page.id)
+      .map(({ accountId, role }) => ({
+        role,
+        asked: accountId === page.requesterId,
+        account: accounts.get(accountId),
+      })),
+  }));
+  return { data, meta };
+}
+
+export const listPageRequests = (ctx, paging) => list(ctx, WAITING_PAGES, paging);
+
+/** Every page, listed or not, by a part of its name or by its id. */
+export function searchPages(ctx, query) {
+  const { q } = accept(pageSearchInput, query);
+  const matches = sql`strpos(${plain(sql`name`)}, ${plain(q)}) > 0 OR pages.id::text = ${q}`;
+  return list(ctx, sql`${PAGES_WITH_VERIFICATION} WHERE ${matches}`, query);
+}

@@ -1,0 +1,76 @@
+import { reportInput } from '@levelpitch/domain/inputs/report.js';
+import { accept } from '@levelpitch/domain/refusals.js';
+import { transaction } from '../../db/database.js';
+import { newestFirst } from '../../db/paging.js';
+import { insert, sql } from '../../db/sql.js';
+import { allowance } from '../accounts/rates.js';
+import { lockAccount } from '../accounts/store.js';
+import { publicParties } from './audit.js';
+import { TARGETS } from './targets.js';
+
+export async function fileReport(ctx, viewer, input) {
+  const report = accept(reportInput, input);
+  const { reach, author } = TARGETS[report.targetType];
+  const authorId = (await reach(ctx, viewer, report.targetId))[author];
+  const reporterId = viewer.accountId;
+
+  return transaction(ctx, async (ctx) => {
+    await lockAccount(ctx, reporterId);
+    const filed = await ctx.db.one(sql`
+      SELECT id, status FROM reports
+      WHERE status = 'open' AND reporter_id = ${reporterId} AND target_id = ${report.targetId}
+        AND reason = ${report.reason} AND details IS NOT DISTINCT FROM ${report.details}`);
+    if (filed) return filed;
+
+    await allowance(ctx, 'reports', reporterId).spend();
+    const row = { ...report, authorId, reporterId, createdAt: ctx.now() };
+    return ctx.db.one(sql`${insert('reports', row)} RETURNING id, status`);
+  });
+}
+
+export const reportsThatAre = (status) => sql`
+  SELECT *, coalesce(resolved_at, created_at) AS sort_at,
+    EXISTS (SELECT FROM report_suspensions WHERE report_id = reports.id) AS restorable
+  FROM reports WHERE status = ${status}`;
+
+/** What the reports are about as it stands now, by id. Whatever has gone since is left out. */
+export async function reportedContent(ctx, reports) {
+  const content = new Map();
+  for (const type of new Set(reports.map(({ targetType }) => targetType))) {
+    const { rows, show } = TARGETS[type];
+    const ids = reports.map(({ targetId }) => targetId);
+    for (const row of await ctx.db.many(sql`${rows} WHERE id = ANY(${ids})`)) {
+      const { title = null, photoUrl = null, texts } = show(ctx, row);
+      content.set(row.id, { title, photoUrl, texts: texts.filter(Boolean) });
+    }
+  }
+  return content;
+}
+
+/** Who reported is kept from the desk: the content is judged, not the reporter. */
+export async function listReports(ctx, { status = 'open', ...paging }) {
+  const { rows, meta } = await newestFirst(ctx, reportsThatAre(status), paging);
+  const [content, authors] = await Promise.all([
+    reportedContent(ctx, rows),
+    publicParties(
+      ctx,
+      rows.map(({ authorId }) => authorId),
+    ),
+  ]);
+  const data = rows.map((row) => ({
+    id: row.id,
+    targetType: row.targetType,
+    targetId: row.targetId,
+    reason: row.reason,
+    details: row.details,
+    status: row.status,
+    author: authors.get(row.authorId),
+    content: (!row.removed && content.get(row.targetId)) || null,
+    removed: row.removed,
+    suspended: row.suspended,
+    restorable: row.restorable,
+    createdAt: row.createdAt,
+    resolvedAt: row.resolvedAt,
+  }));
+  return { data, meta };
+}

@@ -1,0 +1,42 @@
+import { noteInput, reasonInput } from '@levelpitch/domain/inputs/moderation.js';
+import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
+import { transaction } from '../../db/database.js';
+import { sql } from '../../db/sql.js';
+import { enqueue } from '../../jobs/queue.js';
+import { endAllSessions } from '../accounts/sessions.js';
+import { changeStanding } from '../accounts/standing.js';
+import { lockAccount } from '../accounts/store.js';
+import { audit } from './audit.js';
+
+export async function shutOut(ctx, accountId, auditId) {
+  await changeStanding(ctx, accountId, { suspended: true });
+  await endAllSessions(ctx, accountId);
+  await enqueue(ctx, 'mailStanding', { accountId, auditId, change: 'suspended' });
+}
+
+export async function letBackIn(ctx, accountId, auditId) {
+  await changeStanding(ctx, accountId, { suspended: false });
+  await ctx.db.run(sql`DELETE FROM report_suspensions WHERE account_id = ${accountId}`);
+  await enqueue(ctx, 'mailStanding', { accountId, auditId, change: 'restored' });
+}
+
+export async function suspendAccount(ctx, viewer, accountId, input) {
+  const { note } = accept(reasonInput, input);
+  if (accountId === viewer.accountId) throw new Refusal('own_case');
+
+  await transaction(ctx, async (ctx) => {
+    if (found(await lockAccount(ctx, accountId)).suspended) throw new Refusal('already_decided');
+    const auditId = await audit(ctx, viewer, 'account_suspended', { accountId, note });
+    await shutOut(ctx, accountId, auditId);
+  });
+}
+
+export async function restoreAccount(ctx, viewer, accountId, input) {
+  const { note } = accept(noteInput, input);
+
+  await transaction(ctx, async (ctx) => {
+    if (!found(await lockAccount(ctx, accountId)).suspended) throw new Refusal('already_decided');
+    const auditId = await audit(ctx, viewer, 'account_restored', { accountId, note });
+    await letBackIn(ctx, accountId, auditId);
+  });
+}

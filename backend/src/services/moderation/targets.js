@@ -1,0 +1,58 @@
+import { visibleProfile } from '@levelpitch/domain/visibility.js';
+import { sql } from '../../db/sql.js';
+import { reachOpening } from '../openings/reading.js';
+import { reachPage } from '../pages/reading.js';
+import { reachProfile } from '../profiles/reading.js';
+import { WHOLE_PROFILE } from '../profiles/store.js';
+import { wholePage } from './pages.js';
+import { clearPage, clearProfile, deleteOpening } from './removal.js';
+
+const oneLine = (...parts) => parts.filter(Boolean).join(' · ');
+
+/**
+ * Everything that can be reported, under its name in `REPORT_TARGETS`.
+ * - `reach(ctx, viewer, id)` gives it if the reporter may see it, and `author` names the property
+ *   that holds the profile or page behind it.
+ * - `rows` selects it, and `show(ctx, row)` gives what the desk may read: `{ title?, texts, photoUrl? }`.
+ * - `remove(ctx, id)` destroys it, and may give details for the author's `<name>_removed` notice.
+ */
+export const TARGETS = {
+  profile: {
+    reach: reachProfile,
+    author: 'id',
+    rows: sql`SELECT ${WHOLE_PROFILE} FROM profiles`,
+    show(ctx, stored) {
+      const view = visibleProfile(stored, 'verified_page', ctx);
+      return {
+        title: oneLine(view.alias, view.realName),
+        photoUrl: view.photoUrl,
+        texts: [
+          view.area,
+          view.bio,
+          ...view.experience.map(({ title, organization }) => oneLine(title, organization)),
+          ...view.highlights.map(({ title, url }) => oneLine(title, url)),
+        ],
+      };
+    },
+    remove: clearProfile,
+  },
+
+  page: {
+    reach: reachPage,
+    author: 'id',
+    rows: sql`SELECT * FROM pages`,
+    show(ctx, stored) {
+      const { name, photoUrl, city, about, website } = wholePage(ctx, stored);
+      return { title: name, photoUrl, texts: [city, about, website] };
+    },
+    remove: clearPage,
+  },
+
+  opening: {
+    reach: reachOpening,
+    author: 'pageId',
+    rows: sql`SELECT * FROM openings`,
+    show: (_ctx, { title, city, description }) => ({ title, texts: [city, description] }),
+    remove: deleteOpening,
+  },
+};
