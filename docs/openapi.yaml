@@ -136,3 +136,9 @@ paths:
     $ref: api/openings.yaml#/paths/~1saved-openings
   /saved-openings/{id}:
     $ref: api/openings.yaml#/paths/~1saved-openings~1%7Bid%7D
+  /saved-searches:
+    $ref: api/saved-searches.yaml#/paths/~1saved-searches
+  /saved-searches/{id}:
+    $ref: api/saved-searches.yaml#/paths/~1saved-searches~1%7Bid%7D
+  /unsubscribe:
+    $ref: api/saved-searches.yaml#/paths/~1unsubscribe

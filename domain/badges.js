@@ -15,13 +15,18 @@ export const isVerified = (profile, account) =>
   account.kycStatus === 'verified' &&
   matchesCheckedName(profile.realName, account.checkedName);
 
-/** Whether a club confirmed a spell at or above the claimed level that is current or recent. */
-export function isClubConfirmed({ level, experience }, now) {
+/** A spell that ended before this day no longer confirms a level. */
+export function oldestCountingDay(now) {
   const since = new Date(now);
   since.setUTCFullYear(since.getUTCFullYear() - CONFIRMATION_YEARS);
+  return since.toISOString().slice(0, 10);
+}
+
+/** Whether a club confirmed a spell at or above the claimed level that is current or recent. */
+export function isClubConfirmed({ level, experience }, now) {
   const counts = (spell) =>
     spell.confirmation === 'confirmed' &&
     levelsAbove(spell.level, level) >= 0 &&
-    (!spell.toDate || spell.toDate >= since.toISOString().slice(0, 10));
+    (!spell.toDate || spell.toDate >= oldestCountingDay(now));
   return level !== null && experience.some(counts);
 }

@@ -22,6 +22,8 @@ export const NOTIFICATIONS = {
   application_removed: { path: () => '/applications', mailed: true },
   report_upheld: { path: () => '/notifications' },
   report_dismissed: { path: () => '/notifications' },
+  saved_search_matches: { path: ({ subjectId }) => `/saved-searches/${subjectId}` },
+  readiness_check: { path: ({ actorId }) => `/profiles/${actorId}`, mailed: true },
   application_received: { path: application },
   application_withdrawn: { path: application },
   application_viewed: { path: application, mailed: true },

@@ -1,22 +1,35 @@
 import { mailCode } from '../services/accounts/codes.js';
 import { mailPageRequest, mailStanding } from '../services/moderation/mailing.js';
+import { checkReadiness, lapseConfirmations } from '../services/alerts/ageing.js';
+import { mailMatches, planDailyMail } from '../services/alerts/dailyMail.js';
+import { planAlerts, sendAlerts } from '../services/alerts/telling.js';
 import { mailNotification } from '../services/notifications/mailing.js';
 import { closeExpiredOpenings } from '../services/openings/closing.js';
 import { sweep } from './sweep.js';
 
 /** Each task is called with the context and its payload, and is retried if it throws. */
 export const TASKS = {
+  checkReadiness,
   closeExpiredOpenings,
+  lapseConfirmations,
   mailCode,
+  mailMatches,
   mailNotification,
   mailPageRequest,
   mailStanding,
+  planAlerts,
+  planDailyMail,
   removeMediaFile: (ctx, { id }) => ctx.mediaFiles.remove(id),
+  sendAlerts,
   sweep,
 };
 
 /** Cron patterns, in UTC. A run happens once, however many processes there are. */
 export const SCHEDULE = {
+  checkReadiness: '10 9 * * *',
   closeExpiredOpenings: '0 * * * *',
+  lapseConfirmations: '10 0 * * *',
+  planAlerts: '* * * * *',
+  planDailyMail: '10 7 * * *',
   sweep: '30 * * * *',
 };

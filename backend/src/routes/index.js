@@ -16,6 +16,7 @@ import { openingRoutes } from './openings.js';
 import { pageRoutes } from './pages.js';
 import { privacyRoutes } from './privacy.js';
 import { profileRoutes } from './profiles.js';
+import { savedSearchRoutes, unsubscribeRoutes } from './savedSearches.js';
 import { verificationRoutes } from './verification.js';
 
 export const apiRoutes = (ctx) =>
@@ -23,11 +24,13 @@ export const apiRoutes = (ctx) =>
     .use(neverCached, json({ limit: MAX_JSON_BYTES }))
     .use(healthRoutes(ctx))
     .use(authRoutes(ctx))
+    .use(unsubscribeRoutes(ctx))
     .use(identityCallbackRoutes(ctx))
     .use(mediaFileRoutes(ctx))
     // Everything below needs a session.
     .use(signedIn(ctx))
     .use(findingRoutes(ctx))
+    .use(savedSearchRoutes(ctx))
     .use(accountRoutes(ctx))
     .use(identityRoutes(ctx))
     .use(profileRoutes(ctx))

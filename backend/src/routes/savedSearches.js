@@ -1,0 +1,39 @@
+import { Router } from 'express';
+import { unsubscribe } from '../services/alerts/dailyMail.js';
+import {
+  deleteSavedSearch,
+  getSavedSearch,
+  listSavedSearches,
+  saveSearch,
+  updateSavedSearch,
+} from '../services/alerts/savedSearches.js';
+import { created, ok, optionalQuery, paged } from './answers.js';
+
+export const savedSearchRoutes = (ctx) =>
+  Router()
+    .post(
+      '/saved-searches',
+      created(({ viewer, body }) => saveSearch(ctx, viewer, body)),
+    )
+    .get(
+      '/saved-searches',
+      paged(({ viewer, query }) => listSavedSearches(ctx, viewer, query)),
+    )
+    .get(
+      '/saved-searches/:id',
+      ok(({ viewer, params }) => getSavedSearch(ctx, viewer, params.id)),
+    )
+    .patch(
+      '/saved-searches/:id',
+      ok(({ viewer, params, body }) => updateSavedSearch(ctx, viewer, params.id, body)),
+    )
+    .delete(
+      '/saved-searches/:id',
+      ok(({ viewer, params }) => deleteSavedSearch(ctx, viewer, params.id)),
+    );
+
+export const unsubscribeRoutes = (ctx) =>
+  Router().post(
+    '/unsubscribe',
+    ok(({ query }) => unsubscribe(ctx, query.token), [optionalQuery('token')]),
+  );

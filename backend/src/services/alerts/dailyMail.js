@@ -1,0 +1,62 @@
+import { notificationPath, notificationText } from '@levelpitch/domain/notifications.js';
+import { invalidField } from '@levelpitch/domain/refusals.js';
+import { sql } from '../../db/sql.js';
+import { digest, isDigestOf } from '../../digest.js';
+import { findViewer } from '../accounts/viewer.js';
+import { sendMail } from '../mail.js';
+import { STILL_THEIRS, UNSEEN_MATCHES } from './matches.js';
+
+const NOT_YET_MAILED = sql`SELECT listing_id ${UNSEEN_MATCHES} AND state = 'told'`;
+const WITH_NEWS = sql`
+  FROM saved_searches WHERE daily_email AND ${STILL_THEIRS} AND EXISTS (${NOT_YET_MAILED})`;
+
+export const planDailyMail = (ctx) =>
+  ctx.db.run(sql`
+    SELECT FROM (SELECT DISTINCT account_id ${WITH_NEWS}) AS due,
+      -- Behind every other job, so that no sign-in code waits for these.
+      graphile_worker.add_job('mailMatches', json_build_object('accountId', account_id), priority => 1)`);
+
+/** One e-mail for all of an account's searches. It outlives a change of privacy, so it names nobody. */
+export async function mailMatches(ctx, { accountId }) {
+  const viewer = await findViewer(ctx, accountId);
+  const searches = await ctx.db.many(sql`
+    SELECT id, name, ARRAY(${NOT_YET_MAILED}) AS listing_ids ${WITH_NEWS} AND account_id = ${accountId}
+    ORDER BY since`);
+  if (!viewer?.emailVerified || searches.length === 0) return;
+
+  const { appUrl, publicUrl } = ctx.config;
+  const leaving = `/unsubscribe?token=${accountId}.${digest(ctx, 'unsubscribe', accountId)}`;
+  const notices = searches.map(({ id, name, listingIds }) => ({
+    kind: 'saved_search_matches',
+    subjectId: id,
+    details: { title: name, count: listingIds.length },
+  }));
+  await sendMail(ctx, viewer, (t) => ({
+    subject: t('notification.subject'),
+    paragraphs: [
+      ...notices.map(
+        (notice) => `${notificationText(t, notice)}\n${appUrl}${notificationPath(notice)}`,
+      ),
+      `${t('unsubscribe')}\n${appUrl}${leaving}`,
+    ],
+    headers: {
+      'List-Unsubscribe': `<${publicUrl}/api${leaving}>`,
+      'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+    },
+  }));
+
+  for (const { id, listingIds } of searches) {
+    await ctx.db.run(sql`
+      UPDATE search_matches SET state = 'mailed'
+      WHERE search_id = ${id} AND listing_id = ANY(${listingIds}) AND state = 'told'`);
+  }
+}
+
+/** Stops the daily e-mail for all of an account's searches. The token is good for nothing else. */
+export async function unsubscribe(ctx, token = '') {
+  const [accountId, signature] = token.split('.');
+  if (!isDigestOf(ctx, signature, 'unsubscribe', accountId)) throw invalidField('token', 'invalid');
+  await ctx.db.run(
+    sql`UPDATE saved_searches SET daily_email = false WHERE account_id = ${accountId}`,
+  );
+}

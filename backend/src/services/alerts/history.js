@@ -1,0 +1,47 @@
+import { SHAPES } from '@levelpitch/domain/finding/listings.js';
+import { Table } from '../finding/engine/table.js';
+import { meetingAll, rowsByFilter, withText } from '../finding/matching.js';
+import { ofClubs, ofKind, scopeOf } from '../finding/views.js';
+
+/** Each state that a listing was in, `from` one change's number `until` the next. */
+function statesOf({ id, ownerId, entry, changes }) {
+  const states = [...changes, { until: Infinity, entry }];
+  return states.map((state, at) => ({ ...state, id, ownerId, from: states[at - 1]?.until ?? 0 }));
+}
+
+/**
+ * Puts every recent state of some listings in a small table of their own, so that the engine behind
+ * the lists also decides alerts. Gives a function from a saved search to the ids that have
+ * `entered` and `left` its results.
+ */
+export function historyOf(list, listings, now) {
+  const states = listings.flatMap(statesOf);
+  const table = new Table(SHAPES[list]);
+  states.forEach((state, at) => table.put({ ...state, slot: at + 1, version: 1 }));
+
+  const { listed } = table;
+  const findable = new Set(scopeOf(list, table, listed, now).toArray());
+  const [usual, clubs] =
+    list === 'board'
+      ? [ofKind(table, 'opening').and(listed), ofClubs(table).and(listed)]
+      : [listed];
+
+  return ({ criteria, since }) => {
+    const isOfClubs = criteria.kind === 'club';
+    const filtered = meetingAll(
+      isOfClubs ? clubs : usual,
+      rowsByFilter(table, criteria.filters, now),
+    );
+    const [before, after] = [new Set(), new Set()];
+    for (const row of withText(table, filtered, criteria).toArray()) {
+      const { id, ownerId, from, until } = states[row - 1];
+      const result = isOfClubs ? ownerId : id;
+      if (from < since && since < until) before.add(result);
+      if (until === Infinity && findable.has(row)) after.add(result);
+    }
+    return {
+      entered: [...after].filter((id) => !before.has(id)),
+      left: [...before].filter((id) => !after.has(id)),
+    };
+  };
+}

@@ -1,0 +1,69 @@
+import { transaction } from '../../db/database.js';
+import { sql } from '../../db/sql.js';
+import { historyOf } from './history.js';
+
+const CHANGES_AT_ONCE = 2000;
+const SEARCHES_AT_ONCE = 500;
+
+// All of an owner's listings go together, because a club matches by any of its openings.
+const CHANGED_LISTINGS = sql`
+  SELECT list, id, owner_id, entry, (
+    SELECT coalesce(json_agg(json_build_object('until', number, 'entry', entry) ORDER BY number), '[]')
+    FROM listing_changes WHERE listing_id = listings.id
+  ) AS changes
+  FROM listings WHERE owner_id = ANY(ARRAY(
+    SELECT (SELECT owner_id FROM listings WHERE id = listing_id)
+    FROM listing_changes ORDER BY number LIMIT ${CHANGES_AT_ONCE}
+  ))`;
+
+async function* searchesOf(ctx, list) {
+  for (let after = 0; ;) {
+    const searches = await ctx.db.many(sql`
+      SELECT id, criteria, since FROM saved_searches WHERE list = ${list} AND since > ${after}
+      ORDER BY since LIMIT ${SEARCHES_AT_ONCE}`);
+    if (searches.length === 0) return;
+    yield searches;
+    after = searches.at(-1).since;
+  }
+}
+
+/** What leaves the results is recorded too: it was there already, so its return is no news. */
+function recordMatches(ctx, searches, compare) {
+  const matches = searches.flatMap((search) => {
+    const { entered, left } = compare(search);
+    const as = (state) => (listing) => ({ saved: search.id, listing, state });
+    return [...entered.map(as('found')), ...left.map(as('past'))];
+  });
+  return ctx.db.run(sql`
+    INSERT INTO search_matches (search_id, listing_id, state)
+    SELECT * FROM json_to_recordset(${JSON.stringify(matches)}) AS (saved uuid, listing uuid, state text)
+    WHERE EXISTS (SELECT FROM saved_searches WHERE id = saved FOR NO KEY UPDATE)
+      AND EXISTS (SELECT FROM listings WHERE id = listing FOR KEY SHARE)
+    ON CONFLICT (search_id, listing_id) DO UPDATE SET state = 'past'
+    WHERE excluded.state = 'past' AND search_matches.state <> 'past'`);
+}
+
+/** Gives the numbers of the changes that it dealt with. Doing the same ones again changes nothing. */
+async function matchChanges(ctx) {
+  const changed = await ctx.db.many(CHANGED_LISTINGS);
+  for (const list of new Set(changed.map((listing) => listing.list))) {
+    const listings = changed.filter((listing) => listing.list === list);
+    const compare = historyOf(list, listings, ctx.now());
+    for await (const searches of searchesOf(ctx, list)) await recordMatches(ctx, searches, compare);
+  }
+  return changed.flatMap(({ changes }) => changes.map(({ until }) => until));
+}
+
+/**
+ * Runs every saved search over the oldest changes, and says whether there were any. The transaction
+ * only keeps other runs out: matches are stored outside it, so that no user waits for its locks.
+ */
+export const spotMatches = (ctx) =>
+  transaction(ctx, async ({ db }) => {
+    const { isAlone } = await db.one(
+      sql`SELECT pg_try_advisory_xact_lock(hashtext('alerts')) AS is_alone`,
+    );
+    const numbers = isAlone ? await matchChanges(ctx) : [];
+    await db.run(sql`DELETE FROM listing_changes WHERE number = ANY(${numbers})`);
+    return numbers.length > 0;
+  });
