@@ -87,12 +87,13 @@ export function inventPerson(world, wanted) {
   const job = drawJob(chance, wanted);
   const details = (job.position ? playerDetails : staffDetails)(world, job);
   const realName = chance.name(country, { men: 'male', women: 'female' }[details.game]);
-  const area = chance.one(country.areas);
+  const readiness = chance.key(READINESS);
   const opener = job.trait ? `${job.title} who ${job.trait}.` : `${job.title}.`;
   const abroad = [country.confederation, chance.weighted(COUNTRIES).code];
 
   return {
-    age: chance.between(1, 180),
+    // Anyone open for longer would soon be mailed to ask whether they still are.
+    age: chance.between(1, readiness === 'open' ? 45 : 180),
     checked: chance.odds(0.45 + LEVELS.indexOf(level) * 0.15),
     career: careerOf(world, job, level, country),
     profile: {
@@ -101,10 +102,10 @@ export function inventPerson(world, wanted) {
       alias: aliasFor(chance, job, country),
       realName,
       country: country.code,
-      area,
+      area: chance.one(country.areas),
       level,
       ...details,
-      readiness: chance.key(READINESS),
+      readiness,
       bio: [opener, ...chance.some(job.bios, 1, 2), chance.one(AMBITIONS)].join(' '),
       licences: licencesFor(job, level, country),
       highlights: chance.some(job.highlights, 0, 2).map((title) => ({

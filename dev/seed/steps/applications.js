@@ -34,7 +34,7 @@ const NOTES = [
 
 function fromTheCrowd({ chance, crowd, logins }, opening) {
   const isLocal = ({ country }) => country === opening.country;
-  const keen = crowd.filter((person) => person.age > opening.age && wouldWant(person, opening));
+  const keen = crowd.filter((person) => person.age > opening.age / 2 && wouldWant(person, opening));
   const ofLogin = Object.values(logins).includes(opening.page);
   const abroad = keen.filter((person) => !isLocal(person));
   const applicants = [
@@ -70,7 +70,7 @@ export async function seedApplications(world) {
     ...[logins.player, logins.physio].flatMap((person) => fromLogin(world, person)),
   ].map((plan) => ({
     ...plan,
-    age: plan.opening.age * chance.between(0.2, 0.95),
+    age: Math.min(plan.person.age, plan.opening.age) * chance.between(0.35, 0.95),
     note: chance.one(NOTES),
   }));
   await inLanes(plans, (plan) => playOut(world, plan));

@@ -2,7 +2,7 @@ import { createOpening, updateOpening } from '@levelpitch/backend/src/services/o
 import { inventOpening } from '../invent/opening.js';
 import { inLanes } from '../stage.js';
 
-const DRAWN = 280;
+const DRAWN = 278;
 
 const monthly = (currency, min, max) => ({ currency, min, max, period: 'month' });
 const player = (position) => ({ role: 'player', position, game: 'men' });
@@ -22,6 +22,7 @@ const featured = ({ logins: { club, agency }, pageNamed, dateAt }) => [
   { page: club, age: 9, ...PHYSIO },
   { page: club, age: 16, role: 'goalkeeper_coach' },
   { page: club, age: 21, role: 'social_media' },
+  { page: club, age: 26, role: 'academy_coach' },
   { page: club, age: 1, role: 'performance_analyst', status: 'draft' },
   { page: club, age: 48, ...player('ST'), status: 'closed' },
   { page: agency, age: 6, ...player('CB'), level: 'semi_pro' },

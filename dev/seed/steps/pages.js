@@ -1,5 +1,4 @@
 import { storePhoto } from '@levelpitch/backend/src/services/media/photos.js';
-import { setVerificationStatus } from '@levelpitch/backend/src/services/pages/badge.js';
 import { createPage } from '@levelpitch/backend/src/services/pages/editing.js';
 import { LOGINS } from '../../logins.js';
 import { renderCrest } from '../invent/crest.js';
@@ -31,14 +30,13 @@ const PAGES = [
   scout('Cold Tuesday Scouting', 'GB-ENG'),
   scout('Nordlys Talentspejder', 'DK'),
   scout('Olheiros da Várzea Alta', 'BR'),
-  scout('Halbraum Sichtung', 'DE'),
   agency('Tres Palos Representación', 'ES'),
   agency('Linha de Fundo Gestão', 'PT'),
   agency('Petit Pont Conseil', 'FR'),
-  agency('Mezzala Procure', 'IT'),
-  agency('Baobab Eleven Management', 'NG'),
+  { ...agency('Golden Ticket Trials', 'GB-ENG'), verified: false },
 ];
 
+/** Those marked `verified` get their badge once there is a moderator to give it. */
 export async function seedPages(world) {
   const plans = PAGES.map((page, index) =>
     inventPage(world, { email: `page${index}@levelpitch.test`, ...page }),
@@ -48,7 +46,6 @@ export async function seedPages(world) {
     world.join(admin, async (ctx, viewer) => {
       const photo = crest ? await storePhoto(ctx, viewer, await renderCrest(crest)) : null;
       const made = await createPage(ctx, viewer, { ...page, photoUrl: photo?.url });
-      if (verified) await setVerificationStatus(ctx, made.id, 'verified');
       return { ...made, verified };
     }),
   );
