@@ -1,29 +1,39 @@
+import { existsSync } from 'node:fs';
 import { createPool } from '@levelpitch/backend/src/db/pool.js';
 import pg from 'pg';
 
 const ALREADY_EXISTS = '42P04';
 
+// Linux packages let the system's user in through the socket, but want a password over TCP.
+const SOCKET_DIR = '/var/run/postgresql';
+const bySocket = existsSync(`${SOCKET_DIR}/.s.PGSQL.5432`) ? `?host=${SOCKET_DIR}` : '';
+
 export const DATABASE_URL =
-  process.env.DATABASE_URL?.trim() || 'postgres://localhost/levelpitch_dev';
+  process.env.DATABASE_URL?.trim() || `postgres://localhost/levelpitch_dev${bySocket}`;
 
-/** The address of another database on the server at `DATABASE_URL`. */
-export const databaseUrlOf = (name) =>
-  Object.assign(new URL(DATABASE_URL), { pathname: name }).href;
+/** The address of another database on the same server. */
+export const databaseUrlOf = (name, server = DATABASE_URL) =>
+  Object.assign(new URL(server), { pathname: name }).href;
 
-async function administer(statement) {
-  const pool = createPool(databaseUrlOf('postgres'), console);
-  await pool.query(statement).finally(() => pool.end());
+export function withPool(url, work) {
+  const pool = createPool(url, console);
+  return work(pool).finally(() => pool.end());
+}
+
+async function administer(statement, server) {
+  await withPool(databaseUrlOf('postgres', server), (pool) => pool.query(statement));
 }
 
 /** Creates the database unless it is there, and returns its address. */
-export async function ensureDatabase(name) {
+export async function ensureDatabase(name, { server } = {}) {
   await administer(
     `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
+    server,
   ).catch((error) => {
     if (error.code !== ALREADY_EXISTS) throw error;
   });
-  return databaseUrlOf(name);
+  return databaseUrlOf(name, server);
 }
 
-export const dropDatabase = (name) =>
-  administer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
+export const dropDatabase = (name, { server } = {}) =>
+  administer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`, server);
