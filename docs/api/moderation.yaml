@@ -305,6 +305,8 @@ Report:
       properties:
         title: { $ref: 'common.yaml#/OptionalText' }
         photoUrl: { $ref: 'common.yaml#/PhotoUrl' }
+        role: { $ref: 'vocabulary.yaml#/Role' }
+        level: { $ref: 'vocabulary.yaml#/OptionalLevel' }
         texts: { type: array, items: { type: string } }
     removed: { type: boolean }
     suspended: { type: boolean }

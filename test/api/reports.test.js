@@ -3,6 +3,7 @@ import { TARGETS } from '@levelpitch/backend/src/services/moderation/targets.js'
 import { REPORT_TARGETS } from '@levelpitch/domain/inputs/report.js';
 import { NOTIFICATIONS } from '@levelpitch/domain/notifications.js';
 import { dataOf } from '../support/client.js';
+import { takeIdentityCheck } from '../support/identity.js';
 import { moderatorIn } from '../support/moderator.js';
 import { photo } from '../support/photos.js';
 import { tablesHolding } from '../support/tables.js';
@@ -107,6 +108,7 @@ describe('removing', () => {
     const answers = await Promise.all(filed.map((each) => decide(each, { remove: true })));
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
     expect((await club.patch(`/openings/${opening.id}`, { status: 'open' })).status).toBe(404);
+    expect((await reporter.get('/board?kind=opening')).meta.total).toBe(0);
     expect(await tablesHolding(world, 'Wire the fee')).toEqual([]);
     expect(await kindsOf(club)).toEqual(['opening_removed']);
     expect(await kindsOf(applicant)).toEqual(['application_removed', 'report_upheld']);
@@ -172,6 +174,25 @@ describe('suspending from a report', () => {
       { action: 'author_restored', accountEmail: null, party: { id: person.id } },
       { action: 'author_suspended', accountEmail: null, party: { id: person.id } },
     ]);
+  });
+
+  test('marks the account in no list, only when its whole address is typed', async () => {
+    const person = await world.person();
+    await takeIdentityCheck(person);
+    const filed = await dataOf(report('profile', person));
+    await dataOf(decide(filed, { suspend: true }));
+    const lookUp = (q) => dataOf(moderator.get(`/admin/accounts?q=${q}`));
+
+    expect((await moderator.get('/admin/identity-results')).data).toMatchObject([
+      { account: { suspended: false } },
+    ]);
+    expect(await lookUp(person.email.slice(0, -1))).toMatchObject([{ suspended: false }]);
+    expect(await lookUp(person.email)).toMatchObject([{ suspended: true }]);
+
+    await dataOf(
+      moderator.post(`/admin/accounts/${person.accountId}/suspension`, { note: 'Spam.' }),
+    );
+    expect((await moderator.post(`/admin/reports/${filed.id}/restoration`)).status).toBe(409);
   });
 
   test("on an opening shuts out its page's admins", async () => {

@@ -11,10 +11,22 @@ export const sameIdentityAs = (accountId) => sql`
   WHERE own.account_id = ${accountId} AND other.account_id <> own.account_id
   ORDER BY twin.email`;
 
-/** Accounts by id, as the desk shows them. Nothing here leads to a profile. */
-export async function accountCards(ctx, ids) {
+const SUSPENDED_OVER_A_PROFILE = sql`
+  EXISTS (
+    SELECT FROM report_suspensions AS held
+    JOIN reports ON reports.id = report_id
+    JOIN profiles ON profiles.id = author_id
+    WHERE held.account_id = accounts.id
+  )`;
+
+/**
+ * Accounts by id, as the desk shows them. Nothing here leads to a profile: a suspension over one
+ * shows only for the `typedAddress`, since in a list it would point out whose the profile is.
+ */
+export async function accountCards(ctx, ids, typedAddress = '') {
   const cards = await ctx.db.many(sql`
-    SELECT id, email, email_verified, kyc_status, checked_name, moderator, suspended,
+    SELECT id, email, email_verified, kyc_status, checked_name, moderator,
+      suspended AND (email = ${typedAddress} OR NOT ${SUSPENDED_OVER_A_PROFILE}) AS suspended,
       ARRAY(${sameIdentityAs(sql`accounts.id`)}) AS same_identity_as
     FROM accounts WHERE id = ANY(${ids})`);
   return new Map(cards.map((card) => [card.id, card]));
@@ -26,6 +38,6 @@ export async function searchAccounts(ctx, query) {
   const matches = sql`SELECT id, created_at AS sort_at FROM accounts WHERE starts_with(email, ${q})`;
   const { rows, meta } = await newestFirst(ctx, matches, query);
   const ids = rows.map(({ id }) => id);
-  const cards = await accountCards(ctx, ids);
+  const cards = await accountCards(ctx, ids, q);
   return { data: ids.map((id) => cards.get(id)), meta };
 }

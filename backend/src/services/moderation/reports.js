@@ -40,8 +40,8 @@ export async function reportedContent(ctx, reports) {
     const { rows, show } = TARGETS[type];
     const ids = reports.map(({ targetId }) => targetId);
     for (const row of await ctx.db.many(sql`${rows} WHERE id = ANY(${ids})`)) {
-      const { title = null, photoUrl = null, texts } = show(ctx, row);
-      content.set(row.id, { title, photoUrl, texts: texts.filter(Boolean) });
+      const { texts, ...shown } = show(ctx, row);
+      content.set(row.id, { ...shown, texts: texts.filter(Boolean) });
     }
   }
   return content;

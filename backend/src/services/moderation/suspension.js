@@ -8,6 +8,11 @@ import { changeStanding } from '../accounts/standing.js';
 import { lockAccount } from '../accounts/store.js';
 import { audit } from './audit.js';
 
+const detachFromReport = (ctx, accountId) =>
+  ctx.db.one(
+    sql`DELETE FROM report_suspensions WHERE account_id = ${accountId} RETURNING report_id`,
+  );
+
 export async function shutOut(ctx, accountId, auditId) {
   await changeStanding(ctx, accountId, { suspended: true });
   await endAllSessions(ctx, accountId);
@@ -16,7 +21,7 @@ export async function shutOut(ctx, accountId, auditId) {
 
 export async function letBackIn(ctx, accountId, auditId) {
   await changeStanding(ctx, accountId, { suspended: false });
-  await ctx.db.run(sql`DELETE FROM report_suspensions WHERE account_id = ${accountId}`);
+  await detachFromReport(ctx, accountId);
   await enqueue(ctx, 'mailStanding', { accountId, auditId, change: 'restored' });
 }
 
@@ -25,7 +30,10 @@ export async function suspendAccount(ctx, viewer, accountId, input) {
   if (accountId === viewer.accountId) throw new Refusal('own_case');
 
   await transaction(ctx, async (ctx) => {
-    if (found(await lockAccount(ctx, accountId)).suspended) throw new Refusal('already_decided');
+    const { suspended } = found(await lockAccount(ctx, accountId));
+    // This takes over from a report's suspension, so that undoing the report does not lift it.
+    if (suspended && !(await detachFromReport(ctx, accountId)))
+      throw new Refusal('already_decided');
     const auditId = await audit(ctx, viewer, 'account_suspended', { accountId, note });
     await shutOut(ctx, accountId, auditId);
   });

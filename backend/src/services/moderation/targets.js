@@ -13,7 +13,8 @@ const oneLine = (...parts) => parts.filter(Boolean).join(' · ');
  * Everything that can be reported, under its name in `REPORT_TARGETS`.
  * - `reach(ctx, viewer, id)` gives it if the reporter may see it, and `author` names the property
  *   that holds the profile or page behind it.
- * - `rows` selects it, and `show(ctx, row)` gives what the desk may read: `{ title?, texts, photoUrl? }`.
+ * - `rows` selects it, and `show(ctx, row)` gives what the desk may read:
+ *   `{ texts, title?, photoUrl?, role?, level? }`.
  * - `remove(ctx, id)` destroys it, and may give details for the author's `<name>_removed` notice.
  */
 export const TARGETS = {
@@ -26,6 +27,8 @@ export const TARGETS = {
       return {
         title: oneLine(view.alias, view.realName),
         photoUrl: view.photoUrl,
+        role: view.role,
+        level: view.level,
         texts: [
           view.area,
           view.bio,
@@ -42,8 +45,8 @@ export const TARGETS = {
     author: 'id',
     rows: sql`SELECT * FROM pages`,
     show(ctx, stored) {
-      const { name, photoUrl, city, about, website } = wholePage(ctx, stored);
-      return { title: name, photoUrl, texts: [city, about, website] };
+      const { name, photoUrl, level, city, about, website } = wholePage(ctx, stored);
+      return { title: name, photoUrl, level, texts: [city, about, website] };
     },
     remove: clearPage,
   },
@@ -52,7 +55,12 @@ export const TARGETS = {
     reach: reachOpening,
     author: 'pageId',
     rows: sql`SELECT * FROM openings`,
-    show: (_ctx, { title, city, description }) => ({ title, texts: [city, description] }),
+    show: (_ctx, { title, role, level, city, description }) => ({
+      title,
+      role,
+      level,
+      texts: [city, description],
+    }),
     remove: deleteOpening,
   },
 };
