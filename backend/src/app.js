@@ -4,6 +4,7 @@ import express from 'express';
 import { answerError, answerNotFound } from './middleware/errors.js';
 import { requestLog } from './middleware/requestLog.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
+import { deskRoutes } from './routes/desk.js';
 import { healthRoutes } from './routes/health.js';
 import { apiRoutes } from './routes/index.js';
 import { webAppRoutes } from './routes/webApp.js';
@@ -22,6 +23,8 @@ export function createApp(ctx) {
       apiRoutes(ctx),
       answerNotFound,
     )
-    .use(compression(), webAppRoutes(config))
+    .use(compression())
+    .use('/admin', deskRoutes())
+    .use(webAppRoutes(config))
     .use(answerNotFound, answerError(log));
 }

@@ -1,0 +1,15 @@
+import { decisionDialog } from './components/decision.js';
+import { shell } from './components/shell.js';
+import { toastRegion } from './components/toast.js';
+import { html } from './libraries.js';
+import { followLinks } from './navigation.js';
+import { mount } from './screen.js';
+import { currentSession } from './session.js';
+import { signInView } from './views/signIn.js';
+import { loadWords } from './words.js';
+
+await loadWords();
+followLinks();
+mount(() =>
+  currentSession() ? html`${shell()} ${decisionDialog()} ${toastRegion()}` : signInView(),
+);

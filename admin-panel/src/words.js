@@ -1,0 +1,45 @@
+import { DAY, DEFAULT_LANGUAGE, HOUR, i18next, LANGUAGES, MINUTE } from './libraries.js';
+import { redraw } from './screen.js';
+
+const STORAGE_KEY = 'levelpitch.desk.language';
+const UNITS = Object.entries({ day: DAY, hour: HOUR, minute: MINUTE });
+
+const languageOf = (tag) => tag?.split('-')[0];
+
+async function speak(language) {
+  const words = await (await fetch(`/admin/words/${language}`)).json();
+  for (const [namespace, bundle] of Object.entries(words)) {
+    i18next.addResourceBundle(language, namespace, bundle);
+  }
+  await i18next.changeLanguage(language);
+  Object.assign(document.documentElement, { lang: language, dir: i18next.dir(language) });
+}
+
+export async function loadWords() {
+  // lit-html writes every value as text, so nothing needs escaping.
+  await i18next.init({ resources: {}, defaultNS: 'desk', interpolation: { escapeValue: false } });
+  const wanted = [localStorage.getItem(STORAGE_KEY), ...navigator.languages].map(languageOf);
+  await speak(wanted.find((language) => LANGUAGES.includes(language)) ?? DEFAULT_LANGUAGE);
+}
+
+export async function chooseLanguage(language) {
+  localStorage.setItem(STORAGE_KEY, language);
+  await speak(language);
+  redraw();
+}
+
+/** The desk's language as the browser's region writes it. */
+const locale = () =>
+  navigator.languages.find((tag) => languageOf(tag) === i18next.language) ?? i18next.language;
+
+export const formatNumber = (number) => number.toLocaleString(locale());
+
+export const formatTime = (time) =>
+  new Date(time).toLocaleString(locale(), { dateStyle: 'medium', timeStyle: 'short' });
+
+export function formatAge(time) {
+  const age = Date.now() - new Date(time);
+  const [unit, length] = UNITS.find(([, length]) => age >= length) ?? [];
+  const relative = new Intl.RelativeTimeFormat(locale(), { numeric: 'auto' });
+  return unit ? relative.format(-Math.floor(age / length), unit) : relative.format(0, 'second');
+}
