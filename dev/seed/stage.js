@@ -1,3 +1,4 @@
+import { transaction } from '@levelpitch/backend/src/db/database.js';
 import { signUp } from '@levelpitch/backend/src/services/accounts/signIn.js';
 import { changeStanding } from '@levelpitch/backend/src/services/accounts/standing.js';
 import { findViewer } from '@levelpitch/backend/src/services/accounts/viewer.js';
@@ -43,12 +44,14 @@ export async function createStage(ctx, scale) {
         { email, password: PASSWORD, acceptTerms: true },
         email,
       );
-      await changeStanding(ctx, account.id, {
-        emailVerified: true,
-        ...(checkedName && { kycStatus: 'verified', checkedName }),
+      return transaction(ctx, async (ctx) => {
+        await changeStanding(ctx, account.id, {
+          emailVerified: true,
+          ...(checkedName && { kycStatus: 'verified', checkedName }),
+        });
+        const actor = await create(ctx, await findViewer(ctx, account.id));
+        return { ...actor, age, viewer: await findViewer(ctx, account.id) };
       });
-      const actor = await create(ctx, await findViewer(ctx, account.id));
-      return { ...actor, age, viewer: await findViewer(ctx, account.id) };
     },
   };
 }
