@@ -1,8 +1,8 @@
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
-import { answerError, answerNotFound } from './middleware/errors.js';
-import { requestLog } from './middleware/requestLog.js';
+import { createErrorHandler, handleNotFound } from './middleware/errors.js';
+import { assignRequestId, logRequests } from './middleware/requestLog.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
 import { deskRoutes } from './routes/desk.js';
 import { healthRoutes } from './routes/health.js';
@@ -16,15 +16,15 @@ export function createApp(ctx) {
   return express()
     .set('trust proxy', config.trustProxy)
     .set('etag', false)
-    .use(requestLog(log), securityHeaders(config), healthRoutes(ctx))
+    .use(assignRequestId, logRequests(log), securityHeaders(config), healthRoutes(ctx))
     .use(
       '/api',
       cors({ origin: config.appUrl, maxAge: PREFLIGHT_SECONDS }),
       apiRoutes(ctx),
-      answerNotFound,
+      handleNotFound,
     )
     .use(compression())
     .use('/admin', deskRoutes())
     .use(webAppRoutes(config))
-    .use(answerNotFound, answerError(log));
+    .use(handleNotFound, createErrorHandler(log));
 }

@@ -1,20 +1,32 @@
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { SECOND } from '@levelpitch/domain/time.js';
 import * as z from 'zod';
 
 const MIN_SECRET = { length: 32, distinctCharacters: 8 };
+// Jobs and live events each hold a connection to listen on.
+const MIN_POOL_SIZE = 4;
+const MAX_TIMEOUT_SECONDS = 3600;
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 const SENDER = /^(?:[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/;
 
 const text = (error) => z.string({ error });
 const url = (protocol, error) => z.url({ protocol, error, abort: true });
-const wholeNumber = (max, error) =>
+const createIntegerSchema = ({ min = 0, max = Infinity }, error) =>
   z.coerce
     .number({ error })
-    .refine((number) => Number.isInteger(number) && number >= 0 && number <= max, error);
+    .refine((number) => Number.isInteger(number) && number >= min && number <= max, error);
 
 const SETTINGS = z.object({
   DATABASE_URL: text().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
+  DATABASE_POOL_SIZE: createIntegerSchema(
+    { min: MIN_POOL_SIZE },
+    `must be an integer of at least ${MIN_POOL_SIZE}`,
+  ).default(10),
+  DATABASE_TIMEOUT_SECONDS: createIntegerSchema(
+    { max: MAX_TIMEOUT_SECONDS },
+    `must be an integer from 0 (no timeout) to ${MAX_TIMEOUT_SECONDS}`,
+  ).default(15),
   JWT_SECRET: text().refine(
     (secret) =>
       secret.length >= MIN_SECRET.length && new Set(secret).size >= MIN_SECRET.distinctCharacters,
@@ -24,6 +36,10 @@ const SETTINGS = z.object({
     .transform((address) => new URL(address))
     .refine(({ pathname }) => pathname === '/', 'must have no path'),
   SMTP_URL: url(/^smtps?$/, 'must be an smtp:// or smtps:// address'),
+  SMTP_TIMEOUT_SECONDS: createIntegerSchema(
+    { min: 1, max: MAX_TIMEOUT_SECONDS },
+    `must be an integer from 1 to ${MAX_TIMEOUT_SECONDS}`,
+  ).default(20),
   MAIL_FROM: text().regex(SENDER, 'must be an e-mail address, alone or as Name <address>'),
   KYC_ISSUER: url(/^https?$/, 'must be an https:// address').refine((address) => {
     const { protocol, hostname } = new URL(address);
@@ -41,9 +57,9 @@ const SETTINGS = z.object({
     .refine((levels) => levels.length > 0, 'must name at least one level'),
   KYC_SCOPES: text().default('openid'),
   MEDIA_DIR: text().default('media'),
-  PORT: wholeNumber(65_535, 'must be a port number').default(3000),
+  PORT: createIntegerSchema({ max: 65_535 }, 'must be a port number').default(3000),
   HOST: text().default('127.0.0.1'),
-  TRUST_PROXY: wholeNumber(Infinity, 'must be the number of proxies in front').default(0),
+  TRUST_PROXY: createIntegerSchema({ min: 0 }, 'must be the number of proxies in front').default(0),
 });
 
 function read(schema, env) {
@@ -65,13 +81,21 @@ export function readConfig(env) {
   const settings = read(SETTINGS, env);
   return {
     databaseUrl: settings.DATABASE_URL,
+    databasePool: {
+      size: settings.DATABASE_POOL_SIZE,
+      timeout: settings.DATABASE_TIMEOUT_SECONDS * SECOND,
+    },
     secret: settings.JWT_SECRET,
     publicUrl: settings.PUBLIC_URL.origin,
     // Where links to screens lead. It differs only when another server serves the web app.
     appUrl: settings.PUBLIC_URL.origin,
     webDir: fileURLToPath(new URL('../../frontend/dist', import.meta.url)),
     mediaDir: resolve(settings.MEDIA_DIR),
-    mail: { url: settings.SMTP_URL, from: settings.MAIL_FROM },
+    mail: {
+      url: settings.SMTP_URL,
+      from: settings.MAIL_FROM,
+      timeout: settings.SMTP_TIMEOUT_SECONDS * SECOND,
+    },
     identity: {
       issuer: settings.KYC_ISSUER,
       clientId: settings.KYC_CLIENT_ID,

@@ -4,18 +4,19 @@ import { createMailer } from './adapters/mail.js';
 import { createMediaFiles } from './adapters/mediaFiles.js';
 import { createPasswordHasher } from './adapters/passwords.js';
 import { createDatabase } from './db/database.js';
-import { migrate } from './db/migrate.js';
+import { migrateDatabase } from './db/migrate.js';
 import { createPool } from './db/pool.js';
+import { createRequestCounts } from './services/accounts/requestCounts.js';
 import { openCatalogue } from './services/finding/catalogue.js';
 import { signedMediaUrl } from './services/media/links.js';
 
 /**
- * What every service is handed: the migrated database, the settings, the clock and the adapters.
- * `handed` must hold a `log`, and may replace the clock or any adapter.
+ * The first parameter of every service: the migrated database, the settings, the clock and the adapters.
+ * `dependencies` must hold a `log`, and may replace the clock or any adapter.
  */
-export async function openContext(config, handed) {
-  const pool = createPool(config.databaseUrl, handed.log);
-  await migrate(pool, handed.log);
+export async function openContext(config, dependencies) {
+  await migrateDatabase(config.databaseUrl, dependencies.log);
+  const pool = createPool(config.databaseUrl, dependencies.log, config.databasePool);
 
   const ctx = {
     config,
@@ -29,8 +30,9 @@ export async function openContext(config, handed) {
     mediaFiles: await createMediaFiles(config.mediaDir),
     passwords: createPasswordHasher(),
     mediaUrl: (id) => signedMediaUrl(ctx, id),
-    ...handed,
+    ...dependencies,
   };
+  ctx.requestCounts = createRequestCounts(ctx);
   return ctx;
 }
 

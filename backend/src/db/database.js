@@ -1,4 +1,5 @@
 import { camelCase } from 'change-case';
+import { DatabaseUnavailableError, throwDatabaseError } from './errors.js';
 
 function remembered(compute) {
   const known = new Map();
@@ -9,10 +10,10 @@ const propertyOf = remembered((column) => camelCase(column));
 // Named statements are planned once per connection. SQL text never holds input, so they are few.
 const statementName = remembered((_text, index) => `s${index}`);
 
-function queries(connection) {
+function createQueryMethods(connection) {
   async function many({ text, values }) {
     const query = { name: statementName(text), text, values, rowMode: 'array' };
-    const { fields, rows } = await connection.query(query);
+    const { fields, rows } = await connection.query(query).catch(throwDatabaseError);
     const properties = fields.map(({ name }) => propertyOf(name));
     return rows.map((cells) => {
       const row = {};
@@ -26,20 +27,22 @@ function queries(connection) {
 /** Runs `sql` templates on a pool, and gives rows with camelCase keys. */
 export function createDatabase(pool) {
   async function begin(work) {
-    const client = await pool.connect();
-    const db = { ...queries(client), begin: (inner) => inner(db) };
+    const client = await pool.connect().catch(throwDatabaseError);
+    const db = { ...createQueryMethods(client), begin: (inner) => inner(db) };
     try {
-      await client.query('BEGIN');
+      await client.query('BEGIN').catch(throwDatabaseError);
       const result = await work(db);
-      await client.query('COMMIT');
+      await client.query('COMMIT').catch(throwDatabaseError);
       client.release();
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').then(() => client.release(), client.release);
+      // Releasing a client with an error closes its connection, which also rolls back.
+      if (error instanceof DatabaseUnavailableError) client.release(error);
+      else await client.query('ROLLBACK').then(() => client.release(), client.release);
       throw error;
     }
   }
-  return { ...queries(pool), begin };
+  return { ...createQueryMethods(pool), begin };
 }
 
 /** Hands `work` a context whose queries share one transaction. Inside one, it joins it. */

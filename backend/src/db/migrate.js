@@ -1,12 +1,11 @@
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import { migrateQueue } from '../jobs/worker.js';
+import { createPool } from './pool.js';
 
-const quietly = () => {};
+const ignoreMessage = () => {};
 
-/** Brings the database up to date. Processes that start together wait for each other. */
-export async function migrate(pool, log) {
-  await migrateQueue(pool, log);
+async function migrateSchema(pool, log) {
   const dbClient = await pool.connect();
   try {
     await runner({
@@ -15,9 +14,20 @@ export async function migrate(pool, log) {
       direction: 'up',
       migrationsTable: 'migrations',
       advisoryLockMode: 'wait',
-      logger: { debug: quietly, info: quietly, warn: log.warn, error: log.error },
+      logger: { debug: ignoreMessage, info: ignoreMessage, warn: log.warn, error: log.error },
     });
   } finally {
     dbClient.release();
+  }
+}
+
+/** Applies pending migrations, with no timeout. Processes that start together wait for each other. */
+export async function migrateDatabase(databaseUrl, log) {
+  const pool = createPool(databaseUrl, log);
+  try {
+    await migrateQueue(pool, log);
+    await migrateSchema(pool, log);
+  } finally {
+    await pool.end();
   }
 }

@@ -1,5 +1,8 @@
 import { userInfo } from 'node:os';
+import { SECOND } from '@levelpitch/domain/time.js';
 import pg from 'pg';
+
+const KEEP_ALIVE_DELAY = 10 * SECOND;
 
 const { builtins } = pg.types;
 
@@ -11,10 +14,22 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.INT8, Number);
 
-export function createPool(connectionString, log) {
-  const pool = new pg.Pool({ connectionString, types });
-  const report = (error) => log.error(`Database connection lost: ${error.message}`);
-  pool.on('error', report);
-  pool.on('connect', (client) => client.on('error', report));
+/** `timeout`, in milliseconds, bounds each statement and each wait for a connection. 0 disables it. */
+export function createPool(connectionString, log, { size, timeout = 0 } = {}) {
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: size,
+    connectionTimeoutMillis: timeout,
+    statement_timeout: timeout,
+    // When the network drops packets, neither side learns that the other has gone.
+    query_timeout: 2 * timeout,
+    idle_in_transaction_session_timeout: 2 * timeout,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY,
+  });
+  const logError = (error) => log.error(`Database connection lost: ${error.message}`);
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
   return pool;
 }

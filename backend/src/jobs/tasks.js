@@ -5,6 +5,7 @@ import { mailMatches, planDailyMail } from '../services/alerts/dailyMail.js';
 import { planAlerts, sendAlerts } from '../services/alerts/telling.js';
 import { mailNotification } from '../services/notifications/mailing.js';
 import { closeExpiredOpenings } from '../services/openings/closing.js';
+import { unlockAbandonedJobs } from './abandonedJobs.js';
 import { sweep } from './sweep.js';
 
 /** Each task is called with the context and its payload, and is retried if it throws. */
@@ -22,6 +23,7 @@ export const TASKS = {
   removeMediaFile: (ctx, { id }) => ctx.mediaFiles.remove(id),
   sendAlerts,
   sweep,
+  unlockAbandonedJobs,
 };
 
 /** Cron patterns, in UTC. A run happens once, however many processes there are. */
@@ -32,4 +34,5 @@ export const SCHEDULE = {
   planAlerts: '* * * * *',
   planDailyMail: '10 7 * * *',
   sweep: '30 * * * *',
+  unlockAbandonedJobs: '* * * * *',
 };

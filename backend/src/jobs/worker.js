@@ -1,6 +1,9 @@
+import { HOUR } from '@levelpitch/domain/time.js';
 import { Logger, parseCronItems, run, runMigrations } from 'graphile-worker';
 
 const CONCURRENCY = 4;
+// A scheduled run that was missed during a restart or an outage is still made this much later.
+const BACKFILL_PERIOD = HOUR;
 
 const faultsOnly = (log) =>
   new Logger(() => (level, message) => {
@@ -22,6 +25,10 @@ export const startWorker = (ctx, tasks, schedule) =>
       ]),
     ),
     parsedCronItems: parseCronItems(
-      Object.entries(schedule).map(([task, match]) => ({ task, match })),
+      Object.entries(schedule).map(([task, match]) => ({
+        task,
+        match,
+        options: { backfillPeriod: BACKFILL_PERIOD, jobKey: task },
+      })),
     ),
   });

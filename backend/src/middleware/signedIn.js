@@ -13,6 +13,7 @@ export const signedIn = (ctx) => [
   rateLimit({
     limit: RATES.requests.limit,
     windowMs: RATES.requests.window,
+    store: ctx.requestCounts,
     keyGenerator: (req) => req.viewer.accountId,
     handler: (_req, _res, next) =>
       next(new Refusal('too_many_requests', { limit: RATES.requests.limit })),

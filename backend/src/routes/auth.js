@@ -1,17 +1,19 @@
 import { Router } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
 import { askForCode } from '../services/accounts/codes.js';
 import { resetPassword, signIn, signInWithCode, signUp } from '../services/accounts/signIn.js';
 import { created, ok } from './answers.js';
 
+// ipKeyGenerator maps an IPv6 address to its subnet, because one client owns a whole subnet.
 export const authRoutes = (ctx) =>
   Router()
     .post(
       '/auth/signup',
-      created(({ body, ip }) => signUp(ctx, body, ip)),
+      created(({ body, ip }) => signUp(ctx, body, ipKeyGenerator(ip))),
     )
     .post(
       '/auth/login',
-      ok(({ body, ip }) => signIn(ctx, body, ip)),
+      ok(({ body, ip }) => signIn(ctx, body, ipKeyGenerator(ip))),
     )
     .post(
       '/auth/code',

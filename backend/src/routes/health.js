@@ -1,4 +1,3 @@
-import { Refusal } from '@levelpitch/domain/refusals.js';
 import { Router } from 'express';
 import { sql } from '../db/sql.js';
 import { ok } from './answers.js';
@@ -6,9 +5,5 @@ import { ok } from './answers.js';
 export const healthRoutes = (ctx) =>
   Router().get(
     '/healthz',
-    ok(() =>
-      ctx.db
-        .one(sql`SELECT 'ok' AS status`)
-        .catch(() => Promise.reject(new Refusal('unavailable'))),
-    ),
+    ok(() => ctx.db.one(sql`SELECT 'ok' AS status`)),
   );

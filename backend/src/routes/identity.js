@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { reportError } from '../errors.js';
 import { finishCheck, startCheck } from '../services/identity/checks.js';
 import { ok } from './answers.js';
 
@@ -17,6 +18,6 @@ export const identityRoutes = (ctx) =>
 export const identityCallbackRoutes = (ctx) =>
   Router().get('/kyc/callback', async (req, res) => {
     const { searchParams } = new URL(req.originalUrl, ctx.config.publicUrl);
-    await finishCheck(ctx, searchParams).catch((error) => ctx.log.error(error.stack));
+    await finishCheck(ctx, searchParams).catch((error) => reportError(ctx.log, error, req.id));
     res.redirect(`${ctx.config.appUrl}/verification`);
   });

@@ -12,6 +12,17 @@ const REFUSAL_OF = {
   reports: 'too_many_today',
 };
 
+/** Adds `amount` to the counter at `key`. A new or expired counter starts at 0 and lasts until `expiresAt`. */
+export function incrementCounter(ctx, key, amount, expiresAt) {
+  const isCurrent = sql`counter.expires_at > ${ctx.now()}`;
+  return ctx.db.one(sql`
+    INSERT INTO rate_counters AS counter VALUES (${key}, ${amount}, ${expiresAt})
+    ON CONFLICT (digest) DO UPDATE SET
+      count = excluded.count + CASE WHEN ${isCurrent} THEN counter.count ELSE 0 END,
+      expires_at = CASE WHEN ${isCurrent} THEN counter.expires_at ELSE excluded.expires_at END
+    RETURNING count, expires_at`);
+}
+
 /** One of `RATES`, for whoever `subject` names. It is counted in PostgreSQL, for all processes. */
 export function allowance(ctx, rate, ...subject) {
   const { limit, window } = RATES[rate];
@@ -32,13 +43,7 @@ export function allowance(ctx, rate, ...subject) {
     },
 
     async spend() {
-      const now = ctx.now();
-      const counter = await ctx.db.one(sql`
-        INSERT INTO rate_counters AS held VALUES (${key}, 1, ${later(now, window)})
-        ON CONFLICT (digest) DO UPDATE SET
-          count = CASE WHEN held.expires_at > ${now} THEN held.count + 1 ELSE 1 END,
-          expires_at = CASE WHEN held.expires_at > ${now} THEN held.expires_at ELSE excluded.expires_at END
-        RETURNING count, expires_at`);
+      const counter = await incrementCounter(ctx, key, 1, later(ctx.now(), window));
       if (counter.count > limit) throw refusal(counter);
     },
   };

@@ -1,0 +1,17 @@
+import { Refusal } from '@levelpitch/domain/refusals.js';
+import { DatabaseUnavailableError } from './db/errors.js';
+
+/**
+ * Returns the refusal that the client gets for `error`, and logs the error unless it is a refusal
+ * itself. An exception's own text never reaches the client.
+ */
+export function reportError(log, error, requestId) {
+  if (error instanceof Refusal) return error;
+  if (error instanceof DatabaseUnavailableError) {
+    log.error(`${requestId} ${error.message}`);
+    return new Refusal('unavailable');
+  }
+  // The stack alone, because other properties, such as PostgreSQL's `detail`, hold users' data.
+  log.error(`${requestId} ${error.stack}`);
+  return new Refusal('server_fault');
+}

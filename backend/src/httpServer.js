@@ -1,0 +1,21 @@
+import { createServer } from 'node:http';
+import { MINUTE, SECOND } from '@levelpitch/domain/time.js';
+
+// Longer than a proxy's usual 60 s, or the proxy may reuse a connection just as it closes.
+const KEEP_ALIVE_TIMEOUT = 65 * SECOND;
+// Enough for the largest video at 2 Mbit/s.
+const REQUEST_TIMEOUT = 15 * MINUTE;
+const IDLE_CHECK_INTERVAL = 50;
+
+export const createHttpServer = (app) =>
+  createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT, requestTimeout: REQUEST_TIMEOUT }, app);
+
+/**
+ * Closes each connection of `server` after its current response. Call it before `server.close`,
+ * which alone would wait for as long as a client keeps a busy connection alive.
+ */
+export function drainConnections(server) {
+  server.prependListener('request', (_req, res) => res.setHeader('Connection', 'close'));
+  const timer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL);
+  server.once('close', () => clearInterval(timer));
+}
