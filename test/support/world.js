@@ -1,19 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { createPasswordHasher } from '@levelpitch/backend/src/adapters/passwords.js';
 import { readConfig } from '@levelpitch/backend/src/config.js';
 import { sql } from '@levelpitch/backend/src/db/sql.js';
 import { startServer } from '@levelpitch/backend/src/server.js';
-import getPort from 'get-port';
-import { dropDatabase, ensureDatabase } from '../../dev/databases.js';
-import { startIdentityProvider } from '../../dev/identity/index.js';
-import { startMailbox } from '../../dev/mailbox.js';
 import { castOf } from './cast.js';
 import { createClient } from './client.js';
 import { createClock } from './clock.js';
+import { startEnvironment } from './environment.js';
 
 const LOWEST_BCRYPT_COST = 4;
 const POLL_MILLISECONDS = 15;
@@ -27,25 +20,9 @@ async function jobsDone({ db }) {
 
 /** The real server on an empty database of its own, with a real mailbox and a clock to move. */
 export async function startWorld(settings = {}) {
-  const database = `levelpitch_test_${randomUUID().slice(0, 8)}`;
-  const mediaDir = await mkdtemp(join(tmpdir(), 'levelpitch-'));
-  const mailbox = await startMailbox();
-  const databaseUrl = await ensureDatabase(database);
-  const port = await getPort({ host: '127.0.0.1' });
-  const origin = `http://127.0.0.1:${port}`;
-  const identity = await startIdentityProvider({ redirectUri: `${origin}/api/kyc/callback` });
-
-  const config = readConfig({
-    DATABASE_URL: databaseUrl,
-    JWT_SECRET: randomUUID(),
-    PUBLIC_URL: origin,
-    PORT: String(port),
-    SMTP_URL: mailbox.url,
-    MAIL_FROM: 'Levelpitch <hello@levelpitch.test>',
-    ...identity.settings,
-    MEDIA_DIR: mediaDir,
-    ...settings,
-  });
+  const environment = await startEnvironment();
+  const { origin, mailbox } = environment;
+  const config = readConfig({ ...environment.settings, ...settings });
   const clock = createClock();
   const faults = [];
   const log = { info() {}, warn() {}, error: (fault) => faults.push(fault) };
@@ -70,12 +47,7 @@ export async function startWorld(settings = {}) {
 
     async close() {
       await close();
-      await Promise.all([
-        mailbox.close(),
-        identity.close(),
-        dropDatabase(database),
-        rm(mediaDir, { recursive: true }),
-      ]);
+      await environment.close();
       if (faults.length > 0) throw new Error(`The server logged faults:\n${faults.join('\n')}`);
     },
   };
