@@ -57,3 +57,11 @@ export const filterValues = (filter, categories) =>
 
 /** What a search may ask of a filter. A destination may also be a whole confederation. */
 export const acceptedValues = (filter) => (filter === 'movesTo' ? REGIONS : filterValues(filter));
+
+/** The filters of `list` that have at least one value in `categories`. */
+export const getApplicableFilters = (list, categories) =>
+  LISTS[list].filters.filter((filter) =>
+    (categories?.length ? categories : CATEGORIES).some(
+      (category) => VALUES_BY_CATEGORY[filter][category].length > 0,
+    ),
+  );

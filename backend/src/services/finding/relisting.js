@@ -8,37 +8,56 @@ import { sql } from '../../db/sql.js';
 import { entryOf } from './engine/entry.js';
 
 /**
- * Stores an owner's listings, given as `[id, listing]` pairs; a null listing leaves the list. Call
- * it in the transaction that changes their source, under its lock.
+ * Upserts `records`, each `{ id, ownerId, listing }`; a null `listing` removes it from the list.
+ * Call it in the transaction that changes the source rows, while their lock is held.
  */
-export async function saveListings(ctx, list, ownerId, pairs) {
-  const ids = pairs.map(([id]) => id);
-  const entries = pairs.map(([, listing]) => entryOf(SHAPES[list], listing));
+export async function saveListings(ctx, list, records) {
+  const ids = records.map(({ id }) => id);
+  const ownerIds = records.map(({ ownerId }) => ownerId);
+  const entries = records.map(({ listing }) => entryOf(SHAPES[list], listing));
   await ctx.db.run(sql`
-    INSERT INTO listings AS held (list, slot, id, owner_id, entry)
-    SELECT ${list}, coalesce(slot, nextval(${`${list}_slots`})), id, ${ownerId}, entry
+    INSERT INTO listings AS stored (list, slot, id, owner_id, entry)
+    SELECT ${list}, coalesce(slot, nextval(${`${list}_slots`})), id, owner_id, entry
     FROM (
-      SELECT *, (SELECT slot FROM listings WHERE id = given.id)
-      FROM unnest(${ids}::uuid[], ${entries}::text[]) AS given (id, entry)
-    ) AS placed
+      SELECT *, (SELECT slot FROM listings WHERE id = input.id)
+      FROM unnest(${ids}::uuid[], ${ownerIds}::uuid[], ${entries}::text[]) AS input (id, owner_id, entry)
+    ) AS input_with_slot
     WHERE slot IS NOT NULL OR entry IS NOT NULL
-    ON CONFLICT (id) DO UPDATE SET entry = excluded.entry, version = held.version + 1, stamp = DEFAULT
-    WHERE held.entry IS DISTINCT FROM excluded.entry`);
+    ON CONFLICT (id) DO UPDATE SET entry = excluded.entry, version = stored.version + 1, stamp = DEFAULT
+    WHERE stored.entry IS DISTINCT FROM excluded.entry`);
 }
 
+export const buildProfileRecord = (profile, now) => ({
+  id: profile.id,
+  ownerId: profile.id,
+  listing: personListing(profile, now),
+});
+
+export const buildPageRecord = (page) => ({
+  id: page.id,
+  ownerId: page.id,
+  listing: pageListing(page),
+});
+
+export const buildOpeningRecord = (opening, page) => ({
+  id: opening.id,
+  ownerId: page.id,
+  listing: openingListing(opening, page),
+});
+
 export const relistProfile = (ctx, profile) =>
-  saveListings(ctx, 'people', profile.id, [[profile.id, personListing(profile, ctx.now)]]);
+  saveListings(ctx, 'people', [buildProfileRecord(profile, ctx.now)]);
 
 export const relistOpening = (ctx, opening, page) =>
-  saveListings(ctx, 'board', page.id, [[opening.id, openingListing(opening, page)]]);
+  saveListings(ctx, 'board', [buildOpeningRecord(opening, page)]);
 
-/** A page's openings carry its name and badge, so they follow it. */
+/** Also relists the page's openings, because their listings include its name and badge. */
 export async function relistPage(ctx, page) {
   const openings = await ctx.db.many(
     sql`SELECT * FROM openings WHERE page_id = ${page.id} AND status = 'open'`,
   );
-  await saveListings(ctx, 'board', page.id, [
-    [page.id, pageListing(page)],
-    ...openings.map((opening) => [opening.id, openingListing(opening, page)]),
+  await saveListings(ctx, 'board', [
+    buildPageRecord(page),
+    ...openings.map((opening) => buildOpeningRecord(opening, page)),
   ]);
 }

@@ -1,4 +1,4 @@
-import { filterValues, LISTS } from '@levelpitch/domain/finding/filters.js';
+import { getApplicableFilters } from '@levelpitch/domain/finding/filters.js';
 import { nearestSearches } from '@levelpitch/domain/finding/nearest.js';
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { readSearch, writeSearch } from './criteria.js';
@@ -48,9 +48,7 @@ export function search(view, query, counting = countingRows(view.scope)) {
     );
 
   const facets = Object.fromEntries(
-    LISTS[list].filters
-      .filter((filter) => filterValues(filter, filters.category).length > 0)
-      .map((filter) => [filter, countOptions(filter)]),
+    getApplicableFilters(list, filters.category).map((filter) => [filter, countOptions(filter)]),
   );
   const total = counting.total(results);
   const nearest = total > 0 ? [] : nearestSearches({ text: reading.text, filters }, totalOf);
