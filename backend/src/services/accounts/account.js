@@ -2,7 +2,7 @@ import { accountInput } from '@levelpitch/domain/inputs/account.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
 import { update } from '../../db/sql.js';
 import { ownPageCards } from '../pages/reading.js';
-import { ownProfileCards } from '../profiles/reading.js';
+import { listOwnProfileCards } from '../profiles/reading.js';
 import { findAccount } from './store.js';
 import { findViewer } from './viewer.js';
 
@@ -10,7 +10,7 @@ import { findViewer } from './viewer.js';
 export async function getAccount(ctx, id) {
   const [account, profiles, pages] = await Promise.all([
     findAccount(ctx, id),
-    ownProfileCards(ctx, id),
+    listOwnProfileCards(ctx, id),
     ownPageCards(ctx, id),
   ]);
   return {

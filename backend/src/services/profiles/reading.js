@@ -84,10 +84,11 @@ export async function profileCards(ctx, viewer, ids) {
   );
 }
 
-export async function ownProfileCards(ctx, accountId) {
+/** Uses the `anyone` audience, so the owner sees the public name of each profile. */
+export async function listOwnProfileCards(ctx, accountId) {
   const rows = await ctx.db.many(sql`
     SELECT * FROM profiles WHERE account_id = ${accountId} ORDER BY created_at, id`);
-  return rows.map((stored) => cardOf(ctx, stored, 'owner'));
+  return rows.map((stored) => cardOf(ctx, stored, 'anyone'));
 }
 
 /** The viewer's own profile as one of `AUDIENCES` sees it. */
