@@ -55,7 +55,12 @@ export default defineConfig([
     rules: {
       'i18next/no-literal-string': [
         'error',
-        { mode: 'jsx-only', 'jsx-attributes': { include: TEXT_PROPS } },
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': { include: TEXT_PROPS },
+          'object-properties': { include: TEXT_PROPS },
+          callees: { exclude: ['t', 'getLabel', 'getOptions', 'formatList', 'includes'] },
+        },
       ],
     },
   },

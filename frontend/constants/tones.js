@@ -1,0 +1,10 @@
+/** The colour of each verification, application and request status. */
+export const STATUS_TONES = {
+  pending: 'warning',
+  verified: 'good',
+  confirmed: 'good',
+  shortlisted: 'brand',
+  offered: 'good',
+  rejected: 'danger',
+  declined: 'danger',
+};

@@ -1,0 +1,62 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { setLanguage } from '../services/language';
+import { startSession, endSession, storeAccount, useAccount } from '../store/session';
+import { useAction } from './useAction';
+import { useApiAs } from './useApi';
+import { useApiMutation } from './useApiMutation';
+
+/** Sends no actor header, so it still works after the active actor has been removed. */
+export const useAccountService = () => useApiAs(null).account;
+
+/** Refreshes the stored account on mount, on app focus and after mutations. */
+export function useAccountSync() {
+  const service = useAccountService();
+  useQuery({
+    queryKey: ['account'],
+    async queryFn({ signal }) {
+      const account = await service.get();
+      if (!signal.aborted) storeAccount(account);
+      return null;
+    },
+  });
+}
+
+export async function completeSignIn(session) {
+  await setLanguage(session.account.language);
+  startSession(session);
+}
+
+export function useSignOut() {
+  const service = useAccountService();
+  // Local data is cleared even if the request fails.
+  return () => service.signOut().then(endSession, endSession);
+}
+
+export function useSwitchActor() {
+  const service = useAccountService();
+  return async (activeProfileId) =>
+    storeAccount(await service.update({ activeProfileId }), activeProfileId);
+}
+
+/** Returns a function that activates a newly created actor and navigates to `getHref(actor)`. */
+export function useActivateNewActor(getHref) {
+  const switchAction = useAction(useSwitchActor());
+  return async (actor) => {
+    // Navigate even if the switch fails: resubmitting the form would create a duplicate.
+    await switchAction.run(actor.id);
+    router.replace(getHref(actor));
+  };
+}
+
+export function useSetLanguage() {
+  const service = useAccountService();
+  const isSignedIn = Boolean(useAccount());
+  return async (language) => {
+    await setLanguage(language);
+    if (isSignedIn) storeAccount(await service.update({ language }));
+  };
+}
+
+export const useConfirmEmail = () =>
+  useApiMutation((api, input) => api.account.confirmEmail(input));

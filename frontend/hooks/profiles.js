@@ -1,0 +1,26 @@
+import { useActor } from '../store/session';
+import { useApiQuery } from './useApiQuery';
+import { useApiMutation } from './useApiMutation';
+
+export const useProfile = (id) =>
+  useApiQuery(['profile', id], (api) => api.profiles.get(id), { enabled: Boolean(id) });
+
+/** Loads the active profile. `data` is undefined while a page is active. */
+export function useOwnProfile() {
+  const actor = useActor();
+  return useProfile(actor.kind === 'profile' ? actor.id : null);
+}
+
+export const useCreateProfile = () => useApiMutation((api, input) => api.profiles.create(input));
+export const useUpdateProfile = (id) =>
+  useApiMutation((api, changes) => api.profiles.update(id, changes));
+
+export const useSaveEntry = (id, entryId) =>
+  useApiMutation((api, entry) =>
+    entryId ? api.profiles.updateEntry(id, entryId, entry) : api.profiles.addEntry(id, entry),
+  );
+
+export const useRemoveEntry = (id, entryId) =>
+  useApiMutation((api) => api.profiles.removeEntry(id, entryId));
+export const useRequestConfirmation = (id, entryId) =>
+  useApiMutation((api, page) => api.profiles.requestConfirmation(id, entryId, page.id));

@@ -1,0 +1,57 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { isClientError } from '../services/client';
+import { useSession } from '../store/session';
+import { useApi } from './useApi';
+
+/**
+ * Scopes the cache key to the account and actor, and subscribes only while the screen is focused.
+ */
+function useQueryOptions(key, { keepPrevious, ...options } = {}) {
+  const cacheScope = useSession(({ account, actorId }) => `${account?.id}/${actorId}`);
+  return {
+    queryKey: [...key, cacheScope],
+    subscribed: useIsFocused(),
+    placeholderData: (previous, query) =>
+      keepPrevious && query?.queryKey.includes(cacheScope) ? previous : undefined,
+    ...options,
+  };
+}
+
+// Cached data must not stay visible once the server denies access to it.
+const getVisibleData = ({ data, error }) => (isClientError(error) ? undefined : data);
+
+/** Caches the result of `fetchData(api)` under `key`. */
+export function useApiQuery(key, fetchData, options) {
+  const api = useApi();
+  const query = useQuery({ ...useQueryOptions(key, options), queryFn: () => fetchData(api) });
+  return { data: getVisibleData(query), error: query.error, refetch: query.refetch };
+}
+
+const mergePages = ({ pages }) => ({
+  items: pages.flatMap((page) => page.data),
+  meta: pages[0].meta,
+});
+
+/** Pages through `fetchData(api, { cursor })`. `data` holds all items loaded so far. */
+export function useApiList(key, fetchData, options) {
+  const api = useApi();
+  const query = useInfiniteQuery({
+    ...useQueryOptions(key, options),
+    queryFn: ({ pageParam }) => fetchData(api, { cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.meta.nextCursor,
+    select: mergePages,
+  });
+  const { items, meta } = getVisibleData(query) ?? {};
+
+  return {
+    data: items,
+    meta,
+    error: query.error,
+    refetch: query.refetch,
+    isPlaceholderData: query.isPlaceholderData,
+    hasMore: query.hasNextPage,
+    loadMore: () => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage(),
+  };
+}

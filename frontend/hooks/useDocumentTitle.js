@@ -1,0 +1,2 @@
+/** No-op on iOS and Android, which have no document. See `useDocumentTitle.web.js`. */
+export function useDocumentTitle() {}

@@ -1,0 +1,95 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import {
+  restrictToCategories,
+  toSearchParams,
+  parseSearchParams,
+  mergeParsedFilters,
+} from '../services/searchParams';
+import { addRecentSearch } from '../store/recentSearches';
+import { useSearchResults } from './finding';
+import { useDebouncedCallback } from './useDebouncedCallback';
+
+/** The search text: local while the debounced URL update is pending, otherwise from the URL. */
+function useSearchText(inUrl) {
+  const navigation = useNavigation();
+  const [pendingText, setPendingText] = useState(null);
+  const setParamsDebounced = useDebouncedCallback(navigation.setParams);
+  if (pendingText === inUrl) setPendingText(null);
+
+  return {
+    text: pendingText ?? inUrl,
+    flushText: setParamsDebounced.flushText,
+    setText(text) {
+      setPendingText(text);
+      setParamsDebounced({ q: text || undefined });
+    },
+    discardPendingText() {
+      setParamsDebounced.cancel();
+      setPendingText(null);
+    },
+  };
+}
+
+/** Returns the search state of `list`, which is stored in the URL, its results and its setters. */
+export function useFinder(list) {
+  const navigation = useNavigation();
+  const inUrl = parseSearchParams(list, useLocalSearchParams());
+  const { text, setText, flushText, discardPendingText } = useSearchText(inUrl.q);
+  const results = useSearchResults(list, inUrl);
+  const { meta } = results;
+
+  const hasCurrentResults = Boolean(meta) && !results.isPlaceholderData && text === inUrl.q;
+  // Filters parsed from the previous text stay visible during typing, to avoid flicker.
+  const parsedSearch =
+    meta && inUrl.q && inUrl.q !== meta.text ? mergeParsedFilters(inUrl, meta) : inUrl;
+  const search = hasCurrentResults ? parsedSearch : { ...parsedSearch, q: text };
+
+  function replaceSearch(nextSearch) {
+    if (text.trim()) addRecentSearch(list, text.trim());
+    discardPendingText();
+    navigation.setParams(toSearchParams(list, nextSearch));
+  }
+
+  // A submit that precedes the server's parse of the text is applied when the response arrives.
+  const submittedTextRef = useRef(null);
+  useEffect(() => {
+    if (!hasCurrentResults) return;
+    if (submittedTextRef.current === text) replaceSearch(search);
+    submittedTextRef.current = null;
+  });
+
+  function submitText() {
+    if (hasCurrentResults) return replaceSearch(search);
+    submittedTextRef.current = text;
+    flushText();
+  }
+
+  const updateSearch = (changes) => replaceSearch({ ...search, ...changes });
+  const setFilter = (filter, values) =>
+    updateSearch(
+      filter === 'category' ? restrictToCategories(list, search, values) : { [filter]: values },
+    );
+
+  function applySuggestion({ filter, value, text: remainingText }) {
+    submittedTextRef.current = remainingText;
+    discardPendingText();
+    navigation.setParams(
+      toSearchParams(list, { ...inUrl, q: remainingText, [filter]: [...inUrl[filter], value] }),
+    );
+  }
+
+  return {
+    list,
+    search,
+    results,
+    meta,
+    text,
+    setText,
+    submitText,
+    applySuggestion,
+    replaceSearch,
+    updateSearch,
+    setFilter,
+  };
+}

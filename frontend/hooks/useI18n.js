@@ -1,0 +1,70 @@
+import { CONFEDERATIONS } from '@levelpitch/domain/vocabulary/countries.js';
+import { PITCH_POSITIONS } from '@levelpitch/domain/vocabulary/positions.js';
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+
+const COUNTRY_GROUPS = ['country', 'movesTo'];
+
+function createI18nHelpers(t) {
+  const locale = t('common:locale');
+  const numberFormat = new Intl.NumberFormat(locale);
+  const toLocalMoment = (time) => moment(time).locale(locale);
+
+  /** Translates a vocabulary or filter `value`. Returns null if `value` is empty. */
+  function getLabel(group, value) {
+    if (!value) return null;
+    if (!COUNTRY_GROUPS.includes(group)) return t(`vocabulary:${group}.${value}`);
+    return t(
+      CONFEDERATIONS.includes(value) ? `vocabulary:confederation.${value}` : `countries:${value}`,
+    );
+  }
+
+  const getOptions = (group, values) =>
+    values.map((value) => ({ value, label: getLabel(group, value) }));
+
+  return {
+    t,
+    locale,
+    getLabel,
+    getOptions,
+    getSortedOptions: (group, values) => {
+      const { compare } = new Intl.Collator(locale);
+      return getOptions(group, values).sort((a, b) => compare(a.label, b.label));
+    },
+    getShortPosition: (position) =>
+      getLabel(PITCH_POSITIONS.includes(position) ? 'positionShort' : 'position', position),
+    formatList: (group, values) =>
+      values.map((value) => getLabel(group, value)).join(t('common:listSeparator')),
+    formatNumber: (value) => numberFormat.format(value),
+    formatMoney: (amount, currency) => {
+      const minimumFractionDigits = Number.isInteger(amount) ? 0 : 2;
+      return amount.toLocaleString(locale, {
+        style: 'currency',
+        currency,
+        minimumFractionDigits,
+        maximumFractionDigits: 2,
+      });
+    },
+    // Clamped to now, so that a slow device clock never yields "in a few seconds".
+    formatTimeAgo: (time) => toLocalMoment(moment.min(moment(time), moment())).fromNow(),
+    formatDay: (date) =>
+      toLocalMoment(date).format(
+        t(moment().isSame(date, 'year') ? 'common:dates.day' : 'common:dates.dayAndYear'),
+      ),
+    formatMonth: (date) => toLocalMoment(date).format(t('common:dates.month')),
+  };
+}
+
+const helpersByLanguage = new Map();
+
+/** Returns `t`, with vocabulary labels and formatters for the current language. */
+export function useI18n() {
+  const { i18n } = useTranslation();
+  const { language } = i18n;
+  if (!helpersByLanguage.has(language))
+    helpersByLanguage.set(language, createI18nHelpers(i18n.getFixedT(language)));
+  return helpersByLanguage.get(language);
+}
+
+/** Joins the non-empty `parts` with a middle dot. */
+export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');

@@ -1,0 +1,15 @@
+export const createAccountService = (client) => ({
+  signUp: (input) => client.post('/auth/signup', input),
+  signIn: (input) => client.post('/auth/login', input),
+  sendSignInCode: (input) => client.post('/auth/code', input),
+  signInWithCode: (input) => client.post('/auth/code/login', input),
+  sendResetCode: (input) => client.post('/auth/password/code', input),
+  resetPassword: (input) => client.post('/auth/password/reset', input),
+  signOut: () => client.post('/auth/logout'),
+  get: () => client.get('/account'),
+  update: (changes) => client.patch('/account', changes),
+  confirmEmail: (input) => client.post('/account/email/confirm', input),
+  resendConfirmation: () => client.post('/account/email/resend'),
+  startIdentityCheck: () => client.post('/account/kyc'),
+  getIdentityCheck: () => client.get('/account/kyc'),
+});

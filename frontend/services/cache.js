@@ -1,0 +1,56 @@
+import { DAY } from '@levelpitch/domain/time.js';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { version } from '../package.json';
+import { isClientError } from './client';
+
+const CACHE_MAX_AGE = 7 * DAY;
+// Android cannot read back a stored value of more than 2 MB.
+const MAX_STORED_CHARACTERS = 900_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // The HTTP client rejects immediately when offline, so requests must not be paused.
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: false,
+      gcTime: CACHE_MAX_AGE,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Serializes the most recently updated queries that fit in `MAX_STORED_CHARACTERS`. */
+function serializeCache({ clientState, ...metadata }) {
+  let remainingLength = MAX_STORED_CHARACTERS;
+  const fits = (query) => {
+    const { length } = JSON.stringify(query);
+    if (length > remainingLength) return false;
+    remainingLength -= length;
+    return true;
+  };
+  const queries = clientState.queries
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter(fits);
+  return JSON.stringify({ ...metadata, clientState: { queries, mutations: [] } });
+}
+
+export const persistOptions = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'levelpitch.cache',
+    serializeCache,
+  }),
+  maxAge: CACHE_MAX_AGE,
+  buster: version,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state }) => state.data !== undefined && !isClientError(state.error),
+  },
+};
+
+export function clearCache() {
+  queryClient.clear();
+  return persistOptions.persister.removeClient();
+}

@@ -1,0 +1,59 @@
+import { onlineManager } from '@tanstack/react-query';
+
+/** `code` is a key of `errors.json`. `status` is undefined if no response was received. */
+export class ApiError extends Error {
+  constructor({ code, message, ...details }, status) {
+    super(code);
+    Object.assign(this, { code, status, details });
+  }
+}
+
+/** True for a 4xx response other than rate limiting. */
+export const isClientError = (error) => error?.status >= 400 && error.status < 429;
+
+function toApiError({ response, code }) {
+  if (response)
+    return new ApiError(response.data?.error ?? { code: 'unavailable' }, response.status);
+  return new ApiError({ code: code === 'ETIMEDOUT' ? 'timeout' : 'offline' });
+}
+
+/** Template tag that URL-encodes each value, so that an id from a link cannot alter the route. */
+export const encodePath = (parts, ...values) =>
+  String.raw(parts, ...values.map(encodeURIComponent));
+
+const serializeQuery = (query = {}) =>
+  Object.fromEntries(
+    Object.entries(query).map(([name, value]) => [name, value?.toString() || undefined]),
+  );
+
+/**
+ * Creates the HTTP client with a fixed `token` and `actorId`, so that a pending call is never sent
+ * with a later session's credentials.
+ */
+export function createClient(http, { token, actorId, onError }) {
+  const headers = { Authorization: token && `Bearer ${token}`, 'X-Acting-As': actorId };
+
+  async function sendRequest(request) {
+    if (!onlineManager.isOnline()) throw new ApiError({ code: 'offline' });
+    try {
+      return (await http.request({ ...request, headers: { ...headers, ...request.headers } })).data;
+    } catch (error) {
+      const apiError = toApiError(error);
+      onError(apiError);
+      throw apiError;
+    }
+  }
+
+  const list = (url, query) => sendRequest({ url, params: serializeQuery(query) });
+  const createWriteMethod = (method) => async (url, data, options) =>
+    (await sendRequest({ method, url, data, ...options })).data;
+
+  return {
+    list,
+    get: async (url, query) => (await list(url, query)).data,
+    post: createWriteMethod('post'),
+    put: createWriteMethod('put'),
+    patch: createWriteMethod('patch'),
+    delete: createWriteMethod('delete'),
+  };
+}

@@ -1,0 +1,1 @@
+export const createFilePart = async ({ uri }) => (await fetch(uri)).blob();

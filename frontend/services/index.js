@@ -1,0 +1,21 @@
+import { createAccountService } from './account';
+import { createApplicationService } from './applications';
+import { createFindingService } from './finding';
+import { createMediaService } from './media';
+import { createNotificationService } from './notifications';
+import { createOpeningService } from './openings';
+import { createPageService } from './pages';
+import { createPrivacyService } from './privacy';
+import { createProfileService } from './profiles';
+
+export const createApi = (client) => ({
+  account: createAccountService(client),
+  applications: createApplicationService(client),
+  finding: createFindingService(client),
+  media: createMediaService(client),
+  notifications: createNotificationService(client),
+  openings: createOpeningService(client),
+  pages: createPageService(client),
+  privacy: createPrivacyService(client),
+  profiles: createProfileService(client),
+});

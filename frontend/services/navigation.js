@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import { showDialog } from '../store/overlays';
+
+const TAB_PATH = /^\/(feed|openings|people|inbox|me)(\?|$)/;
+
+/** Navigates to `href`. A tab is opened by popping the stack, to avoid a second tab navigator. */
+export const navigateTo = (href) =>
+  TAB_PATH.test(href) && router.canDismiss() ? router.dismissTo(href) : router.navigate(href);
+
+/** Goes to `fallbackHref` if there is no history, as after a deep link. */
+export const navigateBack = (fallbackHref = '/feed') =>
+  router.canGoBack() ? router.back() : router.replace(fallbackHref);
+
+/** Shows `dialog`, and navigates to `href` if the user confirms. */
+export async function confirmAndNavigate(dialog, href) {
+  if (await showDialog(dialog)) navigateTo(href);
+}

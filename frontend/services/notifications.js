@@ -1,0 +1,7 @@
+import { encodePath } from './client';
+
+export const createNotificationService = (client) => ({
+  list: (query) => client.list('/notifications', query),
+  markRead: (id) => client.post(encodePath`/notifications/${id}/read`),
+  markAllRead: () => client.post('/notifications/read'),
+});

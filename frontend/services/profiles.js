@@ -1,0 +1,14 @@
+import { encodePath } from './client';
+
+const buildEntryPath = (id, entryId) => encodePath`/profiles/${id}/experience/${entryId}`;
+
+export const createProfileService = (client) => ({
+  create: (input) => client.post('/profiles', input),
+  get: (id) => client.get(encodePath`/profiles/${id}`),
+  update: (id, changes) => client.patch(encodePath`/profiles/${id}`, changes),
+  addEntry: (id, entry) => client.post(encodePath`/profiles/${id}/experience`, entry),
+  updateEntry: (id, entryId, entry) => client.patch(buildEntryPath(id, entryId), entry),
+  removeEntry: (id, entryId) => client.delete(buildEntryPath(id, entryId)),
+  requestConfirmation: (id, entryId, pageId) =>
+    client.post(`${buildEntryPath(id, entryId)}/confirmation`, { pageId }),
+});

@@ -1,0 +1,66 @@
+import {
+  acceptedValues,
+  BOARD_KINDS,
+  filterValues,
+  LISTS,
+} from '@levelpitch/domain/finding/filters.js';
+
+const LIST_PATHS = { board: '/openings', people: '/people' };
+const NON_FILTER_PARAMS = ['q', 'sort', 'kind', 'openingId'];
+
+const keepIfAllowed = (values, input) => (values.includes(input) ? input : undefined);
+
+/** Parses URL `params` into a search with an array per filter. Unknown values are dropped. */
+export function parseSearchParams(list, params) {
+  const filters = LISTS[list].filters.map((filter) => {
+    const input = String(params[filter] ?? '').split(',');
+    return [filter, input.filter((value) => value && acceptedValues(filter).includes(value))];
+  });
+  return {
+    ...Object.fromEntries(filters),
+    q: String(params.q ?? ''),
+    sort: keepIfAllowed(LISTS[list].sorts, params.sort),
+    kind: keepIfAllowed(BOARD_KINDS, params.kind),
+    openingId: params.openingId,
+  };
+}
+
+/** Empty params are set to undefined, which makes `setParams` remove them from the URL. */
+export const toSearchParams = (list, search) =>
+  Object.fromEntries(
+    [...NON_FILTER_PARAMS, ...LISTS[list].filters].map((name) => [
+      name,
+      search[name]?.toString() || undefined,
+    ]),
+  );
+
+export const buildSearchHref = (list, search) => {
+  const input = Object.entries(toSearchParams(list, search)).filter(([, value]) => value);
+  return `${LIST_PATHS[list]}?${new URLSearchParams(input)}`;
+};
+
+/** Moves the filters that the server parsed from the text (`understood`) into `search`. */
+export function mergeParsedFilters(search, { understood, text }) {
+  const mergedFilters = Object.entries(understood).map(([filter, values]) => [
+    filter,
+    [...new Set([...search[filter], ...values])],
+  ]);
+  return mergedFilters.length === 0
+    ? search
+    : { ...search, ...Object.fromEntries(mergedFilters), q: text };
+}
+
+/** Sets `category` and removes the filter values that do not apply to it. */
+export function restrictToCategories(list, search, category) {
+  const isApplicable = (filter, value) =>
+    filterValues(filter, category).includes(value) || !filterValues(filter).includes(value);
+  const applicableFilters = LISTS[list].filters.map((filter) => [
+    filter,
+    search[filter].filter((value) => isApplicable(filter, value)),
+  ]);
+  return { ...search, ...Object.fromEntries(applicableFilters), category };
+}
+
+/** The default board search: a profile's category and level, or everything for a page. */
+export const getDefaultSearch = ({ kind, category, level }) =>
+  kind === 'profile' ? { sort: 'fit', category, level } : { sort: 'newest' };
