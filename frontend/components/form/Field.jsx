@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../constants/theme';
+import { Column, Hint, Row, Text } from '../ui';
+
+/**
+ * Wraps a control with its label and its hint or `errorMessage`. `registerInput` lets a failed
+ * submit focus the field.
+ */
+export function Field({ label, aside, hint, errorMessage, registerInput, children }) {
+  return (
+    <Column ref={registerInput} tabIndex={registerInput && -1} gap="xs" style={styles.field}>
+      {label && (
+        <Row spread>
+          <Text variant="label">{label}</Text>
+          {aside && <Column style={styles.aside}>{aside}</Column>}
+        </Row>
+      )}
+      {children}
+      {errorMessage ? (
+        <Hint tone="danger" role="alert">
+          {errorMessage}
+        </Hint>
+      ) : (
+        hint && <Hint>{hint}</Hint>
+      )}
+    </Column>
+  );
+}
+
+/** Two fields in a row, wrapping when too narrow. */
+export const FieldPair = ({ children: [first, second] }) => (
+  <Row wrap top gap="md">
+    <Column style={styles.half}>{first}</Column>
+    <Column style={styles.half}>{second}</Column>
+  </Row>
+);
+
+const MIN_FIELD_WIDTH = 150;
+
+const styles = StyleSheet.create({
+  field: { outlineStyle: 'solid', outlineWidth: 0 },
+  aside: { marginVertical: -space.md },
+  half: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH },
+});

@@ -1,0 +1,23 @@
+import { Body, Footer } from '../layout/Screen';
+import { Column } from '../ui';
+import { Form, FormError, SubmitButton } from './Form';
+
+/** A full-screen form. The footer holds a button labelled `submitLabel`, or custom `buttons`. */
+export function FormBody({
+  form,
+  submitLabel,
+  buttons = <SubmitButton label={submitLabel} />,
+  children,
+}) {
+  return (
+    <Form form={form}>
+      <Body>
+        <Column gap="lg">{children}</Column>
+      </Body>
+      <Footer>
+        <FormError />
+        {buttons}
+      </Footer>
+    </Form>
+  );
+}

@@ -1,0 +1,45 @@
+import { openSettings } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { useUploadPhoto } from '../../hooks/media';
+import { useAction } from '../../hooks/useAction';
+import { useToggle } from '../../hooks/useToggle';
+import { Avatar, Notice, Row, TextButton } from '../ui';
+import { Field } from './Field';
+import { useField } from './Form';
+
+/** Edits `photoUrl`. `party` determines the placeholder avatar. */
+export function PhotoField({ party, label, aside }) {
+  const { t } = useTranslation();
+  const { value, onChange, registerInput, errorMessage } = useField('photoUrl');
+  const uploadPhoto = useUploadPhoto();
+  const permissionNotice = useToggle();
+
+  const uploadAction = useAction(async () => onChange((await uploadPhoto()) ?? value), {
+    onError({ code }) {
+      if (code === 'library_denied') permissionNotice.open();
+      return code === 'library_denied';
+    },
+  });
+
+  return (
+    <Field label={label} aside={aside} errorMessage={errorMessage} registerInput={registerInput}>
+      <Row wrap gap="lg">
+        <Avatar party={{ ...party, photoUrl: value }} size="lg" />
+        <TextButton
+          icon="image-outline"
+          label={t('common:choosePicture')}
+          onPress={uploadAction.run}
+          busy={uploadAction.isBusy}
+        />
+        {value && (
+          <TextButton tone="soft" label={t('common:remove')} onPress={() => onChange(null)} />
+        )}
+      </Row>
+      {permissionNotice.isOpen && (
+        <Notice tone="warning" message={t('errors:library_denied')}>
+          <TextButton label={t('common:openSettings')} onPress={openSettings} />
+        </Notice>
+      )}
+    </Field>
+  );
+}

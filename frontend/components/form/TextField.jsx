@@ -1,0 +1,96 @@
+import { parseNumber } from '@levelpitch/domain/numbers.js';
+import { useState } from 'react';
+import { useI18n } from '../../hooks/useI18n';
+import { IconButton, Input } from '../ui';
+import { Field } from './Field';
+import { useField } from './Form';
+
+const NO_AUTOCORRECT = { autoCapitalize: 'none', autoCorrect: false };
+
+const INPUT_PROPS_BY_KIND = {
+  email: { ...NO_AUTOCORRECT, icon: 'mail-outline', inputMode: 'email', autoComplete: 'email' },
+  code: {
+    ...NO_AUTOCORRECT,
+    icon: 'keypad-outline',
+    inputMode: 'numeric',
+    autoComplete: 'one-time-code',
+  },
+  link: { ...NO_AUTOCORRECT, icon: 'link-outline', inputMode: 'url' },
+  name: { autoCapitalize: 'words', autoCorrect: false },
+};
+
+/** With `inlineLabel`, `label` is rendered as the placeholder. */
+export function TextField({ name, label, aside, hint, kind, inlineLabel, customError, ...props }) {
+  const { value, onChange, onBlur, registerInput, errorMessage, submit } = useField(name);
+  return (
+    <Field
+      label={!inlineLabel && label}
+      aside={aside}
+      hint={hint}
+      errorMessage={errorMessage && (customError ?? errorMessage)}
+    >
+      <Input
+        ref={registerInput}
+        label={label}
+        placeholder={inlineLabel ? label : undefined}
+        value={value ?? ''}
+        invalid={Boolean(errorMessage)}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        onSubmitEditing={props.multiline ? undefined : submit}
+        {...INPUT_PROPS_BY_KIND[kind]}
+        {...props}
+      />
+    </Field>
+  );
+}
+
+export function PasswordField({ isNew, ...props }) {
+  const { t } = useI18n();
+  const [isVisible, setVisible] = useState(false);
+  return (
+    <TextField
+      name="password"
+      icon="key-outline"
+      secureTextEntry={!isVisible}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      {...NO_AUTOCORRECT}
+      {...props}
+    >
+      <IconButton
+        icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+        tone="soft"
+        label={t(isVisible ? 'auth:hideTyped' : 'auth:showTyped')}
+        onPress={() => setVisible(!isVisible)}
+      />
+    </TextField>
+  );
+}
+
+/**
+ * Displays the raw text and stores the parsed number. Unparseable text is stored as is, so that
+ * validation rejects it.
+ */
+export function NumberField({ name, ...props }) {
+  const { t, locale } = useI18n();
+  const { value, onChange } = useField(name);
+  const [rawText, setRawText] = useState('');
+  const parseValue = (text) => parseNumber(text, locale).value ?? text;
+  const displayedText = parseValue(rawText) === value ? rawText : String(value ?? '');
+  const { errorCode } = displayedText.trim() ? parseNumber(displayedText, locale) : {};
+
+  function handleChangeText(text) {
+    setRawText(text);
+    onChange(parseValue(text));
+  }
+  return (
+    <TextField
+      name={name}
+      inputMode="decimal"
+      value={displayedText}
+      onChangeText={handleChangeText}
+      customError={errorCode && t(`errors:field.${errorCode}`)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, size, space } from '../../constants/theme';
+import { Row } from './Box';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const MAX_DISPLAYED_COUNT = 99;
+
+/** Renders nothing if `count` is zero or undefined. */
+export function CountBadge({ count, style }) {
+  if (!count) return null;
+  return (
+    <View style={[styles.count, style]}>
+      <Text variant="micro" tone="canvas">
+        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+/** The name of `party`, followed by the badge if it is verified. */
+export function PartyName({ party, variant = 'strong', ...props }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs" style={styles.shrink}>
+      <Text variant={variant} {...props}>
+        {party.name}
+      </Text>
+      {party.verified && (
+        <Icon name="shield-checkmark" size="sm" tone="good" label={t('vocabulary:verified.true')} />
+      )}
+    </Row>
+  );
+}
+
+/** A status `label` after a dot, both coloured by `tone`. */
+export function Status({ label, tone = 'soft' }) {
+  return (
+    <Row style={styles.shrink}>
+      <View style={[styles.dot, { backgroundColor: colors[tone] }]} />
+      <Text variant="small" tone={tone}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: {
+    minWidth: size.icon.md,
+    minHeight: size.icon.md,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.brand,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dot: { width: space.sm, height: space.sm, borderRadius: radius.pill },
+  shrink: { flexShrink: 1 },
+});

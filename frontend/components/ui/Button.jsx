@@ -1,0 +1,91 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, size, space } from '../../constants/theme';
+import { CountBadge } from './Badge';
+import { Row } from './Box';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const BRAND_GRADIENT = {
+  colors: [colors.brandLight, colors.brandDeep],
+  start: [0, 0],
+  end: [1, 1],
+};
+
+function ButtonContent({ icon, label, busy, tone, variant }) {
+  return (
+    <Row style={styles.content}>
+      {busy ? (
+        <ActivityIndicator color={colors[tone]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} tone={tone} />
+      )}
+      <Text variant={variant} tone={tone} centered>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+/** The primary button, or a secondary one if `outlined`. */
+export function Button({
+  label,
+  icon,
+  busy,
+  outlined,
+  tone = outlined ? 'ink' : 'canvas',
+  grow,
+  ...props
+}) {
+  return (
+    <Touchable
+      aria-busy={busy}
+      style={[styles.button, outlined && styles.outlined, grow && styles.grow]}
+      {...props}
+    >
+      {!outlined && <LinearGradient {...BRAND_GRADIENT} style={StyleSheet.absoluteFill} />}
+      <ButtonContent icon={icon} label={label} busy={busy} tone={tone} variant="strong" />
+    </Touchable>
+  );
+}
+
+/** A borderless button. `description` overrides `label` for screen readers. */
+export function TextButton({ label, description, icon, busy, tone = 'brand', ...props }) {
+  return (
+    <Touchable aria-busy={busy} label={description} style={styles.textButton} {...props}>
+      <ButtonContent
+        icon={icon}
+        label={label}
+        busy={busy}
+        tone={tone}
+        variant={tone === 'soft' ? 'small' : 'action'}
+      />
+    </Touchable>
+  );
+}
+
+export function IconButton({ icon, tone, count, ...props }) {
+  return (
+    <Touchable style={styles.icon} {...props}>
+      <Icon name={icon} size="lg" tone={tone} />
+      <CountBadge count={count} style={styles.count} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: size.control,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    overflow: 'hidden',
+    maxWidth: '100%',
+  },
+  outlined: { borderWidth: size.border, borderColor: colors.chalk },
+  grow: { flexGrow: 1 },
+  content: { justifyContent: 'center' },
+  textButton: { maxWidth: '100%' },
+  icon: { alignItems: 'center' },
+  count: { position: 'absolute', top: space.xxs, end: 0 },
+});

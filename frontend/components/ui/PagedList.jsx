@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import { Column } from './Box';
+import { TextButton } from './Button';
+import { CardsSkeleton } from './Skeleton';
+import { QueryResult } from './States';
+
+const Separator = () => <View style={styles.gap} />;
+
+function LoadMoreButton({ list }) {
+  const { t } = useTranslation();
+  const loadMoreAction = useAction(list.loadMore);
+  return (
+    list.hasMore && (
+      <TextButton
+        label={t('common:showMore')}
+        onPress={loadMoreAction.run}
+        busy={loadMoreAction.isBusy}
+      />
+    )
+  );
+}
+
+/** A virtualized `useApiList` result, with loading, empty and error states. */
+export function PagedList({ list, renderItem, header, empty, ...props }) {
+  const refreshAction = useAction(list.refetch);
+  return (
+    <FlashList
+      data={list.data}
+      renderItem={({ item }) => renderItem(item)}
+      keyExtractor={({ id }) => id}
+      getItemType={({ kind }) => kind}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={
+        header && (
+          <Column gap="md" style={styles.header}>
+            {header}
+          </Column>
+        )
+      }
+      ListEmptyComponent={
+        <QueryResult query={list} skeleton={<CardsSkeleton />}>
+          {() => empty}
+        </QueryResult>
+      }
+      ListFooterComponent={<LoadMoreButton list={list} />}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      onRefresh={refreshAction.run}
+      refreshing={refreshAction.isBusy}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+/** A non-virtualized `useApiList` result inside `Container`, for use within a scroll view. */
+export function InlineList({ list, renderItem, empty, Container = Fragment }) {
+  return (
+    <QueryResult query={list} skeleton={<CardsSkeleton count={1} />}>
+      {(items) =>
+        items.length === 0 ? (
+          empty
+        ) : (
+          <Column gap="md">
+            <Container>
+              {items.map((item) => (
+                <Fragment key={item.id}>{renderItem(item)}</Fragment>
+              ))}
+            </Container>
+            <LoadMoreButton list={list} />
+          </Column>
+        )
+      }
+    </QueryResult>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+  header: { paddingBottom: space.md },
+  gap: { height: space.md },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { colors } from '../../constants/theme';
+
+export const PITCH_RATIO = 360 / 204;
+
+/** Landscape pitch lines that fill the parent view. */
+export function PitchMarkings() {
+  return (
+    <Svg
+      viewBox="0 0 360 204"
+      fill="none"
+      stroke={colors.chalk}
+      strokeWidth={1}
+      style={StyleSheet.absoluteFill}
+      aria-hidden
+    >
+      <Rect x={1} y={1} width={358} height={202} rx={12} />
+      <Path d="M180 1v202M1 48h54v108H1M359 48h-54v108h54" />
+      <Circle cx={180} cy={102} r={32} />
+    </Svg>
+  );
+}

@@ -1,0 +1,109 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import BottomSheet from 'react-native-raw-bottom-sheet';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, duration, radius, size, space, width } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { Column, Row } from './Box';
+import { IconButton } from './Button';
+import { Overlays } from './Overlays';
+import { Text } from './Text';
+
+/**
+ * Open while mounted: a bottom sheet on phones, a dialog in the wide layout. `tall` fixes the
+ * height. `hasForm` disables closing by dragging or by pressing the backdrop.
+ */
+export function Sheet({ title, aside, onClose, header, footer, tall, hasForm, children }) {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const sheet = useRef(null);
+  useEffect(() => sheet.current.open(), []);
+
+  return (
+    <BottomSheet
+      ref={sheet}
+      onClose={onClose}
+      draggable={!hasForm && !isWide}
+      closeOnPressMask={!hasForm}
+      openDuration={0}
+      closeDuration={0}
+      customModalProps={{
+        onRequestClose: onClose,
+        statusBarTranslucent: true,
+        'aria-label': title,
+      }}
+      customStyles={{
+        wrapper: styles.scrim,
+        container: [styles.sheet, tall && styles.tall, isWide && styles.dialog],
+        draggableIcon: styles.handle,
+      }}
+    >
+      <Animated.View
+        entering={FadeInDown.duration(duration.quick)}
+        style={[styles.content, { paddingBottom: bottom }]}
+      >
+        <Row style={styles.head}>
+          <Text variant="title" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          {aside}
+          <IconButton icon="close" label={t('common:close')} onPress={onClose} />
+        </Row>
+        {header && (
+          <Column gap="md" style={styles.header}>
+            {header}
+          </Column>
+        )}
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          {children}
+        </ScrollView>
+        {footer && (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </Animated.View>
+      <Overlays />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // On the web, a drag that selects text does not reach the sheet's pan responder.
+  scrim: { backgroundColor: colors.scrim, userSelect: 'none' },
+  sheet: {
+    height: 'auto',
+    maxHeight: '92%',
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    borderTopWidth: size.border,
+    borderColor: colors.line,
+    backgroundColor: colors.canvas,
+  },
+  tall: { height: '92%' },
+  dialog: {
+    position: 'absolute',
+    top: '8%',
+    maxHeight: '84%',
+    alignSelf: 'center',
+    width: width.sheet,
+    borderRadius: radius.card,
+    borderWidth: size.border,
+  },
+  handle: { backgroundColor: colors.chalk, marginBottom: space.xxs },
+  content: { flexGrow: 1, flexShrink: 1, userSelect: 'text' },
+  head: { paddingStart: space.lg, paddingEnd: space.xs, paddingVertical: space.sm },
+  title: { flex: 1 },
+  header: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  footer: {
+    padding: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: size.border,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
+});

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { colors, duration, opacity, radius, size, space } from '../../constants/theme';
+import { Column, Row } from './Box';
+import { Panel } from './Card';
+
+const PULSE_ANIMATION = {
+  animationName: { to: { opacity: opacity.disabled } },
+  animationDuration: duration.pulse,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
+
+function SkeletonContainer({ children }) {
+  const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Animated.View
+      role="progressbar"
+      aria-label={t('common:loading')}
+      style={[styles.stack, !isMotionReduced && PULSE_ANIMATION]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+const HeaderSkeleton = ({ avatar }) => (
+  <Row gap="md">
+    <View
+      style={[styles.placeholder, { width: size.avatar[avatar], height: size.avatar[avatar] }]}
+    />
+    <Column fill gap="sm">
+      <View style={[styles.placeholder, styles.long]} />
+      <View style={[styles.placeholder, styles.short]} />
+    </Column>
+  </Row>
+);
+
+export const CardsSkeleton = ({ count = 3 }) => (
+  <SkeletonContainer>
+    {Array.from({ length: count }, (_, index) => (
+      <Panel key={index}>
+        <HeaderSkeleton avatar="md" />
+        <View style={[styles.placeholder, styles.long]} />
+        <View style={[styles.placeholder, styles.short]} />
+      </Panel>
+    ))}
+  </SkeletonContainer>
+);
+
+export const DetailSkeleton = () => (
+  <SkeletonContainer>
+    <HeaderSkeleton avatar="lg" />
+    <Row>
+      <Panel fill style={styles.tile} />
+      <Panel fill style={styles.tile} />
+    </Row>
+    <View style={[styles.placeholder, styles.short]} />
+    <Panel style={styles.block} />
+  </SkeletonContainer>
+);
+
+export const FormSkeleton = ({ count = 4 }) => (
+  <SkeletonContainer>
+    {Array.from({ length: count }, (_, index) => (
+      <Column key={index} gap="sm">
+        <View style={[styles.placeholder, styles.short]} />
+        <Panel style={styles.field} />
+      </Column>
+    ))}
+  </SkeletonContainer>
+);
+
+const styles = StyleSheet.create({
+  stack: { gap: space.md },
+  placeholder: { height: space.lg, borderRadius: radius.pill, backgroundColor: colors.raised },
+  long: { width: '70%' },
+  short: { width: '40%' },
+  tile: { height: size.avatar.lg },
+  field: { height: size.control },
+  block: { height: size.textArea },
+});

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../constants/theme';
+import { Row } from './Box';
+import { Panel } from './Card';
+import { Hint, Text } from './Text';
+
+export const StatTiles = (props) => <Row wrap style={styles.tiles} {...props} />;
+
+export function StatTile({ value, caption, mark }) {
+  return (
+    <Panel gap="xxs" style={styles.tile}>
+      <Row>
+        {mark}
+        <Text variant="heading">{value}</Text>
+      </Row>
+      <Hint>{caption}</Hint>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+  tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: space.md },
+});

@@ -1,0 +1,59 @@
+import { selectionAsync } from 'expo-haptics';
+import { Platform, Pressable, StyleSheet } from 'react-native';
+import { opacity, radius, size } from '../../constants/theme';
+import { navigateTo } from '../../services/navigation';
+
+const SPACE_ACTIVATED_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+
+/** Base of every pressable control. Navigates to `href` unless `onPress` is set. */
+export function Touchable({
+  href,
+  role = href ? 'link' : 'button',
+  label,
+  onPress,
+  disabled,
+  style,
+  ...props
+}) {
+  function handlePress(event) {
+    // With a modifier key, the browser opens the link in a new tab.
+    if (href && (event.metaKey || event.ctrlKey)) return;
+    event.preventDefault();
+    if (Platform.OS !== 'web') selectionAsync();
+    if (onPress) onPress();
+    else navigateTo(href);
+  }
+
+  return (
+    <Pressable
+      role={role}
+      href={href}
+      aria-label={label}
+      disabled={disabled}
+      onPress={handlePress}
+      onKeyDown={(event) =>
+        event.key === ' ' && SPACE_ACTIVATED_ROLES.includes(role) && handlePress(event)
+      }
+      style={({ hovered, pressed }) => [
+        styles.target,
+        style,
+        hovered && styles.hovered,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: size.target,
+    minWidth: size.target,
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
+  hovered: { opacity: opacity.hovered },
+  pressed: { opacity: opacity.pressed },
+  disabled: { opacity: opacity.disabled },
+});
