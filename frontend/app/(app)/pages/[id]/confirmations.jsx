@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { navigateBack, Screen } from '../../../../components/layout';
+import { ConfirmationRequest } from '../../../../components/pages/ConfirmationRequest';
+import { Button, EmptyState, PagedList } from '../../../../components/ui';
+import { useConfirmations } from '../../../../hooks/pages';
+
+export default function Confirmations() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  return (
+    <Screen title={t('pages:confirmations.title')}>
+      <PagedList
+        list={useConfirmations(id)}
+        renderItem={(request) => <ConfirmationRequest pageId={id} request={request} />}
+        empty={
+          <EmptyState
+            icon="ribbon-outline"
+            title={t('pages:confirmations.none')}
+            message={t('pages:confirmations.hint')}
+          >
+            <Button outlined label={t('common:done')} onPress={navigateBack} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { OwnPageScreen } from '../../../../components/pages/OwnPageScreen';
+import { PageVerification } from '../../../../components/pages/PageVerification';
+
+export default function VerifyPage() {
+  const { t } = useTranslation();
+  return (
+    <OwnPageScreen title={t('pages:verification.title')}>
+      {(page) => <PageVerification page={page} />}
+    </OwnPageScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { useSwitchActor } from '../../hooks/account';
+import { useAction } from '../../hooks/useAction';
+import { useToggle } from '../../hooks/useToggle';
+import { joinDetails, useI18n } from '../../hooks/useI18n';
+import { useAccount, useActor } from '../../store/session';
+import { Button, OptionRow, PartyLine, RowGroup, Sheet, Touchable } from '../ui';
+
+/** One of the account's own profiles or pages, captioned with its role or type. */
+export function ActorLine({ actor, children }) {
+  const { getLabel } = useI18n();
+  const typeLabel =
+    actor.kind === 'page' ? getLabel('pageType', actor.type) : getLabel('role', actor.role);
+  return (
+    <PartyLine party={actor} caption={joinDetails(typeLabel, getLabel('level', actor.level))}>
+      {children}
+    </PartyLine>
+  );
+}
+
+function SwitcherSheet({ onClose }) {
+  const { t } = useI18n();
+  const { actors } = useAccount();
+  const activeActor = useActor();
+  const switchActor = useSwitchActor();
+  const switchAction = useAction((id) => switchActor(id).then(onClose));
+
+  function openNewActor() {
+    onClose();
+    router.navigate('/new');
+  }
+  return (
+    <Sheet title={t('account:switcher.title')} onClose={onClose}>
+      <RowGroup>
+        {actors.map((actor) => (
+          <OptionRow
+            key={actor.id}
+            selected={actor.id === activeActor.id}
+            onPress={() => switchAction.run(actor.id)}
+          >
+            <ActorLine actor={actor} />
+          </OptionRow>
+        ))}
+      </RowGroup>
+      <Button outlined icon="add" label={t('account:switcher.add')} onPress={openNewActor} />
+    </Sheet>
+  );
+}
+
+export function SwitcherButton(props) {
+  const { t } = useI18n();
+  const sheet = useToggle();
+  return (
+    <>
+      <Touchable
+        label={t('account:switcher.open', { name: useActor().name })}
+        onPress={sheet.open}
+        {...props}
+      />
+      {sheet.isOpen && <SwitcherSheet onClose={sheet.close} />}
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+import { applicationInput } from '@levelpitch/domain/inputs/opening.js';
+import { useTranslation } from 'react-i18next';
+import { useApply } from '../../hooks/applications';
+import { useStopHiding } from '../../hooks/privacy';
+import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
+import { useToggle } from '../../hooks/useToggle';
+import { useAccount, useActor } from '../../store/session';
+import { ConfirmEmailSheet } from '../account/ConfirmEmail';
+import { ActorLine } from '../account/Switcher';
+import { ControlField, FormSheet, TextField, useValue } from '../form';
+import { createStopHidingDialog } from '../privacy/PageLists';
+import { Button, OptionRow, Row, RowGroup, Text, TextButton } from '../ui';
+
+const ProfileChoice = ({ profiles, value, onChange }) => (
+  <RowGroup>
+    {profiles.map((profile) => (
+      <OptionRow
+        key={profile.id}
+        selected={profile.id === value}
+        onPress={() => onChange(profile.id)}
+      >
+        <ActorLine actor={profile} />
+      </OptionRow>
+    ))}
+  </RowGroup>
+);
+
+function StopHiding({ page, onStopped }) {
+  const { t } = useTranslation();
+  const stopHiding = useStopHiding(useValue('profileId'));
+  const stop = useAction(() => stopHiding(page).then(onStopped), {
+    confirmDialog: createStopHidingDialog(t, page),
+  });
+  return (
+    <TextButton label={t('applications:apply.stopHiding')} onPress={stop.run} busy={stop.isBusy} />
+  );
+}
+
+function ApplySheet({ opening, profiles, profile, onClose }) {
+  const { t } = useTranslation();
+  const form = useForm({
+    schema: applicationInput,
+    values: { profileId: profile.id, note: '' },
+    onSubmit: useApply(opening.id),
+    successMessage: t('applications:apply.done'),
+    onSuccess: onClose,
+  });
+  const recoveryAction = form.error?.code === 'hidden_from_page' && (
+    <StopHiding page={opening.page} onStopped={form.submit} />
+  );
+  return (
+    <FormSheet
+      form={form}
+      title={t('applications:apply.title')}
+      submitLabel={t('applications:apply.send')}
+      recoveryAction={recoveryAction}
+      onClose={onClose}
+    >
+      <ControlField
+        Control={ProfileChoice}
+        name="profileId"
+        label={t('applications:apply.profile')}
+        hint={t('applications:apply.privacy')}
+        profiles={profiles}
+      />
+      <TextField
+        multiline
+        name="note"
+        label={t('applications:apply.note')}
+        hint={t('applications:apply.noteHint')}
+      />
+    </FormSheet>
+  );
+}
+
+function ApplyControl({ opening, profiles, profile, onApply }) {
+  const { t } = useTranslation();
+  const activeApplications = opening.ownApplications.filter(({ status }) => status !== 'withdrawn');
+  const application = activeApplications.find(({ profileId }) => profileId === profile?.id);
+
+  if (application) {
+    return (
+      <Row spread wrap>
+        <Text variant="strong" tone="good">
+          {t('errors:already_applied')}
+        </Text>
+        <Button outlined label={t('applications:view')} href={`/applications/${application.id}`} />
+        {opening.status === 'open' && activeApplications.length < profiles.length && (
+          <TextButton label={t('applications:apply.other')} onPress={onApply} />
+        )}
+      </Row>
+    );
+  }
+  if (opening.status === 'closed')
+    return (
+      <Text variant="strong" tone="soft" centered>
+        {t('errors:opening_closed')}
+      </Text>
+    );
+  if (!profile) return <Button outlined label={t('applications:apply.needsProfile')} href="/new" />;
+  return <Button label={t('applications:apply.as', { name: profile.name })} onPress={onApply} />;
+}
+
+/** The Apply button, replaced by a status if already applied or the opening is closed. */
+export function ApplyButton({ opening }) {
+  const sheet = useToggle();
+  const { actors, emailVerified } = useAccount();
+  const activeActor = useActor();
+  const profiles = actors.filter(({ kind }) => kind === 'profile');
+  const sharedProps = {
+    opening,
+    profiles,
+    profile: activeActor.kind === 'profile' ? activeActor : profiles[0],
+  };
+  const ActiveSheet = emailVerified ? ApplySheet : ConfirmEmailSheet;
+  return (
+    <>
+      <ApplyControl onApply={sheet.open} {...sharedProps} />
+      {sheet.isOpen && <ActiveSheet onClose={sheet.close} {...sharedProps} />}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, space, width } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { LanguageChip } from '../account/Language';
+import { Body, navigateBack, Screen } from '../layout';
+import {
+  Column,
+  IconButton,
+  PITCH_RATIO,
+  PitchMarkings,
+  Row,
+  Text,
+  TwoToneTitle,
+  Wordmark,
+} from '../ui';
+
+const FADE_GRADIENT = { colors: [colors.clear, colors.canvas], locations: [0.25, 0.55] };
+
+const Backdrop = () => (
+  <View style={styles.backdrop}>
+    <View style={styles.pitch}>
+      <PitchMarkings />
+    </View>
+    <LinearGradient {...FADE_GRADIENT} style={StyleSheet.absoluteFill} />
+  </View>
+);
+
+/** Layout of the signed-out screens. `isFirst` shows the wordmark instead of a back button. */
+export function AuthScreen({ title, headlineKey, subtitle, isFirst, children }) {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  return (
+    <Screen title={title} header={<Backdrop />} full>
+      <Row spread style={styles.bar}>
+        {isFirst ? (
+          <Wordmark />
+        ) : (
+          <IconButton
+            icon="chevron-back"
+            label={t('common:back')}
+            onPress={() => navigateBack('/welcome')}
+          />
+        )}
+        <LanguageChip />
+      </Row>
+      <Body style={[styles.body, isWide && styles.centered]}>
+        <Column gap="sm" style={styles.heading}>
+          <TwoToneTitle textKey={headlineKey} variant="hero" />
+          <Text tone="soft">{subtitle}</Text>
+        </Column>
+        {children}
+      </Body>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, alignItems: 'center', overflow: 'hidden' },
+  pitch: { height: '50%', aspectRatio: PITCH_RATIO, transform: [{ rotate: '-24deg' }] },
+  bar: { padding: space.lg },
+  body: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    width: '100%',
+    maxWidth: width.form,
+    alignSelf: 'center',
+  },
+  centered: { justifyContent: 'center' },
+  heading: { paddingBottom: space.sm },
+});

@@ -1,0 +1,136 @@
+import { filterValues, LISTS } from '@levelpitch/domain/finding/filters.js';
+import { CATEGORY_ICONS } from '../../constants/icons';
+import { useI18n } from '../../hooks/useI18n';
+import { ChipGroup, Row, Section, TextButton, toggleItem } from '../ui';
+import { LevelGuideButton } from '../vocabulary/LevelGuide';
+import { LevelLadder } from '../vocabulary/LevelLadder';
+import { MultiSelect } from '../vocabulary/MultiSelect';
+import { Pitch } from '../vocabulary/Pitch';
+
+const CHIP_FILTERS = [
+  'readiness',
+  'country',
+  'movesTo',
+  'contractType',
+  'game',
+  'ageBand',
+  'foot',
+  'licence',
+];
+const BADGE_FILTERS = ['verified', 'confirmed'];
+
+/** Returns the control props for `filter`, with the result count of each of its `values`. */
+function useFilter(
+  { search, meta, setFilter },
+  filter,
+  values = filterValues(filter, search.category),
+) {
+  const { t, getOptions } = useI18n();
+  const counts = meta?.facets[filter];
+  return {
+    label: t(`finding:filter.${filter}`),
+    value: search[filter],
+    onChange: (newValues) => setFilter(filter, newValues),
+    options: getOptions(filter, values).map((option) => ({
+      ...option,
+      count: counts && (counts[option.value] ?? 0),
+    })),
+    counts,
+  };
+}
+
+export function LevelFilter({ finder }) {
+  const { value, onChange, counts } = useFilter(finder, 'level');
+  return (
+    <LevelLadder
+      selected={value}
+      counts={counts}
+      onToggle={(level) => onChange(toggleItem(value, level))}
+    />
+  );
+}
+
+function CategoryFilter({ finder, aside }) {
+  const { options, ...control } = useFilter(finder, 'category');
+  return (
+    <Section title={control.label} aside={aside}>
+      <ChipGroup
+        multiple
+        options={options.map((option) => ({ ...option, icon: CATEGORY_ICONS[option.value] }))}
+        {...control}
+      />
+    </Section>
+  );
+}
+
+function PitchFilter({ finder }) {
+  const control = useFilter(finder, 'position', []);
+  return (
+    <Section title={control.label}>
+      <Pitch {...control} />
+    </Section>
+  );
+}
+
+function ChipFilter({ finder, filter, values, title }) {
+  const control = useFilter(finder, filter, values);
+  const label = title ?? control.label;
+  if (control.options.length === 0) return null;
+  return (
+    <Section title={label}>
+      <MultiSelect {...control} label={label} />
+    </Section>
+  );
+}
+
+const BadgeFilter = ({ finder, filter }) => <ChipGroup multiple {...useFilter(finder, filter)} />;
+
+export function ClearFilters({ finder: { list, search, replaceSearch } }) {
+  const { t } = useI18n();
+  const { sort, kind, openingId } = search;
+  if (!LISTS[list].filters.some((filter) => search[filter].length > 0)) return null;
+  return (
+    <TextButton
+      label={t('finding:clearAll')}
+      onPress={() => replaceSearch({ sort, kind, openingId })}
+    />
+  );
+}
+
+/** All filters that apply to the selected categories. */
+export function FilterPanel({ finder, aside }) {
+  const { t } = useI18n();
+  const { category } = finder.search;
+  const staffCategories = category.filter((name) => name !== 'player');
+  const getSupportedFilters = (filters) =>
+    filters.filter((filter) => LISTS[finder.list].filters.includes(filter));
+
+  return (
+    <>
+      <CategoryFilter finder={finder} aside={aside} />
+      <Section title={t('finding:filter.level')} aside={<LevelGuideButton subject={category[0]} />}>
+        <LevelFilter finder={finder} />
+      </Section>
+      {(category.length === 0 || category.includes('player')) && <PitchFilter finder={finder} />}
+      <ChipFilter finder={finder} filter="role" />
+      {staffCategories.length > 0 && (
+        <ChipFilter
+          finder={finder}
+          filter="position"
+          values={filterValues('position', staffCategories)}
+          title={t('finding:filter.specialism')}
+        />
+      )}
+      {getSupportedFilters(CHIP_FILTERS).map((filter) => (
+        <ChipFilter key={filter} finder={finder} filter={filter} />
+      ))}
+      <Section title={t('finding:badges')}>
+        <Row wrap>
+          {getSupportedFilters(BADGE_FILTERS).map((filter) => (
+            <BadgeFilter key={filter} finder={finder} filter={filter} />
+          ))}
+        </Row>
+      </Section>
+    </>
+  );
+}

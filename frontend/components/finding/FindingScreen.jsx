@@ -1,0 +1,110 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, size, space, width } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { useToggle } from '../../hooks/useToggle';
+import { buildSearchHref } from '../../services/searchParams';
+import { Body, Screen, TabHeader } from '../layout';
+import { Column, PagedList } from '../ui';
+import { FilterButton } from './FilterButton';
+import { FilterChips } from './FilterChips';
+import { ClearFilters, FilterPanel, LevelFilter } from './FilterPanel';
+import { NoResults } from './NoResults';
+import { RecentSearches } from './RecentSearches';
+import { ResultCard, ResultDetail } from './Result';
+import { SearchField } from './SearchField';
+import { useListKeys } from './useListKeys';
+
+/** Stores the item shown in the detail pane in the `selected` URL param. */
+function useSelection() {
+  const navigation = useNavigation();
+  const { selected } = useLocalSearchParams();
+  return [selected, (item) => navigation.setParams({ selected: `${item.kind}:${item.id}` })];
+}
+
+/** The search screen shared by the board and people lists. */
+export function FindingScreen({ finder, title, titleKey, placeholder, summary }) {
+  const { isWide, isDesktop } = useLayout();
+  const [selected, select] = useSelection();
+  const [kind, id] = String(selected ?? '').split(':');
+  const recentSearches = useToggle();
+  const fieldRef = useRef(null);
+  const listRef = useRef(null);
+  useListKeys({
+    fieldRef,
+    listRef,
+    items: finder.results.data,
+    selectedId: id,
+    select: isWide && select,
+  });
+
+  const searchHref = buildSearchHref(finder.list, finder.search);
+  useEffect(() => listRef.current.scrollToOffset({ offset: 0, animated: false }), [searchHref]);
+
+  const header = (
+    <>
+      {recentSearches.isOpen && !finder.text && (
+        <RecentSearches finder={finder} onClose={recentSearches.close} />
+      )}
+      {summary}
+    </>
+  );
+  return (
+    <Screen title={title} header={null} full>
+      <Column fill style={styles.panes}>
+        {isDesktop && (
+          <Column style={styles.filters}>
+            <Body style={styles.top}>
+              <FilterPanel finder={finder} aside={<ClearFilters finder={finder} />} />
+            </Body>
+          </Column>
+        )}
+        <Column fill={!isWide} style={isWide && styles.list}>
+          <TabHeader titleKey={titleKey} />
+          <Column gap="xs" style={styles.controls}>
+            <SearchField
+              ref={fieldRef}
+              finder={finder}
+              placeholder={placeholder}
+              onFocus={recentSearches.open}
+            >
+              {!isDesktop && <FilterButton finder={finder} />}
+            </SearchField>
+            <FilterChips finder={finder} />
+            {!isDesktop && <LevelFilter finder={finder} />}
+          </Column>
+          <PagedList
+            ref={listRef}
+            list={finder.results}
+            extraData={selected}
+            header={header}
+            renderItem={(item) => (
+              <ResultCard
+                item={item}
+                {...(isWide && { selected: item.id === id, onPress: () => select(item) })}
+              />
+            )}
+            empty={<NoResults finder={finder} />}
+          />
+        </Column>
+        {isWide && (
+          <Column fill key={selected} style={styles.detail}>
+            <ResultDetail kind={kind} id={id} />
+          </Column>
+        )}
+      </Column>
+    </Screen>
+  );
+}
+
+const paneBorder = { borderEndWidth: size.border, borderColor: colors.line };
+
+const styles = StyleSheet.create({
+  panes: { flexDirection: 'row' },
+  filters: { width: width.filters, ...paneBorder },
+  top: { paddingTop: space.xl },
+  list: { width: width.list, ...paneBorder },
+  controls: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  detail: { maxWidth: width.column, paddingTop: space.xl },
+});

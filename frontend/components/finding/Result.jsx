@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Body } from '../layout';
+import { OpeningCard } from '../openings/OpeningCard';
+import { OpeningDetail } from '../openings/OpeningDetail';
+import { ClubCard } from '../pages/ClubCard';
+import { PageDetail } from '../pages/PageDetail';
+import { PersonCard } from '../profile/PersonCard';
+import { ProfileDetail } from '../profile/ProfileDetail';
+import { EmptyState } from '../ui';
+
+export function ResultCard({ item, ...link }) {
+  if (item.kind === 'profile') return <PersonCard person={item} {...link} />;
+  return item.kind === 'club' ? (
+    <ClubCard club={item} {...link} />
+  ) : (
+    <OpeningCard opening={item} {...link} />
+  );
+}
+
+/** The detail pane of the wide layout. */
+export function ResultDetail({ kind, id }) {
+  const { t } = useTranslation();
+  if (kind === 'profile') return <ProfileDetail id={id} />;
+  if (kind === 'opening') return <OpeningDetail id={id} />;
+  if (kind === 'club') return <PageDetail id={id} />;
+  return (
+    <Body>
+      <EmptyState
+        icon="reader-outline"
+        title={t('finding:pick.title')}
+        message={t('finding:pick.keys')}
+      />
+    </Body>
+  );
+}

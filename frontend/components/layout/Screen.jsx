@@ -1,0 +1,92 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, size, space, width } from '../../constants/theme';
+import { useDocumentTitle } from '../../hooks/useDocumentTitle';
+import { useLayout } from '../../hooks/useLayout';
+import { Column, DetailSkeleton, QueryResult } from '../ui';
+import { BackHeader } from './Header';
+import { OfflineBanner } from './OfflineBanner';
+
+/**
+ * Layout of every screen: avoids safe areas and the keyboard, and limits the content width unless
+ * `full`. `header` defaults to a back button and `title`.
+ */
+export function Screen({
+  title,
+  actions,
+  header = <BackHeader title={title}>{actions}</BackHeader>,
+  full,
+  children,
+}) {
+  const { top, left, right } = useSafeAreaInsets();
+  useDocumentTitle(title);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      role="main"
+      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <OfflineBanner />
+      <Column fill style={!full && styles.column}>
+        {header}
+        {children}
+      </Column>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The scrollable content of a screen. */
+export function Body({ style, children }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={[styles.body, { paddingBottom: space.xl + bottom }, style]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The fixed bar that holds a screen's main action. */
+export function Footer({ children }) {
+  const { bottom } = useSafeAreaInsets();
+  const { isWide } = useLayout();
+  return (
+    <View style={[styles.footer, isWide ? styles.floating : { paddingBottom: space.lg + bottom }]}>
+      {children}
+    </View>
+  );
+}
+
+/** `QueryResult` for `children` that render their own `Body` and `Footer`. */
+export function QueryBody({ query, skeleton = <DetailSkeleton />, children }) {
+  if (query.data !== undefined) return children(query.data);
+  return (
+    <Body>
+      <QueryResult query={query} skeleton={skeleton} />
+    </Body>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  column: { width: '100%', maxWidth: width.column, alignSelf: 'center' },
+  body: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: size.border,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
+  floating: {
+    margin: space.lg,
+    marginTop: 0,
+    paddingHorizontal: space.md,
+    borderWidth: size.border,
+    borderRadius: radius.card,
+  },
+});

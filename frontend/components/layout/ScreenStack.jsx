@@ -1,0 +1,6 @@
+import { Stack } from 'expo-router';
+
+const OPTIONS = { headerShown: false };
+
+/** The native header is hidden because screens render their own. */
+export const ScreenStack = () => <Stack screenOptions={OPTIONS} />;

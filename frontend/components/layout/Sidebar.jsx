@@ -1,0 +1,73 @@
+import { usePathname } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors, size, space, width } from '../../constants/theme';
+import { useUnreadCount } from '../../hooks/notifications';
+import { useActor } from '../../store/session';
+import { SwitcherButton } from '../account/Switcher';
+import { Column, CountBadge, Icon, PartyLine, Row, Text, Touchable, Wordmark } from '../ui';
+import { useTabs } from './useTabs';
+
+function SidebarItem({ name, icon, label, count }) {
+  const href = `/${name}`;
+  const isCurrent = usePathname().startsWith(href);
+  const tone = isCurrent ? 'brand' : 'soft';
+  return (
+    <Touchable
+      href={href}
+      aria-current={isCurrent && 'page'}
+      style={[styles.item, isCurrent && styles.current]}
+    >
+      <Row gap="md">
+        <Icon name={`${icon}-outline`} size="lg" tone={tone} />
+        <Column fill>
+          <Text tone={tone}>{label}</Text>
+        </Column>
+        <CountBadge count={count} />
+      </Row>
+    </Touchable>
+  );
+}
+
+export function Sidebar() {
+  const { t } = useTranslation();
+  const items = [
+    ...useTabs(),
+    {
+      name: 'notifications',
+      icon: 'notifications',
+      label: t('common:nav.notifications'),
+      count: useUnreadCount(),
+    },
+    { name: 'settings', icon: 'settings', label: t('common:nav.settings') },
+  ];
+  return (
+    <Column role="navigation" style={styles.sidebar}>
+      <Column style={styles.wordmark}>
+        <Wordmark />
+      </Column>
+      <ScrollView contentContainerStyle={styles.items}>
+        {items.map((item) => (
+          <SidebarItem key={item.name} {...item} />
+        ))}
+      </ScrollView>
+      <SwitcherButton>
+        <PartyLine party={useActor()} caption={t('account:switcher.short')} />
+      </SwitcherButton>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidebar: {
+    width: width.sidebar,
+    paddingHorizontal: space.md,
+    paddingVertical: space.lg,
+    borderEndWidth: size.border,
+    borderColor: colors.line,
+  },
+  wordmark: { padding: space.md, paddingBottom: space.xl },
+  items: { gap: space.xs },
+  item: { paddingHorizontal: space.md },
+  current: { backgroundColor: colors.tint },
+});

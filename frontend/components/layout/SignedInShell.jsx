@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+import { useAccountSync } from '../../hooks/account';
+import { useLayout } from '../../hooks/useLayout';
+import { ScreenStack } from './ScreenStack';
+import { Sidebar } from './Sidebar';
+
+export function SignedInShell() {
+  const { isWide } = useLayout();
+  useAccountSync();
+  return (
+    <View style={styles.shell}>
+      {isWide && <Sidebar />}
+      <ScreenStack />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ shell: { flex: 1, flexDirection: 'row' } });

@@ -1,0 +1,82 @@
+import { openURL } from 'expo-linking';
+import { useState } from 'react';
+import { usePageOpenings } from '../../hooks/openings';
+import { usePage } from '../../hooks/pages';
+import { useI18n } from '../../hooks/useI18n';
+import { Body, QueryBody } from '../layout';
+import { OpeningCard } from '../openings/OpeningCard';
+import { SafetyMenu } from '../privacy/SafetyMenu';
+import {
+  Hint,
+  InlineList,
+  LevelMeter,
+  LinkRow,
+  FormattedText,
+  RowGroup,
+  Section,
+  StatTile,
+  StatTiles,
+  toggleItem,
+} from '../ui';
+import { LevelGuideButton } from '../vocabulary/LevelGuide';
+import { LevelLadder } from '../vocabulary/LevelLadder';
+import { PageHeader } from './PageHeader';
+
+function PageView({ page }) {
+  const { t, getLabel, formatNumber } = useI18n();
+  const [levels, setLevels] = useState([]);
+  const openings = usePageOpenings(page.id, { status: 'open', level: levels });
+  const counts = openings.meta?.levels;
+  const total = Object.values(counts ?? {}).reduce((sum, count) => sum + count, 0);
+
+  return (
+    <Body>
+      <PageHeader page={page} menu={<SafetyMenu target={page} party={page} />} />
+      <StatTiles>
+        {page.level && (
+          <StatTile
+            mark={<LevelMeter level={page.level} />}
+            value={getLabel('level', page.level)}
+            caption={t('pages:clubLevel')}
+          />
+        )}
+        {counts && <StatTile value={formatNumber(total)} caption={t('pages:openNow')} />}
+      </StatTiles>
+      {page.about && (
+        <Section title={t('pages:field.about')}>
+          <FormattedText text={page.about} />
+        </Section>
+      )}
+      {page.website && (
+        <RowGroup>
+          <LinkRow
+            role="link"
+            icon="globe-outline"
+            endIcon="open-outline"
+            title={new URL(page.website).hostname}
+            onPress={() => openURL(page.website)}
+          />
+        </RowGroup>
+      )}
+      <Section title={t('common:nav.openings')} aside={total > 0 && <LevelGuideButton />}>
+        {total > 0 && (
+          <LevelLadder
+            counts={counts}
+            selected={levels}
+            onToggle={(level) => setLevels(toggleItem(levels, level))}
+          />
+        )}
+        <InlineList
+          list={openings}
+          renderItem={(opening) => <OpeningCard opening={opening} />}
+          empty={<Hint>{t(total > 0 ? 'pages:noneAtLevel' : 'pages:noneOpen')}</Hint>}
+        />
+      </Section>
+    </Body>
+  );
+}
+
+/** The public view of a page, as a screen's content or in the detail pane. */
+export const PageDetail = ({ id }) => (
+  <QueryBody query={usePage(id)}>{(page) => <PageView page={page} />}</QueryBody>
+);

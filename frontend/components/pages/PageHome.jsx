@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePageOpenings } from '../../hooks/openings';
+import { useConfirmations, usePage } from '../../hooks/pages';
+import { ConfirmEmailNotice } from '../account/ConfirmEmail';
+import { Body, QueryBody } from '../layout';
+import { OwnOpeningCard } from '../openings/OpeningCard';
+import { Button, Hint, InlineList, LinkRow, RowGroup, Section, SegmentedControl } from '../ui';
+import { PageHeader } from './PageHeader';
+
+const STATUSES = ['open', 'draft', 'closed'];
+
+function OwnOpenings({ pageId }) {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState(STATUSES[0]);
+  const title = t('common:nav.openings');
+  return (
+    <Section title={title}>
+      <SegmentedControl
+        label={title}
+        options={STATUSES.map((value) => ({ value, label: t(`pages:openings.${value}.title`) }))}
+        value={status}
+        onChange={setStatus}
+      />
+      <InlineList
+        list={usePageOpenings(pageId, { status })}
+        renderItem={(opening) => <OwnOpeningCard opening={opening} />}
+        empty={<Hint>{t(`pages:openings.${status}.none`)}</Hint>}
+      />
+    </Section>
+  );
+}
+
+function ConfirmationsRow({ pageId }) {
+  const { t } = useTranslation();
+  return (
+    <LinkRow
+      icon="ribbon-outline"
+      title={t('pages:confirmations.title')}
+      count={useConfirmations(pageId).meta?.pending}
+      href={`/pages/${pageId}/confirmations`}
+    />
+  );
+}
+
+/** The management view of a page. */
+export function PageHome({ id }) {
+  const { t } = useTranslation();
+  return (
+    <QueryBody query={usePage(id)}>
+      {(page) => (
+        <Body>
+          <PageHeader page={page} />
+          <ConfirmEmailNotice />
+          <Button icon="add" label={t('openings:new')} href={`/pages/${id}/new-opening`} />
+          <OwnOpenings pageId={id} />
+          <Section title={t('common:nav.page')}>
+            <RowGroup>
+              <LinkRow icon="create-outline" title={t('pages:edit')} href={`/pages/${id}/edit`} />
+              <LinkRow icon="eye-outline" title={t('pages:viewPublic')} href={`/pages/${id}`} />
+              <LinkRow
+                icon="shield-checkmark-outline"
+                title={t('account:verification.title')}
+                value={t(`pages:verification.status.${page.verificationStatus}`)}
+                href={`/pages/${id}/verification`}
+              />
+              {page.verified && page.type === 'club' && <ConfirmationsRow pageId={id} />}
+              <LinkRow
+                icon="bookmark-outline"
+                title={t('finding:saved.searches.title')}
+                href="/saved?show=searches"
+              />
+              <LinkRow icon="settings-outline" title={t('common:nav.settings')} href="/settings" />
+            </RowGroup>
+          </Section>
+        </Body>
+      )}
+    </QueryBody>
+  );
+}

@@ -1,0 +1,76 @@
+import { GUARDED_FIELDS } from '@levelpitch/domain/visibility.js';
+import { useTranslation } from 'react-i18next';
+import { useUpdateProfile } from '../../hooks/profiles';
+import { useAction } from '../../hooks/useAction';
+import { Body } from '../layout';
+import { Hint, LinkRow, RowGroup, Section, SwitchRow } from '../ui';
+import { HiddenFrom, UnlockedBy } from './PageLists';
+import { VisibilityRow } from './Visibility';
+
+// Each setting has its own `useAction`, which ignores calls while it is running.
+
+function ProfileSwitch({ profile, name, confirmDialog }) {
+  const { t } = useTranslation();
+  const save = useAction(useUpdateProfile(profile.id), { confirmDialog });
+  return (
+    <SwitchRow
+      title={t(`privacy:${name}.title`)}
+      hint={t(`privacy:${name}.hint`)}
+      value={profile[name]}
+      onChange={(isSelected) => save.run({ [name]: isSelected })}
+    />
+  );
+}
+
+function FieldSetting({ profile: { id, anonymous, fieldVisibility }, field }) {
+  const save = useAction(useUpdateProfile(id));
+  return (
+    <VisibilityRow
+      field={field}
+      value={fieldVisibility[field]}
+      anonymous={anonymous}
+      onChange={(value) => save.run({ fieldVisibility: { [field]: value } })}
+    />
+  );
+}
+
+export function PrivacySettings({ profile }) {
+  const { t } = useTranslation();
+  const endAnonymityDialog = {
+    title: t('privacy:anonymous.endQuestion'),
+    message: t('privacy:anonymous.endMessage'),
+    confirmLabel: t('privacy:anonymous.end'),
+    destructive: true,
+  };
+  return (
+    <Body>
+      <RowGroup>
+        <ProfileSwitch profile={profile} name="searchable" />
+        <ProfileSwitch
+          profile={profile}
+          name="anonymous"
+          confirmDialog={profile.anonymous && endAnonymityDialog}
+        />
+      </RowGroup>
+      <RowGroup>
+        <LinkRow
+          icon="eye-outline"
+          title={t('privacy:viewAs.title')}
+          hint={t('privacy:viewAs.hint')}
+          href={`/profiles/${profile.id}/preview`}
+        />
+        <LinkRow icon="ban-outline" title={t('privacy:blocked.title')} href="/blocked" />
+      </RowGroup>
+      <HiddenFrom profileId={profile.id} />
+      <UnlockedBy profileId={profile.id} />
+      <Section title={t('privacy:fields.title')}>
+        <RowGroup>
+          {GUARDED_FIELDS.map((field) => (
+            <FieldSetting key={field} profile={profile} field={field} />
+          ))}
+        </RowGroup>
+        <Hint>{t('privacy:fields.card')}</Hint>
+      </Section>
+    </Body>
+  );
+}

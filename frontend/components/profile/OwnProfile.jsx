@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { useUpdateProfile } from '../../hooks/profiles';
+import { useAction } from '../../hooks/useAction';
+import { ConfirmEmailNotice } from '../account/ConfirmEmail';
+import { Body } from '../layout';
+import { Button, LinkRow, Notice, RowGroup, TextButton } from '../ui';
+import { Completion } from './Completion';
+import { ProfileHeader, ProfileSections } from './ProfileView';
+
+function ReadinessPrompt({ profile }) {
+  const { t } = useTranslation();
+  const updateAction = useAction(useUpdateProfile(profile.id), {
+    successMessage: t('profile:saved'),
+  });
+  return (
+    <Notice icon="help-circle-outline" tone="warning" message={t('profile:stillOpen.question')}>
+      <TextButton
+        label={t('profile:stillOpen.yes')}
+        onPress={() => updateAction.run({ readiness: 'open' })}
+      />
+      <TextButton
+        label={t('vocabulary:readiness.not_looking')}
+        onPress={() => updateAction.run({ readiness: 'not_looking' })}
+      />
+    </Notice>
+  );
+}
+
+function useVisibilitySummary({ searchable, anonymous, alias }) {
+  const { t } = useTranslation();
+  if (!searchable) return t('privacy:exposure.unlisted');
+  return anonymous ? t('privacy:exposure.anonymous', { alias }) : t('privacy:exposure.named');
+}
+
+export function OwnProfile({ profile }) {
+  const { t } = useTranslation();
+  const { id, completionPct, missing, readinessInDoubt, verified } = profile;
+  return (
+    <Body>
+      <ProfileHeader profile={profile} />
+      <ConfirmEmailNotice />
+      {readinessInDoubt && <ReadinessPrompt profile={profile} />}
+      <Completion percent={completionPct} missing={missing}>
+        <Button label={t('profile:edit')} href={`/profiles/${id}/edit`} />
+      </Completion>
+      <RowGroup>
+        <LinkRow icon="paper-plane-outline" title={t('applications:mine')} href="/applications" />
+        <LinkRow icon="bookmark-outline" title={t('finding:saved.title')} href="/saved" />
+        <LinkRow
+          icon="eye-off-outline"
+          title={t('privacy:title')}
+          value={useVisibilitySummary(profile)}
+          href={`/profiles/${id}/privacy`}
+        />
+        <LinkRow
+          icon="shield-checkmark-outline"
+          title={t('account:verification.title')}
+          value={t(verified ? 'vocabulary:verified.true' : 'pages:unverified')}
+          href="/verification"
+        />
+        <LinkRow icon="settings-outline" title={t('common:nav.settings')} href="/settings" />
+      </RowGroup>
+      <ProfileSections profile={profile} />
+    </Body>
+  );
+}
