@@ -1,29 +1,52 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 
-const RESULTS = 'test-results';
-const JEST_REPORT = `${RESULTS}/jest.json`;
+const RESULTS_DIRECTORY = 'test-results';
+const JEST_REPORT = `${RESULTS_DIRECTORY}/jest.json`;
 
-/** A step with no report counts as one test. */
+const countJestResults = (report) => ({
+  passed: report.numPassedTests,
+  failed: report.numFailedTests + report.numRuntimeErrorTestSuites,
+});
+
+const countPlaywrightResults = ({ stats }) => ({
+  passed: stats.expected,
+  failed: stats.unexpected,
+});
+
+/** A step without a `reportPath` counts as one test. */
 const STEPS = [
   { script: 'lint' },
+  { script: 'build' },
   {
     script: `test:node -- --json --outputFile=${JEST_REPORT}`,
-    report: JEST_REPORT,
-    count: (jest) => [jest.numPassedTests, jest.numFailedTests + jest.numRuntimeErrorTestSuites],
+    reportPath: JEST_REPORT,
+    countResults: countJestResults,
+  },
+  {
+    script: 'test:browser',
+    reportPath: `${RESULTS_DIRECTORY}/browser.json`,
+    countResults: countPlaywrightResults,
   },
 ];
 
-rmSync(RESULTS, { recursive: true, force: true });
-mkdirSync(RESULTS);
+function runStep({ script, reportPath, countResults }) {
+  const { status } = spawnSync(`npm run ${script}`, { shell: true, stdio: 'inherit' });
+  const exitCounts = status === 0 ? { passed: 1, failed: 0 } : { passed: 0, failed: 1 };
+  if (!reportPath || !existsSync(reportPath)) return exitCounts;
+
+  const { passed, failed } = countResults(JSON.parse(readFileSync(reportPath)));
+  return { passed, failed: Math.max(failed, exitCounts.failed) };
+}
+
+rmSync(RESULTS_DIRECTORY, { recursive: true, force: true });
+mkdirSync(RESULTS_DIRECTORY);
 
 const total = { passed: 0, failed: 0 };
-for (const { script, report, count } of STEPS) {
-  const succeeded = spawnSync(`npm run ${script}`, { shell: true, stdio: 'inherit' }).status === 0;
-  const [passed, failed] =
-    report && existsSync(report) ? count(JSON.parse(readFileSync(report))) : [Number(succeeded), 0];
+for (const step of STEPS) {
+  const { passed, failed } = runStep(step);
   total.passed += passed;
-  total.failed += succeeded ? failed : Math.max(failed, 1);
+  total.failed += failed;
 }
 
 console.log(`\n${total.passed} passed, ${total.failed} failed`);

@@ -1,0 +1,29 @@
+import { expect } from '@playwright/test';
+import { PASSWORD } from './cast.js';
+
+/** Fills in and submits the sign-in form, which `page` must already show. */
+export async function submitSignIn(page, { email, password = PASSWORD }) {
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
+
+/** Opens `path` while signed out, signs in as `user` and waits for the redirect back. */
+export async function signIn(page, user, path = '/feed') {
+  await page.goto(path);
+  await submitSignIn(page, user);
+  await expect(page).not.toHaveURL(/\/welcome/);
+}
+
+/** Screens lower in the navigation stack stay mounted, so hidden matches are excluded. */
+export const getVisibleText = (scope, text, options) =>
+  scope.getByText(text, options).filter({ visible: true });
+
+export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+/** Returns the topmost sheet or dialog. */
+export const getDialog = (page) => page.getByRole('dialog').last();
+
+/** Opens a tab from the tab bar or the sidebar. */
+export const openTab = (page, name) =>
+  page.getByRole('navigation').getByRole('link', { name }).click();
