@@ -28,6 +28,10 @@ paths:
     $ref: api/accounts.yaml#/paths/~1account~1email~1resend
   /account/kyc:
     $ref: api/identity.yaml#/paths/~1account~1kyc
+  /actors/{id}/posts:
+    $ref: api/feed.yaml#/paths/~1actors~1%7Bid%7D~1posts
+  /actors/{id}/stats:
+    $ref: api/feed.yaml#/paths/~1actors~1%7Bid%7D~1stats
   /admin/accounts:
     $ref: api/moderation.yaml#/paths/~1admin~1accounts
   /admin/accounts/{id}/restoration:
@@ -80,6 +84,16 @@ paths:
     $ref: api/privacy.yaml#/paths/~1blocks~1%7Bid%7D
   /board:
     $ref: api/finding.yaml#/paths/~1board
+  /comments/{id}:
+    $ref: api/feed.yaml#/paths/~1comments~1%7Bid%7D
+  /feed:
+    $ref: api/feed.yaml#/paths/~1feed
+  /following:
+    $ref: api/feed.yaml#/paths/~1following
+  /following/ids:
+    $ref: api/feed.yaml#/paths/~1following~1ids
+  /following/{id}:
+    $ref: api/feed.yaml#/paths/~1following~1%7Bid%7D
   /healthz:
     $ref: api/accounts.yaml#/paths/~1healthz
   /kyc/callback:
@@ -112,6 +126,14 @@ paths:
     $ref: api/verification.yaml#/paths/~1pages~1%7Bid%7D~1verification
   /people:
     $ref: api/finding.yaml#/paths/~1people
+  /posts:
+    $ref: api/feed.yaml#/paths/~1posts
+  /posts/{id}:
+    $ref: api/feed.yaml#/paths/~1posts~1%7Bid%7D
+  /posts/{id}/comments:
+    $ref: api/feed.yaml#/paths/~1posts~1%7Bid%7D~1comments
+  /posts/{id}/reaction:
+    $ref: api/feed.yaml#/paths/~1posts~1%7Bid%7D~1reaction
   /profiles:
     $ref: api/profiles.yaml#/paths/~1profiles
   /profiles/{id}:

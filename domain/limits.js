@@ -12,6 +12,7 @@ export const MAX_LENGTH = {
   email: 254,
   link: 2000,
   note: 2000,
+  post: 5000,
   description: 20_000,
 };
 
@@ -23,12 +24,14 @@ export const MAX_COUNT = {
   experiences: 50,
   regions: 40,
   savedSearches: 50,
+  follows: 2000,
 };
 
 export const MAX_JSON_BYTES = 256 * KB;
 export const MAX_AMOUNT = 100_000_000_000;
 export const MIN_ACCOUNT_QUERY = 3;
 export const PHOTO = { maxBytes: 20 * MB, maxPixels: 50_000_000, side: 1024 };
+export const VIDEO = { maxBytes: 200 * MB, maxDurationMs: 3 * MINUTE };
 export const PAGE_SIZE = { usual: 20, max: 100 };
 
 // bcrypt reads no further than 72 bytes.

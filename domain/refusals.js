@@ -23,6 +23,7 @@ export const REFUSALS = {
   own_case: [403, 'Another moderator must decide this'],
   hidden_from_page: [403, 'This profile is hidden from that page'],
   status_not_allowed: [403, 'The status cannot be changed to that'],
+  edit_window_closed: [403, 'Posts and comments can be edited for ten minutes only'],
   not_found: [404, 'Not found'],
   already_asked: [409, 'A club has already been asked about this entry'],
   already_answered: [409, 'This request has already been answered'],

@@ -6,6 +6,7 @@ import { accountRoutes } from './account.js';
 import { applicationRoutes } from './applications.js';
 import { authRoutes } from './auth.js';
 import { confirmationRoutes } from './confirmations.js';
+import { createFeedRouter } from './feed.js';
 import { findingRoutes } from './finding.js';
 import { healthRoutes } from './health.js';
 import { identityCallbackRoutes, identityRoutes } from './identity.js';
@@ -40,6 +41,7 @@ export const apiRoutes = (ctx) =>
     .use(verificationRoutes(ctx))
     .use(openingRoutes(ctx))
     .use(applicationRoutes(ctx))
+    .use(createFeedRouter(ctx))
     .use(notificationRoutes(ctx))
     .use(moderationRoutes(ctx))
     .use(uploadRoutes(ctx));

@@ -17,10 +17,17 @@ const appliedTo = ({ accountId }) => sql`
     WHERE profile_id = profiles.id AND page_members.account_id = ${accountId}
   )`;
 
+const HAS_PUBLISHED = sql`
+  (
+    SELECT true FROM posts WHERE author_id = profiles.id
+    UNION ALL SELECT true FROM comments WHERE author_id = profiles.id
+    LIMIT 1
+  ) IS TRUE`;
+
 /** An unsearchable profile is reached only through what it did itself, or an earlier unlock. */
-const reachableBy = (viewer) => sql`
+export const reachableBy = (viewer) => sql`
   profiles.active AND ${notHiddenFrom(viewer, sql`profiles.id`)}
-  AND (searchable OR ${unlockedBy(viewer)} OR ${appliedTo(viewer)})`;
+  AND (searchable OR ${unlockedBy(viewer)} OR ${appliedTo(viewer)} OR ${HAS_PUBLISHED})`;
 
 function audienceOf(viewer, { unlocked }) {
   if (!viewer.isVerifiedPage) return 'anyone';
