@@ -86,6 +86,14 @@ paths:
     $ref: api/finding.yaml#/paths/~1board
   /comments/{id}:
     $ref: api/feed.yaml#/paths/~1comments~1%7Bid%7D
+  /conversations:
+    $ref: api/chat.yaml#/paths/~1conversations
+  /conversations/unread:
+    $ref: api/chat.yaml#/paths/~1conversations~1unread
+  /conversations/{id}:
+    $ref: api/chat.yaml#/paths/~1conversations~1%7Bid%7D
+  /conversations/{id}/messages:
+    $ref: api/chat.yaml#/paths/~1conversations~1%7Bid%7D~1messages
   /feed:
     $ref: api/feed.yaml#/paths/~1feed
   /following:

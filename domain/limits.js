@@ -12,6 +12,8 @@ export const MAX_LENGTH = {
   email: 254,
   link: 2000,
   note: 2000,
+  message: 5000,
+  clientId: 100,
   post: 5000,
   description: 20_000,
 };
@@ -45,5 +47,6 @@ export const RATES = {
   signUps: { limit: 100, window: HOUR },
   pageRequests: { limit: 20, window: DAY },
   reports: { limit: 100, window: DAY },
+  newConversations: { limit: 100, window: DAY },
   requests: { limit: 1200, window: MINUTE },
 };

@@ -4,6 +4,7 @@ const pageVerification = ({ actorId }) => `/pages/${actorId}/verification`;
 
 /** Each kind of notification: the screen that it leads to, and whether it is also e-mailed. */
 export const NOTIFICATIONS = {
+  message_received: { path: ({ subjectId }) => `/conversations/${subjectId}`, topic: 'messages' },
   profile_unlocked: { path: ({ actorId }) => `/profiles/${actorId}/privacy`, mailed: true },
   confirmation_requested: {
     path: ({ actorId }) => `/pages/${actorId}/confirmations`,

@@ -4,17 +4,20 @@ import { closeContext, openContext } from './context.js';
 import { createHttpServer, drainConnections } from './httpServer.js';
 import { SCHEDULE, TASKS } from './jobs/tasks.js';
 import { startWorker } from './jobs/worker.js';
+import { startSocketServer } from './realtime/server.js';
 
-/** Migrates, then serves HTTP and works the job queue until `close` is called. */
+/** Migrates, then serves HTTP and Socket.IO and works the job queue until `close` is called. */
 export async function startServer(config, dependencies) {
   const ctx = await openContext(config, dependencies);
   const http = createHttpServer(createApp(ctx)).listen(config.port, config.host);
   await once(http, 'listening');
+  const socketServer = startSocketServer(ctx, http);
+  ctx.io = socketServer.io;
   const worker = await startWorker(ctx, TASKS, SCHEDULE);
 
   async function close() {
     drainConnections(http);
-    await Promise.all([once(http.close(), 'close'), worker.stop()]);
+    await Promise.all([socketServer.close(), worker.stop()]);
     await closeContext(ctx);
   }
   return { ctx, close };

@@ -28,21 +28,28 @@ function createQueryMethods(connection) {
 export function createDatabase(pool) {
   async function begin(work) {
     const client = await pool.connect().catch(throwDatabaseError);
-    const db = { ...createQueryMethods(client), begin: (inner) => inner(db) };
+    const commitCallbacks = [];
+    const db = {
+      ...createQueryMethods(client),
+      begin: (inner) => inner(db),
+      afterCommit: (callback) => commitCallbacks.push(callback),
+    };
+    let result;
     try {
       await client.query('BEGIN').catch(throwDatabaseError);
-      const result = await work(db);
+      result = await work(db);
       await client.query('COMMIT').catch(throwDatabaseError);
       client.release();
-      return result;
     } catch (error) {
       // Releasing a client with an error closes its connection, which also rolls back.
       if (error instanceof DatabaseUnavailableError) client.release(error);
       else await client.query('ROLLBACK').then(() => client.release(), client.release);
       throw error;
     }
+    for (const callback of commitCallbacks) callback();
+    return result;
   }
-  return { ...createQueryMethods(pool), begin };
+  return { ...createQueryMethods(pool), begin, afterCommit: (callback) => callback() };
 }
 
 /** Hands `work` a context whose queries share one transaction. Inside one, it joins it. */

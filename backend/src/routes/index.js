@@ -5,6 +5,7 @@ import { signedIn } from '../middleware/signedIn.js';
 import { accountRoutes } from './account.js';
 import { applicationRoutes } from './applications.js';
 import { authRoutes } from './auth.js';
+import { createChatRoutes } from './chat.js';
 import { confirmationRoutes } from './confirmations.js';
 import { createFeedRouter } from './feed.js';
 import { findingRoutes } from './finding.js';
@@ -42,6 +43,7 @@ export const apiRoutes = (ctx) =>
     .use(openingRoutes(ctx))
     .use(applicationRoutes(ctx))
     .use(createFeedRouter(ctx))
+    .use(createChatRoutes(ctx))
     .use(notificationRoutes(ctx))
     .use(moderationRoutes(ctx))
     .use(uploadRoutes(ctx));

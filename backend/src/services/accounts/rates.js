@@ -10,6 +10,7 @@ const REFUSAL_OF = {
   signUps: 'too_many_sign_ups',
   pageRequests: 'too_many_today',
   reports: 'too_many_today',
+  newConversations: 'too_many_conversations',
 };
 
 /** Adds `amount` to the counter at `key`. A new or expired counter starts at 0 and lasts until `expiresAt`. */

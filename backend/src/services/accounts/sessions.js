@@ -3,6 +3,7 @@ import { Refusal } from '@levelpitch/domain/refusals.js';
 import { DAY, later } from '@levelpitch/domain/time.js';
 import jwt from 'jsonwebtoken';
 import { insert, sql } from '../../db/sql.js';
+import { disconnectSockets } from '../../realtime/events.js';
 import { findViewer } from './viewer.js';
 
 const LIFETIME = 90 * DAY;
@@ -38,8 +39,10 @@ export async function viewerOf(ctx, token, actorId) {
 
 export async function endSession(ctx, viewer) {
   await ctx.db.run(sql`DELETE FROM sessions WHERE id = ${viewer.sessionId}`);
+  disconnectSockets(ctx, { sessionId: viewer.sessionId });
 }
 
 export async function endAllSessions(ctx, accountId) {
   await ctx.db.run(sql`DELETE FROM sessions WHERE account_id = ${accountId}`);
+  disconnectSockets(ctx, { accountId });
 }

@@ -1,25 +1,46 @@
 import { NOTIFICATIONS } from '@levelpitch/domain/notifications.js';
 import { sql } from '../../db/sql.js';
+import { emitToAccounts } from '../../realtime/events.js';
+import { notHiddenFrom } from '../privacy/hidden.js';
 
-const MAILED_KINDS = Object.keys(NOTIFICATIONS).filter((kind) => NOTIFICATIONS[kind].mailed);
+const RECIPIENT = { accountId: sql`inserted.account_id`, actorId: sql`inserted.actor_id` };
 
 /**
- * Stores one notice or a list of them, each `{ kind, subjectId?, sourceId?, details? }` with an
- * `actorId` (a page's go to every member) or an `accountId`. Name the other party by `sourceId`
- * alone: `details` are shown as stored, whatever that party's privacy becomes.
+ * Stores one notification or a list, and emits `notification:new` after commit. Each is
+ * `{ kind, subjectId?, sourceId?, details? }` with an `actorId` (a page's go to every member) or an
+ * `accountId`. Name the other party by `sourceId` alone: `details` are shown as stored, whatever
+ * that party's privacy becomes. An account's notification settings can drop it or its e-mail.
  */
-export async function notify(ctx, notices) {
-  await ctx.db.run(sql`
-    WITH added AS (
-      INSERT INTO notifications (account_id, actor_id, source_id, kind, subject_id, details, created_at)
-      SELECT coalesce("accountId", account_id), "actorId", "sourceId", notice.kind, "subjectId",
-        coalesce(details, '{}'), ${ctx.now()}
-      FROM json_to_recordset(${JSON.stringify([notices].flat())}) AS notice (
-        "accountId" uuid, "actorId" uuid, "sourceId" uuid, "subjectId" uuid, kind text, details jsonb
+export async function notify(ctx, notifications) {
+  const rows = [notifications].flat().map((notification) => {
+    const { topic, mailed } = NOTIFICATIONS[notification.kind];
+    return { ...notification, topic, mailed };
+  });
+  const batches = await ctx.db.many(sql`
+    WITH addressed AS (
+      SELECT gen_random_uuid() AS id, accounts.id AS account_id, input.*,
+        coalesce(notification_settings ->> topic, 'all') AS mode
+      FROM json_to_recordset(${JSON.stringify(rows)}) AS input (
+        "accountId" uuid, "actorId" uuid, "sourceId" uuid, "subjectId" uuid, kind text, details jsonb,
+        topic text, mailed boolean
       )
       LEFT JOIN actor_accounts ON actor_id = "actorId" AND "accountId" IS NULL
-      RETURNING id, kind
+      JOIN accounts ON accounts.id = coalesce("accountId", account_id)
+    ), inserted AS (
+      INSERT INTO notifications (id, account_id, actor_id, source_id, kind, subject_id, details, created_at)
+      SELECT id, account_id, "actorId", "sourceId", kind, "subjectId", coalesce(details, '{}'), ${ctx.now()}
+      FROM addressed WHERE mode <> 'off'
+      RETURNING account_id, actor_id, source_id, kind
+    ), mail_jobs AS (
+      SELECT graphile_worker.add_job('mailNotification', json_build_object('id', id))
+      FROM addressed WHERE mailed AND mode = 'all'
     )
-    SELECT graphile_worker.add_job('mailNotification', json_build_object('id', id))
-    FROM added WHERE kind = ANY(${MAILED_KINDS})`);
+    SELECT kind, array_agg(DISTINCT account_id) AS account_ids,
+      (SELECT count(*) FROM mail_jobs) AS mail_job_count
+    FROM inserted WHERE ${notHiddenFrom(RECIPIENT, sql`source_id`)} GROUP BY kind`);
+
+  // One event per kind, however many accounts it reaches. Clients fetch the content.
+  for (const { kind, accountIds } of batches) {
+    emitToAccounts(ctx, accountIds, 'notification:new', { kind });
+  }
 }

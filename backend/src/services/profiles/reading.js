@@ -17,6 +17,9 @@ const appliedTo = ({ accountId }) => sql`
     WHERE profile_id = profiles.id AND page_members.account_id = ${accountId}
   )`;
 
+const hasMessaged = ({ actorId }) => sql`
+  EXISTS (SELECT FROM participants WHERE peer_id = ${actorId} AND actor_id = profiles.id AND has_sent)`;
+
 const HAS_PUBLISHED = sql`
   (
     SELECT true FROM posts WHERE author_id = profiles.id
@@ -27,7 +30,8 @@ const HAS_PUBLISHED = sql`
 /** An unsearchable profile is reached only through what it did itself, or an earlier unlock. */
 export const reachableBy = (viewer) => sql`
   profiles.active AND ${notHiddenFrom(viewer, sql`profiles.id`)}
-  AND (searchable OR ${unlockedBy(viewer)} OR ${appliedTo(viewer)} OR ${HAS_PUBLISHED})`;
+  AND (searchable OR ${unlockedBy(viewer)} OR ${appliedTo(viewer)} OR ${HAS_PUBLISHED}
+    OR ${hasMessaged(viewer)})`;
 
 function audienceOf(viewer, { unlocked }) {
   if (!viewer.isVerifiedPage) return 'anyone';

@@ -1,0 +1,21 @@
+export const getAccountRoom = (accountId) => `account:${accountId}`;
+export const getSessionRoom = (sessionId) => `session:${sessionId}`;
+
+/**
+ * Emits `event` to every socket of `accountIds`, on every process, after the current transaction
+ * commits. `ctx.io` is undefined outside a server, as in a command-line script.
+ */
+export function emitToAccounts(ctx, accountIds, event, payload) {
+  // Socket.IO broadcasts to every socket when the list of rooms is empty.
+  if (accountIds.length === 0) return;
+  ctx.db.afterCommit(() => ctx.io?.to(accountIds.map(getAccountRoom)).emit(event, payload));
+}
+
+/**
+ * Closes the sockets of `sessionId` or, without one, of `accountId`, on every process, after the
+ * current transaction commits. A client whose session is still valid reconnects and refetches.
+ */
+export function disconnectSockets(ctx, { accountId, sessionId }) {
+  const room = sessionId ? getSessionRoom(sessionId) : getAccountRoom(accountId);
+  ctx.db.afterCommit(() => ctx.io?.in(room).disconnectSockets(true));
+}

@@ -1,0 +1,65 @@
+import { conversationInput } from '@levelpitch/domain/inputs/chat.js';
+import { accept, Refusal } from '@levelpitch/domain/refusals.js';
+import { transaction } from '../../db/database.js';
+import { sql } from '../../db/sql.js';
+import { allowance } from '../accounts/rates.js';
+import { requireActor, requireConfirmedEmail } from '../accounts/viewer.js';
+import { reachParty } from '../parties.js';
+import { requireNotHiding } from '../privacy/hidden.js';
+import { getConversation } from './inbox.js';
+
+async function findConversationId(ctx, actorId, peerId) {
+  const participant = await ctx.db.one(sql`
+    SELECT conversation_id FROM participants WHERE actor_id = ${actorId} AND peer_id = ${peerId}`);
+  return participant?.conversationId;
+}
+
+/** Must run in a transaction. The lock keeps concurrent calls from creating two. */
+async function findOrCreateConversation(ctx, actorId, peerId) {
+  const pairKey = [actorId, peerId].sort().join();
+  await ctx.db.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${pairKey}, 0))`);
+  const existingId = await findConversationId(ctx, actorId, peerId);
+  if (existingId) return { id: existingId, isNew: false };
+
+  const { id } = await ctx.db.one(sql`INSERT INTO conversations DEFAULT VALUES RETURNING id`);
+  await ctx.db.run(sql`
+    INSERT INTO participants (conversation_id, actor_id, peer_id)
+    VALUES (${id}, ${actorId}, ${peerId}), (${id}, ${peerId}, ${actorId})`);
+  return { id, isNew: true };
+}
+
+const addToInboxes = (ctx, conversationId, actorIds) =>
+  ctx.db.run(sql`
+    UPDATE participants SET listed_at = ${ctx.now()}
+    WHERE conversation_id = ${conversationId} AND actor_id = ANY(${actorIds}) AND listed_at IS NULL`);
+
+/**
+ * Returns the id of the one conversation between two actors, and lists it in both inboxes. The
+ * caller has checked that they may talk.
+ */
+export const ensureConversation = (ctx, actorId, peerId) =>
+  transaction(ctx, async (ctx) => {
+    const { id } = await findOrCreateConversation(ctx, actorId, peerId);
+    await addToInboxes(ctx, id, [actorId, peerId]);
+    return id;
+  });
+
+/** Opens the acting actor's conversation with `recipientId`, who sees it from the first message. */
+export async function openConversation(ctx, viewer, input) {
+  const { recipientId } = accept(conversationInput, input);
+  const actorId = requireActor(viewer);
+  requireConfirmedEmail(viewer);
+  if (recipientId === actorId) throw new Refusal('not_oneself');
+  await requireNotHiding(ctx, actorId, recipientId);
+  // An existing conversation stays open after its recipient becomes unsearchable.
+  if (!(await findConversationId(ctx, actorId, recipientId))) {
+    await reachParty(ctx, viewer, recipientId);
+  }
+
+  return transaction(ctx, async (ctx) => {
+    const { id, isNew } = await findOrCreateConversation(ctx, actorId, recipientId);
+    if (isNew) await allowance(ctx, 'newConversations', viewer.accountId).spend();
+    await addToInboxes(ctx, id, [actorId]);
+    return getConversation(ctx, viewer, id);
+  });
+}

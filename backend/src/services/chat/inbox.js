@@ -1,0 +1,84 @@
+import { getRevealedIdentity } from '@levelpitch/domain/chat.js';
+import { newestFirst } from '../../db/paging.js';
+import { sql } from '../../db/sql.js';
+import { partiesOf } from '../parties.js';
+import { findLastMessages } from './history.js';
+import { isVisibleTo, requireReader } from './participants.js';
+
+const CONVERSATION_ROWS = sql`
+  SELECT conversation_id AS id, actor_id, peer_id, revealed, unread_count, listed_at AS sort_at,
+    (
+      SELECT revealed FROM participants AS peer
+      WHERE peer.conversation_id = participants.conversation_id AND peer.actor_id = participants.peer_id
+    ) AS peer_revealed
+  FROM participants`;
+
+/** The name and photo of each peer that has revealed itself in its row's conversation, by id. */
+async function findRevealedIdentities(ctx, rows) {
+  const ids = rows.filter((row) => row.peerRevealed).map((row) => row.peerId);
+  if (ids.length === 0) return new Map();
+  const profiles = await ctx.db.many(sql`SELECT * FROM profiles WHERE id = ANY(${ids})`);
+  return new Map(profiles.map((profile) => [profile.id, getRevealedIdentity(profile, ctx)]));
+}
+
+const formatParticipant = ({ id, kind }) => (kind === 'page' ? { pageId: id } : { profileId: id });
+
+/** Every row must belong to the viewer's acting actor. */
+async function formatConversations(ctx, viewer, rows) {
+  const conversationIds = rows.map((row) => row.id);
+  const peerIds = rows.flatMap((row) => row.peerId ?? []);
+  const [parties, identities, lastMessages] = await Promise.all([
+    partiesOf(ctx, viewer, peerIds),
+    findRevealedIdentities(ctx, rows),
+    findLastMessages(ctx, conversationIds),
+  ]);
+
+  return rows.map(({ id, actorId, peerId, revealed, peerRevealed, unreadCount }) => {
+    const party = parties.has(peerId)
+      ? { ...parties.get(peerId), ...identities.get(peerId) }
+      : null;
+    const sides = [{ id: actorId, kind: viewer.actorKind, revealed }];
+    if (party) sides.push({ id: peerId, kind: party.kind, revealed: peerRevealed });
+    const lastMessage = lastMessages.get(id) ?? null;
+    return {
+      id,
+      actorId,
+      party,
+      participants: sides.map(formatParticipant),
+      identityRevealed: Object.fromEntries(sides.map((side) => [side.id, side.revealed])),
+      unreadCount,
+      lastMessage,
+      lastMessageAt: lastMessage?.createdAt ?? null,
+    };
+  });
+}
+
+/** The acting actor's conversations, the most recently active first. */
+export async function listConversations(ctx, viewer, paging) {
+  const query = sql`
+    ${CONVERSATION_ROWS}
+    WHERE actor_id = ${viewer.actorId} AND listed_at IS NOT NULL AND ${isVisibleTo(viewer.accountId)}`;
+  const { rows, meta } = await newestFirst(ctx, query, paging);
+  return { data: await formatConversations(ctx, viewer, rows), meta };
+}
+
+/** A conversation of any of the account's actors. An unlock applies only while its page acts. */
+export async function getConversation(ctx, viewer, id) {
+  const { actorId, actorKind } = await requireReader(ctx, viewer, id);
+  const isVerifiedPage = viewer.isVerifiedPage && actorId === viewer.actorId;
+  const reader = { ...viewer, actorId, actorKind, isVerifiedPage };
+  const rows = await ctx.db.many(sql`
+    ${CONVERSATION_ROWS} WHERE conversation_id = ${id} AND actor_id = ${actorId}`);
+  const [conversation] = await formatConversations(ctx, reader, rows);
+  return conversation;
+}
+
+/** The number of unread messages by actor id, for each of the account's actors that has any. */
+export async function countUnreadMessages(ctx, { accountId }) {
+  const rows = await ctx.db.many(sql`
+    SELECT actor_id, sum(unread_count) AS unread_count
+    FROM participants JOIN actor_accounts AS own USING (actor_id)
+    WHERE own.account_id = ${accountId} AND unread_count > 0 AND ${isVisibleTo(accountId)}
+    GROUP BY actor_id`);
+  return Object.fromEntries(rows.map((row) => [row.actorId, row.unreadCount]));
+}

@@ -1,0 +1,49 @@
+import { found, invalidField } from '@levelpitch/domain/refusals.js';
+import { sql } from '../../db/sql.js';
+import { notHiddenFrom } from '../privacy/hidden.js';
+
+/**
+ * SQL: `accountId` may see the row of `participants`: its peer is deleted, or is active and
+ * neither hidden from the account nor in a block with the row's actor.
+ */
+export const isVisibleTo = (accountId) => sql`
+  coalesce(
+    (SELECT active FROM profiles WHERE id = participants.peer_id),
+    (SELECT active FROM pages WHERE id = participants.peer_id),
+    true
+  )
+  AND ${notHiddenFrom({ accountId, actorId: sql`participants.actor_id` }, sql`participants.peer_id`)}`;
+
+// Computed for each event, so a hide, a block or a member's removal applies to the next one.
+const SUBSCRIBER_IDS = sql`
+  ARRAY(
+    SELECT subscriber.account_id
+    FROM (VALUES (participants.actor_id, participants.peer_id), (participants.peer_id, participants.actor_id))
+      AS side (actor_id, peer_id)
+    JOIN actor_accounts AS subscriber USING (actor_id)
+    WHERE ${notHiddenFrom({ accountId: sql`subscriber.account_id`, actorId: sql`side.actor_id` }, sql`side.peer_id`)}
+  )`;
+
+/** The viewer's sides of a conversation: none for an outsider, two if it owns both actors. */
+const findOwnParticipants = (ctx, { accountId }, conversationId) =>
+  ctx.db.many(sql`
+    SELECT conversation_id, actor_id, peer_id, own.kind AS actor_kind,
+      ${SUBSCRIBER_IDS} AS subscriber_ids,
+      EXISTS (SELECT FROM hidden_from WHERE profile_id = actor_id AND page_id = peer_id) AS hides_from_peer
+    FROM participants JOIN actor_accounts AS own USING (actor_id)
+    WHERE conversation_id = ${conversationId} AND own.account_id = ${accountId}
+      AND ${isVisibleTo(accountId)}`);
+
+/** The side from which the viewer reads: the acting actor's, if the account is on both. */
+export async function requireReader(ctx, viewer, conversationId) {
+  const participants = await findOwnParticipants(ctx, viewer, conversationId);
+  return found(participants.find(({ actorId }) => actorId === viewer.actorId) ?? participants[0]);
+}
+
+/** The side as which the viewer writes. It never depends on the account's active profile. */
+export async function requireSender(ctx, viewer, { conversationId, senderId }) {
+  const participants = await findOwnParticipants(ctx, viewer, conversationId);
+  if (senderId) return found(participants.find(({ actorId }) => actorId === senderId));
+  if (participants.length > 1) throw invalidField('senderId', 'required');
+  return found(participants[0]);
+}

@@ -1,0 +1,46 @@
+import { sendEventInput } from '@levelpitch/domain/inputs/chat.js';
+import { accept, found, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
+import { sql } from '../../db/sql.js';
+import { emitToAccounts } from '../../realtime/events.js';
+import { MESSAGE_ROWS } from './history.js';
+import { requireSender } from './participants.js';
+import { notifyRecipient } from './unread.js';
+
+/** Returns the message that an earlier attempt with `clientId` stored. */
+async function acknowledgeDuplicate(ctx, { conversationId, actorId, subscriberIds }, clientId) {
+  const message = found(
+    await ctx.db.one(sql`${MESSAGE_ROWS} WHERE sender_id = ${actorId} AND client_id = ${clientId}`),
+  );
+  if (message.conversationId !== conversationId) throw invalidField('clientId', 'invalid');
+  // The process that stored it may have died before emitting `message:new`.
+  emitToAccounts(ctx, subscriberIds, 'conversation:changed', { conversationId });
+  return message;
+}
+
+/** Stores a message once per sender and `clientId`, emits it after commit, and returns it. */
+export async function sendMessage(ctx, viewer, input) {
+  const { body, clientId, ...target } = accept(sendEventInput, input);
+  const sender = await requireSender(ctx, viewer, target);
+  if (!sender.peerId) throw new Refusal('recipient_deleted');
+  if (sender.hidesFromPeer) throw new Refusal('hidden_from_page');
+
+  const { conversationId, actorId: senderId } = sender;
+  const stored = await ctx.db.one(sql`
+    SELECT * FROM append_message(${conversationId}, ${senderId}, ${clientId}, ${body}, ${ctx.now()})`);
+  if (!stored) return acknowledgeDuplicate(ctx, sender, clientId);
+
+  const { id, sequence, createdAt, recipientUnreadCount } = stored;
+  const message = {
+    id,
+    conversationId,
+    sequence,
+    senderId,
+    clientId,
+    body,
+    createdAt,
+    readAt: null,
+  };
+  emitToAccounts(ctx, sender.subscriberIds, 'message:new', message);
+  if (recipientUnreadCount === 1) await notifyRecipient(ctx, sender);
+  return message;
+}
