@@ -3,6 +3,7 @@ import { createIdentityClient } from './adapters/identity.js';
 import { createMailer } from './adapters/mail.js';
 import { createMediaFiles } from './adapters/mediaFiles.js';
 import { createPasswordHasher } from './adapters/passwords.js';
+import { createVideoRemuxer } from './adapters/videos.js';
 import { createDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
 import { createPool } from './db/pool.js';
@@ -29,6 +30,7 @@ export async function openContext(config, dependencies) {
     mailer: createMailer(config.mail),
     mediaFiles: await createMediaFiles(config.mediaDir),
     passwords: createPasswordHasher(),
+    videos: createVideoRemuxer(),
     mediaUrl: (id) => signedMediaUrl(ctx, id),
     ...dependencies,
   };
@@ -36,4 +38,5 @@ export async function openContext(config, dependencies) {
   return ctx;
 }
 
-export const closeContext = (ctx) => Promise.all([ctx.pool.end(), ctx.passwords.close()]);
+export const closeContext = (ctx) =>
+  Promise.all([ctx.pool.end(), ctx.passwords.close(), ctx.videos.close()]);

@@ -1,7 +1,7 @@
 paths:
   /media:
     post:
-      summary: Upload a photo of up to 20 MB and 50 megapixels. Its metadata is removed.
+      summary: Upload a photo (20 MB, 50 megapixels) or a video (200 MB, 3 minutes). Its metadata is removed.
       requestBody:
         content:
           multipart/form-data:
@@ -24,5 +24,10 @@ paths:
         - { name: expires, in: query, required: true, schema: { type: integer } }
         - { name: signature, in: query, required: true, schema: { type: string } }
       responses:
-        '200': { description: The file, content: { image/webp: {} } }
+        '200': { description: The file, content: { image/webp: {}, video/mp4: {}, video/webm: {} } }
+        '206':
+          {
+            description: The requested range,
+            content: { image/webp: {}, video/mp4: {}, video/webm: {} },
+          }
         default: { $ref: 'common.yaml#/responses/refused' }

@@ -1,10 +1,10 @@
-import { readdir } from 'node:fs/promises';
 import { expect, test } from '@jest/globals';
 import { sweep } from '@levelpitch/backend/src/jobs/sweep.js';
 import { mediaIdIn } from '@levelpitch/backend/src/services/media/links.js';
 import { PHOTO } from '@levelpitch/domain/limits.js';
 import { DAY, MINUTE } from '@levelpitch/domain/time.js';
 import sharp from 'sharp';
+import { listMediaFiles } from '../support/media.js';
 import { CAMERA, photo } from '../support/photos.js';
 import { useWorld } from '../support/useWorld.js';
 
@@ -12,11 +12,6 @@ const world = useWorld();
 
 const upload = async (owner) => (await owner.upload(await photo())).data.url;
 const wear = (owner, photoUrl) => owner.patch(`/profiles/${owner.id}`, { photoUrl });
-
-async function filesOnDisk() {
-  await world.jobsDone();
-  return readdir(world.ctx.config.mediaDir);
-}
 
 test('a photo is served upright, without its camera or place', async () => {
   expect((await photo()).includes(CAMERA)).toBe(true);
@@ -50,24 +45,24 @@ test('a replaced photo goes at once, and an unused one after a day', async () =>
   await wear(owner, first);
   await wear(owner, second);
   expect((await world.guest.download(first)).status).toBe(404);
-  expect(await filesOnDisk()).not.toContain(mediaIdIn(first));
+  expect(await listMediaFiles(world)).not.toContain(mediaIdIn(first));
 
   world.clock.advance(DAY + MINUTE);
   await sweep(world.ctx);
-  const files = await filesOnDisk();
+  const files = await listMediaFiles(world);
   expect(files).toContain(mediaIdIn(second));
   expect(files).not.toContain(mediaIdIn(unused));
 });
 
 test('what is not a photo within the limits is refused and leaves no file', async () => {
   const owner = await world.person();
-  const before = await filesOnDisk();
+  const before = await listMediaFiles(world);
   const faultOf = async (bytes) => (await owner.upload(bytes)).error;
   const vast = sharp({ create: { width: 7100, height: 7100, channels: 3, background: 'black' } });
   const drawing = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
 
-  expect((await faultOf(Buffer.from('plain text'))).fields.file.code).toBe('not_a_photo');
-  expect((await faultOf(Buffer.from(drawing))).fields.file.code).toBe('not_a_photo');
+  expect((await faultOf(Buffer.from('plain text'))).fields.file.code).toBe('unsupported_file');
+  expect((await faultOf(Buffer.from(drawing))).fields.file.code).toBe('unsupported_file');
   expect(
     (await faultOf((await photo({ width: 900, height: 900 })).subarray(0, 3000))).fields.file.code,
   ).toBe('not_a_photo');
@@ -75,9 +70,9 @@ test('what is not a photo within the limits is refused and leaves no file', asyn
     code: 'too_many_pixels',
     limit: 50,
   });
-  expect(await faultOf(Buffer.alloc(PHOTO.maxBytes + 1))).toMatchObject({
+  expect(await faultOf(Buffer.concat([await photo()], PHOTO.maxBytes + 1))).toMatchObject({
     code: 'too_large',
     limit: PHOTO.maxBytes,
   });
-  expect(await filesOnDisk()).toEqual(before);
+  expect(await listMediaFiles(world)).toEqual(before);
 });

@@ -10,4 +10,5 @@ export async function sweep(ctx) {
   await ctx.db.run(
     sql`DELETE FROM media WHERE actor_id IS NULL AND created_at < ${later(now, -DAY)}`,
   );
+  await ctx.mediaFiles.removeStaleTemporaryFiles(later(now, -DAY));
 }

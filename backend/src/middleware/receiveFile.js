@@ -1,20 +1,28 @@
-import { PHOTO } from '@levelpitch/domain/limits.js';
+import { VIDEO } from '@levelpitch/domain/limits.js';
 import { Refusal } from '@levelpitch/domain/refusals.js';
 import multer from 'multer';
 
 const MAX_OTHER_FIELDS = 8;
+const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
-const receive = multer({
-  limits: { fileSize: PHOTO.maxBytes, files: 1, fields: MAX_OTHER_FIELDS },
-}).single('file');
+const createSizeRefusal = () => new Refusal('too_large', { limit: VIDEO.maxBytes });
 
-export const receiveFile = (req, res, next) =>
-  receive(req, res, (error) => {
-    if (!error) return next();
-    const tooLarge = error.code === 'LIMIT_FILE_SIZE';
-    next(
-      tooLarge
-        ? new Refusal('too_large', { limit: PHOTO.maxBytes })
-        : new Refusal('unreadable_request'),
-    );
-  });
+/** A file-system error is the server's fault, so it is returned unchanged. */
+function convertUploadError(error) {
+  if (error.code === 'LIMIT_FILE_SIZE') return createSizeRefusal();
+  return error.syscall ? error : new Refusal('unreadable_request');
+}
+
+/** Middleware that streams the multipart field `file` into `directory` and sets `req.file`. */
+export function createFileReceiver(directory) {
+  const parseMultipart = multer({
+    dest: directory,
+    limits: { fileSize: VIDEO.maxBytes, files: 1, fields: MAX_OTHER_FIELDS },
+  }).single('file');
+
+  return (req, res, next) => {
+    const contentLength = Number(req.get('Content-Length'));
+    if (contentLength > VIDEO.maxBytes + MAX_MULTIPART_OVERHEAD_BYTES) throw createSizeRefusal();
+    parseMultipart(req, res, (error) => next(error && convertUploadError(error)));
+  };
+}

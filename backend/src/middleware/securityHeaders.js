@@ -1,6 +1,7 @@
+import { EMBED_PROVIDERS } from '@levelpitch/domain/embeds.js';
 import helmet from 'helmet';
 
-// A photo is held as a blob or data address between being picked and being uploaded.
+// A file is held as a blob or data address between being picked and being uploaded.
 const OWN_AND_PICKED = ["'self'", 'blob:', 'data:'];
 
 export const securityHeaders = ({ publicUrl }) =>
@@ -9,6 +10,8 @@ export const securityHeaders = ({ publicUrl }) =>
     contentSecurityPolicy: {
       directives: {
         imgSrc: OWN_AND_PICKED,
+        mediaSrc: OWN_AND_PICKED,
+        frameSrc: Object.values(EMBED_PROVIDERS).map(({ origin }) => origin),
         connectSrc: OWN_AND_PICKED,
         upgradeInsecureRequests: publicUrl.startsWith('https:') ? [] : null,
       },

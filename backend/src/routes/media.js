@@ -1,7 +1,7 @@
 import { Router } from 'express';
-import { receiveFile } from '../middleware/receiveFile.js';
+import { createFileReceiver } from '../middleware/receiveFile.js';
 import { openMedia } from '../services/media/links.js';
-import { storePhoto } from '../services/media/photos.js';
+import { storeUpload } from '../services/media/uploads.js';
 import { created, optionalQuery, readRequest } from './answers.js';
 
 const SIGNED = [optionalQuery('expires').toInt(), optionalQuery('signature')];
@@ -9,8 +9,8 @@ const SIGNED = [optionalQuery('expires').toInt(), optionalQuery('signature')];
 export const uploadRoutes = (ctx) =>
   Router().post(
     '/media',
-    receiveFile,
-    created(({ viewer, file }) => storePhoto(ctx, viewer, file?.buffer)),
+    createFileReceiver(ctx.mediaFiles.temporaryDirectory),
+    created(({ viewer, file }) => storeUpload(ctx, viewer, file)),
   );
 
 /** An image element sends no bearer header, so the signature in the URL is the permission. */

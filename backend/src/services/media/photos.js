@@ -1,55 +1,50 @@
+import { writeFile } from 'node:fs/promises';
 import { PHOTO } from '@levelpitch/domain/limits.js';
 import { invalidField } from '@levelpitch/domain/refusals.js';
 import sharp from 'sharp';
-import { insert, sql } from '../../db/sql.js';
-import { mediaIdIn } from './links.js';
+import { replaceAttachment } from './attachments.js';
+import { storeMedia } from './store.js';
 
 const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 const MEGAPIXEL = 1_000_000;
 
-function notAPhoto() {
+// Each upload is read once, and the cache would keep its deleted file open.
+sharp.cache(false);
+
+function rejectPhoto() {
   throw invalidField('file', 'not_a_photo');
 }
 
-/** Draws the picture anew, upright: location and device metadata do not survive that. */
-async function redraw(bytes) {
-  const { format, width, height } = await sharp(bytes, { limitInputPixels: false })
+/** Re-encodes the picture upright, which drops its location and device metadata. */
+async function encodePhoto(source) {
+  const { format, width, height } = await sharp(source, { limitInputPixels: false })
     .metadata()
-    .catch(notAPhoto);
-  if (!FORMATS.includes(format)) notAPhoto();
+    .catch(rejectPhoto);
+  if (!FORMATS.includes(format)) rejectPhoto();
   if (width * height > PHOTO.maxPixels)
     throw invalidField('file', 'too_many_pixels', PHOTO.maxPixels / MEGAPIXEL);
 
-  return sharp(bytes)
+  return sharp(source)
     .autoOrient()
     .resize(PHOTO.side, PHOTO.side, { fit: 'inside', withoutEnlargement: true })
     .webp()
-    .toBuffer()
-    .catch(notAPhoto);
+    .toBuffer({ resolveWithObject: true })
+    .catch(rejectPhoto);
 }
 
-export async function storePhoto(ctx, { accountId }, bytes) {
-  if (!bytes?.length) throw invalidField('file', 'required');
-  const photo = await redraw(bytes);
-  const row = { accountId, contentType: 'image/webp', createdAt: ctx.now() };
-  const { id } = await ctx.db.one(sql`${insert('media', row)} RETURNING id`);
-  await ctx.mediaFiles.write(id, photo);
-  return { url: ctx.mediaUrl(id) };
-}
+/** `source` is a file path or a buffer. */
+export const storePhoto = (ctx, viewer, source) =>
+  storeMedia(ctx, viewer, async (outputPath) => {
+    const { data, info } = await encodePhoto(source);
+    await writeFile(outputPath, data);
+    return { contentType: 'image/webp', width: info.width, height: info.height };
+  });
 
-/** Gives an actor the viewer's upload at `url`, or none, in place of its photo. Returns its id. */
-export async function replacePhoto(ctx, viewer, actor, url) {
-  const id = url && mediaIdIn(url);
-  if (id && id === actor.photoId) return id;
-
-  if (url) {
-    const claimed = await ctx.db.one(sql`
-      UPDATE media SET actor_id = ${actor.id}
-      WHERE id = ${id} AND account_id = ${viewer.accountId} AND actor_id IS NULL
-        AND content_type LIKE 'image/%'
-      RETURNING id`);
-    if (!claimed) throw invalidField('photoUrl', 'unknown_upload');
-  }
-  if (actor.photoId) await ctx.db.run(sql`DELETE FROM media WHERE id = ${actor.photoId}`);
-  return id;
-}
+/** Replaces the photo of `actor` with the viewer's upload at `url`, or none. Returns its id. */
+export const replacePhoto = (ctx, viewer, actor, url) =>
+  replaceAttachment(ctx, viewer, {
+    field: 'photoUrl',
+    url,
+    actorId: actor.id,
+    currentId: actor.photoId,
+  });

@@ -1,0 +1,16 @@
+import { MINUTE } from '@levelpitch/domain/time.js';
+import { Piscina } from 'piscina';
+
+/** Remuxes off the event loop. One thread takes the videos in turn, which bounds memory. */
+export function createVideoRemuxer() {
+  const pool = new Piscina({
+    filename: new URL('videoWorker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: MINUTE,
+  });
+  return {
+    remux: (inputPath, outputPath) => pool.run({ inputPath, outputPath }),
+    close: () => pool.destroy(),
+  };
+}
