@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import { expect, test } from '@jest/globals';
+import { sql } from '@levelpitch/backend/src/db/sql.js';
+import { unlockAbandonedJobs } from '@levelpitch/backend/src/jobs/abandonedJobs.js';
+import { startWorker } from '@levelpitch/backend/src/jobs/worker.js';
+import { later, MINUTE } from '@levelpitch/domain/time.js';
+import { PASSWORD } from '../support/cast.js';
+import { lockTable } from './tableLock.js';
+import { useDeployment } from './useDeployment.js';
+
+// The queue runs on PostgreSQL's clock, so these tests backdate its rows.
+const deployment = useDeployment({ processCount: 0 });
+
+test('a scheduled run that was missed is made once by two workers that start later', async () => {
+  const { ctx } = deployment;
+  const missedAt = later(new Date(), -30 * MINUTE);
+  const schedule = { countRun: `${missedAt.getUTCMinutes()} ${missedAt.getUTCHours()} * * *` };
+  await ctx.db.run(sql`
+    INSERT INTO graphile_worker._private_known_crontabs VALUES ('countRun', now() - interval '1 day')`);
+  let runCount = 0;
+  const tasks = { countRun: () => (runCount += 1) };
+
+  const workers = await Promise.all(
+    [1, 2].map(async () => {
+      const worker = await startWorker(ctx, tasks, schedule);
+      await once(worker.events, 'cron:started');
+      return worker;
+    }),
+  );
+  await deployment.waitForJobs();
+  await Promise.all(workers.map((worker) => worker.stop()));
+
+  expect(runCount).toBe(1);
+});
+
+test('the job of a killed process is run by another once its lock has timed out', async () => {
+  const { ctx } = deployment;
+  const email = 'abandoned@example.test';
+  const server = await deployment.addServer();
+  const lock = await lockTable(ctx, 'codes');
+  await server.guest.post('/auth/signup', { email, password: PASSWORD, acceptTerms: true });
+  await lock.waitForBlockedWrite();
+  await server.kill();
+  await lock.release();
+  await ctx.db.run(sql`
+    UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '11 minutes'`);
+
+  await unlockAbandonedJobs(ctx);
+  await deployment.addServer();
+  await deployment.waitForJobs();
+
+  expect(deployment.getMails(email)).toHaveLength(1);
+});

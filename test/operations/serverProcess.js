@@ -1,0 +1,47 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import getPort from 'get-port';
+import { createClient } from '../support/client.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const ENTRY_POINT = fileURLToPath(new URL('../../backend/src/index.js', import.meta.url));
+const ULIMIT_BLOCK_BYTES = 512;
+
+/**
+ * Runs the production entry point as a child process, and waits until it listens. With
+ * `maxFileBytes`, the kernel fails any write past that size of a file, as a full disk does.
+ */
+export async function startServerProcess(settings, { maxFileBytes } = {}) {
+  const port = await getPort({ host: '127.0.0.1' });
+  const setLimit = maxFileBytes ? `ulimit -f ${maxFileBytes / ULIMIT_BLOCK_BYTES};` : '';
+  const child = spawn('sh', ['-c', `${setLimit} exec "$0" "$1"`, process.execPath, ENTRY_POINT], {
+    // Outside the repository, so that a developer's .env is not read.
+    cwd: settings.MEDIA_DIR,
+    env: { ...process.env, ...settings, HOST: '127.0.0.1', PORT: String(port) },
+  });
+  const exitCode = once(child, 'close').then(([code]) => code);
+  let log = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (log += text));
+
+  const origin = `http://127.0.0.1:${port}`;
+  const server = {
+    origin,
+    exitCode,
+    guest: createClient(origin),
+    createClient: ({ token }) => createClient(origin, { Authorization: `Bearer ${token}` }),
+    getLog: () => log,
+    waitForLog: (text) => waitUntil(() => log.includes(text)),
+    sendSignal: (signal) => child.kill(signal),
+    kill() {
+      child.kill('SIGKILL');
+      return exitCode;
+    },
+  };
+
+  await server.waitForLog('is listening').catch(async () => {
+    await server.kill();
+    throw new Error(`The server process did not start:\n${log}`);
+  });
+  return server;
+}
