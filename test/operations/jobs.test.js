@@ -27,7 +27,7 @@ test('a scheduled run that was missed is made once by two workers that start lat
       return worker;
     }),
   );
-  await deployment.waitForJobs();
+  await deployment.waitForJobs('countRun');
   await Promise.all(workers.map((worker) => worker.stop()));
 
   expect(runCount).toBe(1);
@@ -47,7 +47,7 @@ test('the job of a killed process is run by another once its lock has timed out'
 
   await unlockAbandonedJobs(ctx);
   await deployment.addServer();
-  await deployment.waitForJobs();
+  await deployment.waitForJobs('mailCode');
 
   expect(deployment.getMails(email)).toHaveLength(1);
 });

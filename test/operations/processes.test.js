@@ -53,7 +53,7 @@ test('failed sign-ins on both processes count towards one limit', async () => {
 test('each queued job runs once', async () => {
   const accounts = await Promise.all(Array.from({ length: 10 }, () => deployment.account()));
 
-  await deployment.waitForJobs();
+  await deployment.waitForJobs('mailCode');
 
   for (const { email } of accounts) expect(deployment.getMails(email)).toHaveLength(1);
 });

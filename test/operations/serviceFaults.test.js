@@ -12,7 +12,7 @@ test('an e-mail is delivered once after an SMTP outage, with a valid code', asyn
   await deployment.servers[0].waitForLog('SMTP CONN failed');
 
   deployment.smtpProxy.resumeForwarding();
-  await deployment.waitForJobs();
+  await deployment.waitForJobs('mailCode');
 
   expect(deployment.getMails(account.email)).toHaveLength(1);
   const code = await deployment.waitForCode(account.email);

@@ -37,7 +37,7 @@ test('SIGTERM finishes the request on a keep-alive connection, and accepts no ot
 
 test('SIGTERM finishes a running job and records it as done', async () => {
   const server = await deployment.addServer();
-  await deployment.waitForJobs();
+  await deployment.waitForJobs('mailCode');
   const lock = await lockTable(deployment.ctx, 'codes');
   await server.guest.post('/auth/signup', createSignUpBody('job@example.test'));
   await lock.waitForBlockedWrite();

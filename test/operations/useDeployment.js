@@ -48,7 +48,8 @@ async function startDeployment({ processCount = 1, settings: overrides, ...proce
   // The test's own connections bypass the proxy, so they work during an outage.
   const ctx = await openContext(readConfig(environment.settings), { log: console });
   const getMails = (email) => environment.mailbox.messages.filter(({ to }) => to === email);
-  const dueJobs = sql`SELECT FROM graphile_worker.jobs WHERE run_at <= now() OR attempts > 0`;
+  const findJob = (task) =>
+    ctx.db.one(sql`SELECT FROM graphile_worker.jobs WHERE task_identifier = ${task}`);
 
   return {
     ...castOf({ ctx, guest: servers[0]?.guest }),
@@ -59,7 +60,7 @@ async function startDeployment({ processCount = 1, settings: overrides, ...proce
     smtpProxy,
     getMails,
     waitForCode: (email) => waitUntil(() => getMails(email).at(-1)?.subject.match(/\d{6}/)[0]),
-    waitForJobs: () => waitUntil(async () => !(await ctx.db.one(dueJobs))),
+    waitForJobs: (task) => waitUntil(async () => !(await findJob(task))),
 
     async reset() {
       databaseProxy.resumeForwarding();

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { HOUR } from '@levelpitch/domain/time.js';
 import { Logger, parseCronItems, run, runMigrations } from 'graphile-worker';
 
@@ -5,17 +6,18 @@ const CONCURRENCY = 4;
 // A scheduled run that was missed during a restart or an outage is still made this much later.
 const BACKFILL_PERIOD = HOUR;
 
-const faultsOnly = (log) =>
+const createErrorLogger = (log) =>
   new Logger(() => (level, message) => {
     if (level === 'error') log.error(message);
   });
 
-export const migrateQueue = (pgPool, log) => runMigrations({ pgPool, logger: faultsOnly(log) });
+export const migrateQueue = (pgPool, log) =>
+  runMigrations({ pgPool, logger: createErrorLogger(log) });
 
-export const startWorker = (ctx, tasks, schedule) =>
-  run({
+export async function startWorker(ctx, tasks, schedule) {
+  const runner = await run({
     pgPool: ctx.pool,
-    logger: faultsOnly(ctx.log),
+    logger: createErrorLogger(ctx.log),
     concurrency: CONCURRENCY,
     noHandleSignals: true,
     taskList: Object.fromEntries(
@@ -32,3 +34,12 @@ export const startWorker = (ctx, tasks, schedule) =>
       })),
     ),
   });
+
+  async function stop() {
+    await runner.stop();
+    // The last job's result is written without being awaited. One turn of the event loop lets that
+    // write take a connection, for which `pool.end` then waits. Otherwise the job would run twice.
+    await setImmediate();
+  }
+  return { events: runner.events, stop };
+}

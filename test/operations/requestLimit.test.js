@@ -1,0 +1,59 @@
+import { beforeEach, expect, test } from '@jest/globals';
+import {
+  createRequestCounts,
+  REQUEST_BATCH_SIZE,
+} from '@levelpitch/backend/src/services/accounts/requestCounts.js';
+import { RATES } from '@levelpitch/domain/limits.js';
+import { useWorld } from '../support/useWorld.js';
+
+const { limit, window } = RATES.requests;
+
+const world = useWorld();
+
+async function countRequests(requestCounts, { accountId }, requestCount) {
+  for (let index = 0; index < requestCount; index += 1) await requestCounts.increment(accountId);
+}
+
+async function createAccountAtLimit() {
+  const account = await world.account();
+  await countRequests(world.ctx.requestCounts, account, limit);
+  return account;
+}
+
+beforeEach(() => world.clock.freeze());
+
+test('the request after the limit is the first to be refused, and the refusal names the limit', async () => {
+  const account = await world.account();
+  await countRequests(world.ctx.requestCounts, account, limit - 1);
+
+  expect((await account.get('/account')).status).toBe(200);
+  expect(await account.get('/account')).toMatchObject({
+    status: 429,
+    error: { code: 'too_many_requests', limit: 1200 },
+  });
+});
+
+test('requests that another process served count after at most one batch', async () => {
+  const account = await world.account();
+  await countRequests(createRequestCounts(world.ctx), account, limit);
+
+  await countRequests(world.ctx.requestCounts, account, REQUEST_BATCH_SIZE - 1);
+
+  expect((await account.get('/account')).status).toBe(429);
+});
+
+test('the count restarts in the next window', async () => {
+  const account = await createAccountAtLimit();
+
+  world.clock.advance(window);
+  await countRequests(world.ctx.requestCounts, account, REQUEST_BATCH_SIZE);
+
+  expect((await account.get('/account')).status).toBe(200);
+});
+
+test("one account's requests do not count for another", async () => {
+  await createAccountAtLimit();
+  const other = await world.account();
+
+  expect((await other.get('/account')).status).toBe(200);
+});
