@@ -154,7 +154,8 @@
     overflow-y: auto;
   }
 
-  img {
+  img,
+  video {
     align-self: start;
     max-width: 100%;
     max-height: var(--photo);

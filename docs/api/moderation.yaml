@@ -206,7 +206,7 @@ paths:
         default: { $ref: 'common.yaml#/responses/refused' }
 
 Status: { enum: [open, resolved] }
-TargetType: { enum: [profile, page, opening] }
+TargetType: { enum: [profile, page, opening, post, comment] }
 Remark: { properties: { note: { $ref: 'common.yaml#/Note' } } }
 Reason: { required: [note], properties: { note: { type: string, maxLength: 2000 } } }
 
@@ -305,6 +305,7 @@ Report:
       properties:
         title: { $ref: 'common.yaml#/OptionalText' }
         photoUrl: { $ref: 'common.yaml#/PhotoUrl' }
+        videoUrl: { $ref: 'common.yaml#/PhotoUrl' }
         role: { $ref: 'vocabulary.yaml#/Role' }
         level: { $ref: 'vocabulary.yaml#/OptionalLevel' }
         texts: { type: array, items: { type: string } }

@@ -18,9 +18,10 @@ function reasonOf({ reason }) {
     : { label: labels.other, words: reason };
 }
 
-const quoted = ({ title, photoUrl, role, level, texts }) => html`
+const quoted = ({ title, photoUrl, videoUrl, role, level, texts }) => html`
   <div class="quote long stack close" role="group" tabindex="0" aria-label=${t('reports.content')}>
     ${photoUrl && html`<img src=${photoUrl} alt=${t('reports.photo')} />`}
+    ${videoUrl && html`<video src=${videoUrl} controls preload="metadata"></video>`}
     ${title && html`<strong dir="auto">${title}</strong>`}
     ${role || level ? html`<div class="row">${level && levelTag(level)} ${role && tag(t(`vocabulary:role.${role}`))}</div>` : nothing}
     ${texts.map(userText)}

@@ -31,11 +31,14 @@ export const selectPosts = (viewer) => sql`
     ) AS comment_count
   FROM posts`;
 
-const serializeMedia = (ctx, { media, posterId }) => ({
-  kind: media.contentType.startsWith('video/') ? 'video' : 'photo',
-  ...media,
-  posterUrl: posterId && ctx.mediaUrl(posterId),
-});
+function serializeMedia(ctx, { media, posterId }) {
+  const isVideo = media.contentType.startsWith('video/');
+  return {
+    kind: isVideo ? 'video' : 'photo',
+    ...media,
+    posterUrl: isVideo && posterId ? ctx.mediaUrl(posterId) : null,
+  };
+}
 
 export async function serializePosts(ctx, viewer, rows) {
   const authors = await loadAuthors(ctx, viewer, rows);

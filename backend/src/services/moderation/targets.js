@@ -1,5 +1,8 @@
 import { visibleProfile } from '@levelpitch/domain/visibility.js';
 import { sql } from '../../db/sql.js';
+import { purgeComment, requireVisibleComment } from '../feed/comments.js';
+import { purgePost } from '../feed/editing.js';
+import { requireVisiblePost } from '../feed/reading.js';
 import { reachOpening } from '../openings/reading.js';
 import { reachPage } from '../pages/reading.js';
 import { reachProfile } from '../profiles/reading.js';
@@ -14,7 +17,7 @@ const oneLine = (...parts) => parts.filter(Boolean).join(' · ');
  * - `reach(ctx, viewer, id)` gives it if the reporter may see it, and `author` names the property
  *   that holds the profile or page behind it.
  * - `rows` selects it, and `show(ctx, row)` gives what the desk may read:
- *   `{ texts, title?, photoUrl?, role?, level? }`.
+ *   `{ texts, title?, photoUrl?, videoUrl?, role?, level? }`.
  * - `remove(ctx, id)` destroys it, and may give details for the author's `<name>_removed` notice.
  */
 export const TARGETS = {
@@ -62,5 +65,30 @@ export const TARGETS = {
       texts: [city, description],
     }),
     remove: deleteOpening,
+  },
+
+  post: {
+    reach: requireVisiblePost,
+    author: 'authorId',
+    rows: sql`
+      SELECT *, (SELECT content_type LIKE 'video/%' FROM media WHERE media.id = media_id) AS is_video
+      FROM posts`,
+    show(ctx, { text, linkUrl, mediaId, posterId, isVideo }) {
+      const photoId = isVideo ? posterId : mediaId;
+      return {
+        photoUrl: photoId && ctx.mediaUrl(photoId),
+        videoUrl: isVideo ? ctx.mediaUrl(mediaId) : null,
+        texts: [text, linkUrl],
+      };
+    },
+    remove: purgePost,
+  },
+
+  comment: {
+    reach: requireVisibleComment,
+    author: 'authorId',
+    rows: sql`SELECT * FROM comments`,
+    show: (_ctx, { text }) => ({ texts: [text] }),
+    remove: purgeComment,
   },
 };
