@@ -66,6 +66,7 @@ async function startDeployment({ processCount = 1, settings: overrides, ...proce
       databaseProxy.resumeForwarding();
       smtpProxy.resumeForwarding();
       await Promise.all(servers.splice(processCount).map((server) => server.kill()));
+      await ctx.db.run(sql`DELETE FROM graphile_worker._private_jobs`);
     },
 
     async close() {
@@ -78,7 +79,7 @@ async function startDeployment({ processCount = 1, settings: overrides, ...proce
 
 /**
  * Production server processes for one test file, which reach PostgreSQL and SMTP through proxies.
- * After each test the proxies forward again, and servers that the test added are killed.
+ * After each test the proxies forward again, servers that it added are killed, and jobs are deleted.
  */
 export function useDeployment(options = {}) {
   const deployment = {};
