@@ -19,7 +19,7 @@ function useSearchText(inUrl) {
 
   return {
     text: pendingText ?? inUrl,
-    flushText: setParamsDebounced.flushText,
+    flushText: setParamsDebounced.flush,
     setText(text) {
       setPendingText(text);
       setParamsDebounced({ q: text || undefined });

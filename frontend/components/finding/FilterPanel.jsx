@@ -1,7 +1,17 @@
 import { filterValues, LISTS } from '@levelpitch/domain/finding/filters.js';
+import { StyleSheet } from 'react-native';
 import { CATEGORY_ICONS } from '../../constants/icons';
 import { useI18n } from '../../hooks/useI18n';
-import { ChipGroup, Row, Section, TextButton, toggleItem } from '../ui';
+import {
+  ChipGroup,
+  CountTile,
+  CountTileGroup,
+  Icon,
+  Row,
+  Section,
+  TextButton,
+  toggleItem,
+} from '../ui';
 import { LevelGuideButton } from '../vocabulary/LevelGuide';
 import { LevelLadder } from '../vocabulary/LevelLadder';
 import { MultiSelect } from '../vocabulary/MultiSelect';
@@ -17,6 +27,7 @@ const CHIP_FILTERS = [
   'foot',
   'licence',
 ];
+const MIN_CATEGORY_TILE_WIDTH = 108;
 const BADGE_FILTERS = ['verified', 'confirmed'];
 
 /** Returns the control props for `filter`, with the result count of each of its `values`. */
@@ -51,14 +62,22 @@ export function LevelFilter({ finder }) {
 }
 
 function CategoryFilter({ finder, aside }) {
-  const { options, ...control } = useFilter(finder, 'category');
+  const { label, options, value, onChange } = useFilter(finder, 'category');
   return (
-    <Section title={control.label} aside={aside}>
-      <ChipGroup
-        multiple
-        options={options.map((option) => ({ ...option, icon: CATEGORY_ICONS[option.value] }))}
-        {...control}
-      />
+    <Section title={label} aside={aside}>
+      <CountTileGroup label={label}>
+        {options.map((option) => (
+          <CountTile
+            key={option.value}
+            label={option.label}
+            mark={<Icon name={CATEGORY_ICONS[option.value]} tone="brand" />}
+            count={option.count}
+            selected={value.includes(option.value)}
+            onPress={() => onChange(toggleItem(value, option.value))}
+            style={styles.categoryTile}
+          />
+        ))}
+      </CountTileGroup>
     </Section>
   );
 }
@@ -134,3 +153,5 @@ export function FilterPanel({ finder, aside }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ categoryTile: { flexBasis: MIN_CATEGORY_TILE_WIDTH } });

@@ -20,9 +20,9 @@ export function ResultCard({ item, ...link }) {
 /** The detail pane of the wide layout. */
 export function ResultDetail({ kind, id }) {
   const { t } = useTranslation();
-  if (kind === 'profile') return <ProfileDetail id={id} />;
-  if (kind === 'opening') return <OpeningDetail id={id} />;
-  if (kind === 'club') return <PageDetail id={id} />;
+  if (kind === 'profile') return <ProfileDetail inPane id={id} />;
+  if (kind === 'opening') return <OpeningDetail inPane id={id} />;
+  if (kind === 'club') return <PageDetail inPane id={id} />;
   return (
     <Body>
       <EmptyState

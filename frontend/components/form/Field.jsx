@@ -1,14 +1,25 @@
+import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
-import { Column, Hint, Row, Text } from '../ui';
+import { Column, Hint, Row, Text, useScrollToView } from '../ui';
 
 /**
  * Wraps a control with its label and its hint or `errorMessage`. `registerInput` lets a failed
- * submit focus the field.
+ * submit scroll to the field and focus `inputRef`, or the field itself if it has no text input.
  */
-export function Field({ label, aside, hint, errorMessage, registerInput, children }) {
+export function Field({ label, aside, hint, errorMessage, registerInput, inputRef, children }) {
+  const containerRef = useRef(null);
+  const scrollToView = useScrollToView();
+
+  useImperativeHandle(registerInput, () => ({
+    focus() {
+      (inputRef ?? containerRef).current.focus();
+      scrollToView?.(containerRef.current);
+    },
+  }));
+
   return (
-    <Column ref={registerInput} tabIndex={registerInput && -1} gap="xs" style={styles.field}>
+    <Column ref={containerRef} tabIndex={-1} gap="xs" style={styles.field}>
       {label && (
         <Row spread>
           <Text variant="label">{label}</Text>

@@ -1,5 +1,5 @@
 import { parseNumber } from '@levelpitch/domain/numbers.js';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useI18n } from '../../hooks/useI18n';
 import { IconButton, Input } from '../ui';
 import { Field } from './Field';
@@ -22,15 +22,18 @@ const INPUT_PROPS_BY_KIND = {
 /** With `inlineLabel`, `label` is rendered as the placeholder. */
 export function TextField({ name, label, aside, hint, kind, inlineLabel, customError, ...props }) {
   const { value, onChange, onBlur, registerInput, errorMessage, submit } = useField(name);
+  const inputRef = useRef(null);
   return (
     <Field
+      registerInput={registerInput}
+      inputRef={inputRef}
       label={!inlineLabel && label}
       aside={aside}
       hint={hint}
       errorMessage={errorMessage && (customError ?? errorMessage)}
     >
       <Input
-        ref={registerInput}
+        ref={inputRef}
         label={label}
         placeholder={inlineLabel ? label : undefined}
         value={value ?? ''}

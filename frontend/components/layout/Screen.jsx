@@ -1,9 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, size, space, width } from '../../constants/theme';
+import { colors, size, space, width } from '../../constants/theme';
 import { useDocumentTitle } from '../../hooks/useDocumentTitle';
 import { useLayout } from '../../hooks/useLayout';
-import { Column, DetailSkeleton, QueryResult } from '../ui';
+import { Column, DetailSkeleton, QueryResult, ScrollArea } from '../ui';
 import { BackHeader } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -39,13 +39,9 @@ export function Screen({
 export function Body({ style, children }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      contentContainerStyle={[styles.body, { paddingBottom: space.xl + bottom }, style]}
-    >
+    <ScrollArea contentContainerStyle={[styles.body, { paddingBottom: space.xl + bottom }, style]}>
       {children}
-    </ScrollView>
+    </ScrollArea>
   );
 }
 
@@ -54,7 +50,9 @@ export function Footer({ children }) {
   const { bottom } = useSafeAreaInsets();
   const { isWide } = useLayout();
   return (
-    <View style={[styles.footer, isWide ? styles.floating : { paddingBottom: space.lg + bottom }]}>
+    <View
+      style={[styles.footer, isWide ? styles.wideFooter : { paddingBottom: space.lg + bottom }]}
+    >
       {children}
     </View>
   );
@@ -82,11 +80,5 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.panel,
   },
-  floating: {
-    margin: space.lg,
-    marginTop: 0,
-    paddingHorizontal: space.md,
-    borderWidth: size.border,
-    borderRadius: radius.card,
-  },
+  wideFooter: { paddingVertical: space.lg, backgroundColor: colors.canvas },
 });

@@ -1,4 +1,5 @@
-import { usePathname } from 'expo-router';
+import { usePathname, useUnstableGlobalHref } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { colors, size, space, width } from '../../constants/theme';
@@ -8,9 +9,18 @@ import { SwitcherButton } from '../account/Switcher';
 import { Column, CountBadge, Icon, PartyLine, Row, Text, Touchable, Wordmark } from '../ui';
 import { useTabs } from './useTabs';
 
+/** Returns `path` with the query of its last visit, so that a list keeps its filters. */
+function useLastVisitedHref(path) {
+  const currentHref = useUnstableGlobalHref();
+  const [lastHref, setLastHref] = useState(path);
+  if (usePathname() === path && lastHref !== currentHref) setLastHref(currentHref);
+  return lastHref;
+}
+
 function SidebarItem({ name, icon, label, count }) {
-  const href = `/${name}`;
-  const isCurrent = usePathname().startsWith(href);
+  const path = `/${name}`;
+  const href = useLastVisitedHref(path);
+  const isCurrent = usePathname().startsWith(path);
   const tone = isCurrent ? 'brand' : 'soft';
   return (
     <Touchable
@@ -52,7 +62,7 @@ export function Sidebar() {
         ))}
       </ScrollView>
       <SwitcherButton>
-        <PartyLine party={useActor()} caption={t('account:switcher.short')} />
+        <PartyLine party={useActor()} maxNameLines={1} caption={t('account:switcher.short')} />
       </SwitcherButton>
     </Column>
   );

@@ -2,7 +2,7 @@ import { useOpening } from '../../hooks/openings';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { useActor, useIsOwn } from '../../store/session';
 import { ApplyButton } from '../applications/Apply';
-import { Body, Footer, QueryBody } from '../layout';
+import { BackHeader, Body, Footer, QueryBody } from '../layout';
 import { SafetyMenu } from '../privacy/SafetyMenu';
 import {
   Column,
@@ -53,7 +53,17 @@ export function Advert({ opening, children }) {
   );
 }
 
-function OpeningView({ opening }) {
+function OpeningActions({ opening }) {
+  if (useIsOwn(opening.page.id)) return null;
+  return (
+    <>
+      <SaveButton opening={opening} />
+      <SafetyMenu target={opening} party={opening.page} />
+    </>
+  );
+}
+
+function OpeningView({ opening, menu }) {
   const { t, getLabel, formatTimeAgo } = useI18n();
   const { page, publishedAt, status } = opening;
   const isOwn = useIsOwn(page.id);
@@ -72,8 +82,7 @@ function OpeningView({ opening }) {
               />
             </Touchable>
           </Column>
-          {!isOwn && <SaveButton opening={opening} />}
-          <SafetyMenu target={opening} party={page} />
+          {menu}
         </Row>
         <Advert opening={opening}>
           {isOwn ? <ManageOpening opening={opening} /> : <FitChecklist opening={opening} />}
@@ -88,7 +97,16 @@ function OpeningView({ opening }) {
   );
 }
 
-/** Rendered as a screen's content or in the detail pane. */
-export const OpeningDetail = ({ id }) => (
-  <QueryBody query={useOpening(id)}>{(opening) => <OpeningView opening={opening} />}</QueryBody>
-);
+/** Rendered as a screen or, with `inPane`, in the detail pane, which has no header bar. */
+export function OpeningDetail({ id, inPane }) {
+  const query = useOpening(id);
+  const actions = query.data && <OpeningActions opening={query.data} />;
+  return (
+    <>
+      {!inPane && <BackHeader>{actions}</BackHeader>}
+      <QueryBody query={query}>
+        {(opening) => <OpeningView opening={opening} menu={inPane && actions} />}
+      </QueryBody>
+    </>
+  );
+}

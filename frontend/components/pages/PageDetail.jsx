@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { usePageOpenings } from '../../hooks/openings';
 import { usePage } from '../../hooks/pages';
 import { useI18n } from '../../hooks/useI18n';
-import { Body, QueryBody } from '../layout';
+import { BackHeader, Body, QueryBody } from '../layout';
 import { OpeningCard } from '../openings/OpeningCard';
 import { SafetyMenu } from '../privacy/SafetyMenu';
 import {
@@ -22,7 +22,7 @@ import { LevelGuideButton } from '../vocabulary/LevelGuide';
 import { LevelLadder } from '../vocabulary/LevelLadder';
 import { PageHeader } from './PageHeader';
 
-function PageView({ page }) {
+function PageView({ page, menu }) {
   const { t, getLabel, formatNumber } = useI18n();
   const [levels, setLevels] = useState([]);
   const openings = usePageOpenings(page.id, { status: 'open', level: levels });
@@ -31,7 +31,7 @@ function PageView({ page }) {
 
   return (
     <Body>
-      <PageHeader page={page} menu={<SafetyMenu target={page} party={page} />} />
+      <PageHeader page={page} menu={menu} />
       <StatTiles>
         {page.level && (
           <StatTile
@@ -76,7 +76,16 @@ function PageView({ page }) {
   );
 }
 
-/** The public view of a page, as a screen's content or in the detail pane. */
-export const PageDetail = ({ id }) => (
-  <QueryBody query={usePage(id)}>{(page) => <PageView page={page} />}</QueryBody>
-);
+/** The public view of a page, as a screen or, with `inPane`, in the detail pane. */
+export function PageDetail({ id, inPane }) {
+  const query = usePage(id);
+  const actions = query.data && <SafetyMenu target={query.data} party={query.data} />;
+  return (
+    <>
+      {!inPane && <BackHeader>{actions}</BackHeader>}
+      <QueryBody query={query}>
+        {(page) => <PageView page={page} menu={inPane && actions} />}
+      </QueryBody>
+    </>
+  );
+}

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../../constants/theme';
+import { joinDetails } from '../../hooks/useI18n';
 import { Row } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
+const NO_BREAK_SPACE = '\u00A0';
 
 /** Renders nothing if `count` is zero or undefined. */
 export function CountBadge({ count, style }) {
@@ -31,6 +33,23 @@ export function PartyName({ party, variant = 'strong', ...props }) {
         <Icon name="shield-checkmark" size="sm" tone="good" label={t('vocabulary:verified.true')} />
       )}
     </Row>
+  );
+}
+
+/** A heading with the name of `party`. The badge is inline, so it follows a wrapped name. */
+export function PartyTitle({ party }) {
+  const { t } = useTranslation();
+  const label = joinDetails(party.name, party.verified && t('vocabulary:verified.true'));
+  return (
+    <Text variant="title" role="heading" aria-label={label}>
+      {party.name}
+      {party.verified && (
+        <>
+          {NO_BREAK_SPACE}
+          <Icon name="shield-checkmark" tone="good" />
+        </>
+      )}
+    </Text>
   );
 }
 

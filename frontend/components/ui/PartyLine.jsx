@@ -1,15 +1,15 @@
 import { Avatar } from './Avatar';
-import { PartyName } from './Badge';
+import { PartyName, PartyTitle } from './Badge';
 import { Column, Row } from './Box';
 import { Hint } from './Text';
 
 /** The avatar, name and `caption` of `party`, with trailing `children`. */
-export function PartyLine({ party, caption, children, style }) {
+export function PartyLine({ party, caption, maxNameLines = 2, children, style }) {
   return (
     <Row gap="md" style={style}>
       <Avatar party={party} />
       <Column fill>
-        <PartyName party={party} numberOfLines={2} />
+        <PartyName party={party} numberOfLines={maxNameLines} />
         {Boolean(caption) && <Hint>{caption}</Hint>}
       </Column>
       {children}
@@ -27,7 +27,7 @@ export function PartyHeader({ party, menu, children }) {
         ringed={party.kind === 'profile' && Boolean(party.photoUrl)}
       />
       <Column fill>
-        <PartyName party={party} variant="title" role="heading" />
+        <PartyTitle party={party} />
         {children}
       </Column>
       {menu}

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import BottomSheet from 'react-native-raw-bottom-sheet';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { Column, Row } from './Box';
 import { IconButton } from './Button';
 import { Overlays } from './Overlays';
+import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 
 /**
@@ -57,9 +58,7 @@ export function Sheet({ title, aside, onClose, header, footer, tall, hasForm, ch
             {header}
           </Column>
         )}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-          {children}
-        </ScrollView>
+        <ScrollArea contentContainerStyle={styles.body}>{children}</ScrollArea>
         {footer && (
           <Column gap="sm" style={styles.footer}>
             {footer}

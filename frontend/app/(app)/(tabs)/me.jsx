@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Screen, TabHeader } from '../../../components/layout';
+import { QueryBody, Screen, TabHeader } from '../../../components/layout';
 import { PageHome } from '../../../components/pages/PageHome';
-import { ProfileDetail } from '../../../components/profile/ProfileDetail';
+import { OwnProfile } from '../../../components/profile/OwnProfile';
+import { useOwnProfile } from '../../../hooks/profiles';
 import { useActor } from '../../../store/session';
+
+const ProfileHome = () => (
+  <QueryBody query={useOwnProfile()}>{(profile) => <OwnProfile profile={profile} />}</QueryBody>
+);
 
 export default function Me() {
   const { t } = useTranslation();
@@ -13,7 +18,7 @@ export default function Me() {
       title={t(isPage ? 'common:nav.page' : 'common:nav.profile')}
       header={<TabHeader titleKey={isPage ? 'pages:title' : 'profile:title'} />}
     >
-      {isPage ? <PageHome key={id} id={id} /> : <ProfileDetail key={id} id={id} />}
+      {isPage ? <PageHome key={id} id={id} /> : <ProfileHome key={id} />}
     </Screen>
   );
 }

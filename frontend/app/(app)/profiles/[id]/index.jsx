@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { BackHeader, Screen } from '../../../../components/layout';
+import { Screen } from '../../../../components/layout';
 import { ProfileDetail } from '../../../../components/profile/ProfileDetail';
 
 export default function Profile() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('common:nav.profile')} header={<BackHeader />}>
+    <Screen title={t('common:nav.profile')} header={null}>
       <ProfileDetail id={useLocalSearchParams().id} />
     </Screen>
   );
