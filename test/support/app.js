@@ -27,3 +27,18 @@ export const getDialog = (page) => page.getByRole('dialog').last();
 /** Opens a tab from the tab bar or the sidebar. */
 export const openTab = (page, name) =>
   page.getByRole('navigation').getByRole('link', { name }).click();
+
+export const fillField = (scope, name, text) =>
+  scope.getByRole('textbox', { name, exact: true }).fill(text);
+
+export const selectOption = (scope, name, label) =>
+  scope.getByRole('combobox', { name, exact: true }).selectOption({ label });
+
+/** Creates an account through the sign-up form, starting from the Welcome screen. */
+export async function signUp(page, email) {
+  await page.getByRole('link', { name: 'Create an account' }).click();
+  await page.getByRole('checkbox', { name: /I am 18 or older/ }).click();
+  await fillField(page, 'E-mail', email);
+  await fillField(page, 'Password', PASSWORD);
+  await getButton(page, 'Create account').click();
+}
