@@ -4,6 +4,7 @@ import { createMailer } from '@levelpitch/backend/src/adapters/mail.js';
 import { sql } from '@levelpitch/backend/src/db/sql.js';
 import { SMTPServer } from 'smtp-server';
 import { PASSWORD } from '../support/cast.js';
+import { connectSocket, openConversation, sendMessage } from '../support/sockets.js';
 import { useDeployment } from './useDeployment.js';
 
 const PRIVATE_TEXT = 'Zubizarreta';
@@ -59,6 +60,18 @@ test('search text is not logged', async () => {
   const log = await readLog();
   expect(log).toContain('GET /api/people 200');
   expect(log).not.toContain(PRIVATE_TEXT);
+});
+
+test('a chat message that fails to be stored is not logged', async () => {
+  const sender = await deployment.club();
+  const conversationId = await openConversation(sender, await deployment.person());
+  const socket = await connectSocket(deployment.servers[0].origin, sender);
+  await deployment.ctx.db.run(sql`ALTER TABLE messages ADD CHECK (body IS NULL)`);
+
+  await sendMessage(socket, conversationId, PRIVATE_TEXT);
+
+  await deployment.servers[0].waitForLog(`${socket.id} error`);
+  expect(await readLog()).not.toContain(PRIVATE_TEXT);
 });
 
 test('a body that is not valid JSON is not logged', async () => {

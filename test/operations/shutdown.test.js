@@ -3,6 +3,7 @@ import { Agent, request } from 'node:http';
 import { expect, test } from '@jest/globals';
 import { sql } from '@levelpitch/backend/src/db/sql.js';
 import { PASSWORD } from '../support/cast.js';
+import { connectSocket } from '../support/sockets.js';
 import { lockTable } from './tableLock.js';
 import { useDeployment } from './useDeployment.js';
 
@@ -49,6 +50,18 @@ test('SIGTERM finishes a running job and records it as done', async () => {
   expect(deployment.getMails('job@example.test')).toHaveLength(1);
   const mailJobs = sql`SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'mailCode'`;
   expect(await deployment.ctx.db.many(mailJobs)).toEqual([]);
+});
+
+test('SIGTERM closes sockets in the way after which a client reconnects', async () => {
+  const server = await deployment.addServer();
+  const { data } = await server.guest.post('/auth/signup', createSignUpBody('chat@example.test'));
+  const disconnectEvent = once(await connectSocket(server.origin, data), 'disconnect');
+
+  await beginShutdown(server);
+
+  const [reason] = await disconnectEvent;
+  expect(reason).toBe('transport close');
+  expect(await server.exitCode).toBe(0);
 });
 
 test('SIGTERM stops a server whose database is down', async () => {
