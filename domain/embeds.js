@@ -79,7 +79,8 @@ export const EMBED_PROVIDERS = {
   },
 };
 
-function parseUrl(text) {
+/** Returns a `URL`, or null if `text` is not one. */
+export function parseUrl(text) {
   try {
     return new URL(text);
   } catch {

@@ -4,17 +4,24 @@ import { fault, line, link, optional, paragraphs } from './fields.js';
 
 const uploadUrl = optional(line(MAX_LENGTH.link));
 
-/** The typed fields of a post. The composer validates them before its upload has finished. */
-export const postDraftInput = z.object({
+const typedFields = z.object({
   text: optional(paragraphs(MAX_LENGTH.post)).transform((text) => text ?? ''),
   linkUrl: optional(link),
 });
 
-export const postInput = postDraftInput
-  .extend({ mediaUrl: uploadUrl, posterUrl: uploadUrl })
-  .refine(
-    ({ text, linkUrl, mediaUrl }) => text || linkUrl || mediaUrl,
+const requireContent = (mediaField) =>
+  z.refine(
+    (post) => post.text || post.linkUrl || post[mediaField],
     fault('required', { path: 'text' }),
   );
+
+export const postInput = typedFields
+  .extend({ mediaUrl: uploadUrl, posterUrl: uploadUrl })
+  .check(requireContent('mediaUrl'));
+
+/** A post in the composer, whose `file` has not been uploaded yet. */
+export const postDraftInput = typedFields
+  .extend({ file: z.unknown() })
+  .check(requireContent('file'));
 
 export const commentInput = z.object({ text: paragraphs(MAX_LENGTH.note).min(1) });

@@ -13,6 +13,7 @@ export const size = {
   border: 1,
   target: 44,
   control: 48,
+  roundButton: 56,
   chip: 36,
   tag: 24,
   textArea: 120,

@@ -1,5 +1,6 @@
 import { createAccountService } from './account';
 import { createApplicationService } from './applications';
+import { createFeedService } from './feed';
 import { createFindingService } from './finding';
 import { createMediaService } from './media';
 import { createNotificationService } from './notifications';
@@ -11,6 +12,7 @@ import { createProfileService } from './profiles';
 export const createApi = (client) => ({
   account: createAccountService(client),
   applications: createApplicationService(client),
+  feed: createFeedService(client),
   finding: createFindingService(client),
   media: createMediaService(client),
   notifications: createNotificationService(client),

@@ -11,6 +11,9 @@ export const navigateTo = (href) =>
 export const navigateBack = (fallbackHref = '/feed') =>
   router.canGoBack() ? router.back() : router.replace(fallbackHref);
 
+export const getPartyHref = ({ id, kind }) =>
+  kind === 'page' ? `/pages/${id}` : `/profiles/${id}`;
+
 /** Shows `dialog`, and navigates to `href` if the user confirms. */
 export async function confirmAndNavigate(dialog, href) {
   if (await showDialog(dialog)) navigateTo(href);

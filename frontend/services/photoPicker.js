@@ -1,7 +1,7 @@
 import { PHOTO } from '@levelpitch/domain/limits.js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
-import { ApiError } from './client';
+import { UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import { createFileError, pickAsset } from './mediaLibrary';
 
 const COMPRESSION_QUALITY = 0.85;
 
@@ -15,18 +15,25 @@ async function resizePhoto({ uri, width, height, mimeType }) {
   const saved = await (
     await photo.renderAsync()
   ).saveAsync({ format, compress: COMPRESSION_QUALITY });
-  return { uri: saved.uri, mimeType: `image/${format}` };
+  return {
+    kind: 'photo',
+    uri: saved.uri,
+    mimeType: `image/${format}`,
+    width: saved.width,
+    height: saved.height,
+  };
 }
 
 /** Opens the photo library. Resolves to a resized file, or null if the user cancels. */
 export async function pickPhoto() {
-  const { granted } = await requestMediaLibraryPermissionsAsync();
-  if (!granted) throw new ApiError({ code: 'library_denied' });
-
+  // `Compatible` makes iOS convert HEIC to JPEG.
+  const asset = await pickAsset({
+    mediaTypes: 'images',
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
   try {
-    const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
-    return assets && (await resizePhoto(assets[0]));
+    return asset && (await resizePhoto(asset));
   } catch {
-    throw new ApiError({ code: 'invalid_input', fields: { file: { code: 'not_a_photo' } } });
+    throw createFileError('not_a_photo');
   }
 }

@@ -1,13 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { useSearchResults } from '../../hooks/finding';
+import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { buildSearchHref, getDefaultSearch } from '../../services/searchParams';
 import { useAccount, useActor } from '../../store/session';
 import { ResultCard } from '../finding/Result';
 import { CardsSkeleton, Hint, QueryResult, Section, TextButton } from '../ui';
+import { FollowCard } from './FollowCard';
 
 const SUGGESTION_COUNT = 3;
 
-function SuggestionList({ title, list, search }) {
+function SuggestedPerson({ item: person }) {
+  const { getLabel } = useI18n();
+  const job = getLabel('position', person.positions[0]) ?? getLabel('role', person.role);
+  return <FollowCard party={person} caption={joinDetails(job, getLabel('level', person.level))} />;
+}
+
+function SuggestionList({ title, list, search, ItemCard = ResultCard }) {
   const { t } = useTranslation();
   const { id } = useActor();
   const results = useSearchResults(list, search, SUGGESTION_COUNT);
@@ -28,7 +36,7 @@ function SuggestionList({ title, list, search }) {
           return others.length === 0 ? (
             <Hint>{t('feed:noneYet')}</Hint>
           ) : (
-            others.map((item) => <ResultCard key={item.id} item={item} />)
+            others.map((item) => <ItemCard key={item.id} item={item} />)
           );
         }}
       </QueryResult>
@@ -36,14 +44,33 @@ function SuggestionList({ title, list, search }) {
   );
 }
 
-/** Openings, clubs and people at the level of the acting profile or page. */
-export function AtYourLevel() {
+/** Clubs and people at the level of the acting profile or page. */
+export function FollowSuggestions() {
   const { t } = useTranslation();
   const { emailVerified } = useAccount();
-  const actor = useActor();
-  const { level, category } = actor;
+  const { level, category } = useActor();
   return (
     <>
+      <SuggestionList title={t('feed:clubs')} list="board" search={{ level, kind: 'club' }} />
+      {emailVerified && (
+        <SuggestionList
+          title={t('feed:people')}
+          list="people"
+          search={{ level, category }}
+          ItemCard={SuggestedPerson}
+        />
+      )}
+    </>
+  );
+}
+
+/** Whom to follow and, for a profile, the openings that fit it. */
+export function AtYourLevel() {
+  const { t } = useTranslation();
+  const actor = useActor();
+  return (
+    <>
+      <FollowSuggestions />
       {actor.kind === 'profile' && (
         <SuggestionList
           title={t('feed:openings')}
@@ -51,10 +78,6 @@ export function AtYourLevel() {
           search={{ ...getDefaultSearch(actor), kind: 'opening' }}
         />
       )}
-      {emailVerified && (
-        <SuggestionList title={t('feed:people')} list="people" search={{ level, category }} />
-      )}
-      <SuggestionList title={t('feed:clubs')} list="board" search={{ level, kind: 'club' }} />
     </>
   );
 }

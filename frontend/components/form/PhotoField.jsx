@@ -1,9 +1,9 @@
-import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { useUploadPhoto } from '../../hooks/media';
 import { useAction } from '../../hooks/useAction';
 import { useToggle } from '../../hooks/useToggle';
-import { Avatar, Notice, Row, TextButton } from '../ui';
+import { LibraryDeniedNotice } from '../media/LibraryDeniedNotice';
+import { Avatar, Row, TextButton } from '../ui';
 import { Field } from './Field';
 import { useField } from './Form';
 
@@ -35,11 +35,7 @@ export function PhotoField({ party, label, aside }) {
           <TextButton tone="soft" label={t('common:remove')} onPress={() => onChange(null)} />
         )}
       </Row>
-      {permissionNotice.isOpen && (
-        <Notice tone="warning" message={t('errors:library_denied')}>
-          <TextButton label={t('common:openSettings')} onPress={openSettings} />
-        </Notice>
-      )}
+      {permissionNotice.isOpen && <LibraryDeniedNotice />}
     </Field>
   );
 }

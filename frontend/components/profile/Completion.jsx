@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../constants/theme';
 import { Hint, Panel, Text } from '../ui';
+import { ProgressBar } from '../ui/ProgressBar';
 
 export function Completion({ percent, missing, children }) {
   const { t } = useTranslation();
@@ -12,9 +11,7 @@ export function Completion({ percent, missing, children }) {
   return (
     <Panel gap="sm">
       <Text variant="strong">{title}</Text>
-      <View role="progressbar" aria-label={title} aria-valuenow={percent} style={styles.track}>
-        <View style={[styles.progress, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar label={title} percent={percent} />
       <Hint>
         {items ? t('profile:completion.missing', { items }) : t('profile:completion.whole')}
       </Hint>
@@ -22,8 +19,3 @@ export function Completion({ percent, missing, children }) {
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { borderRadius: radius.pill, backgroundColor: colors.line },
-  progress: { height: space.sm, borderRadius: radius.pill, backgroundColor: colors.brand },
-});

@@ -1,10 +1,9 @@
-import { openURL } from 'expo-linking';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
+import { LinkPreview } from '../media/LinkPreview';
 import {
   Hint,
   InfoRow,
   LevelMeter,
-  LinkRow,
   PartyHeader,
   FormattedText,
   RowBody,
@@ -119,20 +118,9 @@ export function ProfileSections({ profile }) {
       />
       {highlights.length > 0 && (
         <Section title={t('profile:field.highlights')}>
-          <RowGroup>
-            {highlights.map(({ url, title }, index) => (
-              <LinkRow
-                key={index}
-                role="link"
-                icon="play-circle"
-                iconTone="brand"
-                endIcon="open-outline"
-                title={title ?? t('profile:clip')}
-                hint={new URL(url).hostname}
-                onPress={() => openURL(url)}
-              />
-            ))}
-          </RowGroup>
+          {highlights.map(({ url, title }, index) => (
+            <LinkPreview key={index} url={url} title={title ?? t('profile:clip')} />
+          ))}
         </Section>
       )}
       {experience.length > 0 && (

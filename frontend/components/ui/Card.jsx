@@ -11,22 +11,29 @@ export const Panel = ({ style, ...props }) => (
 );
 
 /**
- * A pressable list item. `corner` and `footer` render outside the link, because interactive
- * elements must not be nested.
+ * A pressable list item. `corner`, `aside` and `footer` render outside the link, because
+ * interactive elements must not be nested.
  */
-export function Card({ children, corner, footer, selected, highlighted, ...link }) {
+export function Card({ children, corner, aside, footer, selected, highlighted, ...link }) {
   return (
-    <View style={[styles.surface, selected && styles.selected]}>
+    <View style={[styles.surface, aside && styles.withAside, selected && styles.selected]}>
       {highlighted && (
         <LinearGradient {...HIGHLIGHT_GRADIENT} style={[StyleSheet.absoluteFill, styles.rounded]} />
       )}
       <Touchable
         aria-current={selected || undefined}
-        style={[styles.padded, styles.rounded, styles.link, footer && styles.aboveFooter]}
+        style={[
+          styles.padded,
+          styles.rounded,
+          styles.link,
+          aside && styles.beforeAside,
+          footer && styles.aboveFooter,
+        ]}
         {...link}
       >
         {children}
       </Touchable>
+      {aside && <View style={styles.aside}>{aside}</View>}
       {corner && <View style={styles.corner}>{corner}</View>}
       {footer && (
         <View style={styles.footer}>
@@ -54,6 +61,9 @@ const styles = StyleSheet.create({
   rounded: { borderRadius: radius.card },
   link: { gap: space.md - space.xxs },
   aboveFooter: { paddingBottom: space.md - space.xxs },
+  withAside: { flexDirection: 'row', alignItems: 'center' },
+  beforeAside: { flex: 1, paddingEnd: space.sm },
+  aside: { maxWidth: '45%', paddingEnd: space.lg - space.xxs },
   selected: { borderColor: colors.brand },
   corner: { position: 'absolute', top: space.md, end: space.xs },
   cornerGap: { width: space.xl },

@@ -26,7 +26,7 @@ function LoadMoreButton({ list }) {
 }
 
 /** A virtualized `useApiList` result, with loading, empty and error states. */
-export function PagedList({ list, renderItem, header, empty, ...props }) {
+export function PagedList({ list, renderItem, header, footer, empty, ...props }) {
   const refreshAction = useAction(list.refetch);
   return (
     <FlashList
@@ -47,7 +47,12 @@ export function PagedList({ list, renderItem, header, empty, ...props }) {
           {() => empty}
         </QueryResult>
       }
-      ListFooterComponent={<LoadMoreButton list={list} />}
+      ListFooterComponent={
+        <>
+          <LoadMoreButton list={list} />
+          {footer}
+        </>
+      }
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       onRefresh={refreshAction.run}

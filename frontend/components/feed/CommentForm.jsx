@@ -1,0 +1,47 @@
+import { commentInput } from '@levelpitch/domain/inputs/post.js';
+import { useTranslation } from 'react-i18next';
+import { useCreateComment } from '../../hooks/posts';
+import { useForm } from '../../hooks/useForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useActor } from '../../store/session';
+import { Form, FormError, TextField } from '../form';
+import { Footer } from '../layout';
+import { IconButton } from '../ui';
+
+const EMPTY_COMMENT = { text: '' };
+
+export function CommentForm({ postId }) {
+  const { t } = useTranslation();
+  const { anonymous, alias, name } = useActor();
+  const form = useForm({
+    schema: commentInput,
+    values: EMPTY_COMMENT,
+    onSubmit: useCreateComment(postId),
+    onSuccess: () => form.resetField('text'),
+  });
+  // The form is reused after each comment, so an earlier success must not disable the guard.
+  useLeaveGuard({ ...form, isSuccess: false });
+
+  return (
+    <Form form={form}>
+      <Footer>
+        <FormError hideValidationError />
+        <TextField
+          inlineLabel
+          name="text"
+          enterKeyHint="send"
+          readOnly={form.isSubmitting}
+          label={t('feed:comments.writeAs', { name: anonymous ? alias : name })}
+        >
+          <IconButton
+            icon="send"
+            tone="brand"
+            label={t('feed:comments.send')}
+            disabled={!form.isDirty || form.isSubmitting}
+            onPress={form.submit}
+          />
+        </TextField>
+      </Footer>
+    </Form>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useComments } from '../../hooks/posts';
+import { useAccount } from '../../store/session';
+import { Hint, PagedList, SectionLabel } from '../ui';
+import { Comment } from './Comment';
+import { CommentForm } from './CommentForm';
+import { PostCard } from './PostCard';
+
+export function PostDetail({ post }) {
+  const { t } = useTranslation();
+  const { emailVerified } = useAccount();
+  return (
+    <>
+      <PagedList
+        list={useComments(post.id)}
+        header={
+          <>
+            <PostCard isDetail post={post} />
+            <SectionLabel title={t('feed:comments.title', { total: post.commentCount })} />
+          </>
+        }
+        renderItem={(comment) => <Comment comment={comment} />}
+        empty={<Hint>{t('feed:comments.none')}</Hint>}
+      />
+      {emailVerified && <CommentForm postId={post.id} />}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { check } from '@levelpitch/domain/inputs/check.js';
+import { postDraftInput } from '@levelpitch/domain/inputs/post.js';
+import { useTranslation } from 'react-i18next';
+import { TextField, useValue } from '../form';
+import { LinkPreview } from '../media/LinkPreview';
+
+/** The fields that creating and editing a post share. `children` show its file. */
+export function PostFields({ readOnly, children }) {
+  const { t } = useTranslation();
+  const linkUrl = check(postDraftInput, useValue()).data?.linkUrl;
+  return (
+    <>
+      <TextField
+        readOnly={readOnly}
+        multiline
+        name="text"
+        label={t('feed:composer.text')}
+        placeholder={t('feed:composer.placeholder')}
+      />
+      {children}
+      <TextField
+        readOnly={readOnly}
+        kind="link"
+        name="linkUrl"
+        label={t('feed:composer.link')}
+        hint={t('feed:composer.linkHint')}
+      />
+      {linkUrl && <LinkPreview url={linkUrl} />}
+    </>
+  );
+}

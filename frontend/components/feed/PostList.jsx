@@ -1,0 +1,19 @@
+import { useVisibleIds } from '../../hooks/useVisibleIds';
+import { PagedList } from '../ui';
+import { PostCard } from './PostCard';
+
+const PARTLY_VISIBLE = { itemVisiblePercentThreshold: 15, minimumViewTime: 0 };
+
+/** A virtualized `useApiList` of posts. Only those in `visibleIds` may hold a player. */
+export function PostList({ list, ...props }) {
+  const { visibleIds, callbackPair } = useVisibleIds(list.data, PARTLY_VISIBLE);
+  return (
+    <PagedList
+      list={list}
+      renderItem={(post) => <PostCard post={post} isVisible={visibleIds.includes(post.id)} />}
+      getItemType={({ media }) => media?.kind ?? 'text'}
+      viewabilityConfigCallbackPairs={[callbackPair]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, radius, size, space } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import { usePlayback } from '../../hooks/usePlayback';
+import { canPlayVideo } from '../../services/videoFile';
+import { Icon, Notice, TextButton, Touchable } from '../ui';
+import { DurationBadge } from './DurationBadge';
+import { MediaFrame } from './MediaFrame';
+import { VideoPlayer } from './VideoPlayer';
+
+const PlayBadge = ({ busy }) => (
+  <View style={styles.badge}>
+    {busy ? (
+      <ActivityIndicator color={colors.canvas} aria-hidden />
+    ) : (
+      <Icon name="play" size="lg" tone="canvas" />
+    )}
+  </View>
+);
+
+/** An uploaded video: its poster, and after a tap a player for the URL from `fetchUrl()`. */
+export function InlineVideo({ id, media, fetchUrl, isVisible }) {
+  const { t } = useTranslation();
+  const { activeUrl, play, stop } = usePlayback(id, isVisible);
+  const [errorKey, setErrorKey] = useState(null);
+
+  const playAction = useAction(async () => {
+    if (!canPlayVideo(media)) return setErrorKey('feed:video.unsupported');
+    play(await fetchUrl());
+    setErrorKey(null);
+  });
+
+  function handleError(key) {
+    setErrorKey(key);
+    stop();
+  }
+
+  function renderContent() {
+    if (activeUrl) return <VideoPlayer url={activeUrl} onError={handleError} />;
+    if (errorKey) {
+      return (
+        <View style={styles.error}>
+          <Notice icon="videocam-off-outline" tone="danger" message={t(errorKey)}>
+            {errorKey === 'feed:video.failed' && (
+              <TextButton label={t('common:retry')} onPress={playAction.run} />
+            )}
+          </Notice>
+        </View>
+      );
+    }
+    return (
+      <Touchable
+        label={t('feed:video.play')}
+        onPress={playAction.run}
+        style={[StyleSheet.absoluteFill, styles.button]}
+      >
+        <PlayBadge busy={playAction.isBusy} />
+        <DurationBadge durationMs={media.durationMs} />
+      </Touchable>
+    );
+  }
+
+  return (
+    <MediaFrame dimensions={media} imageUrl={media.posterUrl}>
+      {renderContent()}
+    </MediaFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    width: size.roundButton,
+    height: size.roundButton,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.brand,
+  },
+  button: { alignItems: 'center' },
+  error: { alignSelf: 'stretch', padding: space.md },
+});

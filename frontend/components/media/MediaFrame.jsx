@@ -1,0 +1,71 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { colors, opacity, radius } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { PITCH_RATIO, PitchMarkings } from '../ui';
+import { getImageSource } from '../ui/Avatar';
+
+const WIDESCREEN_RATIO = 16 / 9;
+// Taller media is letterboxed, so that one post never fills the whole window.
+const MIN_RATIO = { phone: 4 / 5, wide: 4 / 3 };
+const BACKDROP_BLUR_RADIUS = 40;
+const PLACEHOLDER_GRADIENT = { colors: [colors.tint, colors.raised], start: [0, 0], end: [1, 1] };
+
+function Picture({ url, alt }) {
+  const source = getImageSource(url);
+  return (
+    <>
+      <Image
+        alt=""
+        source={source}
+        recyclingKey={source.cacheKey}
+        blurRadius={BACKDROP_BLUR_RADIUS}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      <Image
+        alt={alt}
+        source={source}
+        recyclingKey={source.cacheKey}
+        contentFit="contain"
+        style={StyleSheet.absoluteFill}
+      />
+    </>
+  );
+}
+
+/**
+ * A box in the proportions of `dimensions` (`{ width, height }`) that shows `imageUrl`, or pitch
+ * markings without one, behind its centred `children`.
+ */
+export function MediaFrame({ dimensions, imageUrl, alt = '', children }) {
+  const { isWide } = useLayout();
+  const ratio = dimensions?.height ? dimensions.width / dimensions.height : WIDESCREEN_RATIO;
+  const minRatio = isWide ? MIN_RATIO.wide : MIN_RATIO.phone;
+  const aspectRatio = Math.min(Math.max(ratio, minRatio), WIDESCREEN_RATIO);
+  return (
+    <View style={[styles.frame, { aspectRatio }]}>
+      <LinearGradient {...PLACEHOLDER_GRADIENT} style={StyleSheet.absoluteFill} />
+      {imageUrl ? (
+        <Picture url={imageUrl} alt={alt} />
+      ) : (
+        <View style={styles.pitch}>
+          <PitchMarkings />
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.control,
+  },
+  backdrop: { opacity: opacity.disabled },
+  pitch: { position: 'absolute', width: '88%', aspectRatio: PITCH_RATIO },
+});

@@ -1,0 +1,69 @@
+import { queryClient } from '../services/cache';
+import { useApi } from './useApi';
+import { useApiMutation } from './useApiMutation';
+import { useApiList, useApiQuery } from './useApiQuery';
+
+const POST_LIST_QUERIES = ['feed', 'authorPosts'];
+const POST_QUERIES = [...POST_LIST_QUERIES, 'post', 'actorStats'];
+const COMMENT_QUERIES = ['post', 'comments'];
+
+export const useFeed = () => useApiList(['feed'], (api, page) => api.feed.listFeed(page));
+
+export const useAuthorPosts = (actorId, limit) =>
+  useApiList(['authorPosts', actorId, limit], (api, page) =>
+    api.feed.listAuthorPosts(actorId, { ...page, limit }),
+  );
+
+export const usePost = (id) => useApiQuery(['post', id], (api) => api.feed.getPost(id));
+
+export const useCreatePost = () =>
+  useApiMutation((api, input) => api.feed.createPost(input), POST_QUERIES);
+export const useUpdatePost = (id) =>
+  useApiMutation((api, changes) => api.feed.updatePost(id, changes), POST_QUERIES);
+/** `onDeleted` runs before the refetch, so that the post's own screen can close first. */
+export const useDeletePost = (id, onDeleted) =>
+  useApiMutation((api) => api.feed.deletePost(id).then(onDeleted), POST_QUERIES);
+
+/** Returns a function that fetches a newly signed URL, since a cached post's may have expired. */
+export function useFetchMediaUrl(postId) {
+  const api = useApi();
+  return async () => (await api.feed.getPost(postId)).mediaUrl;
+}
+
+/** Applies `changes` to a post on the focused screen. Other screens refetch when they gain focus. */
+function updateCachedPost(id, changes) {
+  const applyChanges = (post) => (post?.id === id ? { ...post, ...changes } : post);
+  const updatePage = (page) => ({ ...page, data: page.data.map(applyChanges) });
+  const updateList = (list) => list && { ...list, pages: list.pages.map(updatePage) };
+
+  queryClient.setQueriesData({ queryKey: ['post', id], type: 'active' }, applyChanges);
+  for (const name of POST_LIST_QUERIES)
+    queryClient.setQueriesData({ queryKey: [name], type: 'active' }, updateList);
+}
+
+/** Returns a function that toggles the like optimistically, and rolls it back on failure. */
+export function useToggleReaction({ id, hasReacted, reactionCount }) {
+  const api = useApi();
+  return async () => {
+    updateCachedPost(id, {
+      hasReacted: !hasReacted,
+      reactionCount: reactionCount + (hasReacted ? -1 : 1),
+    });
+    try {
+      await api.feed.setReaction(id, !hasReacted);
+    } catch (error) {
+      updateCachedPost(id, { hasReacted, reactionCount });
+      throw error;
+    }
+  };
+}
+
+export const useComments = (postId) =>
+  useApiList(['comments', postId], (api, page) => api.feed.listComments(postId, page));
+
+export const useCreateComment = (postId) =>
+  useApiMutation((api, input) => api.feed.createComment(postId, input), COMMENT_QUERIES);
+export const useUpdateComment = (id) =>
+  useApiMutation((api, input) => api.feed.updateComment(id, input), COMMENT_QUERIES);
+export const useDeleteComment = (id) =>
+  useApiMutation((api) => api.feed.deleteComment(id), COMMENT_QUERIES);
