@@ -28,6 +28,8 @@ paths:
     $ref: api/accounts.yaml#/paths/~1account~1email~1resend
   /account/kyc:
     $ref: api/identity.yaml#/paths/~1account~1kyc
+  /account/youth:
+    $ref: api/youth.yaml#/paths/~1account~1youth
   /actors/{id}/posts:
     $ref: api/feed.yaml#/paths/~1actors~1%7Bid%7D~1posts
   /actors/{id}/stats:
@@ -40,6 +42,12 @@ paths:
     $ref: api/moderation.yaml#/paths/~1admin~1accounts~1%7Bid%7D~1suspension
   /admin/audit:
     $ref: api/moderation.yaml#/paths/~1admin~1audit
+  /admin/contact-requests:
+    $ref: api/youth.yaml#/paths/~1admin~1contact-requests
+  /admin/contact-requests/{id}/review:
+    $ref: api/youth.yaml#/paths/~1admin~1contact-requests~1%7Bid%7D~1review
+  /admin/contact-requests/{id}/stop:
+    $ref: api/youth.yaml#/paths/~1admin~1contact-requests~1%7Bid%7D~1stop
   /admin/identity-results:
     $ref: api/moderation.yaml#/paths/~1admin~1identity-results
   /admin/identity-results/{id}/review:
@@ -86,6 +94,12 @@ paths:
     $ref: api/finding.yaml#/paths/~1board
   /comments/{id}:
     $ref: api/feed.yaml#/paths/~1comments~1%7Bid%7D
+  /contact-requests:
+    $ref: api/youth.yaml#/paths/~1contact-requests
+  /contact-requests/sent:
+    $ref: api/youth.yaml#/paths/~1contact-requests~1sent
+  /contact-requests/{id}:
+    $ref: api/youth.yaml#/paths/~1contact-requests~1%7Bid%7D
   /conversations:
     $ref: api/chat.yaml#/paths/~1conversations
   /conversations/unread:
@@ -172,3 +186,9 @@ paths:
     $ref: api/saved-searches.yaml#/paths/~1saved-searches~1%7Bid%7D
   /unsubscribe:
     $ref: api/saved-searches.yaml#/paths/~1unsubscribe
+  /youth:
+    $ref: api/youth.yaml#/paths/~1youth
+  /youth/{id}:
+    $ref: api/youth.yaml#/paths/~1youth~1%7Bid%7D
+  /youth/{id}/contact-requests:
+    $ref: api/youth.yaml#/paths/~1youth~1%7Bid%7D~1contact-requests

@@ -26,6 +26,7 @@ export const MAX_COUNT = {
   experiences: 50,
   regions: 40,
   savedSearches: 50,
+  youthProfiles: 200,
   follows: 2000,
 };
 
@@ -47,6 +48,8 @@ export const RATES = {
   signUps: { limit: 100, window: HOUR },
   pageRequests: { limit: 20, window: DAY },
   reports: { limit: 100, window: DAY },
+  contactRequests: { limit: 50, window: DAY },
+  wrongPasswords: { limit: 10, window: 15 * MINUTE },
   newConversations: { limit: 100, window: DAY },
   requests: { limit: 1200, window: MINUTE },
 };

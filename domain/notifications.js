@@ -1,5 +1,7 @@
 const application = ({ subjectId }) => `/applications/${subjectId}`;
 const identity = () => '/verification';
+const receivedContactRequests = () => '/my-youth?show=requests';
+const sentContactRequests = () => '/youth/requests';
 const pageVerification = ({ actorId }) => `/pages/${actorId}/verification`;
 
 /** Each kind of notification: the screen that it leads to, and whether it is also e-mailed. */
@@ -24,6 +26,12 @@ export const NOTIFICATIONS = {
   post_commented: { path: ({ subjectId }) => `/posts/${subjectId}`, topic: 'feed' },
   post_removed: { path: () => '/notifications', mailed: true },
   comment_removed: { path: () => '/notifications', mailed: true },
+  contact_requested: { path: receivedContactRequests, mailed: true, topic: 'contact_requests' },
+  contact_accepted: { path: sentContactRequests, mailed: true, topic: 'contact_requests' },
+  contact_declined: { path: sentContactRequests, topic: 'contact_requests' },
+  contact_intercepted: { path: receivedContactRequests, mailed: true },
+  contact_stopped: { path: sentContactRequests, mailed: true },
+  contact_request_removed: { path: sentContactRequests, mailed: true },
   report_upheld: { path: () => '/notifications' },
   report_dismissed: { path: () => '/notifications' },
   saved_search_matches: { path: ({ subjectId }) => `/saved-searches/${subjectId}` },

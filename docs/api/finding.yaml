@@ -165,6 +165,21 @@ parameters:
     in: query
     explode: false
     schema: { $ref: '#/Filters/properties/foot' }
+  birthYear:
+    name: birthYear
+    in: query
+    explode: false
+    schema: { $ref: '#/Filters/properties/birthYear' }
+  height:
+    name: height
+    in: query
+    explode: false
+    schema: { $ref: '#/Filters/properties/height' }
+  sprint:
+    name: sprint
+    in: query
+    explode: false
+    schema: { $ref: '#/Filters/properties/sprint' }
 
 Kind: { enum: [opening, club] }
 
@@ -197,6 +212,23 @@ Filters:
       type: array
       items: { $ref: 'vocabulary.yaml#/Foot' }
       description: Left or right also finds both.
+    birthYear: { type: array, items: { type: string, pattern: '^20\d\d$' } }
+    height:
+      type: array
+      items:
+        {
+          enum:
+            [to_129, '130_139', '140_149', '150_159', '160_169', '170_179', '180_189', from_190],
+        }
+      description: Ranges in centimetres.
+    sprint:
+      type: array
+      items:
+        {
+          enum:
+            [to_3.99, 4.00_4.19, 4.20_4.39, 4.40_4.59, 4.60_4.79, 4.80_4.99, 5.00_5.49, from_5.50],
+        }
+      description: Ranges in seconds over 30 metres.
 
 Search:
   allOf: [{ $ref: '#/Filters' }]

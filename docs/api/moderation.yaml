@@ -206,7 +206,7 @@ paths:
         default: { $ref: 'common.yaml#/responses/refused' }
 
 Status: { enum: [open, resolved] }
-TargetType: { enum: [profile, page, opening, post, comment] }
+TargetType: { enum: [profile, page, opening, post, comment, contact_request] }
 Remark: { properties: { note: { $ref: 'common.yaml#/Note' } } }
 Reason: { required: [note], properties: { note: { type: string, maxLength: 2000 } } }
 
@@ -247,6 +247,7 @@ Overview:
   properties:
     queues:
       properties:
+        contactRequests: { $ref: '#/Queue' }
         pageRequests: { $ref: '#/Queue' }
         identityResults: { $ref: '#/Queue' }
         sharedIdentities: { $ref: '#/Queue' }

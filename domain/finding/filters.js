@@ -5,6 +5,9 @@ import { LICENCES_BY_CATEGORY } from '../vocabulary/licences.js';
 import { AGE_BANDS, FEET, GAMES, READINESS } from '../vocabulary/people.js';
 import { POSITIONS_BY_CATEGORY } from '../vocabulary/positions.js';
 import { CATEGORIES, ROLES_BY_CATEGORY, valuesFor } from '../vocabulary/roles.js';
+import { listYears, METRIC_RANGES } from '../youth.js';
+
+const BIRTH_YEARS = listYears({ min: 2000, max: 2099 });
 
 const inCategories = (values, categories = CATEGORIES) =>
   Object.fromEntries(
@@ -26,7 +29,13 @@ const VALUES_BY_CATEGORY = {
   foot: inCategories(FEET, ['player']),
   verified: inCategories(['true']),
   confirmed: inCategories(['true']),
+  birthYear: inCategories(BIRTH_YEARS, ['player']),
+  height: inCategories(Object.keys(METRIC_RANGES.height), ['player']),
+  sprint: inCategories(Object.keys(METRIC_RANGES.sprint), ['player']),
 };
+
+/** Filters whose values are formatted numbers, and so have no labels or synonyms. */
+export const NUMERIC_FILTERS = ['birthYear', 'height', 'sprint'];
 
 const SHARED_FILTERS = [
   'category',
@@ -40,12 +49,16 @@ const SHARED_FILTERS = [
   'verified',
 ];
 
-/** The two lists, each with its filters and its orders, the default order first. */
+/** The lists, each with its filters and its orders, the default order first. */
 export const LISTS = {
   board: { filters: SHARED_FILTERS, sorts: ['newest', 'fit', 'closing'] },
   people: {
     filters: [...SHARED_FILTERS, 'confirmed', 'readiness', 'movesTo', 'ageBand', 'foot'],
     sorts: ['ready', 'fit'],
+  },
+  youth: {
+    filters: ['level', 'position', 'game', ...NUMERIC_FILTERS, 'foot', 'country'],
+    sorts: ['newest'],
   },
 };
 

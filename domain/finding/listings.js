@@ -2,6 +2,7 @@ import { publicValues, visibleProfile } from '../visibility.js';
 import { confederationOf, countriesIn } from '../vocabulary/countries.js';
 import { licencesMet } from '../vocabulary/licences.js';
 import { ageBandOf, FEET, GAMES } from '../vocabulary/people.js';
+import { findMetricRange, toYouthCard } from '../youth.js';
 import { traitsOf } from './fit.js';
 
 /** A filter reads one field. `optionsOf(value, now)` gives the options that find a stated value. */
@@ -62,6 +63,21 @@ export const SHAPES = {
     names: ['name', 'city'],
     otherTexts: ['title'],
   }),
+  youth: shape({
+    facets: {
+      level: SHARED_FACETS.level,
+      country: SHARED_FACETS.country,
+      game: SHARED_FACETS.game,
+      position: facet('positions'),
+      foot: eitherOrBoth('dominantFoot', FEET),
+      birthYear: facet('birthYear', (year) => [String(year)]),
+      height: facet('heightCm', (heightCm) => [findMetricRange('height', heightCm)]),
+      sprint: facet('sprint30mSec', (seconds) => [findMetricRange('sprint', seconds)]),
+    },
+    otherFields: [],
+    names: ['alias'],
+    otherTexts: ['birthYearText'],
+  }),
 };
 
 const LEAST_READY_FIRST = [null, 'not_looking', 'available_soon', 'in_doubt', 'open'];
@@ -109,6 +125,12 @@ export function pageListing(page) {
   const { country, level, city, createdAt } = page;
   const own = ofPage(page);
   return { ...own, kind: own.clubId ? 'club' : 'page', country, level, city, time: createdAt };
+}
+
+export function createYouthListing(youth) {
+  if (youth.state !== 'listed') return null;
+  const { metrics, ...card } = toYouthCard(youth);
+  return { ...card, ...metrics, birthYearText: String(card.birthYear), time: youth.createdAt };
 }
 
 export function openingListing(opening, page) {

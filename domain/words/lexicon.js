@@ -1,8 +1,10 @@
-import { LISTS } from '../finding/filters.js';
+import { LISTS, NUMERIC_FILTERS } from '../finding/filters.js';
 import { countriesIn } from '../vocabulary/countries.js';
 import { wordsOf } from './fold.js';
 
-export const FILTERS = [...new Set(Object.values(LISTS).flatMap(({ filters }) => filters))];
+const ALL_FILTERS = new Set(Object.values(LISTS).flatMap(({ filters }) => filters));
+
+export const FILTERS = [...ALL_FILTERS].filter((filter) => !NUMERIC_FILTERS.includes(filter));
 
 const CHOICE = /\{([^{}]*)\}/;
 const ACRONYM = /[(（].*/;

@@ -1,4 +1,4 @@
-import { post } from '../api.js';
+import { errorText, post } from '../api.js';
 import { html, keyed, nothing, t } from '../libraries.js';
 import { refresh } from '../resources.js';
 import { focusHeading, redraw } from '../screen.js';
@@ -13,7 +13,7 @@ let asking;
 const dialog = () => document.querySelector('dialog');
 
 /** Sends a decision. Refused or not, the view is read again: a colleague may have been quicker. */
-export async function decide(path, body, done) {
+async function decide(path, body, done) {
   try {
     await post(path, body);
     dialog()?.close();
@@ -47,6 +47,18 @@ export const decisionButton = (decision) => html`
     ${icon(decision.icon)}${t(`decisions.${decision.name}.action`)}
   </button>
 `;
+
+/** A button that posts to `path` without a confirmation dialog. */
+export function renderReviewButton(path) {
+  function handleClick({ detail: clickCount }) {
+    // The second click of a double click would hit the next item's button.
+    if (clickCount > 1) return;
+    decide(path, {}, t('common.reviewed')).catch((error) => toast(errorText(error), 'danger'));
+  }
+  return html`<button class="button good" @click=${handleClick}>
+    ${icon('checkmark')}${t('common.review')}
+  </button>`;
+}
 
 const question = ({ say, form, draftKey, option, look, needsReason }) => html`
   <dialog aria-labelledby="question" aria-describedby="consequence">

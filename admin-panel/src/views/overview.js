@@ -5,13 +5,19 @@ import { addressOf } from '../navigation.js';
 import { overview, resourceAt } from '../resources.js';
 import { formatAge, formatNumber } from '../words.js';
 import { auditList, auditView } from './audit.js';
+import { contactRequestsView } from './contactRequests.js';
 import { identityResultsView } from './identityResults.js';
 import { pageRequestsView } from './pages.js';
 import { reportsView } from './reports.js';
 
 const LATEST_DECISIONS = 5;
 
-export const QUEUE_VIEWS = [pageRequestsView, identityResultsView, reportsView];
+export const QUEUE_VIEWS = [
+  contactRequestsView,
+  pageRequestsView,
+  identityResultsView,
+  reportsView,
+];
 
 const queueTile = (view, { count, oldestAt }) => html`
   <a class="card tile queue ${count ? 'waiting' : ''}" href=${addressOf(view.path)}>

@@ -6,6 +6,7 @@ import { planAlerts, sendAlerts } from '../services/alerts/telling.js';
 import { mailNotification } from '../services/notifications/mailing.js';
 import { closeExpiredOpenings } from '../services/openings/closing.js';
 import { unlockAbandonedJobs } from './abandonedJobs.js';
+import { mailContactRequest } from '../services/youth/moderation.js';
 import { sweep } from './sweep.js';
 
 /** Each task is called with the context and its payload, and is retried if it throws. */
@@ -14,6 +15,7 @@ export const TASKS = {
   closeExpiredOpenings,
   lapseConfirmations,
   mailCode,
+  mailContactRequest,
   mailMatches,
   mailNotification,
   mailPageRequest,

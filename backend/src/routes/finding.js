@@ -13,7 +13,7 @@ const TYPED = optionalQuery('q')
 
 const filterQuery = (filter) => listQuery(filter, acceptedValues(filter));
 
-const searchQuery = ({ filters, sorts }) => [
+export const createSearchRules = ({ filters, sorts }) => [
   TYPED,
   optionalQuery('literal').isBoolean().toBoolean(),
   optionalQuery('sort').isIn(sorts),
@@ -26,14 +26,14 @@ export const findingRoutes = (ctx) =>
       '/people',
       paged(
         ({ viewer, query }) => findPeople(ctx, viewer, query),
-        [...searchQuery(LISTS.people), optionalQuery('openingId').isUUID()],
+        [...createSearchRules(LISTS.people), optionalQuery('openingId').isUUID()],
       ),
     )
     .get(
       '/board',
       paged(
         ({ viewer, query }) => findOnBoard(ctx, viewer, query),
-        [...searchQuery(LISTS.board), optionalQuery('kind').isIn(BOARD_KINDS)],
+        [...createSearchRules(LISTS.board), optionalQuery('kind').isIn(BOARD_KINDS)],
       ),
     )
     .get(

@@ -20,6 +20,7 @@ import { privacyRoutes } from './privacy.js';
 import { profileRoutes } from './profiles.js';
 import { savedSearchRoutes, unsubscribeRoutes } from './savedSearches.js';
 import { verificationRoutes } from './verification.js';
+import { createYouthRouter } from './youth.js';
 
 export const apiRoutes = (ctx) =>
   Router()
@@ -45,5 +46,6 @@ export const apiRoutes = (ctx) =>
     .use(createFeedRouter(ctx))
     .use(createChatRoutes(ctx))
     .use(notificationRoutes(ctx))
+    .use(createYouthRouter(ctx))
     .use(moderationRoutes(ctx))
     .use(uploadRoutes(ctx));

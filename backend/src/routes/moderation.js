@@ -14,6 +14,11 @@ import { listPageRequests, searchPages } from '../services/moderation/pages.js';
 import { decideReport, restoreAuthor } from '../services/moderation/reportDecisions.js';
 import { fileReport, listReports } from '../services/moderation/reports.js';
 import { restoreAccount, suspendAccount } from '../services/moderation/suspension.js';
+import {
+  listContactRequestQueue,
+  reviewContactRequest,
+  stopContactRequest,
+} from '../services/youth/moderation.js';
 import { created, ok, optionalQuery, paged } from './answers.js';
 
 const SEARCH = [optionalQuery('q')];
@@ -47,6 +52,9 @@ function adminRoutes(ctx) {
     .get('/reports', listing(listReports, statusAmong(REPORT_STATUSES)))
     .post('/reports/:id/decision', deciding(decideReport))
     .post('/reports/:id/restoration', deciding(restoreAuthor))
+    .get('/contact-requests', listing(listContactRequestQueue, statusAmong(REPORT_STATUSES)))
+    .post('/contact-requests/:id/review', deciding(reviewContactRequest))
+    .post('/contact-requests/:id/stop', deciding(stopContactRequest))
     .get('/accounts', listing(searchAccounts, SEARCH))
     .post('/accounts/:id/suspension', deciding(suspendAccount))
     .post('/accounts/:id/restoration', deciding(restoreAccount))

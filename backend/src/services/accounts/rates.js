@@ -10,6 +10,8 @@ const REFUSAL_OF = {
   signUps: 'too_many_sign_ups',
   pageRequests: 'too_many_today',
   reports: 'too_many_today',
+  contactRequests: 'too_many_today',
+  wrongPasswords: 'too_many_passwords',
   newConversations: 'too_many_conversations',
 };
 

@@ -2,8 +2,14 @@ import { transaction } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
 import { revisePage } from '../pages/revise.js';
 import { reviseProfile } from '../profiles/revise.js';
+import { relistRepresentedYouth } from '../youth/relisting.js';
 
-const REVISE = { profile: reviseProfile, page: revisePage };
+async function reviseProfileAndYouth(ctx, profileId) {
+  await reviseProfile(ctx, profileId);
+  await relistRepresentedYouth(ctx, profileId);
+}
+
+const REVISE = { profile: reviseProfileAndYouth, page: revisePage };
 
 /**
  * The one way to change `emailVerified`, `kycStatus`, `checkedName` or `suspended`, because the

@@ -6,6 +6,7 @@ import { allowance } from '../accounts/rates.js';
 import { requireActor, requireConfirmedEmail } from '../accounts/viewer.js';
 import { reachParty } from '../parties.js';
 import { requireNotHiding } from '../privacy/hidden.js';
+import { requireNotYouth } from '../youth/reading.js';
 import { getConversation } from './inbox.js';
 
 async function findConversationId(ctx, actorId, peerId) {
@@ -53,6 +54,7 @@ export async function openConversation(ctx, viewer, input) {
   await requireNotHiding(ctx, actorId, recipientId);
   // An existing conversation stays open after its recipient becomes unsearchable.
   if (!(await findConversationId(ctx, actorId, recipientId))) {
+    await requireNotYouth(ctx, recipientId);
     await reachParty(ctx, viewer, recipientId);
   }
 

@@ -1,4 +1,5 @@
 import { earliestToday } from '@levelpitch/domain/time.js';
+import { getBirthYearRange } from '@levelpitch/domain/youth.js';
 
 export const ofKind = (table, ...kinds) => table.where('kind', (kind) => kinds.includes(kind));
 
@@ -12,6 +13,8 @@ const SCOPES = {
     const expired = table.where('closesOn', (day) => day !== null && day < today);
     return shown.and(ofKind(table, 'opening', 'club')).without(expired.and(shown).toArray());
   },
+  youth: (table, shown, now) =>
+    shown.and(table.where('birthYear', (year) => year >= getBirthYearRange(now).min)),
 };
 
 /** Those of the `shown` rows that belong in a list at this moment. */

@@ -1,9 +1,11 @@
 import { sql } from '../../db/sql.js';
+import { UNREVIEWED_CONTACT_REQUESTS } from '../youth/moderation.js';
 import { IDENTITY_RESULTS } from './identityResults.js';
 import { WAITING_PAGES } from './pages.js';
 import { reportsThatAre } from './reports.js';
 
 const QUEUES = {
+  contactRequests: UNREVIEWED_CONTACT_REQUESTS,
   pageRequests: WAITING_PAGES,
   identityResults: IDENTITY_RESULTS.open,
   sharedIdentities: IDENTITY_RESULTS.shared,

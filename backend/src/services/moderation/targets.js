@@ -7,6 +7,7 @@ import { reachOpening } from '../openings/reading.js';
 import { reachPage } from '../pages/reading.js';
 import { reachProfile } from '../profiles/reading.js';
 import { WHOLE_PROFILE } from '../profiles/store.js';
+import { CONTACT_REQUEST_TARGET } from '../youth/moderation.js';
 import { wholePage } from './pages.js';
 import { clearPage, clearProfile, deleteOpening } from './removal.js';
 
@@ -91,4 +92,6 @@ export const TARGETS = {
     show: (_ctx, { text }) => ({ texts: [text] }),
     remove: purgeComment,
   },
+
+  contact_request: CONTACT_REQUEST_TARGET,
 };

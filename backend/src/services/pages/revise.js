@@ -2,6 +2,7 @@ import { found } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
 import { relistPage } from '../finding/relisting.js';
+import { relistAcademyYouth } from '../youth/relisting.js';
 
 /** Writes to a page or its openings take turns on this lock. */
 export const lockPage = async (ctx, id) =>
@@ -32,5 +33,6 @@ export const revisePage = (ctx, id, change) =>
         END
       WHERE id = ${id} RETURNING *`);
     await relistPage(ctx, page);
+    await relistAcademyYouth(ctx, id);
     return page;
   });

@@ -1,0 +1,79 @@
+import { toYouthCard } from '@levelpitch/domain/youth.js';
+import { newestFirst } from '../../db/paging.js';
+import { sql } from '../../db/sql.js';
+import { pageCards } from '../pages/reading.js';
+import { notHiddenFrom } from '../privacy/hidden.js';
+import { getYouthCards, requireVerifiedPage } from './reading.js';
+import { selectYouth } from './store.js';
+
+/** SQL: contact requests with their youth profile's code and representative. Add `WHERE …`. */
+export const selectContactRequests = (ctx) => sql`
+  SELECT contact_requests.*, contact_requests.created_at AS sort_at,
+    youth.alias, youth.state, youth.representative_profile_id
+  FROM contact_requests JOIN ${selectYouth(ctx)} ON youth.id = youth_profile_id`;
+
+/** SQL: the requests to the account's youth profiles, except from blocked pages. Add `AND …`. */
+export const selectReceivedRequests = (ctx, { accountId }) => sql`
+  ${selectContactRequests(ctx)} WHERE youth.account_id = ${accountId}
+  AND ${notHiddenFrom({ accountId, actorId: sql`youth.representative_profile_id` }, sql`contact_requests.page_id`)}`;
+
+export const findContactRequest = (ctx, id) =>
+  ctx.db.one(sql`${selectContactRequests(ctx)} WHERE contact_requests.id = ${id}`);
+
+/** The values that the page, the representative and moderators all see. */
+export const toContactRequest = (request) => ({
+  id: request.id,
+  youthProfileId: request.youthProfileId,
+  youthAlias: request.alias,
+  pageId: request.pageId,
+  message: request.message,
+  flags: request.flags,
+  status: request.status,
+  stopped: request.stopped,
+  createdAt: request.createdAt,
+  answeredAt: request.answeredAt,
+});
+
+/** Adds the cards of the page and the youth profile, for the representative or a moderator. */
+export async function presentWithCards(ctx, requests) {
+  const youthIds = requests.map(({ youthProfileId }) => youthProfileId);
+  const pageIds = requests.map(({ pageId }) => pageId);
+  const [youthRows, pages] = await Promise.all([
+    ctx.db.many(sql`SELECT * FROM youth_profiles WHERE id = ANY(${youthIds})`),
+    pageCards(ctx, pageIds),
+  ]);
+  const youthCards = new Map(youthRows.map((youth) => [youth.id, toYouthCard(youth)]));
+  return requests.map((request) => ({
+    ...toContactRequest(request),
+    youth: youthCards.get(request.youthProfileId),
+    page: pages.get(request.pageId),
+  }));
+}
+
+export async function listReceivedRequests(ctx, viewer, paging) {
+  const received = selectReceivedRequests(ctx, viewer);
+  const [{ rows, meta }, { pending }] = await Promise.all([
+    newestFirst(ctx, received, paging),
+    ctx.db.one(
+      sql`SELECT count(*) AS pending FROM (${received} AND status = 'pending') AS received`,
+    ),
+  ]);
+  const requests = await presentWithCards(ctx, rows);
+  const data = rows.map(({ conversationId }, index) => ({ ...requests[index], conversationId }));
+  return { data, meta: { ...meta, pending } };
+}
+
+/** `youth` is null once the page may no longer see the profile. */
+export async function listSentRequests(ctx, viewer, paging) {
+  requireVerifiedPage(viewer);
+  const sent = sql`${selectContactRequests(ctx)} WHERE page_id = ${viewer.actorId}`;
+  const { rows, meta } = await newestFirst(ctx, sent, paging);
+  const youthIds = rows.map(({ youthProfileId }) => youthProfileId);
+  const cards = await getYouthCards(ctx, viewer, youthIds);
+  const data = rows.map((request) => ({
+    ...toContactRequest(request),
+    youth: cards.get(request.youthProfileId) ?? null,
+    conversationId: request.conversationId,
+  }));
+  return { data, meta };
+}

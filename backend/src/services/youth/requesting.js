@@ -1,0 +1,53 @@
+import { contactRequestInput } from '@levelpitch/domain/inputs/youth.js';
+import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
+import { getContactRefusal } from '@levelpitch/domain/youth.js';
+import { transaction } from '../../db/database.js';
+import { insert, sql } from '../../db/sql.js';
+import { allowance } from '../accounts/rates.js';
+import { alertModerators } from '../moderation/mailing.js';
+import { notify } from '../notifications/notify.js';
+import { reachPage } from '../pages/reading.js';
+import { getYouthCards, requireVerifiedPage } from './reading.js';
+import { findContactRequest, toContactRequest } from './requestLists.js';
+import { findYouth } from './store.js';
+
+/** FIFA's regulations restrict agents' approaches to minors, and minors' international transfers. */
+const getFlags = (page, youth) =>
+  [page.type === 'agency' && 'agency', page.country !== youth.country && 'abroad'].filter(Boolean);
+
+export async function requestContact(ctx, viewer, youthProfileId, input) {
+  requireVerifiedPage(viewer);
+  const { message } = accept(contactRequestInput, input);
+  const page = await reachPage(ctx, viewer, viewer.actorId);
+
+  return transaction(ctx, async (ctx) => {
+    await ctx.db.run(
+      sql`SELECT FROM youth_profiles WHERE id = ${youthProfileId} FOR NO KEY UPDATE`,
+    );
+    const card = found((await getYouthCards(ctx, viewer, [youthProfileId])).get(youthProfileId));
+    const youth = await findYouth(ctx, youthProfileId);
+    if (youth.accountId === viewer.accountId) throw new Refusal('not_oneself');
+    const refusalCode = getContactRefusal(card.request, ctx.now());
+    if (refusalCode) throw new Refusal(refusalCode);
+    await allowance(ctx, 'contactRequests', page.id).spend();
+
+    const row = {
+      youthProfileId,
+      pageId: page.id,
+      authorAccountId: viewer.accountId,
+      message,
+      flags: getFlags(page, youth),
+      createdAt: ctx.now(),
+    };
+    const { id } = await ctx.db.one(sql`${insert('contact_requests', row)} RETURNING id`);
+    await notify(ctx, {
+      kind: 'contact_requested',
+      actorId: youth.representativeProfileId,
+      sourceId: page.id,
+      subjectId: id,
+      details: { title: youth.alias },
+    });
+    await alertModerators(ctx, 'mailContactRequest', { requestId: id });
+    return toContactRequest(await findContactRequest(ctx, id));
+  });
+}

@@ -1,0 +1,29 @@
+import { sql } from '../../db/sql.js';
+import { pageOf, pagingOf } from '../finding/cursors.js';
+import { Ranking } from '../finding/engine/ranking.js';
+import { search } from '../finding/search.js';
+import { withView } from '../finding/views.js';
+import { getYouthCards, requireVerifiedPage } from './reading.js';
+import { selectBlockers } from './store.js';
+
+async function listBlockedSlots(ctx, viewer) {
+  const listings = await ctx.db.many(sql`
+    SELECT slot FROM listings WHERE list = 'youth' AND owner_id IN (${selectBlockers(viewer)})`);
+  return listings.map(({ slot }) => slot);
+}
+
+export async function searchYouth(ctx, viewer, query) {
+  requireVerifiedPage(viewer);
+  const paging = pagingOf(ctx, ['youth'], query);
+  // Blocks apply in one direction only, as in `isVisibleToPage`, so the view gets no `actorId`.
+  const blockedSlots = await listBlockedSlots(ctx, viewer);
+
+  const { ids, meta } = await withView(ctx, { ...viewer, actorId: null }, 'youth', (view) => {
+    const { rows, meta } = search({ ...view, scope: view.scope.without(blockedSlots) }, query);
+    const { places, nextCursor } = pageOf(new Ranking(view.table, rows), paging);
+    return { ids: places.map(({ id }) => id), meta: { ...meta, sort: 'newest', nextCursor } };
+  });
+
+  const cards = await getYouthCards(ctx, viewer, ids);
+  return { data: ids.flatMap((id) => cards.get(id) ?? []), meta };
+}

@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { MAX_COUNT, MAX_LENGTH } from '../limits.js';
+import { COUNTRIES } from '../vocabulary/countries.js';
+import { LEVELS } from '../vocabulary/levels.js';
+import { FEET, GAMES } from '../vocabulary/people.js';
+import { PITCH_POSITIONS } from '../vocabulary/positions.js';
+import { getBirthYearRange, HEIGHT_CM, RELATIONS, SPRINT_SECONDS } from '../youth.js';
+import { fault, id, optional, paragraphs, someOf } from './fields.js';
+
+const createMeasurement = ({ min, max }, decimalPlaces) =>
+  z
+    .number()
+    .min(min)
+    .max(max)
+    .overwrite((value) => Number(value.toFixed(decimalPlaces)));
+
+const metrics = z.object({
+  heightCm: optional(createMeasurement(HEIGHT_CM, 0)),
+  dominantFoot: optional(z.enum(FEET)),
+  sprint30mSec: optional(createMeasurement(SPRINT_SECONDS, 2)),
+});
+
+/** The editable values of a youth profile, as of the date `now`. */
+export function createYouthInput(now) {
+  const birthYears = getBirthYearRange(now);
+  return z.object({
+    birthYear: z.int().min(birthYears.min).max(birthYears.max),
+    positions: someOf(PITCH_POSITIONS, MAX_COUNT.positions).refine(
+      (positions) => positions.length > 0,
+      fault('required'),
+    ),
+    level: z.enum(LEVELS),
+    game: optional(z.enum(GAMES)),
+    country: z.enum(COUNTRIES),
+    metrics: metrics.prefault({}),
+    paused: z.boolean().default(false),
+  });
+}
+
+/** `academyPageId` selects the club when the account is a member of several. */
+export const createNewYouthInput = (now) =>
+  createYouthInput(now).extend({
+    relation: z.enum(RELATIONS),
+    academyPageId: optional(id),
+    consent: z.boolean().refine(Boolean, fault('consent_needed')),
+  });
+
+export const contactRequestInput = z.object({ message: paragraphs(MAX_LENGTH.note).min(1) });
+export const contactAnswerInput = z.object({ status: z.enum(['accepted', 'declined']) });
