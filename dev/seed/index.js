@@ -1,6 +1,7 @@
 import { createStage } from './stage.js';
 import { seedApplications } from './steps/applications.js';
 import { seedConfirmations } from './steps/confirmations.js';
+import { seedFeed } from './steps/feed.js';
 import { seedIdentityResults } from './steps/identityResults.js';
 import { findLogins } from './steps/logins.js';
 import { discardMail } from './steps/mail.js';
@@ -29,6 +30,7 @@ const STEPS = [
   seedSavedOpenings,
   seedIdentityResults,
   seedReports,
+  seedFeed,
 ];
 
 const TIDYING = [announceMatches, readOldNotifications, discardMail];
