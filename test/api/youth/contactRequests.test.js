@@ -7,6 +7,7 @@ import { useWorld } from '../../support/useWorld.js';
 import {
   createGuardian,
   createYouthProfile,
+  GUARDIAN,
   REQUEST_MESSAGE,
   sendContactRequest,
 } from '../../support/youth.js';
@@ -67,6 +68,14 @@ describe('a new request', () => {
 describe('answering', () => {
   test('is not open to the requesting page', async () => {
     expect((await answerRequest('accepted', club)).status).toBe(404);
+  });
+
+  test('an acceptance opens a conversation with the representative’s alias', async () => {
+    const { conversationId } = await dataOf(answerRequest('accepted'));
+    expect(await getSentRequest()).toMatchObject({ status: 'accepted', conversationId });
+    const conversation = JSON.stringify(await club.get(`/conversations/${conversationId}`));
+    expect(conversation).toContain(GUARDIAN.alias);
+    expect(conversation).not.toContain(GUARDIAN.realName);
   });
 
   test('happens once', async () => {
