@@ -5,8 +5,12 @@ import { AppProvider } from './components/layout/AppProvider';
 
 const routes = require.context('./app');
 
-/** Registers the root component with the injected `connections`. */
-export function startApp(connections) {
+/**
+ * Registers the root component. `http` is an axios instance, `connectChat(token)` returns a
+ * Socket.IO client socket, and the optional `pushService` is defined in `usePushNotifications`.
+ */
+export function startApp({ http, connectChat, pushService }) {
+  const connections = { http, connectChat, pushService };
   function App() {
     return (
       <AppProvider connections={connections}>

@@ -1,4 +1,7 @@
 import { createConnections } from '@levelpitch/frontend/services/connections';
 import { startApp } from '@levelpitch/frontend/start';
+import { createLocalPushService } from './localPushService';
 
-startApp(createConnections(process.env.EXPO_PUBLIC_API_URL));
+const { http, connectChat } = createConnections(process.env.EXPO_PUBLIC_API_URL);
+
+startApp({ http, connectChat, pushService: createLocalPushService(http) });

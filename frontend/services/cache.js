@@ -41,7 +41,7 @@ export const persistOptions = {
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: 'levelpitch.cache',
-    serializeCache,
+    serialize: serializeCache,
   }),
   maxAge: CACHE_MAX_AGE,
   buster: version,

@@ -1,4 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
+import { useConnection } from '../store/connection';
+
+const UNREACHABLE_CODES = ['offline', 'timeout', 'unavailable'];
 
 /** `code` is a key of `errors.json`. `status` is undefined if no response was received. */
 export class ApiError extends Error {
@@ -36,9 +39,17 @@ export function createClient(http, { token, actorId, onError }) {
   async function sendRequest(request) {
     if (!onlineManager.isOnline()) throw new ApiError({ code: 'offline' });
     try {
-      return (await http.request({ ...request, headers: { ...headers, ...request.headers } })).data;
+      const response = await http.request({
+        ...request,
+        headers: { ...headers, ...request.headers },
+      });
+      useConnection.setState({ isApiReachable: true });
+      return response.data;
     } catch (error) {
       const apiError = toApiError(error);
+      if (!request.signal?.aborted) {
+        useConnection.setState({ isApiReachable: !UNREACHABLE_CODES.includes(apiError.code) });
+      }
       onError(apiError);
       throw apiError;
     }

@@ -1,7 +1,9 @@
 import { SECOND } from '@levelpitch/domain/time.js';
 import { create } from 'axios';
+import { io } from 'socket.io-client';
 
 const REQUEST_TIMEOUT = 15 * SECOND;
+const MAX_RECONNECTION_DELAY = 10 * SECOND;
 
 /** Creates the network clients for the server at `origin`. */
 export const createConnections = (origin) => ({
@@ -10,4 +12,13 @@ export const createConnections = (origin) => ({
     timeout: REQUEST_TIMEOUT,
     transitional: { clarifyTimeoutError: true },
   }),
+  connectChat: (token) =>
+    io(origin || undefined, {
+      auth: { token },
+      // Unlike long polling, WebSocket needs no sticky sessions across server processes.
+      transports: ['websocket'],
+      forceNew: true,
+      ackTimeout: REQUEST_TIMEOUT,
+      reconnectionDelayMax: MAX_RECONNECTION_DELAY,
+    }),
 });

@@ -1,5 +1,6 @@
 import { createAccountService } from './account';
 import { createApplicationService } from './applications';
+import { createChatService } from './chat';
 import { createFeedService } from './feed';
 import { createFindingService } from './finding';
 import { createMediaService } from './media';
@@ -12,6 +13,7 @@ import { createProfileService } from './profiles';
 export const createApi = (client) => ({
   account: createAccountService(client),
   applications: createApplicationService(client),
+  chat: createChatService(client),
   feed: createFeedService(client),
   finding: createFindingService(client),
   media: createMediaService(client),

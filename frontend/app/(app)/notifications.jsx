@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout';
-import { NotificationCard } from '../../components/notifications/NotificationCard';
+import { groupNotifications } from '../../components/notifications/groupNotifications';
+import { NotificationGroup } from '../../components/notifications/NotificationGroup';
 import { Button, EmptyState, IconButton, PagedList } from '../../components/ui';
 import { useMarkAllRead, useNotifications } from '../../hooks/notifications';
 import { useAction } from '../../hooks/useAction';
@@ -13,18 +14,25 @@ export default function Notifications() {
     <Screen
       title={t('common:nav.notifications')}
       actions={
-        list.meta?.unread > 0 && (
+        <>
+          {list.meta?.unread > 0 && (
+            <IconButton
+              icon="checkmark-done"
+              label={t('account:notifications.markAll')}
+              onPress={markAll.run}
+            />
+          )}
           <IconButton
-            icon="checkmark-done"
-            label={t('account:notifications.markAll')}
-            onPress={markAll.run}
+            icon="options-outline"
+            label={t('notifications:settings')}
+            href="/notification-settings"
           />
-        )
+        </>
       }
     >
       <PagedList
-        list={list}
-        renderItem={(notification) => <NotificationCard notification={notification} />}
+        list={{ ...list, data: list.data && groupNotifications(list.data) }}
+        renderItem={(group) => <NotificationGroup group={group} />}
         empty={
           <EmptyState
             icon="notifications-outline"

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { useSwitchActor } from '../../hooks/account';
+import { useUnreadMessageCounts } from '../../hooks/chat';
 import { useAction } from '../../hooks/useAction';
 import { useToggle } from '../../hooks/useToggle';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { useAccount, useActor } from '../../store/session';
-import { Button, OptionRow, PartyLine, RowGroup, Sheet, Touchable } from '../ui';
+import { Button, CountBadge, OptionRow, PartyLine, RowGroup, Sheet, Touchable } from '../ui';
 
 /** One of the account's own profiles or pages, captioned with its role or type. */
 export function ActorLine({ actor, children }) {
@@ -22,6 +24,7 @@ function SwitcherSheet({ onClose }) {
   const { t } = useI18n();
   const { actors } = useAccount();
   const activeActor = useActor();
+  const unreadCounts = useUnreadMessageCounts();
   const switchActor = useSwitchActor();
   const switchAction = useAction((id) => switchActor(id).then(onClose));
 
@@ -38,7 +41,9 @@ function SwitcherSheet({ onClose }) {
             selected={actor.id === activeActor.id}
             onPress={() => switchAction.run(actor.id)}
           >
-            <ActorLine actor={actor} />
+            <ActorLine actor={actor}>
+              <CountBadge count={unreadCounts[actor.id]} />
+            </ActorLine>
           </OptionRow>
         ))}
       </RowGroup>
@@ -47,17 +52,27 @@ function SwitcherSheet({ onClose }) {
   );
 }
 
-export function SwitcherButton(props) {
+/** Its badge counts the unread messages of the account's other profiles and pages. */
+export function SwitcherButton({ children, ...props }) {
   const { t } = useI18n();
+  const actor = useActor();
+  const otherUnreadCount = Object.entries(useUnreadMessageCounts())
+    .filter(([actorId]) => actorId !== actor.id)
+    .reduce((sum, [, count]) => sum + count, 0);
   const sheet = useToggle();
   return (
     <>
       <Touchable
-        label={t('account:switcher.open', { name: useActor().name })}
+        label={t('account:switcher.open', { name: actor.name })}
         onPress={sheet.open}
         {...props}
-      />
+      >
+        {children}
+        <CountBadge count={otherUnreadCount} style={styles.badge} />
+      </Touchable>
       {sheet.isOpen && <SwitcherSheet onClose={sheet.close} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ badge: { position: 'absolute', top: 0, end: 0 } });

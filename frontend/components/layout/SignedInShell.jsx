@@ -1,12 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useAccountSync } from '../../hooks/account';
 import { useLayout } from '../../hooks/useLayout';
+import { useLiveSync } from '../../hooks/useLiveSync';
+import { usePushNotifications } from '../../hooks/usePushNotifications';
 import { ScreenStack } from './ScreenStack';
 import { Sidebar } from './Sidebar';
 
 export function SignedInShell() {
   const { isWide } = useLayout();
   useAccountSync();
+  useLiveSync();
+  usePushNotifications();
   return (
     <View style={styles.shell}>
       {isWide && <Sidebar />}

@@ -1,26 +1,26 @@
 import { notificationPath, notificationText } from '@levelpitch/domain/notifications.js';
-import { router } from 'expo-router';
 import { useMarkRead } from '../../hooks/notifications';
 import { useAction } from '../../hooks/useAction';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
+import { navigateTo } from '../../services/navigation';
 import { useAccount, useActor } from '../../store/session';
 import { Avatar, Card, Column, Hint, Row, Status, Text } from '../ui';
 
-export function NotificationCard({ notification }) {
+export function NotificationCard({ notification, footer }) {
   const { t, formatTimeAgo } = useI18n();
   const { actors } = useAccount();
   const activeActor = useActor();
-  const markRead = useAction(useMarkRead());
+  const markRead = useAction(useMarkRead(), { onError: ({ code }) => code === 'offline' });
   const { id, source, actorId, details, readAt, createdAt } = notification;
   const recipient = actors.find((actor) => actor.id === actorId);
   const href = notificationPath(notification);
 
   function openNotification() {
     if (!readAt) markRead.run(id);
-    router.navigate(href);
+    navigateTo(href);
   }
   return (
-    <Card href={href} onPress={openNotification} highlighted={!readAt}>
+    <Card href={href} onPress={openNotification} highlighted={!readAt} footer={footer}>
       <Row top gap="md">
         <Avatar party={source ?? recipient ?? activeActor} />
         <Column fill gap="xs">

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { usePageOpenings } from '../../hooks/openings';
 import { usePage } from '../../hooks/pages';
 import { useI18n } from '../../hooks/useI18n';
-import { BackHeader, Body, QueryBody } from '../layout';
+import { MessageButton } from '../chat/MessageButton';
+import { BackHeader, Body, Footer, QueryBody } from '../layout';
 import { OpeningCard } from '../openings/OpeningCard';
 import { SafetyMenu } from '../privacy/SafetyMenu';
 import {
@@ -86,6 +87,11 @@ export function PageDetail({ id, inPane }) {
       <QueryBody query={query}>
         {(page) => <PageView page={page} menu={inPane && actions} />}
       </QueryBody>
+      {query.data && !query.data.memberRole && (
+        <Footer>
+          <MessageButton party={query.data} />
+        </Footer>
+      )}
     </>
   );
 }

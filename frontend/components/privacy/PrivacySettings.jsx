@@ -2,6 +2,7 @@ import { GUARDED_FIELDS } from '@levelpitch/domain/visibility.js';
 import { useTranslation } from 'react-i18next';
 import { useUpdateProfile } from '../../hooks/profiles';
 import { useAction } from '../../hooks/useAction';
+import { RevealRow } from '../chat/RevealRow';
 import { Body } from '../layout';
 import { Hint, LinkRow, RowGroup, Section, SwitchRow } from '../ui';
 import { HiddenFrom, UnlockedBy } from './PageLists';
@@ -59,6 +60,7 @@ export function PrivacySettings({ profile }) {
           hint={t('privacy:viewAs.hint')}
           href={`/profiles/${profile.id}/preview`}
         />
+        <RevealRow profile={profile} />
         <LinkRow icon="ban-outline" title={t('privacy:blocked.title')} href="/blocked" />
       </RowGroup>
       <HiddenFrom profileId={profile.id} />

@@ -6,8 +6,8 @@ import { useActor, useIsOwn } from '../../store/session';
 import { IconButton, LinkRow, RowGroup, Sheet } from '../ui';
 import { ReportSheet } from './ReportSheet';
 
-/** Reports `target` (`{ kind, id }`) or blocks `party`. */
-export function SafetyMenu({ target, party }) {
+/** Reports `target` (`{ kind, id }`) or blocks `party`. A thread adds `onReportMessage`. */
+export function SafetyMenu({ target, party, onReportMessage }) {
   const { t } = useTranslation();
   const [activeSheet, setActiveSheet] = useState(null);
   const closeSheet = () => setActiveSheet(null);
@@ -34,6 +34,16 @@ export function SafetyMenu({ target, party }) {
       {activeSheet && (
         <Sheet title={t('common:moreActions')} onClose={closeSheet}>
           <RowGroup>
+            {onReportMessage && (
+              <LinkRow
+                icon="chatbubble-outline"
+                title={t('chat:reportMessage')}
+                onPress={() => {
+                  closeSheet();
+                  onReportMessage();
+                }}
+              />
+            )}
             <LinkRow
               icon="flag-outline"
               title={t('privacy:report.title')}

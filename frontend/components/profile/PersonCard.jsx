@@ -1,4 +1,5 @@
 import { joinDetails, useI18n } from '../../hooks/useI18n';
+import { MessageButton } from '../chat/MessageButton';
 import { FitPoints } from '../openings/Fit';
 import { UnlockButton } from '../privacy/Unlock';
 import { Card, Icon, LevelTag, PartyLine, Row, Status, Tag, Tags } from '../ui';
@@ -64,6 +65,7 @@ export function PersonCard({ person, ...link }) {
     <>
       <Readiness value={person.readiness} />
       <Row gap="lg">
+        <MessageButton compact party={person} />
         <UnlockButton profile={person} />
       </Row>
     </>

@@ -1,9 +1,11 @@
 import { useProfile } from '../../hooks/profiles';
 import { useActor } from '../../store/session';
+import { MessageButton } from '../chat/MessageButton';
 import { BackHeader, Body, Footer, QueryBody } from '../layout';
 import { SafetyMenu } from '../privacy/SafetyMenu';
 import { UnlockButton } from '../privacy/Unlock';
 import { WithheldFields } from '../privacy/WithheldFields';
+import { Row } from '../ui';
 import { OwnProfile } from './OwnProfile';
 import { ProfileHeader, ProfileSections } from './ProfileView';
 
@@ -16,11 +18,12 @@ function OtherProfile({ profile, menu }) {
         <ProfileSections profile={profile} />
         <WithheldFields profile={profile} />
       </Body>
-      {mayUnlock && (
-        <Footer>
-          <UnlockButton prominent profile={profile} />
-        </Footer>
-      )}
+      <Footer>
+        <Row wrap>
+          <MessageButton party={profile} outlined={mayUnlock} />
+          {mayUnlock && <UnlockButton prominent profile={profile} />}
+        </Row>
+      </Footer>
     </>
   );
 }

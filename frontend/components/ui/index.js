@@ -8,6 +8,7 @@ export { CountTile, CountTileGroup } from './CountTile';
 export { Icon } from './Icon';
 export { controlStyles, Input } from './Input';
 export { LevelMeter } from './LevelMeter';
+export { LinkedText } from './LinkedText';
 export { Notice } from './Notice';
 export { Overlays } from './Overlays';
 export { InlineList, PagedList } from './PagedList';

@@ -1,4 +1,4 @@
-import { getRevealedIdentity } from '@levelpitch/domain/chat.js';
+import { getRevealedIdentity } from '@levelpitch/domain/chat/identity.js';
 import { newestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { partiesOf } from '../parties.js';

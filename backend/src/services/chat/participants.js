@@ -15,7 +15,7 @@ export const isVisibleTo = (accountId) => sql`
   AND ${notHiddenFrom({ accountId, actorId: sql`participants.actor_id` }, sql`participants.peer_id`)}`;
 
 // Computed for each event, so a hide, a block or a member's removal applies to the next one.
-const SUBSCRIBER_IDS = sql`
+export const SUBSCRIBER_IDS = sql`
   ARRAY(
     SELECT subscriber.account_id
     FROM (VALUES (participants.actor_id, participants.peer_id), (participants.peer_id, participants.actor_id))

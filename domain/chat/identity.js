@@ -1,4 +1,4 @@
-import { visibleProfile } from './visibility.js';
+import { visibleProfile } from '../visibility.js';
 
 /** What a reveal shows in its one conversation: the name and photo, even if they are `hidden`. */
 export function getRevealedIdentity(profile, { now, mediaUrl }) {

@@ -1,0 +1,22 @@
+import {
+  DEFAULT_NOTIFICATION_SETTINGS,
+  notificationSettingsInput,
+} from '@levelpitch/domain/notificationSettings.js';
+import { accept } from '@levelpitch/domain/refusals.js';
+import { sql } from '../../db/sql.js';
+
+const withDefaults = (row) => ({ ...DEFAULT_NOTIFICATION_SETTINGS, ...row.notificationSettings });
+
+export const getNotificationSettings = async (ctx, { accountId }) =>
+  withDefaults(
+    await ctx.db.one(sql`SELECT notification_settings FROM accounts WHERE id = ${accountId}`),
+  );
+
+export async function updateNotificationSettings(ctx, { accountId }, input) {
+  const changes = accept(notificationSettingsInput, input);
+  return withDefaults(
+    await ctx.db.one(sql`
+      UPDATE accounts SET notification_settings = notification_settings || ${changes}::jsonb
+      WHERE id = ${accountId} RETURNING notification_settings`),
+  );
+}

@@ -1,0 +1,49 @@
+import { SECOND } from '@levelpitch/domain/time.js';
+import { AppState } from 'react-native';
+import { requestPermission, showSystemNotification } from './systemNotifications';
+
+const POLL_INTERVAL = 5 * SECOND;
+
+/** A `PushService` with no vendor: it polls the in-app list over `http` for new notifications. */
+export function createLocalPushService(http, { pollInterval = POLL_INTERVAL } = {}) {
+  const callbacks = new Set();
+  const emit = (notification, wasOpened) =>
+    callbacks.forEach((callback) => callback(notification, { wasOpened }));
+
+  function register({ token, title }) {
+    const controller = new AbortController();
+    const request = {
+      url: '/notifications',
+      headers: { Authorization: `Bearer ${token}` },
+      signal: controller.signal,
+    };
+    // Undefined until the first poll, whose notifications predate the registration.
+    let seenIds;
+
+    function raiseNotification(notification) {
+      if (AppState.currentState === 'active') emit(notification, false);
+      else showSystemNotification(title, () => emit(notification, true));
+    }
+
+    async function pollNotifications() {
+      const response = await http.request(request).catch(() => null);
+      if (!response) return;
+      const unread = response.data.data.filter(({ readAt }) => !readAt);
+      if (seenIds) unread.filter(({ id }) => !seenIds.has(id)).forEach(raiseNotification);
+      seenIds = new Set(unread.map(({ id }) => id));
+    }
+
+    pollNotifications();
+    const timer = setInterval(pollNotifications, pollInterval);
+    return () => {
+      clearInterval(timer);
+      controller.abort();
+    };
+  }
+
+  function onNotification(callback) {
+    callbacks.add(callback);
+    return () => callbacks.delete(callback);
+  }
+  return { requestPermission, register, onNotification };
+}

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { useConversations } from '../../hooks/chat';
+import { useOutbox } from '../../store/outbox';
+import { useActor } from '../../store/session';
+import {
+  Button,
+  EmptyState,
+  LinkRow,
+  Notice,
+  PagedList,
+  RowGroup,
+  SectionLabel,
+  TextButton,
+} from '../ui';
+import { ConversationRow } from './ConversationRow';
+
+/** Leads to a refused message even if its conversation is no longer listed. */
+function FailedMessageNotice() {
+  const { t } = useTranslation();
+  const failed = useOutbox(({ messages }) => messages.find(({ error }) => error));
+  if (!failed) return null;
+  return (
+    <Notice icon="alert-circle-outline" tone="danger" message={t('chat:failedNotice')}>
+      <TextButton label={t('chat:showMessage')} href={`/conversations/${failed.conversationId}`} />
+    </Notice>
+  );
+}
+
+/** The active actor's conversations. With `onSelect`, a row calls it instead of navigating. */
+export function ConversationList({ selectedId, onSelect }) {
+  const { t } = useTranslation();
+  const actor = useActor();
+  const isPage = actor.kind === 'page';
+  const emptyAction = isPage
+    ? { label: t('chat:findPeople'), href: '/people' }
+    : { label: t('common:browseOpenings'), href: '/openings' };
+
+  const header = (
+    <>
+      <FailedMessageNotice />
+      <RowGroup>
+        <LinkRow
+          icon="paper-plane-outline"
+          title={t(isPage ? 'applications:applicants' : 'applications:mine')}
+          href="/applications"
+        />
+      </RowGroup>
+      <SectionLabel title={t('chat:messages')} />
+    </>
+  );
+  return (
+    <PagedList
+      list={useConversations(actor.id)}
+      extraData={selectedId}
+      header={header}
+      ItemSeparatorComponent={null}
+      renderItem={(conversation) => (
+        <ConversationRow
+          conversation={conversation}
+          selected={conversation.id === selectedId}
+          onPress={onSelect && (() => onSelect(conversation.id))}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="chatbubbles-outline"
+          title={t('chat:noMessages')}
+          message={t('chat:emptyInbox')}
+        >
+          <Button {...emptyAction} />
+        </EmptyState>
+      }
+    />
+  );
+}

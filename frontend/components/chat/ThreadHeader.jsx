@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, size, space } from '../../constants/theme';
+import { navigateBack } from '../layout';
+import { SafetyMenu } from '../privacy/SafetyMenu';
+import { Column, IconButton, PartyLine, Row, Touchable } from '../ui';
+import { usePeer } from './usePeer';
+
+/** The other party, linked to its profile or page, and the report and block menu. */
+export function ThreadHeader({ conversation, hasBackButton, onReportMessage }) {
+  const { t } = useTranslation();
+  const peer = usePeer(conversation);
+  const caption = conversation.identityRevealed[peer.id] && t('chat:reveal.byPeer');
+  const peerLine = <PartyLine party={peer} caption={caption} />;
+  const href = peer.kind === 'page' ? `/pages/${peer.id}` : `/profiles/${peer.id}`;
+
+  return (
+    <Row gap="xxs" style={[styles.bar, hasBackButton && styles.withBackButton]}>
+      {hasBackButton && (
+        <IconButton
+          icon="chevron-back"
+          label={t('common:back')}
+          onPress={() => navigateBack('/inbox')}
+        />
+      )}
+      <Column fill>{peer.id ? <Touchable href={href}>{peerLine}</Touchable> : peerLine}</Column>
+      {peer.id && <SafetyMenu target={peer} party={peer} onReportMessage={onReportMessage} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingVertical: space.sm,
+    paddingStart: space.lg,
+    paddingEnd: space.sm,
+    borderBottomWidth: size.border,
+    borderColor: colors.line,
+  },
+  withBackButton: { paddingStart: space.xs },
+});

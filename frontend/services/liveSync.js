@@ -1,0 +1,97 @@
+import { createOutboxSender } from '@levelpitch/domain/chat/outbox.js';
+import { findMessageAfterGap } from '@levelpitch/domain/chat/thread.js';
+import { SECOND } from '@levelpitch/domain/time.js';
+import debounce from 'lodash.debounce';
+import {
+  getNextQueuedMessage,
+  removeQueuedMessage,
+  setQueuedMessageError,
+  useOutbox,
+} from '../store/outbox';
+import { queryClient } from './cache';
+import { getThreadCache } from './threadCache';
+
+const REFETCH_DELAY = 100;
+const MAX_REFETCH_DELAY = 2 * SECOND;
+
+const NOTIFICATION_QUERIES = ['notifications', 'unread'];
+const INBOX_QUERIES = ['conversations', 'unreadMessages'];
+// Refetching these lists would move their rows while someone reads them.
+const BROWSING_QUERIES = ['board', 'people', 'feed'];
+
+/** Batches refetches, so that a burst of events causes one request per query. */
+function createRefetcher() {
+  let matchers = [];
+  const flush = debounce(
+    async () => {
+      const batch = matchers;
+      matchers = [];
+      const filters = { predicate: ({ queryKey }) => batch.some((matches) => matches(queryKey)) };
+      // A first fetch in flight may predate the event, and invalidation alone would reuse it.
+      await queryClient.cancelQueries(filters);
+      await queryClient.invalidateQueries(filters);
+    },
+    REFETCH_DELAY,
+    { maxWait: MAX_REFETCH_DELAY },
+  );
+
+  function refetchMatching(matches) {
+    matchers.push(matches);
+    flush();
+  }
+  return {
+    refetchNamed: (names) => refetchMatching(([name]) => names.includes(name)),
+    refetchConversation: (id) => refetchMatching((queryKey) => queryKey.includes(id)),
+    refetchAll: () => refetchMatching(([name]) => !BROWSING_QUERIES.includes(name)),
+    cancel: flush.cancel,
+  };
+}
+
+/** Applies the events of `socket` to the cache and sends the outbox. Returns a stop function. */
+export function startLiveSync(socket, accountId) {
+  const { refetchNamed, refetchConversation, refetchAll, cancel } = createRefetcher();
+
+  function storeMessage(message) {
+    const threadCache = getThreadCache(accountId, message.conversationId);
+    threadCache.addMessages([message]);
+    if (findMessageAfterGap(threadCache.getThread())) refetchConversation(message.conversationId);
+    refetchNamed(INBOX_QUERIES);
+  }
+
+  const sender = createOutboxSender(socket, {
+    getNextMessage: getNextQueuedMessage,
+    onRefused: setQueuedMessageError,
+    onSent(message) {
+      storeMessage(message);
+      removeQueuedMessage(message);
+    },
+  });
+  const unsubscribeFromOutbox = useOutbox.subscribe(sender.flush);
+
+  socket.on('connect', () => {
+    sender.flush();
+    refetchAll();
+    queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
+  });
+  socket.on('message:new', storeMessage);
+  socket.on('message:read', (receipt) => {
+    getThreadCache(accountId, receipt.conversationId).addReadReceipt(receipt);
+    refetchNamed([...INBOX_QUERIES, ...NOTIFICATION_QUERIES]);
+  });
+  for (const event of ['identity:reveal', 'conversation:changed']) {
+    socket.on(event, ({ conversationId }) => {
+      refetchConversation(conversationId);
+      refetchNamed(INBOX_QUERIES);
+    });
+  }
+  socket.on('notification:new', ({ kind }) =>
+    kind === 'message_received' ? refetchNamed(NOTIFICATION_QUERIES) : refetchAll(),
+  );
+  socket.on('notification:read', () => refetchNamed(NOTIFICATION_QUERIES));
+
+  return () => {
+    unsubscribeFromOutbox();
+    sender.stop();
+    cancel();
+  };
+}
