@@ -1,6 +1,6 @@
 import { SHAPES } from '@levelpitch/domain/finding/listings.js';
 import { Table } from '../finding/engine/table.js';
-import { meetingAll, rowsByFilter, withText } from '../finding/matching.js';
+import { matchFilters, matchText } from '../finding/matching.js';
 import { ofClubs, ofKind, scopeOf } from '../finding/views.js';
 
 /** Each state that a listing was in, `from` one change's number `until` the next. */
@@ -17,7 +17,7 @@ function statesOf({ id, ownerId, entry, changes }) {
 export function historyOf(list, listings, now) {
   const states = listings.flatMap(statesOf);
   const table = new Table(SHAPES[list]);
-  states.forEach((state, at) => table.put({ ...state, slot: at + 1, version: 1 }));
+  states.forEach((state, at) => table.upsertListing({ ...state, slot: at + 1, version: 1 }));
 
   const { listed } = table;
   const findable = new Set(scopeOf(list, table, listed, now).toArray());
@@ -28,12 +28,9 @@ export function historyOf(list, listings, now) {
 
   return ({ criteria, since }) => {
     const isOfClubs = criteria.kind === 'club';
-    const filtered = meetingAll(
-      isOfClubs ? clubs : usual,
-      rowsByFilter(table, criteria.filters, now),
-    );
+    const filtered = matchFilters(table, isOfClubs ? clubs : usual, criteria.filters, now);
     const [before, after] = [new Set(), new Set()];
-    for (const row of withText(table, filtered, criteria).toArray()) {
+    for (const row of matchText(table, filtered, criteria).toArray()) {
       const { id, ownerId, from, until } = states[row - 1];
       const result = isOfClubs ? ownerId : id;
       if (from < since && since < until) before.add(result);

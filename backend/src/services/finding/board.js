@@ -6,7 +6,7 @@ import { pagingOf } from './cursors.js';
 import { Ranking } from './engine/ranking.js';
 import { scoreByFit } from './fitRanking.js';
 import { actingProfile, withFit } from './ownFit.js';
-import { countingGroups, countingRows, search } from './search.js';
+import { createGroupCounter, createRowCounter, search } from './search.js';
 import { ofClubs, ofKind, withView } from './views.js';
 
 const OPENINGS_PER_CLUB = 4;
@@ -31,8 +31,8 @@ const verifiedFirst = (ranking) => ranking.add('verified', (verified) => verifie
 /** The clubs that match by themselves or by an opening, those with such an opening first. */
 function clubsAmong({ table, scope }, matches, openingRows) {
   const column = table.columns.clubId;
-  const matchCounts = column.tally(matches.toArray());
-  const openingCounts = column.tally(openingRows);
+  const matchCounts = column.countCodes(matches.toArray());
+  const openingCounts = column.countCodes(openingRows);
   const everyClub = scope.and(ofKind(table, 'club')).toArray();
   const rows = everyClub.filter((row) => matchCounts[column.codes[row]] > 0);
   return {
@@ -62,11 +62,11 @@ function weave(waiting, { limit, after = { run: 0 }, seal }) {
 function searchBoard(view, query, { sort, profile, paging }) {
   const { table } = view;
   const everyOpening = ofKind(table, 'opening');
-  const counting =
+  const counter =
     query.kind === 'club'
-      ? countingGroups(ofClubs(table), table.columns.clubId)
-      : countingRows(everyOpening);
-  const { matches, meta } = search(view, query, counting);
+      ? createGroupCounter(ofClubs(table), table.columns.clubId)
+      : createRowCounter(everyOpening);
+  const { matches, meta } = search(view, query, counter);
   const openingRows = matches.and(everyOpening).toArray();
   const openings = verifiedFirst(ORDERS[sort](new Ranking(table, openingRows), profile));
   const clubs = clubsAmong(view, matches, openingRows);

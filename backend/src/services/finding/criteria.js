@@ -1,11 +1,9 @@
 import { LISTS } from '@levelpitch/domain/finding/filters.js';
-import { isStartOf } from '@levelpitch/domain/words/match.js';
 import { readQuery } from '@levelpitch/domain/words/query.js';
 
 /** `readQuery` on a search's `q`, with `filters`: those that it chose and those understood. */
 export function readSearch({ table, scope, list, language }, { q = '', literal, ...chosen }) {
-  const isName = (words) =>
-    scope.countShared(table.withWords(table.shape.names, words, isStartOf)) > 0;
+  const isName = (phrase) => !table.findPhrase(scope, table.shape.names, { phrase }).isEmpty();
   const reading =
     literal || !q
       ? { understood: {}, text: q.trim(), suggestions: [] }

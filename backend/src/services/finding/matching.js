@@ -1,31 +1,35 @@
-import { isNearlyStartOf, isStartOf, runsOf } from '@levelpitch/domain/words/match.js';
+import { runsOf } from '@levelpitch/domain/words/match.js';
 import { RowSet } from './engine/rowSet.js';
 
-/** The rows of `scope` that have every word of `text`. Text without a word, such as "%", finds none. */
-export function withText(table, scope, { text, forgiving }, texts = table.shape.texts) {
+/** The rows of `scope` with every word of `text`. Text without a word, such as "%", matches none. */
+export function matchText(table, scope, { text, forgiving }, texts = table.shape.texts) {
   if (!text) return scope;
-  const runs = runsOf(text);
-  const matches = forgiving ? isNearlyStartOf : isStartOf;
-  return runs.reduce(
-    (rows, run) => (rows.count() > 0 ? rows.and(table.withWords(texts, run, matches)) : rows),
-    runs.length > 0 ? scope : new RowSet(),
-  );
+  // The longest phrase is usually the rarest, which leaves few rows to check for the others.
+  const phrases = runsOf(text).sort((a, b) => b.join('').length - a.join('').length);
+  let rows = phrases.length > 0 ? scope : new RowSet();
+  for (const phrase of phrases)
+    rows = table.findPhrase(rows, texts, { phrase, allowsTypo: forgiving });
+  return rows;
 }
 
-/** Typos are forgiven only when the text as typed finds nothing, so "Marta" never brings up Maria. */
+/** Tolerates typos only if `text` has no exact match, so that "Marta" does not also match "Maria". */
 export function findText(table, scope, text, texts) {
-  const asTyped = withText(table, scope, { text }, texts);
-  if (!text || asTyped.count() > 0) return { rows: asTyped, forgiving: false };
-  const rows = withText(table, scope, { text, forgiving: true }, texts);
-  return { rows, forgiving: rows.count() > 0 };
+  const exactRows = matchText(table, scope, { text }, texts);
+  if (!text || !exactRows.isEmpty()) return { rows: exactRows, forgiving: false };
+  const rows = matchText(table, scope, { text, forgiving: true }, texts);
+  return { rows, forgiving: !rows.isEmpty() };
 }
 
-/** The rows that each filter finds, as `{ filter, rows }`. */
-export const rowsByFilter = (table, filters, now) =>
+/** The set of rows that each of `filters` matches, as `{ filter, rows }`. */
+export const findRowsByFilter = (table, filters, now) =>
   Object.entries(filters).map(([filter, values]) => ({
     filter,
-    rows: table.facet(filter, now).rowsWith(values),
+    rows: table.getFacet(filter, now).findRows(values),
   }));
 
-export const meetingAll = (scope, conditions) =>
-  conditions.reduce((all, { rows }) => all.and(rows), scope);
+/** The rows of `scope` that are in all `conditions`, which come from `findRowsByFilter`. */
+export const intersectConditions = (scope, conditions, output) =>
+  RowSet.intersect([scope, ...conditions.map(({ rows }) => rows)], output);
+
+export const matchFilters = (table, scope, filters, now) =>
+  intersectConditions(scope, findRowsByFilter(table, filters, now));

@@ -2,64 +2,75 @@ import { getApplicableFilters } from '@levelpitch/domain/finding/filters.js';
 import { nearestSearches } from '@levelpitch/domain/finding/nearest.js';
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { readSearch, writeSearch } from './criteria.js';
-import { findText, meetingAll, rowsByFilter } from './matching.js';
+import { RowSet } from './engine/rowSet.js';
+import { findRowsByFilter, findText, intersectConditions } from './matching.js';
 
-const EMPTY_LADDER = Object.fromEntries(LEVELS.map((level) => [level, 0]));
+const ZERO_LEVEL_COUNTS = Object.fromEntries(LEVELS.map((level) => [level, 0]));
 
-/** Counts the rows that are `among` a set. */
-export const countingRows = (among) => ({
-  among,
-  total: (set) => set.count(),
-  options: (facet, set, rows) => facet.count(set, rows),
+/** A counter of the rows that are in `countedRows`. */
+export const createRowCounter = (countedRows) => ({
+  countedRows,
+  countTotal: (set, rows) => rows?.length ?? set.count(),
+  countOptions: (facet, set, rows) => facet.countRows(set, rows),
 });
 
-/** Counts the distinct values that a column holds in the rows that are `among` a set. */
-export const countingGroups = (among, column) => ({
-  among,
-  total: (set) => column.tally(set.toArray()).filter(Boolean).length,
-  options: (facet, _set, rows) => facet.countGroups(rows, column),
+/** A counter of the distinct values of `column` in the rows that are in `countedRows`. */
+export const createGroupCounter = (countedRows, column) => ({
+  countedRows,
+  countTotal: (set, rows = set.toArray()) => column.countCodes(rows).filter(Boolean).length,
+  countOptions: (facet, set, rows = set.toArray()) => facet.countGroups(rows, column),
 });
 
 /**
- * Runs a search on a view `{ table, scope, list, language, now }`; nothing outside `scope` has any
- * effect. Gives the set of `matches`, the `rows` of those that are counted, and the list's `meta`.
+ * Runs `query` on a view `{ table, scope, list, language, now }`; rows outside `scope` have no
+ * effect. Returns the set of `matches`, the array of counted `rows`, and the response's `meta`.
  */
-export function search(view, query, counting = countingRows(view.scope)) {
+export function search(view, query, counter = createRowCounter(view.scope)) {
   const { table, scope, list, now } = view;
-  const { filters, ...reading } = readSearch(view, query);
-  const withText = findText(table, scope, reading.text).rows;
-  const conditions = rowsByFilter(table, filters, now);
-  const matches = meetingAll(withText, conditions);
-  const counted = (set) => (counting.among === scope ? set : set.and(counting.among));
-  const results = counted(matches);
-  const rows = results.toArray();
+  const { filters, ...parsedQuery } = readSearch(view, query);
+  const textMatches = findText(table, scope, parsedQuery.text).rows;
+  const conditions = findRowsByFilter(table, filters, now);
+  const matches = intersectConditions(textMatches, conditions);
+  const keepCountedRows = (set) =>
+    counter.countedRows === scope ? set : set.and(counter.countedRows);
+  const countedMatches = keepCountedRows(matches);
+  const rows = countedMatches.toArray();
+  const temporarySet = new RowSet();
 
   function countOptions(filter) {
-    const facet = table.facet(filter, now);
-    if (!filters[filter]) return counting.options(facet, results, rows);
-    const others = conditions.filter((condition) => condition.filter !== filter);
-    const set = counted(meetingAll(withText, others));
-    return counting.options(facet, set, set.toArray());
+    const facet = table.getFacet(filter, now);
+    if (!filters[filter]) return counter.countOptions(facet, countedMatches, rows);
+    const otherConditions = conditions.filter((condition) => condition.filter !== filter);
+    const set = intersectConditions(textMatches, otherConditions, temporarySet);
+    return counter.countOptions(facet, keepCountedRows(set));
   }
 
-  const totalOf = (other) =>
-    counting.total(
-      counted(meetingAll(other.text ? withText : scope, rowsByFilter(table, other.filters, now))),
+  function countAlternative(alternative) {
+    const set = intersectConditions(
+      alternative.text ? textMatches : scope,
+      findRowsByFilter(table, alternative.filters, now),
+      temporarySet,
     );
+    return counter.countTotal(keepCountedRows(set));
+  }
 
   const facets = Object.fromEntries(
     getApplicableFilters(list, filters.category).map((filter) => [filter, countOptions(filter)]),
   );
-  const total = counting.total(results);
-  const nearest = total > 0 ? [] : nearestSearches({ text: reading.text, filters }, totalOf);
+  const total = counter.countTotal(countedMatches, rows);
+  const nearest =
+    total > 0 ? [] : nearestSearches({ text: parsedQuery.text, filters }, countAlternative);
   return {
     matches,
     rows,
     meta: {
-      ...reading,
+      ...parsedQuery,
       total,
-      facets: { ...facets, level: { ...EMPTY_LADDER, ...facets.level } },
-      nearest: nearest.map((offer) => ({ ...offer, search: writeSearch(view, offer.search) })),
+      facets: { ...facets, level: { ...ZERO_LEVEL_COUNTS, ...facets.level } },
+      nearest: nearest.map((alternative) => ({
+        ...alternative,
+        search: writeSearch(view, alternative.search),
+      })),
     },
   };
 }

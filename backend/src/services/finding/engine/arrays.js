@@ -1,9 +1,9 @@
-const GROWTH = 1.5;
+const GROWTH_FACTOR = 1.25;
 
-/** The typed array if it has a place at `index`, or else a longer copy that has. */
-export function reaching(array, index) {
+/** Returns the typed `array` if `index` is within its bounds, and a longer copy otherwise. */
+export function ensureCapacity(array, index) {
   if (index < array.length) return array;
-  const longer = new array.constructor(Math.max(index + 1, Math.ceil(array.length * GROWTH)));
-  longer.set(array);
-  return longer;
+  const copy = new array.constructor(Math.max(index + 1, Math.ceil(array.length * GROWTH_FACTOR)));
+  copy.set(array);
+  return copy;
 }

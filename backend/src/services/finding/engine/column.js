@@ -1,37 +1,50 @@
-import { reaching } from './arrays.js';
+import { ensureCapacity } from './arrays.js';
 
-const WIDER_AT = new Map([
+const ARRAY_TYPE_BY_FIRST_CODE = new Map([
   [2 ** 8, Uint16Array],
   [2 ** 16, Int32Array],
 ]);
 
-/** One field of every row. Each distinct value is kept once, and a row holds its code. */
+/** One field of every row, dictionary-encoded: a row stores the code of its value. */
 export class Column {
-  /** By code. Code 0 is null, which is what a row holds until it is set. */
+  /** Indexed by code. Code 0 is null, the value of a row that was never set. */
   values = [null];
-  /** By row. */
+  /** Indexed by row. */
   codes = new Uint8Array();
-  #codeOf = new Map([['null', 0]]);
+  #codesByJson = new Map([['null', 0]]);
+  #changeListeners = [];
 
-  set(row, json) {
-    const code = this.#codeOf.get(json) ?? this.#learn(JSON.parse(json));
-    this.codes = reaching(this.codes, row);
-    this.codes[row] = code;
+  /** `listener(row, previousCode, code)` is called whenever a row is set. */
+  addChangeListener(listener) {
+    this.#changeListeners.push(listener);
   }
 
-  #learn(value) {
+  removeChangeListeners() {
+    this.#changeListeners = [];
+  }
+
+  set(row, json) {
+    const code = this.#codesByJson.get(json) ?? this.#addValue(JSON.parse(json));
+    if (row >= this.codes.length) this.codes = ensureCapacity(this.codes, row);
+    const previousCode = this.codes[row];
+    this.codes[row] = code;
+    for (const listener of this.#changeListeners) listener(row, previousCode, code);
+  }
+
+  #addValue(value) {
     const code = this.values.push(value) - 1;
-    // A fresh string: a slice would keep its whole entry in memory.
-    this.#codeOf.set(JSON.stringify(value), code);
-    if (WIDER_AT.has(code)) this.codes = new (WIDER_AT.get(code))(this.codes);
+    // A new string, because a substring would keep its whole entry in memory.
+    this.#codesByJson.set(JSON.stringify(value), code);
+    const WiderArray = ARRAY_TYPE_BY_FIRST_CODE.get(code);
+    if (WiderArray) this.codes = new WiderArray(this.codes);
     return code;
   }
 
-  /** How many of `rows` hold each code. */
-  tally(rows) {
+  /** The number of `rows` with each code. */
+  countCodes(rows) {
     const { codes } = this;
     const counts = new Int32Array(this.values.length);
-    for (let at = 0; at < rows.length; at++) counts[codes[rows[at]]]++;
+    for (let index = 0; index < rows.length; index++) counts[codes[rows[index]]]++;
     return counts;
   }
 }

@@ -1,104 +1,148 @@
-import { reaching } from './arrays.js';
+import { ensureCapacity } from './arrays.js';
 import { RowSet } from './rowSet.js';
 
-// Comparing two sets costs about as much as visiting one row in this many.
-const ROWS_PER_VISIT = 24;
+// Intersecting two bitmaps costs about as much as scanning one in this many of the table's rows.
+const SCAN_COST_RATIO = 32;
 
-/** A column as a filter sees it: each value is found by the options that `optionsOf` gives. */
+// Reused by every count, because allocating them per search costs more than the counting.
+let rowBuffer = new Int32Array();
+let codeCountBuffer = new Int32Array();
+let distinctCodeBuffer = new Int32Array();
+
+/** The index of one filter over one column. `getOptions(value)` lists the options that match a value. */
 export class Facet {
   #column;
-  #optionsOf;
-  #numberOf = new Map();
-  #sorted = [];
-  // The options of a code, by number, lie in #numbers from #starts[code] up to #starts[code + 1].
-  #numbers = new Uint16Array();
-  #starts = [0];
-  // By option number. A set is made when first asked for, and kept right from then on.
-  #sets = [];
+  #getOptions;
+  #optionIds = new Map();
+  #sortedOptions = [];
+  // The option ids of a code are in #optionIdList, from #offsets[code] up to #offsets[code + 1].
+  #optionIdList = new Uint16Array();
+  #offsets = [0];
+  // Keyed by option id. A bitmap is built on first use, and updated from then on.
+  #bitmaps = new Map();
 
-  constructor(column, optionsOf) {
+  constructor(column, getOptions) {
     this.#column = column;
-    this.#optionsOf = optionsOf;
+    this.#getOptions = getOptions;
+    column.addChangeListener((row, previousCode, code) => {
+      this.#indexNewValues();
+      this.#forEachOptionId(previousCode, (id) => this.#bitmaps.get(id)?.delete(row));
+      this.#forEachOptionId(code, (id) => this.#bitmaps.get(id)?.add(row));
+    });
   }
 
-  #learnNewValues() {
+  #indexNewValues() {
     const { values } = this.#column;
-    for (let code = this.#starts.length - 1; code < values.length; code++) {
-      let end = this.#starts[code];
-      for (const option of this.#optionsOf(values[code])) {
-        if (!this.#numberOf.has(option)) this.#numberOf.set(option, this.#numberOf.size);
-        this.#numbers = reaching(this.#numbers, end);
-        this.#numbers[end++] = this.#numberOf.get(option);
+    for (let code = this.#offsets.length - 1; code < values.length; code++) {
+      let offset = this.#offsets[code];
+      for (const option of this.#getOptions(values[code])) {
+        if (!this.#optionIds.has(option)) this.#optionIds.set(option, this.#optionIds.size);
+        this.#optionIdList = ensureCapacity(this.#optionIdList, offset);
+        this.#optionIdList[offset++] = this.#optionIds.get(option);
       }
-      this.#starts.push(end);
+      this.#offsets.push(offset);
     }
   }
 
-  #eachOption(code, visit) {
-    for (let at = this.#starts[code]; at < this.#starts[code + 1]; at++) visit(this.#numbers[at]);
+  #forEachOptionId(code, callback) {
+    for (let offset = this.#offsets[code]; offset < this.#offsets[code + 1]; offset++) {
+      callback(this.#optionIdList[offset]);
+    }
   }
 
-  #setOf(number) {
-    if (this.#sets[number]) return this.#sets[number];
+  #buildBitmap(optionId) {
     const { codes, values } = this.#column;
-    const isFound = new Uint8Array(values.length);
+    const [offsets, optionIdList] = [this.#offsets, this.#optionIdList];
+    const isMatchByCode = new Uint8Array(values.length);
     for (let code = 0; code < values.length; code++) {
-      this.#eachOption(code, (option) => (isFound[code] |= option === number));
+      for (let offset = offsets[code]; offset < offsets[code + 1]; offset++) {
+        if (optionIdList[offset] === optionId) isMatchByCode[code] = 1;
+      }
     }
-    const set = RowSet.withRoomFor(codes.length);
-    for (let row = 0; row < codes.length; row++) if (isFound[codes[row]]) set.add(row);
-    return (this.#sets[number] = set);
+    const bitmap = RowSet.withCapacity(codes.length);
+    for (let row = 0; row < codes.length; row++) if (isMatchByCode[codes[row]]) bitmap.add(row);
+    return bitmap;
   }
 
-  /** Call it once the column holds a new value for `row`. */
-  refresh(row) {
-    if (this.#sets.length === 0) return;
-    this.#learnNewValues();
-    this.#sets.forEach((set) => set.delete(row));
-    this.#eachOption(this.#column.codes[row], (number) => this.#sets[number]?.add(row));
+  #getBitmap(optionId) {
+    if (!this.#bitmaps.has(optionId)) this.#bitmaps.set(optionId, this.#buildBitmap(optionId));
+    return this.#bitmaps.get(optionId);
   }
 
-  /** The rows that any of `options` finds. */
-  rowsWith(options) {
-    this.#learnNewValues();
-    const numbers = options.flatMap((option) => this.#numberOf.get(option) ?? []);
-    return RowSet.union(numbers.map((number) => this.#setOf(number)));
+  /** The rows that match any of `options`. */
+  findRows(options) {
+    this.#indexNewValues();
+    const optionIds = options.flatMap((option) => this.#optionIds.get(option) ?? []);
+    return RowSet.union(optionIds.map((id) => this.#getBitmap(id)));
   }
 
-  /** In alphabetical order: the order in which options were met would tell of hidden rows. */
-  #named(countOf) {
-    if (this.#sorted.length < this.#numberOf.size) this.#sorted = [...this.#numberOf.keys()].sort();
+  /** Keys are sorted, because insertion order would leak information about hidden rows. */
+  #collectCounts(getCount) {
+    if (this.#sortedOptions.length < this.#optionIds.size) {
+      this.#sortedOptions = [...this.#optionIds.keys()].sort();
+    }
     const counts = {};
-    for (const option of this.#sorted) {
-      const count = countOf(this.#numberOf.get(option));
+    for (const option of this.#sortedOptions) {
+      const count = getCount(this.#optionIds.get(option));
       if (count > 0) counts[option] = count;
     }
     return counts;
   }
 
-  /** How many rows each option finds in `set`, whose array is `rows`, by the cheaper of two ways. */
-  count(set, rows) {
-    this.#learnNewValues();
-    if (this.#numberOf.size * this.#column.codes.length < rows.length * ROWS_PER_VISIT) {
-      return this.#named((number) => set.countShared(this.#setOf(number)));
+  /** Counts `rows` by code, then adds each code's count to its options. Indexed by option id. */
+  #countByScan(rows) {
+    const { codes, values } = this.#column;
+    codeCountBuffer = ensureCapacity(codeCountBuffer, values.length);
+    distinctCodeBuffer = ensureCapacity(distinctCodeBuffer, values.length);
+    const [codeCounts, distinctCodes] = [codeCountBuffer, distinctCodeBuffer];
+    let distinctCount = 0;
+    for (let index = 0; index < rows.length; index++) {
+      const code = codes[rows[index]];
+      if (codeCounts[code]++ === 0) distinctCodes[distinctCount++] = code;
     }
-    const tally = this.#column.tally(rows);
-    const counts = new Int32Array(this.#numberOf.size);
-    const [starts, numbers] = [this.#starts, this.#numbers];
-    for (let code = 0; code < tally.length; code++) {
-      if (tally[code] === 0) continue;
-      for (let at = starts[code]; at < starts[code + 1]; at++) counts[numbers[at]] += tally[code];
+
+    const [offsets, optionIdList] = [this.#offsets, this.#optionIdList];
+    const optionCounts = new Int32Array(this.#optionIds.size);
+    for (let index = 0; index < distinctCount; index++) {
+      const code = distinctCodes[index];
+      for (let offset = offsets[code]; offset < offsets[code + 1]; offset++) {
+        optionCounts[optionIdList[offset]] += codeCounts[code];
+      }
+      codeCounts[code] = 0;
     }
-    return this.#named((number) => counts[number]);
+    return optionCounts;
   }
 
-  /** How many distinct values of the column `groups` each option finds among `rows`. */
-  countGroups(rows, groups) {
-    this.#learnNewValues();
-    const found = Array.from(this.#numberOf, () => RowSet.withRoomFor(groups.values.length));
-    for (const row of rows) {
-      this.#eachOption(this.#column.codes[row], (number) => found[number].add(groups.codes[row]));
+  /** The number of rows in `set` that match each option. `rows` is `set.toArray()`, if available. */
+  countRows(set, rows) {
+    this.#indexNewValues();
+    const rowCount = rows?.length ?? set.count();
+    if (this.#optionIds.size * this.#column.codes.length < rowCount * SCAN_COST_RATIO) {
+      return this.#collectCounts((id) => set.countIntersection(this.#getBitmap(id)));
     }
-    return this.#named((number) => found[number].count());
+    rowBuffer = ensureCapacity(rowBuffer, rowCount);
+    const optionCounts = this.#countByScan(rows ?? set.toArray(rowBuffer));
+    return this.#collectCounts((id) => optionCounts[id]);
+  }
+
+  /** The number of distinct `groupColumn` values among the `rows` that match each option. */
+  countGroups(rows, groupColumn) {
+    this.#indexNewValues();
+    const { codes } = this.#column;
+    const [offsets, optionIdList] = [this.#offsets, this.#optionIdList];
+    const groupCount = groupColumn.values.length;
+    const optionCounts = new Int32Array(this.#optionIds.size);
+    const countedPairs = RowSet.withCapacity(optionCounts.length * groupCount);
+    for (let index = 0; index < rows.length; index++) {
+      const row = rows[index];
+      for (let offset = offsets[codes[row]]; offset < offsets[codes[row] + 1]; offset++) {
+        const optionId = optionIdList[offset];
+        const pair = optionId * groupCount + groupColumn.codes[row];
+        if (countedPairs.has(pair)) continue;
+        countedPairs.add(pair);
+        optionCounts[optionId]++;
+      }
+    }
+    return this.#collectCounts((id) => optionCounts[id]);
   }
 }

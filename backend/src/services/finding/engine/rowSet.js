@@ -1,18 +1,18 @@
-import { reaching } from './arrays.js';
+import { ensureCapacity } from './arrays.js';
 
-const BITS = 32;
+const BITS_PER_BLOCK = 32;
 
-const blockOf = (row) => row >>> 5;
-const bitOf = (row) => 1 << (row & (BITS - 1));
+const getBlockIndex = (row) => row >>> 5;
+const getBitMask = (row) => 1 << (row & (BITS_PER_BLOCK - 1));
 
-/** The usual parallel bit count: JavaScript has no instruction for it. */
-function onesIn(block) {
+/** The standard SWAR population count: JavaScript has no built-in for it. */
+export function countBits(block) {
   const pairs = (block - ((block >>> 1) & 0x55555555)) | 0;
   const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
   return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
 
-/** A set of row numbers, as one bit each. `and` and `or` give new sets. */
+/** A bitmap of row numbers. `and`, `or` and `without` do not modify the set. */
 export class RowSet {
   #blocks;
 
@@ -20,69 +20,102 @@ export class RowSet {
     this.#blocks = blocks;
   }
 
-  static withRoomFor(rows) {
-    return new RowSet(new Int32Array(Math.ceil(rows / BITS)));
+  static withCapacity(rowCount) {
+    return new RowSet(new Int32Array(Math.ceil(rowCount / BITS_PER_BLOCK)));
   }
 
   static union(sets) {
-    return sets.length > 0 ? sets.reduce((all, set) => all.or(set)) : new RowSet();
+    return sets.length > 0 ? sets.reduce((union, set) => union.or(set)) : new RowSet();
+  }
+
+  /** The rows that are in all `sets`. Passing an `output` set overwrites it and reuses its memory. */
+  static intersect(sets, output = new RowSet()) {
+    const [first, ...others] = sets.map((set) => set.#blocks);
+    const length = Math.min(first.length, ...others.map((blocks) => blocks.length));
+    if (output.#blocks.length !== length) output.#blocks = new Int32Array(length);
+    const result = output.#blocks;
+    result.set(first.length === length ? first : first.subarray(0, length));
+    for (const blocks of others) {
+      for (let index = 0; index < length; index++) result[index] &= blocks[index];
+    }
+    return output;
   }
 
   add(row) {
-    this.#blocks = reaching(this.#blocks, blockOf(row));
-    this.#blocks[blockOf(row)] |= bitOf(row);
+    const index = getBlockIndex(row);
+    if (index >= this.#blocks.length) this.#blocks = ensureCapacity(this.#blocks, index);
+    this.#blocks[index] |= getBitMask(row);
   }
 
   delete(row) {
-    if (blockOf(row) < this.#blocks.length) this.#blocks[blockOf(row)] &= ~bitOf(row);
+    const index = getBlockIndex(row);
+    if (index < this.#blocks.length) this.#blocks[index] &= ~getBitMask(row);
+  }
+
+  has(row) {
+    const index = getBlockIndex(row);
+    return index < this.#blocks.length && (this.#blocks[index] & getBitMask(row)) !== 0;
   }
 
   without(rows) {
     if (rows.length === 0) return this;
-    const rest = new RowSet(this.#blocks.slice());
-    for (const row of rows) rest.delete(row);
-    return rest;
+    const copy = new RowSet(this.#blocks.slice());
+    for (const row of rows) copy.delete(row);
+    return copy;
   }
 
-  #shorterFirst(other) {
-    const [own, theirs] = [this.#blocks, other.#blocks];
-    return own.length <= theirs.length ? [own, theirs] : [theirs, own];
+  #sortByLength(other) {
+    const [a, b] = [this.#blocks, other.#blocks];
+    return a.length <= b.length ? [a, b] : [b, a];
   }
 
   and(other) {
-    const [shorter, longer] = this.#shorterFirst(other);
-    const blocks = shorter.slice();
-    for (let at = 0; at < blocks.length; at++) blocks[at] &= longer[at];
-    return new RowSet(blocks);
+    return RowSet.intersect([this, other]);
   }
 
   or(other) {
-    const [shorter, longer] = this.#shorterFirst(other);
+    const [shorter, longer] = this.#sortByLength(other);
     const blocks = longer.slice();
-    for (let at = 0; at < shorter.length; at++) blocks[at] |= shorter[at];
+    for (let index = 0; index < shorter.length; index++) blocks[index] |= shorter[index];
     return new RowSet(blocks);
   }
 
-  countShared(other) {
-    const [shorter, longer] = this.#shorterFirst(other);
-    let count = 0;
-    for (let at = 0; at < shorter.length; at++) count += onesIn(shorter[at] & longer[at]);
-    return count;
+  countIntersection(other) {
+    const [shorter, longer] = this.#sortByLength(other);
+    let rowCount = 0;
+    for (let index = 0; index < shorter.length; index++) {
+      rowCount += countBits(shorter[index] & longer[index]);
+    }
+    return rowCount;
   }
 
   count() {
-    return this.countShared(this);
+    return this.countIntersection(this);
   }
 
-  /** The row numbers, lowest first. */
-  toArray() {
+  /** Equals `count() > limit`, but stops as soon as the answer is known. */
+  hasMoreRowsThan(limit) {
     const blocks = this.#blocks;
-    const rows = new Int32Array(this.count());
-    for (let at = 0, filled = 0; filled < rows.length; at++) {
-      for (let left = blocks[at]; left !== 0; left &= left - 1) {
-        rows[filled++] = (at + 1) * BITS - 1 - Math.clz32(left & -left);
+    let rowCount = 0;
+    for (let index = 0; index < blocks.length && rowCount <= limit; index++) {
+      if (blocks[index] !== 0) rowCount += countBits(blocks[index]);
+    }
+    return rowCount > limit;
+  }
+
+  isEmpty() {
+    return !this.hasMoreRowsThan(0);
+  }
+
+  /** Writes the row numbers to `buffer` in ascending order, and returns the filled part of it. */
+  toArray(buffer = new Int32Array(this.count())) {
+    const blocks = this.#blocks;
+    let rowCount = 0;
+    for (let index = 0; index < blocks.length; index++) {
+      for (let bits = blocks[index]; bits !== 0; bits &= bits - 1) {
+        buffer[rowCount++] = (index + 1) * BITS_PER_BLOCK - 1 - Math.clz32(bits & -bits);
       }
     }
-    return rows;
+    return rowCount === buffer.length ? buffer : buffer.subarray(0, rowCount);
   }
 }

@@ -1,10 +1,12 @@
-import { reaching } from './arrays.js';
+import { ensureCapacity } from './arrays.js';
 import { Column } from './column.js';
 import { cellsOf } from './entry.js';
 import { Facet } from './facet.js';
 import { RowSet } from './rowSet.js';
 import { WordIndex } from './wordIndex.js';
 
+// Within both limits, reading the rows' own words is cheaper than reading the inverted index.
+const MAX_SCAN = { rowCount: 500, tableFraction: 0.1 };
 const ID_BYTES = 16;
 const ID_GROUPS = /(.{8})(.{4})(.{4})(.{4})/;
 
@@ -29,21 +31,20 @@ export class Table {
     this.#cells = [...Object.values(this.columns), ...Object.values(this.#texts)];
   }
 
-  /** Takes in a row of `listings`, unless it already has that version or a later one. */
-  put({ slot: row, version, id, entry }) {
-    this.#versions = reaching(this.#versions, row);
+  /** Applies a row of `listings`, unless the table already has that version or a later one. */
+  upsertListing({ slot: row, version, id, entry }) {
+    this.#versions = ensureCapacity(this.#versions, row);
     if (version <= this.#versions[row]) return;
     this.#versions[row] = version;
     if (entry === null) return this.listed.delete(row);
 
     const cells = cellsOf(entry);
     this.listed.add(row);
-    this.times = reaching(this.times, row);
+    this.times = ensureCapacity(this.times, row);
     this.times[row] = Number(cells[0]);
-    this.#ids = reaching(this.#ids, (row + 1) * ID_BYTES);
+    this.#ids = ensureCapacity(this.#ids, (row + 1) * ID_BYTES);
     this.#ids.set(Buffer.from(id.replaceAll('-', ''), 'hex'), row * ID_BYTES);
-    this.#cells.forEach((holder, at) => holder.set(row, cells[at + 1]));
-    for (const facet of this.#facets.values()) facet.refresh(row);
+    this.#cells.forEach((store, index) => store.set(row, cells[index + 1]));
   }
 
   idAt(row) {
@@ -61,9 +62,14 @@ export class Table {
     return this.#facets.get(key);
   }
 
-  /** A filter's facet. Age bands move with the year, so a facet lasts no longer. */
-  facet(filter, now) {
-    if (this.#year !== now.getUTCFullYear()) this.#facets.clear();
+  #clearFacets() {
+    this.#facets.clear();
+    for (const column of Object.values(this.columns)) column.removeChangeListeners();
+  }
+
+  /** Age bands depend on the year of `now`, so facets are rebuilt when it changes. */
+  getFacet(filter, now) {
+    if (this.#year !== now.getUTCFullYear()) this.#clearFacets();
     this.#year = now.getUTCFullYear();
     const { field, optionsOf } = this.shape.facets[filter];
     return this.#facet(filter, field, (value) => optionsOf(value, now));
@@ -72,13 +78,24 @@ export class Table {
   /** The rows whose value passes `test`. For a field with few distinct values. */
   where(field, test) {
     const column = this.columns[field];
-    return this.#facet(column, field, (value) => [value]).rowsWith(column.values.filter(test));
+    return this.#facet(column, field, (value) => [value]).findRows(column.values.filter(test));
   }
 
-  /** The rows with a run of words in any of `texts`. */
-  withWords(texts, run, matches) {
-    const found = RowSet.withRoomFor(this.times.length);
-    for (const text of texts) this.#texts[text].find(run, matches, found);
-    return found;
+  /** The rows of `scope` in which any of `texts` matches `query`, which is `{ phrase, allowsTypo }`. */
+  findPhrase(scope, texts, query) {
+    const indexes = texts.map((text) => this.#texts[text]);
+    const matches = RowSet.withCapacity(this.times.length);
+    const scanLimit = Math.min(
+      MAX_SCAN.rowCount,
+      Math.floor(this.times.length * MAX_SCAN.tableFraction),
+    );
+    if (scope.hasMoreRowsThan(scanLimit)) {
+      for (const index of indexes) index.collectRows(query, matches);
+      return RowSet.intersect([matches, scope], matches);
+    }
+    for (const row of scope.toArray(new Int32Array(scanLimit))) {
+      if (indexes.some((index) => index.hasPhrase(row, query))) matches.add(row);
+    }
+    return matches;
   }
 }

@@ -1,92 +1,95 @@
-import { reaching } from './arrays.js';
+import { isNearlyStartOf, isStartOf } from '@levelpitch/domain/words/match.js';
+import { ensureCapacity } from './arrays.js';
+import { WordDictionary } from './wordDictionary.js';
 
-const GONE = -1;
+const DELETED_ROW = -1;
 
-/** A word and the same with one typo always share two of their first three letters, in order. */
-const pairsOf = ([a = '', b = '', c]) => (c ? [a + b, a + c, b + c] : [a + b]);
-
-/** One text of every row, as folded words. */
+/**
+ * An inverted index over one text of every row. A `phrase` is a list of folded words that must be
+ * consecutive: the last matches as a prefix, with one typo if `allowsTypo`, and the others exactly.
+ */
 export class WordIndex {
-  #words = [];
-  #codeOf = new Map();
-  #codesByLetters = new Map();
-  // Every use of a word has a place, from 1. A row's places are consecutive, and those of one word
-  // are chained from its latest back, so millions of uses need no object each.
-  #places = 0;
-  #codeAt = new Int32Array();
-  #rowAt = new Int32Array();
-  #earlierAt = new Int32Array();
-  #latestOfCode = new Int32Array();
-  #firstOfRow = new Int32Array();
+  #dictionary = new WordDictionary();
+  // Every occurrence of a word has a position, from 1. A row's positions are consecutive, and a
+  // word's positions form a linked list, so millions of occurrences need no object each.
+  #positionCount = 0;
+  #codeByPosition = new Int32Array();
+  #rowByPosition = new Int32Array();
+  #previousByPosition = new Int32Array();
+  #lastPositionByCode = new Int32Array();
+  #firstPositionByRow = new Int32Array();
 
-  #learn(slice) {
-    // A fresh string: a slice would keep its whole entry in memory.
-    const word = Buffer.from(slice).toString();
-    const code = this.#words.push(word) - 1;
-    this.#codeOf.set(word, code);
-    this.#latestOfCode = reaching(this.#latestOfCode, code);
-    const [initial] = word;
-    for (const letters of new Set([initial, ...pairsOf(word)])) {
-      if (!this.#codesByLetters.has(letters)) this.#codesByLetters.set(letters, []);
-      this.#codesByLetters.get(letters).push(code);
+  #appendWord(row, word) {
+    const code = this.#dictionary.internWord(word);
+    const position = ++this.#positionCount;
+    if (position >= this.#codeByPosition.length) {
+      this.#codeByPosition = ensureCapacity(this.#codeByPosition, position);
+      this.#rowByPosition = ensureCapacity(this.#rowByPosition, position);
+      this.#previousByPosition = ensureCapacity(this.#previousByPosition, position);
     }
-    return code;
+    this.#lastPositionByCode = ensureCapacity(this.#lastPositionByCode, code);
+    this.#codeByPosition[position] = code;
+    this.#rowByPosition[position] = row;
+    this.#previousByPosition[position] = this.#lastPositionByCode[code];
+    this.#lastPositionByCode[code] = position;
   }
 
-  #append(row, word) {
-    const code = this.#codeOf.get(word) ?? this.#learn(word);
-    const place = ++this.#places;
-    this.#codeAt = reaching(this.#codeAt, place);
-    this.#rowAt = reaching(this.#rowAt, place);
-    this.#earlierAt = reaching(this.#earlierAt, place);
-    this.#codeAt[place] = code;
-    this.#rowAt[place] = row;
-    this.#earlierAt[place] = this.#latestOfCode[code];
-    this.#latestOfCode[code] = place;
+  #getWord(position, row) {
+    if (this.#rowByPosition[position] !== row) return null;
+    return this.#dictionary.getWord(this.#codeByPosition[position]);
   }
 
-  #wordAt(place, row) {
-    return place > 0 && this.#rowAt[place] === row ? this.#words[this.#codeAt[place]] : null;
+  #getPositions(row) {
+    const positions = [];
+    const firstPosition = this.#firstPositionByRow[row];
+    if (!firstPosition) return positions;
+    for (let position = firstPosition; this.#rowByPosition[position] === row; position++) {
+      positions.push(position);
+    }
+    return positions;
   }
 
-  /** `text` is folded words with a space between them. Rows are numbered from 1. */
+  /** `text` is folded words separated by spaces. Rows are numbered from 1. */
   set(row, text) {
-    this.#firstOfRow = reaching(this.#firstOfRow, row);
-    const first = this.#firstOfRow[row];
-    if (first > 0) {
-      const held = [];
-      for (let at = first; this.#rowAt[at] === row; at++) held.push(this.#wordAt(at, row));
-      if (held.join(' ') === text) return;
-      this.#rowAt.fill(GONE, first, first + held.length);
+    const oldPositions = this.#getPositions(row);
+    if (oldPositions.length > 0) {
+      const oldText = oldPositions.map((position) => this.#getWord(position, row)).join(' ');
+      if (oldText === text) return;
+      for (const position of oldPositions) this.#rowByPosition[position] = DELETED_ROW;
     }
-    this.#firstOfRow[row] = text ? this.#places + 1 : 0;
-    if (text) for (const word of text.split(' ')) this.#append(row, word);
+    if (!text) return;
+    this.#firstPositionByRow = ensureCapacity(this.#firstPositionByRow, row);
+    this.#firstPositionByRow[row] = this.#positionCount + 1;
+    for (const word of text.split(' ')) this.#appendWord(row, word);
   }
 
-  #codesLike(typed, matches) {
-    const lists = pairsOf(typed).map((letters) => this.#codesByLetters.get(letters) ?? []);
-    return new Set(
-      lists.flatMap((codes) => codes.filter((code) => matches(typed, this.#words[code]))),
-    );
+  #hasPhraseAt(position, row, { phrase, allowsTypo }) {
+    const isPrefixMatch = allowsTypo ? isNearlyStartOf : isStartOf;
+    return phrase.every((term, index) => {
+      const word = this.#getWord(position + index, row);
+      return index < phrase.length - 1 ? word === term : word !== null && isPrefixMatch(term, word);
+    });
   }
 
-  /**
-   * Adds to the set `found` each row where the words of `run` follow one another: the last as
-   * `matches(typed, word)` allows, the others exactly.
-   */
-  find(run, matches, found) {
-    const [head, ...rest] = run;
-    const continues = (place, row) =>
-      rest.every((typed, at) => {
-        const word = this.#wordAt(place + 1 + at, row);
-        return at < rest.length - 1 ? word === typed : word && matches(typed, word);
-      });
+  /** Whether the text of `row` matches `query`, which is `{ phrase, allowsTypo }`. */
+  hasPhrase(row, query) {
+    return this.#getPositions(row).some((position) => this.#hasPhraseAt(position, row, query));
+  }
 
-    const isAlone = rest.length === 0;
-    for (const code of isAlone ? this.#codesLike(head, matches) : [this.#codeOf.get(head)]) {
-      for (let place = this.#latestOfCode[code]; place > 0; place = this.#earlierAt[place]) {
-        const row = this.#rowAt[place];
-        if (row !== GONE && (isAlone || continues(place, row))) found.add(row);
+  /** Adds to the set `output` every row whose text matches `query`. */
+  collectRows(query, output) {
+    const [firstTerm] = query.phrase;
+    const isSingleTerm = query.phrase.length === 1;
+    const codes = isSingleTerm
+      ? this.#dictionary.findCodesByPrefix(firstTerm, query.allowsTypo)
+      : [this.#dictionary.getCode(firstTerm)];
+
+    for (const code of codes) {
+      let position = this.#lastPositionByCode[code];
+      for (; position > 0; position = this.#previousByPosition[position]) {
+        const row = this.#rowByPosition[position];
+        if (row === DELETED_ROW) continue;
+        if (isSingleTerm || this.#hasPhraseAt(position, row, query)) output.add(row);
       }
     }
   }
