@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, size } from '../../constants/theme';
 import { useAuthorPosts } from '../../hooks/posts';
 import { useI18n } from '../../hooks/useI18n';
-import { Card, Column, Hint, Icon, Row, Section, Text, TextButton } from '../ui';
-import { getImageSource } from '../ui/Avatar';
+import { Card, Column, Hint, Icon, Row, Section, Text, TextButton, getImageSource } from '../ui';
 
 const RECENT_POST_COUNT = 3;
 

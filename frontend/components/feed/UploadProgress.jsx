@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { size } from '../../constants/theme';
-import { Column, Row, Text, TextButton } from '../ui';
-import { ProgressBar } from '../ui/ProgressBar';
+import { Column, Row, Text, TextButton, ProgressBar } from '../ui';
 
 /** `progress` is from 0 to 1. At 1 the server is checking the file. */
 export function UploadProgress({ progress, onCancel }) {

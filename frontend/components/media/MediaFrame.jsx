@@ -3,8 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { colors, opacity, radius } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
-import { PITCH_RATIO, PitchMarkings } from '../ui';
-import { getImageSource } from '../ui/Avatar';
+import { PITCH_RATIO, PitchMarkings, getImageSource } from '../ui';
 
 const WIDESCREEN_RATIO = 16 / 9;
 // Taller media is letterboxed, so that one post never fills the whole window.

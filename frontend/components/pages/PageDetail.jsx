@@ -4,6 +4,8 @@ import { usePageOpenings } from '../../hooks/openings';
 import { usePage } from '../../hooks/pages';
 import { useI18n } from '../../hooks/useI18n';
 import { MessageButton } from '../chat/MessageButton';
+import { FollowBar } from '../feed/FollowBar';
+import { RecentPosts } from '../feed/RecentPosts';
 import { BackHeader, Body, Footer, QueryBody } from '../layout';
 import { OpeningCard } from '../openings/OpeningCard';
 import { SafetyMenu } from '../privacy/SafetyMenu';
@@ -33,6 +35,7 @@ function PageView({ page, menu }) {
   return (
     <Body>
       <PageHeader page={page} menu={menu} />
+      <FollowBar party={page} />
       <StatTiles>
         {page.level && (
           <StatTile
@@ -73,6 +76,7 @@ function PageView({ page, menu }) {
           empty={<Hint>{t(total > 0 ? 'pages:noneAtLevel' : 'pages:noneOpen')}</Hint>}
         />
       </Section>
+      <RecentPosts actorId={page.id} />
     </Body>
   );
 }

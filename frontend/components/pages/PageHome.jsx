@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { usePageOpenings } from '../../hooks/openings';
 import { useConfirmations, usePage } from '../../hooks/pages';
 import { ConfirmEmailNotice } from '../account/ConfirmEmail';
+import { FollowBar } from '../feed/FollowBar';
+import { RecentPosts } from '../feed/RecentPosts';
 import { Body, QueryBody } from '../layout';
 import { OwnOpeningCard } from '../openings/OpeningCard';
 import { Button, Hint, InlineList, LinkRow, RowGroup, Section, SegmentedControl } from '../ui';
@@ -51,6 +53,7 @@ export function PageHome({ id }) {
       {(page) => (
         <Body>
           <PageHeader page={page} />
+          <FollowBar party={page} />
           <ConfirmEmailNotice />
           <Button icon="add" label={t('openings:new')} href={`/pages/${id}/new-opening`} />
           <OwnOpenings pageId={id} />
@@ -73,6 +76,7 @@ export function PageHome({ id }) {
               <LinkRow icon="settings-outline" title={t('common:nav.settings')} href="/settings" />
             </RowGroup>
           </Section>
+          <RecentPosts actorId={page.id} />
         </Body>
       )}
     </QueryBody>

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Hint, Panel, Text } from '../ui';
-import { ProgressBar } from '../ui/ProgressBar';
+import { Hint, Panel, Text, ProgressBar } from '../ui';
 
 export function Completion({ percent, missing, children }) {
   const { t } = useTranslation();

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateProfile } from '../../hooks/profiles';
 import { useAction } from '../../hooks/useAction';
 import { ConfirmEmailNotice } from '../account/ConfirmEmail';
+import { FollowBar } from '../feed/FollowBar';
+import { RecentPosts } from '../feed/RecentPosts';
 import { Body } from '../layout';
 import { Button, LinkRow, Notice, RowGroup, TextButton } from '../ui';
 import { Completion } from './Completion';
@@ -38,6 +40,7 @@ export function OwnProfile({ profile }) {
   return (
     <Body>
       <ProfileHeader profile={profile} />
+      <FollowBar party={profile} />
       <ConfirmEmailNotice />
       {readinessInDoubt && <ReadinessPrompt profile={profile} />}
       <Completion percent={completionPct} missing={missing}>
@@ -61,6 +64,7 @@ export function OwnProfile({ profile }) {
         <LinkRow icon="settings-outline" title={t('common:nav.settings')} href="/settings" />
       </RowGroup>
       <ProfileSections profile={profile} />
+      <RecentPosts actorId={profile.id} />
     </Body>
   );
 }

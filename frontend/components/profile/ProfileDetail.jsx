@@ -1,6 +1,8 @@
 import { useProfile } from '../../hooks/profiles';
 import { useActor } from '../../store/session';
 import { MessageButton } from '../chat/MessageButton';
+import { FollowBar } from '../feed/FollowBar';
+import { RecentPosts } from '../feed/RecentPosts';
 import { BackHeader, Body, Footer, QueryBody } from '../layout';
 import { SafetyMenu } from '../privacy/SafetyMenu';
 import { UnlockButton } from '../privacy/Unlock';
@@ -15,8 +17,10 @@ function OtherProfile({ profile, menu }) {
     <>
       <Body>
         <ProfileHeader profile={profile} menu={menu} />
+        <FollowBar party={profile} />
         <ProfileSections profile={profile} />
         <WithheldFields profile={profile} />
+        <RecentPosts actorId={profile.id} />
       </Body>
       <Footer>
         <Row wrap>

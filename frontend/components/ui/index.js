@@ -1,4 +1,4 @@
-export { Avatar } from './Avatar';
+export { Avatar, getImageSource } from './Avatar';
 export { CountBadge, PartyName, Status } from './Badge';
 export { Column, Divider, Row } from './Box';
 export { Button, IconButton, TextButton } from './Button';
@@ -15,6 +15,7 @@ export { InlineList, PagedList } from './PagedList';
 export { PartyHeader, PartyLine } from './PartyLine';
 export { SelectSheet } from './SelectSheet';
 export { PITCH_RATIO, PitchMarkings } from './PitchMarkings';
+export { ProgressBar } from './ProgressBar';
 export { FormattedText } from './FormattedText';
 export { InfoRow, LinkRow, OptionRow, RowBody, RowGroup, SwitchRow } from './Rows';
 export { ScrollArea, useScrollToView } from './ScrollArea';
