@@ -16,6 +16,8 @@ servers:
   - url: /api
 security:
   - session: []
+x-socket-events:
+  $ref: api/socket-events.yaml#/events
 components:
   securitySchemes:
     session: { type: http, scheme: bearer }

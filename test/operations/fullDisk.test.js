@@ -25,15 +25,18 @@ const getStoredMedia = async ({ config, db }) => ({
 test.each([
   ['received', () => readVideo('portrait.mov')],
   ['re-encoded', createExpandingPhoto],
-])('an upload that fills the disk while it is %s gets 503 and leaves nothing', async (_, create) => {
-  const account = await deployment.account();
-  const mediaBefore = await getStoredMedia(deployment.ctx);
+])(
+  'an upload that fills the disk while it is %s gets 503 and leaves nothing',
+  async (_, create) => {
+    const account = await deployment.account();
+    const mediaBefore = await getStoredMedia(deployment.ctx);
 
-  const response = await account.upload(await create());
+    const response = await account.upload(await create());
 
-  expect(response).toMatchObject({ status: 503, error: { code: 'unavailable' } });
-  expect(await getStoredMedia(deployment.ctx)).toEqual(mediaBefore);
-});
+    expect(response).toMatchObject({ status: 503, error: { code: 'unavailable' } });
+    expect(await getStoredMedia(deployment.ctx)).toEqual(mediaBefore);
+  },
+);
 
 test('other requests, and an upload that fits, succeed after the failed upload', async () => {
   const person = await deployment.person();

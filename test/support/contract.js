@@ -20,6 +20,9 @@ export const OPERATIONS = Object.entries(spec.paths)
     })),
   );
 
+/** The schema of each Socket.IO event that a client can send, by name. */
+export const SOCKET_EVENTS = spec['x-socket-events'];
+
 /** The schema with undocumented fields forbidden. Parts of an `allOf` are closed as a whole. */
 function closed(schema, isPart = false) {
   if (typeof schema !== 'object') return schema;

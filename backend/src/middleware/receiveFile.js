@@ -1,3 +1,6 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { VIDEO } from '@levelpitch/domain/limits.js';
 import { Refusal } from '@levelpitch/domain/refusals.js';
 import multer from 'multer';
@@ -15,14 +18,26 @@ function convertUploadError(error) {
 
 /** Middleware that streams the multipart field `file` into `directory` and sets `req.file`. */
 export function createFileReceiver(directory) {
-  const parseMultipart = multer({
-    dest: directory,
-    limits: { fileSize: VIDEO.maxBytes, files: 1, fields: MAX_OTHER_FIELDS },
-  }).single('file');
+  const parseMultipart = promisify(
+    multer({
+      storage: multer.diskStorage({
+        destination: directory,
+        filename: (req, _file, done) => done(null, req.id),
+      }),
+      limits: { fileSize: VIDEO.maxBytes, files: 1, fields: MAX_OTHER_FIELDS },
+    }).single('file'),
+  );
 
-  return (req, res, next) => {
+  return async (req, res, next) => {
     const contentLength = Number(req.get('Content-Length'));
     if (contentLength > VIDEO.maxBytes + MAX_MULTIPART_OVERHEAD_BYTES) throw createSizeRefusal();
-    parseMultipart(req, res, (error) => next(error && convertUploadError(error)));
+    try {
+      await parseMultipart(req, res);
+    } catch (error) {
+      // multer keeps the partial file when a write fails, as on a full disk.
+      await rm(join(directory, req.id), { force: true });
+      throw convertUploadError(error);
+    }
+    next();
   };
 }

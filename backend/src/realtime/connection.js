@@ -7,7 +7,7 @@ import { sendMessage } from '../services/chat/sending.js';
 import { markMessagesRead } from '../services/chat/unread.js';
 import { getAccountRoom, getSessionRoom } from './events.js';
 
-const SERVICE_BY_EVENT = new Map([
+export const SERVICE_BY_EVENT = new Map([
   ['message:send', sendMessage],
   ['message:read', markMessagesRead],
   ['identity:reveal', revealIdentity],
