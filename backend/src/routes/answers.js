@@ -32,18 +32,20 @@ const PAGING = [
     .toInt(),
 ];
 
-/** Checks what the URL holds. Bodies are checked by the services, with rules that forms share. */
+/** Validates path and query parameters. Services validate bodies, with the schemas of the forms. */
 export async function readRequest(req, queryRules = []) {
-  for (const rule of [PATH_IDS, ...queryRules]) await rule.run(req);
+  // Express parses `req.query` again on every access, so it is read once.
+  const url = { params: req.params, query: req.query };
+  for (const rule of [PATH_IDS, ...queryRules]) await rule.run(url);
 
-  const faults = validationResult(req).array({ onlyFirstError: true });
-  if (faults.some(({ location }) => location === 'params')) throw new Refusal('not_found');
-  if (faults.length > 0) {
-    const fields = Object.fromEntries(faults.map(({ path, msg }) => [path, msg]));
+  const errors = validationResult(url).array({ onlyFirstError: true });
+  if (errors.some(({ location }) => location === 'params')) throw new Refusal('not_found');
+  if (errors.length > 0) {
+    const fields = Object.fromEntries(errors.map(({ path, msg }) => [path, msg]));
     throw new Refusal('invalid_input', { fields });
   }
   const { viewer, params, body, ip, file } = req;
-  return { viewer, params, body, ip, file, query: matchedData(req, { locations: ['query'] }) };
+  return { viewer, params, body, ip, file, query: matchedData(url, { locations: ['query'] }) };
 }
 
 const answering = (status) => (serve, queryRules) => async (req, res) => {

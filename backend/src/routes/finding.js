@@ -11,13 +11,17 @@ const TYPED = optionalQuery('q')
   .isLength({ max: MAX_LENGTH.query })
   .withMessage({ code: 'too_long', limit: MAX_LENGTH.query });
 
-const filterQuery = (filter) => listQuery(filter, acceptedValues(filter));
+/** Skips validation if `filter` is absent, as most are: a chain is slow even without a value. */
+function createFilterRule(filter) {
+  const chain = listQuery(filter, acceptedValues(filter));
+  return { run: (req) => (req.query[filter] === undefined ? null : chain.run(req)) };
+}
 
 export const createSearchRules = ({ filters, sorts }) => [
   TYPED,
   optionalQuery('literal').isBoolean().toBoolean(),
   optionalQuery('sort').isIn(sorts),
-  ...filters.map(filterQuery),
+  ...filters.map(createFilterRule),
 ];
 
 export const findingRoutes = (ctx) =>
@@ -40,6 +44,6 @@ export const findingRoutes = (ctx) =>
       '/pages',
       paged(
         ({ viewer, query }) => findPages(ctx, viewer, query),
-        [TYPED, filterQuery('verified'), listQuery('type', PAGE_TYPES)],
+        [TYPED, createFilterRule('verified'), listQuery('type', PAGE_TYPES)],
       ),
     );
