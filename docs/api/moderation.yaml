@@ -289,27 +289,31 @@ Page:
 IdentityResult:
   properties:
     id: { $ref: 'common.yaml#/Id' }
-    outcome: { enum: [passed, declined, no_claims, low_assurance, no_birth_date, under_age] }
+    outcome:
+      { enum: [passed, declined, no_claims, low_assurance, no_birth_date, under_age, no_name] }
     status: { $ref: '#/Status' }
     account: { $ref: '#/Account' }
     createdAt: { $ref: 'common.yaml#/Time' }
 
+Content:
+  type: [object, 'null']
+  properties:
+    title: { $ref: 'common.yaml#/OptionalText' }
+    photoUrl: { $ref: 'common.yaml#/PhotoUrl' }
+    videoUrl: { $ref: 'common.yaml#/PhotoUrl' }
+    role: { $ref: 'vocabulary.yaml#/Role' }
+    level: { $ref: 'vocabulary.yaml#/OptionalLevel' }
+    texts: { type: array, items: { type: string } }
+
 Report:
+  description: '`content` is as it stands now, or null once deleted. `snapshot` is as it was reported, if that differs.'
   allOf: [{ $ref: '#/ReportInput' }]
   properties:
     id: { $ref: 'common.yaml#/Id' }
     status: { $ref: '#/Status' }
     author: { $ref: 'accounts.yaml#/Party' }
-    content:
-      type: [object, 'null']
-      description: As it stands now; null once it has gone.
-      properties:
-        title: { $ref: 'common.yaml#/OptionalText' }
-        photoUrl: { $ref: 'common.yaml#/PhotoUrl' }
-        videoUrl: { $ref: 'common.yaml#/PhotoUrl' }
-        role: { $ref: 'vocabulary.yaml#/Role' }
-        level: { $ref: 'vocabulary.yaml#/OptionalLevel' }
-        texts: { type: array, items: { type: string } }
+    content: { $ref: '#/Content' }
+    snapshot: { $ref: '#/Content' }
     removed: { type: boolean }
     suspended: { type: boolean }
     restorable: { type: boolean, description: A suspension that it led to still holds. }

@@ -20,6 +20,11 @@ beforeAll(async () => void (moderator = await moderatorIn(world)));
 
 const signIn = ({ email }) => world.guest.post('/auth/login', { email, password: PASSWORD });
 
+function runCommand(...args) {
+  const env = { ...process.env, DATABASE_URL: world.ctx.config.databaseUrl };
+  return promisify(execFile)(process.execPath, [COMMAND, ...args], { env });
+}
+
 test('every route of the desk is for moderators only', async () => {
   const club = await world.club({ verified: true });
   const routes = OPERATIONS.filter(({ path }) => path.startsWith('/admin/'));
@@ -43,18 +48,25 @@ test('in the app a moderator sees what anyone does', async () => {
 });
 
 test('the command makes a moderator at once, with the database as its only setting', async () => {
-  const env = { ...process.env, DATABASE_URL: world.ctx.config.databaseUrl };
-  const run = (...words) => promisify(execFile)(process.execPath, [COMMAND, ...words], { env });
   const account = await world.account();
 
-  await run(` ${account.email.toUpperCase()}`);
+  await runCommand(` ${account.email.toUpperCase()}`);
   expect((await account.get('/admin/audit?limit=1')).data).toMatchObject([
     { action: 'moderator_appointed', accountEmail: account.email, moderatorEmail: null },
   ]);
-  await expect(run('nobody@example.test')).rejects.toMatchObject({
+  await expect(runCommand('nobody@example.test')).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringContaining('No account has the e-mail'),
   });
+});
+
+test('the command with --remove ends the role at once', async () => {
+  const former = await moderatorIn(world);
+  await runCommand('--remove', former.email);
+  expect((await former.get('/admin/overview')).error.code).toBe('moderators_only');
+  expect((await moderator.get('/admin/audit?limit=1')).data).toMatchObject([
+    { action: 'moderator_removed', accountEmail: former.email },
+  ]);
 });
 
 test('identity results flag one person behind two accounts, and a review changes no status', async () => {
@@ -72,8 +84,8 @@ test('identity results flag one person behind two accounts, and a review changes
     sharedIdentities: { count: 2 },
   });
   expect((await moderator.get('/admin/identity-results?status=shared')).data).toMatchObject([
-    { account: { email: second.email, sameIdentityAs: [first.email] } },
     { account: { email: first.email, sameIdentityAs: [second.email] } },
+    { account: { email: second.email, sameIdentityAs: [first.email] } },
   ]);
 
   const [{ id, outcome }] = (await moderator.get('/admin/identity-results')).data;

@@ -22,9 +22,8 @@ function subjectOf({ party, accountEmail }) {
   return accountEmail ? accountLink(accountEmail) : t('audit.deleted');
 }
 
-const deciderOf = ({ moderatorEmail, action }) =>
-  moderatorEmail ??
-  t(action === 'moderator_appointed' ? 'audit.operator' : 'audit.formerModerator');
+const getDeciderName = ({ moderatorEmail, action }) =>
+  moderatorEmail ?? t(action.startsWith('moderator_') ? 'audit.operator' : 'audit.formerModerator');
 
 function entryRow(entry) {
   const [symbol, tone] = MARKS[entry.action.split('_').at(-1)] ?? ['checkmark'];
@@ -35,7 +34,7 @@ function entryRow(entry) {
         <p><b>${t(`audit.actions.${entry.action}`)}</b> · ${subjectOf(entry)}</p>
         ${userText(entry.note)}
         <small class="soft"
-          >${t('audit.by', { moderator: deciderOf(entry), time: formatTime(entry.createdAt) })}</small
+          >${t('audit.by', { moderator: getDeciderName(entry), time: formatTime(entry.createdAt) })}</small
         >
       </div>
     </div>

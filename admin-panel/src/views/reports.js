@@ -18,8 +18,8 @@ function reasonOf({ reason }) {
     : { label: labels.other, words: reason };
 }
 
-const quoted = ({ title, photoUrl, videoUrl, role, level, texts }) => html`
-  <div class="quote long stack close" role="group" tabindex="0" aria-label=${t('reports.content')}>
+const renderQuote = (label, { title, photoUrl, videoUrl, role, level, texts }) => html`
+  <div class="quote long stack close" role="group" tabindex="0" aria-label=${label}>
     ${photoUrl && html`<img src=${photoUrl} alt=${t('reports.photo')} />`}
     ${videoUrl && html`<video src=${videoUrl} controls preload="metadata"></video>`}
     ${title && html`<strong dir="auto">${title}</strong>`}
@@ -27,6 +27,16 @@ const quoted = ({ title, photoUrl, videoUrl, role, level, texts }) => html`
     ${texts.map(userText)}
   </div>
 `;
+
+function renderVersion(label, content) {
+  const deleted = html`<p class="soft">${t('reports.gone')}</p>`;
+  return section(label, content ? renderQuote(label, content) : deleted);
+}
+
+const renderContent = ({ snapshot, content }) =>
+  snapshot
+    ? [renderVersion(t('reports.content'), snapshot), renderVersion(t('reports.current'), content)]
+    : renderVersion(t('reports.content'), content);
 
 function choices({ id, targetType, author, content }) {
   const about = { subject: author.name, path: `/reports/${id}/decision` };
@@ -88,8 +98,7 @@ function reportCard(report) {
         ${age(report.resolvedAt ?? report.createdAt)}
       </header>
       <div class="columns">
-        ${section(t('reports.content'), report.content ? quoted(report.content) : html`<p class="soft">${t('reports.gone')}</p>`)}
-        ${told.length > 0 ? section(t('reports.details'), told) : nothing}
+        ${renderContent(report)} ${told.length > 0 ? section(t('reports.details'), told) : nothing}
       </div>
       <footer class="actions">
         ${report.status === 'open' ? choices(report) : outcome(report)}

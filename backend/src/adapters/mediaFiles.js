@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
+import { link, mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 const OWNER_ONLY = 0o700;
@@ -21,6 +21,8 @@ export async function createMediaFiles(root) {
     root,
     temporaryDirectory,
     move: (temporaryPath, id) => rename(temporaryPath, join(root, id)),
+    // A hard link takes no disk space, and outlives the removal of `existingId`.
+    link: (existingId, newId) => link(join(root, existingId), join(root, newId)),
     remove: (id) => rm(join(root, id), { force: true }),
 
     /** Calls `callback` with an unused path, and then removes any file that is still there. */

@@ -8,7 +8,7 @@ export async function sweep(ctx) {
   await ctx.db.run(sql`DELETE FROM codes WHERE expires_at <= ${now}`);
   await ctx.db.run(sql`DELETE FROM rate_counters WHERE expires_at <= ${now}`);
   await ctx.db.run(
-    sql`DELETE FROM media WHERE actor_id IS NULL AND created_at < ${later(now, -DAY)}`,
+    sql`DELETE FROM media WHERE actor_id IS NULL AND report_id IS NULL AND created_at < ${later(now, -DAY)}`,
   );
   await ctx.mediaFiles.removeStaleTemporaryFiles(later(now, -DAY));
 }

@@ -11,7 +11,7 @@ CREATE TABLE identity_results (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
   outcome text NOT NULL
-    CHECK (outcome IN ('passed', 'declined', 'no_claims', 'low_assurance', 'no_birth_date', 'under_age')),
+    CHECK (outcome IN ('passed', 'declined', 'no_claims', 'low_assurance', 'no_birth_date', 'under_age', 'no_name')),
   -- A keyed digest of the provider's id for the person: enough to notice one who passes twice.
   subject_digest text CHECK ((subject_digest IS NOT NULL) = (outcome = 'passed')),
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'resolved')),
@@ -41,6 +41,8 @@ CREATE TABLE reports (
   author_id uuid NOT NULL REFERENCES actors ON DELETE CASCADE,
   reason text NOT NULL CHECK (char_length(reason) BETWEEN 1 AND 2000),
   details text CHECK (char_length(details) <= 2000),
+  -- The content as it was reported. Null after a dismissal or a removal.
+  snapshot jsonb,
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'resolved')),
   removed boolean NOT NULL DEFAULT false,
   suspended boolean NOT NULL DEFAULT false,
@@ -49,7 +51,11 @@ CREATE TABLE reports (
 );
 CREATE INDEX ON reports (reporter_id);
 CREATE INDEX ON reports (author_id);
-CREATE INDEX ON reports (target_id) WHERE status = 'open';
+CREATE INDEX ON reports (target_id);
+
+-- Set on a file that a report's snapshot retains.
+ALTER TABLE media ADD COLUMN report_id uuid REFERENCES reports ON DELETE CASCADE;
+CREATE INDEX ON media (report_id);
 
 -- Whom a report's decision suspended, so that it can be undone without showing who they are.
 CREATE TABLE report_suspensions (

@@ -36,5 +36,9 @@ export function verdictOn({ declined, verifiedClaims }, acceptedLevels, now) {
   if (birthDates.length === 0) return { outcome: 'no_birth_date' };
   if (!birthDates.every((birthDate) => isAdult(birthDate, now))) return { outcome: 'under_age' };
 
-  return { outcome: 'passed', checkedName: assured.map(nameIn).find(Boolean) };
+  // A pass cannot be retaken, and without a name it could verify no profile.
+  const checkedName = assured.map(nameIn).find(Boolean);
+  if (!checkedName) return { outcome: 'no_name' };
+
+  return { outcome: 'passed', checkedName };
 }

@@ -1,6 +1,6 @@
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
-import { newestFirst } from '../../db/paging.js';
+import { listOldestFirst, newestFirst } from '../../db/paging.js';
 import { sql, update } from '../../db/sql.js';
 import { accountCards, sameIdentityAs } from './accounts.js';
 import { audit } from './audit.js';
@@ -19,7 +19,8 @@ export const IDENTITY_RESULTS = {
 };
 
 export async function listIdentityResults(ctx, { status = 'open', ...paging }) {
-  const { rows, meta } = await newestFirst(ctx, IDENTITY_RESULTS[status], paging);
+  const listPage = status === 'resolved' ? newestFirst : listOldestFirst;
+  const { rows, meta } = await listPage(ctx, IDENTITY_RESULTS[status], paging);
   const accounts = await accountCards(
     ctx,
     rows.map(({ accountId }) => accountId),

@@ -16,10 +16,14 @@ export async function requireImpartial(ctx, viewer, actorId) {
   if (own) throw new Refusal('own_case');
 }
 
-export const appointModerator = (ctx, input) =>
+const setModeratorRole = (ctx, input, moderator) =>
   transaction(ctx, async (ctx) => {
     const account = found(await findAccountByEmail(ctx, accept(emailInput, input).email));
-    if (account.moderator) return;
-    await ctx.db.run(update('accounts', account.id, { moderator: true }));
-    await audit(ctx, null, 'moderator_appointed', { accountId: account.id });
+    if (account.moderator === moderator) return;
+    await ctx.db.run(update('accounts', account.id, { moderator }));
+    const action = moderator ? 'moderator_appointed' : 'moderator_removed';
+    await audit(ctx, null, action, { accountId: account.id });
   });
+
+export const appointModerator = (ctx, input) => setModeratorRole(ctx, input, true);
+export const removeModerator = (ctx, input) => setModeratorRole(ctx, input, false);

@@ -1,6 +1,6 @@
 import { pageSearchInput } from '@levelpitch/domain/inputs/moderation.js';
 import { accept } from '@levelpitch/domain/refusals.js';
-import { newestFirst } from '../../db/paging.js';
+import { listOldestFirst, newestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { pageCard } from '../pages/reading.js';
 import { PAGES_WITH_VERIFICATION, verificationOf } from '../pages/verification.js';
@@ -18,8 +18,7 @@ export const wholePage = (ctx, page) => ({
   website: page.website,
 });
 
-async function list(ctx, pages, paging) {
-  const { rows, meta } = await newestFirst(ctx, pages, paging);
+async function serializePages(ctx, { rows, meta }) {
   const members = await ctx.db.many(sql`
     SELECT * FROM page_members WHERE page_id = ANY(${rows.map(({ id }) => id)})
     ORDER BY role, account_id`);
@@ -43,11 +42,13 @@ async function list(ctx, pages, paging) {
   return { data, meta };
 }
 
-export const listPageRequests = (ctx, paging) => list(ctx, WAITING_PAGES, paging);
+export const listPageRequests = async (ctx, paging) =>
+  serializePages(ctx, await listOldestFirst(ctx, WAITING_PAGES, paging));
 
 /** Every page, listed or not, by a part of its name or by its id. */
-export function searchPages(ctx, query) {
+export async function searchPages(ctx, query) {
   const { q } = accept(pageSearchInput, query);
   const matches = sql`strpos(${plain(sql`name`)}, ${plain(q)}) > 0 OR pages.id::text = ${q}`;
-  return list(ctx, sql`${PAGES_WITH_VERIFICATION} WHERE ${matches}`, query);
+  const pages = sql`${PAGES_WITH_VERIFICATION} WHERE ${matches}`;
+  return serializePages(ctx, await newestFirst(ctx, pages, query));
 }

@@ -4,8 +4,8 @@ import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { notify } from '../notifications/notify.js';
 import { audit } from './audit.js';
+import { deleteSnapshots, findCurrentContent } from './content.js';
 import { requireImpartial } from './moderators.js';
-import { reportedContent } from './reports.js';
 import { letBackIn, shutOut } from './suspension.js';
 import { TARGETS } from './targets.js';
 
@@ -42,10 +42,16 @@ async function removeContent(ctx, viewer, report, note) {
   const { targetType, targetId, authorId } = report;
   const kind = `${targetType}_removed`;
   await audit(ctx, viewer, kind, { actorId: authorId, note });
-  if (!(await reportedContent(ctx, [report])).has(targetId)) return;
+  await deleteSnapshots(ctx, sql`target_id = ${targetId}`);
+  if (!(await findCurrentContent(ctx, [report])).has(targetId)) return;
 
   const details = { ...(await TARGETS[targetType].remove(ctx, targetId)), note };
   await notify(ctx, { kind, actorId: authorId, subjectId: authorId, details });
+}
+
+async function dismissReport(ctx, viewer, { id, authorId }, note) {
+  await audit(ctx, viewer, 'report_dismissed', { actorId: authorId, note });
+  await deleteSnapshots(ctx, sql`id = ${id}`);
 }
 
 /** With neither `remove` nor `suspend`, the report is dismissed. */
@@ -59,7 +65,7 @@ export async function decideReport(ctx, viewer, id, input) {
     const upheld = remove || suspend;
     if (suspend) await suspendAuthor(ctx, viewer, report, note);
     if (remove) await removeContent(ctx, viewer, report, note);
-    if (!upheld) await audit(ctx, viewer, 'report_dismissed', { actorId: report.authorId, note });
+    if (!upheld) await dismissReport(ctx, viewer, report, note);
 
     const settled = await ctx.db.many(sql`
       UPDATE reports

@@ -1,11 +1,12 @@
 import { reportInput } from '@levelpitch/domain/inputs/report.js';
 import { accept } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
-import { newestFirst } from '../../db/paging.js';
+import { listOldestFirst, newestFirst } from '../../db/paging.js';
 import { insert, sql } from '../../db/sql.js';
 import { allowance } from '../accounts/rates.js';
 import { lockAccount } from '../accounts/store.js';
 import { publicParties } from './audit.js';
+import { findCurrentContent, saveSnapshot, serializeContent } from './content.js';
 import { TARGETS } from './targets.js';
 
 export async function fileReport(ctx, viewer, input) {
@@ -24,7 +25,9 @@ export async function fileReport(ctx, viewer, input) {
 
     await allowance(ctx, 'reports', reporterId).spend();
     const row = { ...report, authorId, reporterId, createdAt: ctx.now() };
-    return ctx.db.one(sql`${insert('reports', row)} RETURNING id, status`);
+    const inserted = await ctx.db.one(sql`${insert('reports', row)} RETURNING id, status`);
+    await saveSnapshot(ctx, { ...report, id: inserted.id });
+    return inserted;
   });
 }
 
@@ -33,25 +36,12 @@ export const reportsThatAre = (status) => sql`
     EXISTS (SELECT FROM report_suspensions WHERE report_id = reports.id) AS restorable
   FROM reports WHERE status = ${status}`;
 
-/** What the reports are about as it stands now, by id. Whatever has gone since is left out. */
-export async function reportedContent(ctx, reports) {
-  const content = new Map();
-  for (const type of new Set(reports.map(({ targetType }) => targetType))) {
-    const { rows, show } = TARGETS[type];
-    const ids = reports.map(({ targetId }) => targetId);
-    for (const row of await ctx.db.many(sql`${rows} WHERE id = ANY(${ids})`)) {
-      const { texts, ...shown } = show(ctx, row);
-      content.set(row.id, { ...shown, texts: texts.filter(Boolean) });
-    }
-  }
-  return content;
-}
-
 /** Who reported is kept from the desk: the content is judged, not the reporter. */
 export async function listReports(ctx, { status = 'open', ...paging }) {
-  const { rows, meta } = await newestFirst(ctx, reportsThatAre(status), paging);
+  const listPage = status === 'resolved' ? newestFirst : listOldestFirst;
+  const { rows, meta } = await listPage(ctx, reportsThatAre(status), paging);
   const [content, authors] = await Promise.all([
-    reportedContent(ctx, rows),
+    findCurrentContent(ctx, rows),
     publicParties(
       ctx,
       rows.map(({ authorId }) => authorId),
@@ -65,7 +55,7 @@ export async function listReports(ctx, { status = 'open', ...paging }) {
     details: row.details,
     status: row.status,
     author: authors.get(row.authorId),
-    content: (!row.removed && content.get(row.targetId)) || null,
+    ...serializeContent(ctx, row, content.get(row.targetId)),
     removed: row.removed,
     suspended: row.suspended,
     restorable: row.restorable,
