@@ -88,7 +88,7 @@ test('identity results flag one person behind two accounts, and a review changes
     { account: { email: second.email, sameIdentityAs: [first.email] } },
   ]);
 
-  const [{ id, outcome }] = (await moderator.get('/admin/identity-results')).data;
+  const { id, outcome } = (await moderator.get('/admin/identity-results')).data.at(-1);
   const review = () =>
     moderator.post(`/admin/identity-results/${id}/review`, { kycStatus: 'verified' });
   expect([outcome, (await review()).status, (await review()).status]).toEqual([
