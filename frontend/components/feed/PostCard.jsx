@@ -4,6 +4,7 @@ import { useDeletePost, useToggleReaction } from '../../hooks/posts';
 import { useAction } from '../../hooks/useAction';
 import { useI18n } from '../../hooks/useI18n';
 import { navigateBack, navigateTo } from '../../services/navigation';
+import { getPostLink } from '../../services/postLink';
 import { LinkPreview } from '../media/LinkPreview';
 import { SafetyMenu } from '../privacy/SafetyMenu';
 import { Column, Divider, FormattedText, Icon, Panel, Row, Text, Touchable } from '../ui';
@@ -78,6 +79,7 @@ function PostText({ post, isDetail }) {
 
 /** `isDetail` is for the post's own screen. Playback stops when `isVisible` becomes false. */
 export function PostCard({ post, isDetail = false, isVisible = true }) {
+  const linkUrl = getPostLink(post);
   return (
     <Panel role="article" style={styles.card}>
       <AuthorLine item={post}>
@@ -85,7 +87,7 @@ export function PostCard({ post, isDetail = false, isVisible = true }) {
       </AuthorLine>
       {post.text !== '' && <PostText post={post} isDetail={isDetail} />}
       {post.media && <PostMedia post={post} isVisible={isVisible} />}
-      {post.linkUrl && <LinkPreview key={post.id} url={post.linkUrl} isVisible={isVisible} />}
+      {linkUrl && <LinkPreview key={post.id} url={linkUrl} isVisible={isVisible} />}
       <Column>
         <Divider />
         <PostActions post={post} isDetail={isDetail} />

@@ -1,13 +1,15 @@
 import { check } from '@levelpitch/domain/inputs/check.js';
 import { postDraftInput } from '@levelpitch/domain/inputs/post.js';
 import { useTranslation } from 'react-i18next';
+import { getPostLink } from '../../services/postLink';
 import { TextField, useValue } from '../form';
 import { LinkPreview } from '../media/LinkPreview';
 
 /** The fields that creating and editing a post share. `children` show its file. */
 export function PostFields({ readOnly, children }) {
   const { t } = useTranslation();
-  const linkUrl = check(postDraftInput, useValue()).data?.linkUrl;
+  const { data: validDraft } = check(postDraftInput, useValue());
+  const linkUrl = validDraft && getPostLink(validDraft);
   return (
     <>
       <TextField
