@@ -74,6 +74,8 @@ paths:
     $ref: api/applications.yaml#/paths/~1applications
   /applications/{id}:
     $ref: api/applications.yaml#/paths/~1applications~1%7Bid%7D
+  /applications/{id}/replies:
+    $ref: api/applications.yaml#/paths/~1applications~1%7Bid%7D~1replies
   /auth/code:
     $ref: api/accounts.yaml#/paths/~1auth~1code
   /auth/code/login:
@@ -120,12 +122,22 @@ paths:
     $ref: api/feed.yaml#/paths/~1following~1%7Bid%7D
   /healthz:
     $ref: api/accounts.yaml#/paths/~1healthz
+  /invitations:
+    $ref: api/applications.yaml#/paths/~1invitations
+  /invitations/{id}:
+    $ref: api/applications.yaml#/paths/~1invitations~1%7Bid%7D
   /kyc/callback:
     $ref: api/identity.yaml#/paths/~1kyc~1callback
   /media:
     $ref: api/media.yaml#/paths/~1media
   /media/{id}:
     $ref: api/media.yaml#/paths/~1media~1%7Bid%7D
+  /member-invitations:
+    $ref: api/members.yaml#/paths/~1member-invitations
+  /member-invitations/{id}:
+    $ref: api/members.yaml#/paths/~1member-invitations~1%7Bid%7D
+  /member-invitations/{id}/acceptance:
+    $ref: api/members.yaml#/paths/~1member-invitations~1%7Bid%7D~1acceptance
   /notifications:
     $ref: api/notifications.yaml#/paths/~1notifications
   /notifications/read:
@@ -134,8 +146,12 @@ paths:
     $ref: api/notifications.yaml#/paths/~1notifications~1%7Bid%7D~1read
   /openings/{id}:
     $ref: api/openings.yaml#/paths/~1openings~1%7Bid%7D
+  /openings/{id}/application-preview:
+    $ref: api/applications.yaml#/paths/~1openings~1%7Bid%7D~1application-preview
   /openings/{id}/applications:
     $ref: api/applications.yaml#/paths/~1openings~1%7Bid%7D~1applications
+  /openings/{id}/invitations:
+    $ref: api/applications.yaml#/paths/~1openings~1%7Bid%7D~1invitations
   /pages:
     $ref: api/pages.yaml#/paths/~1pages
   /pages/{id}:
@@ -144,8 +160,20 @@ paths:
     $ref: api/confirmations.yaml#/paths/~1pages~1%7Bid%7D~1confirmations
   /pages/{id}/confirmations/{requestId}:
     $ref: api/confirmations.yaml#/paths/~1pages~1%7Bid%7D~1confirmations~1%7BrequestId%7D
+  /pages/{id}/invitation-options:
+    $ref: api/applications.yaml#/paths/~1pages~1%7Bid%7D~1invitation-options
+  /pages/{id}/member-invitations:
+    $ref: api/members.yaml#/paths/~1pages~1%7Bid%7D~1member-invitations
+  /pages/{id}/member-invitations/{invitationId}:
+    $ref: api/members.yaml#/paths/~1pages~1%7Bid%7D~1member-invitations~1%7BinvitationId%7D
+  /pages/{id}/members:
+    $ref: api/members.yaml#/paths/~1pages~1%7Bid%7D~1members
+  /pages/{id}/members/{memberId}:
+    $ref: api/members.yaml#/paths/~1pages~1%7Bid%7D~1members~1%7BmemberId%7D
   /pages/{id}/openings:
     $ref: api/openings.yaml#/paths/~1pages~1%7Bid%7D~1openings
+  /pages/{id}/shortlists:
+    $ref: api/shortlists.yaml#/paths/~1pages~1%7Bid%7D~1shortlists
   /pages/{id}/verification:
     $ref: api/verification.yaml#/paths/~1pages~1%7Bid%7D~1verification
   /people:
@@ -176,6 +204,12 @@ paths:
     $ref: api/privacy.yaml#/paths/~1profiles~1%7Bid%7D~1preview
   /profiles/{id}/unlocks:
     $ref: api/privacy.yaml#/paths/~1profiles~1%7Bid%7D~1unlocks
+  /public/openings/{id}:
+    $ref: api/sharing.yaml#/paths/~1public~1openings~1%7Bid%7D
+  /public/pages/{id}:
+    $ref: api/sharing.yaml#/paths/~1public~1pages~1%7Bid%7D
+  /public/pages/{id}/openings:
+    $ref: api/sharing.yaml#/paths/~1public~1pages~1%7Bid%7D~1openings
   /reports:
     $ref: api/moderation.yaml#/paths/~1reports
   /saved-openings:
@@ -186,6 +220,14 @@ paths:
     $ref: api/saved-searches.yaml#/paths/~1saved-searches
   /saved-searches/{id}:
     $ref: api/saved-searches.yaml#/paths/~1saved-searches~1%7Bid%7D
+  /shortlists/{id}:
+    $ref: api/shortlists.yaml#/paths/~1shortlists~1%7Bid%7D
+  /shortlists/{id}/comparison:
+    $ref: api/shortlists.yaml#/paths/~1shortlists~1%7Bid%7D~1comparison
+  /shortlists/{id}/entries:
+    $ref: api/shortlists.yaml#/paths/~1shortlists~1%7Bid%7D~1entries
+  /shortlists/{id}/entries/{profileId}:
+    $ref: api/shortlists.yaml#/paths/~1shortlists~1%7Bid%7D~1entries~1%7BprofileId%7D
   /unsubscribe:
     $ref: api/saved-searches.yaml#/paths/~1unsubscribe
   /youth:

@@ -43,6 +43,12 @@ export const NOTIFICATIONS = {
   application_offered: { path: application, mailed: true },
   application_rejected: { path: application, mailed: true },
   opening_closed: { path: application, mailed: true },
+  opening_invited: {
+    path: ({ subjectId }) => `/openings/${subjectId}`,
+    mailed: true,
+    topic: 'applications',
+  },
+  member_invited: { path: () => '/join' },
   opening_expired: { path: ({ subjectId }) => `/openings/${subjectId}` },
 };
 

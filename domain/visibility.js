@@ -18,6 +18,9 @@ export const DEFAULT_FIELD_VISIBILITY = {
 export const GUARDED_FIELDS = Object.keys(DEFAULT_FIELD_VISIBILITY);
 export const IDENTIFYING_FIELDS = ['realName', 'photo', 'bio', 'experience', 'highlights'];
 
+/** The fields that an applicant can share with the opening's page, unless they are `hidden`. */
+export const SHAREABLE_FIELDS = ['bio', 'experience', 'highlights', 'licences'];
+
 /** Whom a person can preview their profile as, least trusted first. */
 export const AUDIENCES = ['anyone', 'verified_page', 'unlocking_page'];
 
@@ -45,10 +48,15 @@ function maySee(profile, audience, field) {
 /**
  * The one way from a stored profile to what an audience may see. It names every value that it
  * lets out, so a new column stays private until it is added here. A withheld value looks exactly
- * like one that was never filled in.
+ * like one that was never filled in. `sharedFields` are shown too, unless they are `hidden`.
  */
-export function visibleProfile(profile, audience, { now, mediaUrl }) {
-  const shown = (field, value, blank = null) => (maySee(profile, audience, field) ? value : blank);
+export function visibleProfile(profile, audience, { now, mediaUrl }, sharedFields = []) {
+  const isShared = (field) =>
+    sharedFields.includes(field) && profile.fieldVisibility[field] !== 'hidden';
+  const shown = (field, value, blank = null) =>
+    maySee(profile, audience, field) || isShared(field) ? value : blank;
+  const isLocked = (field) =>
+    effectiveVisibility(profile, field) === 'unlocked' && !isShared(field);
   const { expectations } = profile;
   const realName = shown('realName', profile.realName);
   const photoId = shown('photo', profile.photoId);
@@ -93,10 +101,7 @@ export function visibleProfile(profile, audience, { now, mediaUrl }) {
       currency: shown('salary', expectations.currency),
     },
     unlocked: audience === 'unlocking_page',
-    lockedFields:
-      audience === 'verified_page'
-        ? GUARDED_FIELDS.filter((field) => effectiveVisibility(profile, field) === 'unlocked')
-        : [],
+    lockedFields: audience === 'verified_page' ? GUARDED_FIELDS.filter(isLocked) : [],
   };
 }
 

@@ -7,6 +7,7 @@ import { securityHeaders } from './middleware/securityHeaders.js';
 import { deskRoutes } from './routes/desk.js';
 import { healthRoutes } from './routes/health.js';
 import { apiRoutes } from './routes/index.js';
+import { createLinkPreviewRouter } from './routes/sharing.js';
 import { webAppRoutes } from './routes/webApp.js';
 
 const PREFLIGHT_SECONDS = 7200;
@@ -25,6 +26,6 @@ export function createApp(ctx) {
     )
     .use(compression())
     .use('/admin', deskRoutes())
-    .use(webAppRoutes(config))
+    .use(createLinkPreviewRouter(ctx), webAppRoutes(config))
     .use(handleNotFound, createErrorHandler(log));
 }

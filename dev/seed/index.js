@@ -2,6 +2,7 @@ import { createStage } from './stage.js';
 import { seedApplications } from './steps/applications.js';
 import { seedConfirmations } from './steps/confirmations.js';
 import { seedFeed } from './steps/feed.js';
+import { seedHiring } from './steps/hiring.js';
 import { seedIdentityResults } from './steps/identityResults.js';
 import { findLogins } from './steps/logins.js';
 import { discardMail } from './steps/mail.js';
@@ -27,6 +28,7 @@ const STEPS = [
   seedApplications,
   closeFilledOpenings,
   seedUnlocks,
+  seedHiring,
   seedSavedOpenings,
   seedIdentityResults,
   seedReports,

@@ -162,6 +162,8 @@ OpeningCard:
     saved: { type: boolean }
     fit: { $ref: 'finding.yaml#/Fit' }
     applicantCount: { type: integer, description: For members only. }
+    funnel:
+      { $ref: 'common.yaml#/Counts', description: 'Applications by status, for members only.' }
     publishedAt: { $ref: 'common.yaml#/OptionalTime' }
     createdAt: { $ref: 'common.yaml#/Time' }
 
@@ -169,6 +171,13 @@ Opening:
   allOf: [{ $ref: '#/OpeningCard' }]
   properties:
     description: { $ref: '#/Description' }
+    shareUrl: { type: [string, 'null'], description: Opens without an account. Null unless open. }
+    answerRate:
+      type: [object, 'null']
+      description: Of the page. Null until it has five applications.
+      properties:
+        percent: { type: integer }
+        usualDays: { type: [integer, 'null'] }
     ownApplications:
       type: array
       items:

@@ -77,5 +77,10 @@ Page:
   allOf: [{ $ref: '#/PageCard' }, { $ref: '#/Details' }]
   description: '`memberRole` and `verificationStatus` are for its members only.'
   properties:
+    shareUrl:
+      {
+        type: [string, 'null'],
+        description: "A verified club's link, which opens without an account.",
+      }
     memberRole: { enum: [admin, member] }
     verificationStatus: { $ref: 'accounts.yaml#/CheckStatus' }

@@ -6,7 +6,7 @@ import { fault, id, line } from './fields.js';
 // Letters of any script, but nothing that a mail header reads as a second address or a name.
 const ADDRESS = /^[^\s@<>()[\]\\,;:"]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u;
 
-const email = line(MAX_LENGTH.email)
+export const email = line(MAX_LENGTH.email)
   .min(1)
   .toLowerCase()
   .refine((text) => text.length <= MAX_LENGTH.email && ADDRESS.test(text), fault('bad_email'));

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MAX_LENGTH } from '../limits.js';
-import { APPLICATION_STATUSES, OPENING_STATUSES } from '../statuses.js';
+import { OPENING_STATUSES } from '../statuses.js';
 import { earliestToday } from '../time.js';
 import {
   CONTRACT_TYPES,
@@ -14,18 +14,7 @@ import { LICENCES, LICENCES_BY_CATEGORY } from '../vocabulary/licences.js';
 import { GAMES } from '../vocabulary/people.js';
 import { POSITIONS, POSITIONS_BY_CATEGORY } from '../vocabulary/positions.js';
 import { CATEGORIES, ROLES, ROLES_BY_CATEGORY } from '../vocabulary/roles.js';
-import {
-  amount,
-  date,
-  fault,
-  id,
-  line,
-  name,
-  note,
-  ofCategory,
-  optional,
-  paragraphs,
-} from './fields.js';
+import { amount, date, fault, line, name, ofCategory, optional, paragraphs } from './fields.js';
 
 const UNPAID = { unpaid: true, min: null, max: null, currency: null, period: null };
 
@@ -78,6 +67,3 @@ export const openingInput = (now) =>
       ({ status, closesOn }) => status !== 'open' || !closesOn || closesOn >= earliestToday(now),
       fault('in_past', { path: 'closesOn' }),
     );
-
-export const applicationInput = z.object({ profileId: id, note });
-export const applicationStatusInput = z.object({ status: z.enum(APPLICATION_STATUSES) });

@@ -3,6 +3,7 @@ import { mailPageRequest, mailStanding } from '../services/moderation/mailing.js
 import { checkReadiness, lapseConfirmations } from '../services/alerts/ageing.js';
 import { mailMatches, planDailyMail } from '../services/alerts/dailyMail.js';
 import { planAlerts, sendAlerts } from '../services/alerts/telling.js';
+import { mailMemberInvitation } from '../services/members/invitations.js';
 import { mailNotification } from '../services/notifications/mailing.js';
 import { closeExpiredOpenings } from '../services/openings/closing.js';
 import { unlockAbandonedJobs } from './abandonedJobs.js';
@@ -17,6 +18,7 @@ export const TASKS = {
   mailCode,
   mailContactRequest,
   mailMatches,
+  mailMemberInvitation,
   mailNotification,
   mailPageRequest,
   mailStanding,

@@ -1,22 +1,58 @@
+import { APPLICANT_SORTS } from '@levelpitch/domain/hiring.js';
+import { APPLICATION_STATUSES } from '@levelpitch/domain/statuses.js';
 import { Router } from 'express';
-import { apply } from '../services/applications/applying.js';
-import { listApplicants, listApplications } from '../services/applications/reading.js';
-import { openApplication, setApplicationStatus } from '../services/applications/status.js';
-import { created, ok, paged } from './answers.js';
+import { listOpeningApplicants, listPageApplicants } from '../services/applications/applicants.js';
+import { previewApplication, submitApplication } from '../services/applications/applying.js';
+import {
+  dismissInvitation,
+  inviteToApply,
+  listInvitationOptions,
+  listReceivedInvitations,
+} from '../services/applications/invitations.js';
+import { listSentApplications } from '../services/applications/reading.js';
+import { replyToApplicant } from '../services/applications/replies.js';
+import {
+  openApplication,
+  setApplicantStatuses,
+  setApplicationStatus,
+} from '../services/applications/status.js';
+import { created, listQuery, ok, optionalQuery, paged } from './answers.js';
 
-export const applicationRoutes = (ctx) =>
+const LIST_QUERY = [
+  listQuery('status', APPLICATION_STATUSES),
+  optionalQuery('sort').isIn(APPLICANT_SORTS),
+];
+
+export const createApplicationRouter = (ctx) =>
   Router()
     .post(
       '/openings/:id/applications',
-      created(({ viewer, params, body }) => apply(ctx, viewer, params.id, body)),
+      created(({ viewer, params, body }) => submitApplication(ctx, viewer, params.id, body)),
     )
     .get(
       '/openings/:id/applications',
-      paged(({ viewer, params, query }) => listApplicants(ctx, viewer, params.id, query)),
+      paged(
+        ({ viewer, params, query }) => listOpeningApplicants(ctx, viewer, params.id, query),
+        LIST_QUERY,
+      ),
+    )
+    .patch(
+      '/openings/:id/applications',
+      ok(({ viewer, params, body }) => setApplicantStatuses(ctx, viewer, params.id, body)),
+    )
+    .get(
+      '/openings/:id/application-preview',
+      ok(
+        ({ viewer, params, query }) => previewApplication(ctx, viewer, params.id, query),
+        [optionalQuery('profileId'), optionalQuery('shareDetails').isBoolean().toBoolean()],
+      ),
     )
     .get(
       '/applications',
-      paged(({ viewer, query }) => listApplications(ctx, viewer, query)),
+      paged(({ viewer, query }) => {
+        const list = viewer.actorKind === 'page' ? listPageApplicants : listSentApplications;
+        return list(ctx, viewer, query);
+      }, LIST_QUERY),
     )
     .get(
       '/applications/:id',
@@ -25,4 +61,27 @@ export const applicationRoutes = (ctx) =>
     .patch(
       '/applications/:id',
       ok(({ viewer, params, body }) => setApplicationStatus(ctx, viewer, params.id, body)),
+    )
+    .post(
+      '/applications/:id/replies',
+      created(({ viewer, params, body }) => replyToApplicant(ctx, viewer, params.id, body)),
+    )
+    .post(
+      '/openings/:id/invitations',
+      created(({ viewer, params, body }) => inviteToApply(ctx, viewer, params.id, body)),
+    )
+    .get(
+      '/pages/:id/invitation-options',
+      paged(
+        ({ viewer, params, query }) => listInvitationOptions(ctx, viewer, params.id, query),
+        [optionalQuery('profileId')],
+      ),
+    )
+    .get(
+      '/invitations',
+      paged(({ viewer, query }) => listReceivedInvitations(ctx, viewer, query)),
+    )
+    .delete(
+      '/invitations/:id',
+      ok(({ viewer, params }) => dismissInvitation(ctx, viewer, params.id)),
     );

@@ -3,7 +3,7 @@ import { json, Router } from 'express';
 import { neverCached } from '../middleware/securityHeaders.js';
 import { signedIn } from '../middleware/signedIn.js';
 import { accountRoutes } from './account.js';
-import { applicationRoutes } from './applications.js';
+import { createApplicationRouter } from './applications.js';
 import { authRoutes } from './auth.js';
 import { createChatRoutes } from './chat.js';
 import { confirmationRoutes } from './confirmations.js';
@@ -12,6 +12,7 @@ import { findingRoutes } from './finding.js';
 import { healthRoutes } from './health.js';
 import { identityCallbackRoutes, identityRoutes } from './identity.js';
 import { mediaFileRoutes, uploadRoutes } from './media.js';
+import { createMemberRouter } from './members.js';
 import { moderationRoutes } from './moderation.js';
 import { notificationRoutes } from './notifications.js';
 import { openingRoutes } from './openings.js';
@@ -19,6 +20,8 @@ import { pageRoutes } from './pages.js';
 import { privacyRoutes } from './privacy.js';
 import { profileRoutes } from './profiles.js';
 import { savedSearchRoutes, unsubscribeRoutes } from './savedSearches.js';
+import { createPublicRouter } from './sharing.js';
+import { createShortlistRouter } from './shortlists.js';
 import { verificationRoutes } from './verification.js';
 import { createYouthRouter } from './youth.js';
 
@@ -30,6 +33,7 @@ export const apiRoutes = (ctx) =>
     .use(unsubscribeRoutes(ctx))
     .use(identityCallbackRoutes(ctx))
     .use(mediaFileRoutes(ctx))
+    .use(createPublicRouter(ctx))
     // Everything below needs a session.
     .use(signedIn(ctx))
     .use(findingRoutes(ctx))
@@ -42,7 +46,9 @@ export const apiRoutes = (ctx) =>
     .use(pageRoutes(ctx))
     .use(verificationRoutes(ctx))
     .use(openingRoutes(ctx))
-    .use(applicationRoutes(ctx))
+    .use(createApplicationRouter(ctx))
+    .use(createMemberRouter(ctx))
+    .use(createShortlistRouter(ctx))
     .use(createFeedRouter(ctx))
     .use(createChatRoutes(ctx))
     .use(notificationRoutes(ctx))

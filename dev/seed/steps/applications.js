@@ -1,4 +1,4 @@
-import { apply } from '@levelpitch/backend/src/services/applications/applying.js';
+import { submitApplication } from '@levelpitch/backend/src/services/applications/applying.js';
 import {
   openApplication,
   setApplicationStatus,
@@ -32,6 +32,11 @@ const NOTES = [
   null,
 ];
 
+const STATUS_MESSAGES = {
+  shortlisted: 'Thank you for applying. Could you come and see us next Tuesday at ten?',
+  offered: 'We would like you to join us. When can we talk through the terms?',
+};
+
 function fromTheCrowd({ chance, crowd, logins }, opening) {
   const isLocal = ({ country }) => country === opening.country;
   const keen = crowd.filter((person) => person.age > opening.age / 2 && wouldWant(person, opening));
@@ -54,13 +59,20 @@ const fromLogin = ({ openings }, person) =>
     .slice(0, EACH_OUTCOME.length)
     .map((opening, turn) => ({ person, opening, status: EACH_OUTCOME[turn] }));
 
-async function playOut({ at }, { person, opening, status, age, note }) {
-  const { id } = await apply(at(age), person.viewer, opening.id, { profileId: person.id, note });
+async function seedApplication({ at }, { person, opening, status, age, note }) {
+  const { id } = await submitApplication(at(age), person.viewer, opening.id, {
+    profileId: person.id,
+    note,
+    shareDetails: Boolean(note),
+  });
   if (status === 'submitted') return;
   await openApplication(at(age * 0.85), opening.page.viewer, id);
   if (status === 'viewed') return;
   const { viewer } = status === 'withdrawn' ? person : opening.page;
-  await setApplicationStatus(at(age * 0.6), viewer, id, { status });
+  await setApplicationStatus(at(age * 0.6), viewer, id, {
+    status,
+    message: STATUS_MESSAGES[status],
+  });
 }
 
 export async function seedApplications(world) {
@@ -73,5 +85,5 @@ export async function seedApplications(world) {
     age: Math.min(plan.person.age, plan.opening.age) * chance.between(0.35, 0.95),
     note: chance.one(NOTES),
   }));
-  await inLanes(plans, (plan) => playOut(world, plan));
+  await inLanes(plans, (plan) => seedApplication(world, plan));
 }

@@ -1,4 +1,4 @@
-import { nextApplicationStatuses } from '@levelpitch/domain/statuses.js';
+import { getNextStatuses } from '@levelpitch/domain/statuses.js';
 import { useSetApplicationStatus } from '../../hooks/applications';
 import { useAction } from '../../hooks/useAction';
 import { useI18n } from '../../hooks/useI18n';
@@ -36,7 +36,7 @@ function StatusButton({ id, status, isMain }) {
 export function ApplicationDetail({ application }) {
   const { t, formatDay } = useI18n();
   const { id, status, side, note, opening, profile, createdAt } = application;
-  const nextStatuses = nextApplicationStatuses(status, side);
+  const nextStatuses = getNextStatuses(status, side);
   const mayApplyAgain = side === 'candidate' && status === 'withdrawn' && opening.status === 'open';
   return (
     <>

@@ -1,4 +1,4 @@
-import { applicationInput } from '@levelpitch/domain/inputs/opening.js';
+import { applicationInput } from '@levelpitch/domain/inputs/hiring.js';
 import { useTranslation } from 'react-i18next';
 import { useApply } from '../../hooks/applications';
 import { useStopHiding } from '../../hooks/privacy';

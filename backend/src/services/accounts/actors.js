@@ -5,15 +5,23 @@ import { lockAccount } from './store.js';
 
 const LIMIT_OF = { profile: MAX_COUNT.profiles, page: MAX_COUNT.pages };
 
-/** Gives a new profile or page its id. An account's first one becomes active. */
-export async function addActor(ctx, accountId, kind) {
+/** Locks the account, and refuses if it cannot have another actor of `kind`. */
+export async function requireActorCapacity(ctx, accountId, kind) {
   await lockAccount(ctx, accountId);
   const { count } = await ctx.db.one(sql`
     SELECT count(*) FROM actor_accounts WHERE account_id = ${accountId} AND kind = ${kind}`);
   if (count >= LIMIT_OF[kind]) throw new Refusal('limit_reached', { limit: LIMIT_OF[kind] });
+}
 
+export const activateFirstActor = (ctx, accountId, actorId) =>
+  ctx.db.run(sql`
+    UPDATE accounts SET active_profile_id = ${actorId}
+    WHERE id = ${accountId} AND active_profile_id IS NULL`);
+
+/** Gives a new profile or page its id. An account's first one becomes active. */
+export async function addActor(ctx, accountId, kind) {
+  await requireActorCapacity(ctx, accountId, kind);
   const { id } = await ctx.db.one(sql`INSERT INTO actors (kind) VALUES (${kind}) RETURNING id`);
-  await ctx.db.run(sql`
-    UPDATE accounts SET active_profile_id = ${id} WHERE id = ${accountId} AND active_profile_id IS NULL`);
+  await activateFirstActor(ctx, accountId, id);
   return id;
 }

@@ -9,6 +9,8 @@ const REFUSAL_OF = {
   codesSent: 'too_many_codes',
   signUps: 'too_many_sign_ups',
   pageRequests: 'too_many_today',
+  memberInvitations: 'too_many_today',
+  openingInvitations: 'too_many_today',
   reports: 'too_many_today',
   contactRequests: 'too_many_today',
   wrongPasswords: 'too_many_passwords',

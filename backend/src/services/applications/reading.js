@@ -1,78 +1,71 @@
 import { found } from '@levelpitch/domain/refusals.js';
+import { APPLICATION_STATUSES } from '@levelpitch/domain/statuses.js';
 import { newestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
-import { openingCards, requireOwnOpening } from '../openings/reading.js';
-import { memberRoleOf, pageShownTo } from '../pages/reading.js';
-import { profileCards } from '../profiles/reading.js';
-import { applicantShownTo, APPLICATIONS } from './applicants.js';
+import { openingCards } from '../openings/reading.js';
+import { findProfilesForViewer, serializeProfile, toProfileCard } from '../profiles/reading.js';
+import { getSide, requireApplication, selectApplications } from './access.js';
+import { getApplicantFit } from './fit.js';
+import { getTimeline } from './timeline.js';
 
-/** SQL: the applications that the viewer sent, or that a page of theirs received. Add `AND …`. */
-function applicationsShownTo(viewer) {
-  const isCandidate = sql`(profiles.account_id = ${viewer.accountId} AND ${pageShownTo(viewer)})`;
-  const isMember = sql`(${memberRoleOf(viewer)} IS NOT NULL AND ${applicantShownTo(viewer)})`;
-  return sql`
-    SELECT applications.*, applications.created_at AS sort_at, openings.page_id, openings.title,
-      ${isCandidate} AS is_candidate, ${isMember} AS is_member
-    FROM ${APPLICATIONS} WHERE (${isCandidate} OR ${isMember})`;
-}
-
-/** Which side of an application the viewer is on. Someone on both is on the one they act as. */
-export function sideOf(viewer, { isCandidate, isMember, pageId }) {
-  return isMember && (!isCandidate || viewer.actorId === pageId) ? 'page' : 'candidate';
-}
-
-async function present(ctx, viewer, rows) {
+/** Each application has the whole profile, as the viewer may see it. */
+async function serializeWithProfiles(ctx, viewer, rows) {
+  const openingIds = [...new Set(rows.map(({ openingId }) => openingId))];
+  const profileIds = rows.map(({ profileId }) => profileId);
   const [openings, profiles] = await Promise.all([
-    openingCards(
-      ctx,
-      viewer,
-      rows.map(({ openingId }) => openingId),
-    ),
-    profileCards(
-      ctx,
-      viewer,
-      rows.map(({ profileId }) => profileId),
-    ),
+    openingCards(ctx, viewer, openingIds),
+    findProfilesForViewer(ctx, viewer, profileIds),
   ]);
-  return rows.map((row) => ({
-    id: row.id,
-    openingId: row.openingId,
-    profileId: row.profileId,
-    note: row.note,
-    status: row.status,
-    createdAt: row.createdAt,
-    updatedAt: row.updatedAt,
-    side: sideOf(viewer, row),
-    opening: openings.get(row.openingId),
-    profile: profiles.get(row.profileId),
+  // A profile or an opening can be deleted between the two reads.
+  const remainingRows = rows.filter(
+    ({ openingId, profileId }) => openings.has(openingId) && profiles.has(profileId),
+  );
+  return remainingRows.map((row) => {
+    const opening = openings.get(row.openingId);
+    const profile = profiles.get(row.profileId);
+    return {
+      id: row.id,
+      openingId: row.openingId,
+      profileId: row.profileId,
+      note: row.note,
+      shareDetails: row.shareDetails,
+      status: row.status,
+      createdAt: row.createdAt,
+      updatedAt: row.updatedAt,
+      side: getSide(viewer, row),
+      fit: getApplicantFit(ctx, profile, opening, opening.page),
+      opening,
+      profile: serializeProfile(ctx, viewer, profile),
+    };
+  });
+}
+
+export async function serializeApplications(ctx, viewer, rows) {
+  const applications = await serializeWithProfiles(ctx, viewer, rows);
+  return applications.map((application) => ({
+    ...application,
+    profile: toProfileCard(application.profile),
   }));
 }
 
-export const reachApplication = async (ctx, viewer, id) =>
-  found(await ctx.db.one(sql`${applicationsShownTo(viewer)} AND applications.id = ${id}`));
-
 export async function getApplication(ctx, viewer, id) {
-  const [application] = await present(ctx, viewer, [await reachApplication(ctx, viewer, id)]);
-  return application;
+  const row = await requireApplication(ctx, viewer, id);
+  const [[application], timeline] = await Promise.all([
+    serializeWithProfiles(ctx, viewer, [row]),
+    getTimeline(ctx, id),
+  ]);
+  return { ...found(application), timeline };
 }
 
-async function list(ctx, viewer, condition, paging) {
-  const { rows, meta } = await newestFirst(
-    ctx,
-    sql`${applicationsShownTo(viewer)} AND ${condition}`,
-    paging,
-  );
-  return { data: await present(ctx, viewer, rows), meta };
-}
-
-/** What the account's profiles sent or, when it acts as a page, what that page received. */
-export function listApplications(ctx, viewer, paging) {
-  const received = sql`pages.id = ${viewer.actorId}`;
-  const sent = sql`profiles.account_id = ${viewer.accountId}`;
-  return list(ctx, viewer, viewer.actorKind === 'page' ? received : sent, paging);
-}
-
-export async function listApplicants(ctx, viewer, openingId, paging) {
-  await requireOwnOpening(ctx, viewer, openingId);
-  return list(ctx, viewer, sql`opening_id = ${openingId}`, paging);
+/** The applications that the account's profiles sent. */
+export async function listSentApplications(
+  ctx,
+  viewer,
+  { status = APPLICATION_STATUSES, ...paging },
+) {
+  const query = sql`
+    ${selectApplications(viewer)}
+    AND profiles.account_id = ${viewer.accountId} AND applications.status = ANY(${status})`;
+  const { rows, meta } = await newestFirst(ctx, query, paging);
+  return { data: await serializeApplications(ctx, viewer, rows), meta };
 }

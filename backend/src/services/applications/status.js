@@ -1,49 +1,106 @@
-import { applicationStatusInput } from '@levelpitch/domain/inputs/opening.js';
-import { accept, Refusal } from '@levelpitch/domain/refusals.js';
-import { nextApplicationStatuses } from '@levelpitch/domain/statuses.js';
+import { applicationStatusInput, bulkStatusInput } from '@levelpitch/domain/inputs/hiring.js';
+import { accept, found, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
+import { DECISION_STATUSES, isStatusAllowed } from '@levelpitch/domain/statuses.js';
 import { transaction } from '../../db/database.js';
-import { sql, update } from '../../db/sql.js';
+import { sql } from '../../db/sql.js';
+import { digest } from '../../digest.js';
 import { notify } from '../notifications/notify.js';
-import { getApplication, reachApplication, sideOf } from './reading.js';
+import { requireOwnOpening } from '../openings/reading.js';
+import { lockPage } from '../pages/revise.js';
+import { getSide, requireApplication, selectApplications } from './access.js';
+import { emitHiringChange } from './events.js';
+import { getApplication } from './reading.js';
+import { markAnswered, sendReply } from './replies.js';
+import { addTimelineEvents } from './timeline.js';
 
-/** Moves an application to what `choose(current, side)` gives, holding it still in between. */
-async function move(ctx, viewer, id, choose) {
+/** Locks the page, then those of `ids` that the viewer may see, and returns their current rows. */
+async function lockApplications(ctx, viewer, { pageId, openingId }, ids) {
+  await lockPage(ctx, pageId);
+  return ctx.db.many(sql`
+    ${selectApplications(viewer)} AND opening_id = ${openingId} AND applications.id = ANY(${ids})
+    ORDER BY applications.id FOR NO KEY UPDATE OF applications`);
+}
+
+function buildNotification({ id, pageId, profileId, title }, status) {
+  const isFromCandidate = status === 'withdrawn';
+  return {
+    kind: `application_${status}`,
+    sourceId: isFromCandidate ? profileId : pageId,
+    actorId: isFromCandidate ? pageId : profileId,
+    subjectId: id,
+    details: { title },
+  };
+}
+
+/** Stores `status` on locked `applications` of one opening, skipping those that already have it. */
+async function writeStatus(ctx, applications, status) {
+  const changed = applications.filter((application) => application.status !== status);
+  if (changed.length === 0) return;
+  const ids = changed.map(({ id }) => id);
+
+  await ctx.db.run(sql`
+    UPDATE applications SET status = ${status}, updated_at = ${ctx.now()},
+      share_details = share_details AND ${status !== 'withdrawn'}
+    WHERE id = ANY(${ids})`);
+  if (DECISION_STATUSES.includes(status)) await markAnswered(ctx, changed[0].pageId, ids);
+  await addTimelineEvents(ctx, ids, status);
+
+  const notifications = changed.map((application) => buildNotification(application, status));
+  await notify(ctx, notifications);
+  const recipientIds = notifications.map(({ actorId }) => actorId);
+  await emitHiringChange(ctx, notifications[0].sourceId, recipientIds);
+}
+
+async function sendStatusMessages(ctx, viewer, applications, { status, message }) {
+  for (const application of applications) {
+    // Derived from the request, so that a retry does not send the message twice.
+    const clientId = digest(ctx, 'status_message', application.id, status, message);
+    await sendReply(ctx, viewer, application, { body: message, clientId });
+  }
+}
+
+/** Returns the application. A member's first read marks it viewed. */
+export async function openApplication(ctx, viewer, id) {
+  const application = await getApplication(ctx, viewer, id);
+  if (application.side !== 'page' || application.status !== 'submitted') return application;
+
+  const { openingId, opening } = application;
   await transaction(ctx, async (ctx) => {
-    const application = await reachApplication(ctx, viewer, id);
-    const side = sideOf(viewer, application);
-    const current = await ctx.db.one(
-      sql`SELECT status FROM applications WHERE id = ${id} FOR UPDATE`,
-    );
-    const status = choose(current.status, side);
-    if (status === current.status) return;
-
-    await ctx.db.run(update('applications', id, { status, updatedAt: ctx.now() }));
-    const { profileId, pageId, title } = application;
-    const [sourceId, actorId] = side === 'page' ? [pageId, profileId] : [profileId, pageId];
-    await notify(ctx, {
-      kind: `application_${status}`,
-      actorId,
-      sourceId,
-      subjectId: id,
-      details: { title },
-    });
+    const rows = await lockApplications(ctx, viewer, { pageId: opening.pageId, openingId }, [id]);
+    const unviewedRows = rows.filter(({ status }) => status === 'submitted');
+    await writeStatus(ctx, unviewedRows, 'viewed');
   });
   return getApplication(ctx, viewer, id);
 }
 
-/** A member's first look marks the application viewed. */
-export async function openApplication(ctx, viewer, id) {
-  const application = await getApplication(ctx, viewer, id);
-  if (application.side !== 'page' || application.status !== 'submitted') return application;
-  return move(ctx, viewer, id, (current) => (current === 'submitted' ? 'viewed' : current));
+export async function setApplicationStatus(ctx, viewer, id, input) {
+  const { status, message } = accept(applicationStatusInput, input);
+  const { pageId, openingId } = await requireApplication(ctx, viewer, id);
+
+  await transaction(ctx, async (ctx) => {
+    const rows = await lockApplications(ctx, viewer, { pageId, openingId }, [id]);
+    const current = found(rows[0]);
+    const side = getSide(viewer, current);
+    if (!isStatusAllowed(current.status, status, side)) throw new Refusal('status_not_allowed');
+    if (message && side !== 'page') throw invalidField('message', 'invalid');
+
+    await writeStatus(ctx, rows, status);
+    if (message) await sendStatusMessages(ctx, viewer, rows, { status, message });
+  });
+  return getApplication(ctx, viewer, id);
 }
 
-export async function setApplicationStatus(ctx, viewer, id, input) {
-  const { status } = accept(applicationStatusInput, input);
-  return move(ctx, viewer, id, (current, side) => {
-    // Asking again for a status that this side may set changes nothing, and is no fault.
-    const allowed = nextApplicationStatuses(current === status ? 'submitted' : current, side);
-    if (!allowed.includes(status)) throw new Refusal('status_not_allowed');
-    return status;
+/** Sets one decision on many applicants. Withdrawn, hidden and unknown ids are skipped alike. */
+export async function setApplicantStatuses(ctx, viewer, openingId, input) {
+  const { pageId } = await requireOwnOpening(ctx, viewer, openingId);
+  const { ids, status, message } = accept(bulkStatusInput, input);
+
+  return transaction(ctx, async (ctx) => {
+    const rows = await lockApplications(ctx, viewer, { pageId, openingId }, ids);
+    const allowedRows = rows.filter((row) => isStatusAllowed(row.status, status, 'page'));
+    await writeStatus(ctx, allowedRows, status);
+    if (message) await sendStatusMessages(ctx, viewer, allowedRows, { status, message });
+    const updatedCount = allowedRows.length;
+    return { updatedCount, skippedCount: new Set(ids).size - updatedCount };
   });
 }

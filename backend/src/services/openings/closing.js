@@ -2,17 +2,25 @@ import { WAITING_STATUSES } from '@levelpitch/domain/statuses.js';
 import { earliestToday } from '@levelpitch/domain/time.js';
 import { transaction } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
+import { emitHiringChange } from '../applications/events.js';
+import { addTimelineEvents } from '../applications/timeline.js';
 import { notify } from '../notifications/notify.js';
 import { lockPage } from '../pages/revise.js';
 import { writeOpening } from './store.js';
 
-/** Call it just before an opening is marked closed. If it already is, nobody is told twice. */
-export async function tellWaitingApplicants(ctx, openingId) {
+/** Call it just before the opening is marked closed. It does nothing if it already is. */
+export async function notifyWaitingApplicants(ctx, openingId) {
   const waiting = await ctx.db.many(sql`
     SELECT applications.id, profile_id, page_id, title
     FROM applications JOIN openings ON openings.id = opening_id
     WHERE opening_id = ${openingId} AND openings.status = 'open'
       AND applications.status = ANY(${WAITING_STATUSES})`);
+  if (waiting.length === 0) return;
+
+  const applicationIds = waiting.map(({ id }) => id);
+  const profileIds = waiting.map(({ profileId }) => profileId);
+  await addTimelineEvents(ctx, applicationIds, 'closed');
+  await emitHiringChange(ctx, waiting[0].pageId, profileIds);
   await notify(
     ctx,
     waiting.map(({ id, profileId, pageId, title }) => ({
@@ -35,7 +43,7 @@ export async function closeExpiredOpenings(ctx) {
       // A member may have moved the date since the list was read.
       if (!(await ctx.db.one(sql`${expired} AND id = ${id}`))) return;
 
-      await tellWaitingApplicants(ctx, id);
+      await notifyWaitingApplicants(ctx, id);
       await writeOpening(ctx, pageId, () => update('openings', id, { status: 'closed' }));
       await notify(ctx, {
         kind: 'opening_expired',

@@ -1,10 +1,16 @@
+import { isDeepStrictEqual } from 'node:util';
+import { CHECKS } from '@levelpitch/domain/finding/fit.js';
 import { openingInput } from '@levelpitch/domain/inputs/opening.js';
 import { patched } from '@levelpitch/domain/inputs/patch.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
+import { transaction } from '../../db/database.js';
 import { insert, sql, update } from '../../db/sql.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
+import { emitHiringChange } from '../applications/events.js';
+import { updateOpeningFitRanks } from '../applications/fit.js';
 import { requireMember } from '../pages/reading.js';
-import { tellWaitingApplicants } from './closing.js';
+import { lockPage } from '../pages/revise.js';
+import { notifyWaitingApplicants } from './closing.js';
 import { getOpening, reachOpening, requireOwnOpening } from './reading.js';
 import { writeOpening } from './store.js';
 
@@ -26,16 +32,23 @@ export async function createOpening(ctx, viewer, pageId, input) {
   await requireMember(ctx, viewer, pageId);
   const row = { pageId, ...columnsOf(ctx, viewer, UNWRITTEN, input), createdAt: ctx.now() };
   const { id } = await writeOpening(ctx, pageId, () => insert('openings', row));
+  await emitHiringChange(ctx, pageId);
   return getOpening(ctx, viewer, id);
 }
 
+const changesFit = (stored, edited) =>
+  CHECKS.some(({ demand }) => !isDeepStrictEqual(stored[demand], edited[demand]));
+
 export async function updateOpening(ctx, viewer, id, patch) {
   const { pageId } = await requireOwnOpening(ctx, viewer, id);
-  await writeOpening(ctx, pageId, async (ctx) => {
+  await transaction(ctx, async (ctx) => {
+    await lockPage(ctx, pageId);
     const stored = await reachOpening(ctx, viewer, id);
     const columns = columnsOf(ctx, viewer, stored, patched(stored, patch));
-    if (columns.status === 'closed') await tellWaitingApplicants(ctx, id);
-    return update('openings', id, columns);
+    if (columns.status === 'closed') await notifyWaitingApplicants(ctx, id);
+    await writeOpening(ctx, pageId, () => update('openings', id, columns));
+    if (changesFit(stored, columns)) await updateOpeningFitRanks(ctx, id);
+    await emitHiringChange(ctx, pageId);
   });
   return getOpening(ctx, viewer, id);
 }

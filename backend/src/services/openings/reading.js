@@ -4,7 +4,7 @@ import { earliestToday } from '@levelpitch/domain/time.js';
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { newestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
-import { countApplicants } from '../applications/applicants.js';
+import { buildFunnel, countApplications, getAnswerRate } from '../applications/counts.js';
 import { actingProfile, withFit } from '../finding/ownFit.js';
 import { memberRoleOf, pageCards, pageShownTo, reachPage } from '../pages/reading.js';
 
@@ -57,26 +57,30 @@ export async function requireOwnOpening(ctx, viewer, id) {
   return opening;
 }
 
-async function withApplicantCounts(ctx, viewer, cards) {
-  const counts = await countApplicants(
-    ctx,
-    viewer,
-    cards.map(({ id }) => id),
-  );
-  return cards.map((card) => ({ ...card, applicantCount: counts.get(card.id) ?? 0 }));
+/** Adds `funnel` and `applicantCount` to `cards` of one page, for a member of it. */
+async function addFunnels(ctx, { accountId }, pageId, cards) {
+  const condition = sql`openings.id = ANY(${cards.map(({ id }) => id)})`;
+  const countRows = await countApplications(ctx, { accountId, pageId }, condition);
+  return cards.map((card) => {
+    const funnel = buildFunnel(countRows.filter(({ openingId }) => openingId === card.id));
+    const totalCount = Object.values(funnel).reduce((sum, count) => sum + count);
+    return { ...card, funnel, applicantCount: totalCount - funnel.withdrawn };
+  });
 }
 
 export async function getOpening(ctx, viewer, id) {
   const opening = await reachOpening(ctx, viewer, id);
-  const [cards, profile, ownApplications] = await Promise.all([
+  const [cards, answerRate, profile, ownApplications] = await Promise.all([
     cardsOf(ctx, [opening]),
+    getAnswerRate(ctx, opening.pageId),
     actingProfile(ctx, viewer),
     ctx.db.many(sql`
       SELECT applications.id, profile_id, status FROM applications JOIN profiles ON profiles.id = profile_id
       WHERE opening_id = ${id} AND account_id = ${viewer.accountId}`),
   ]);
-  const [card] = opening.memberRole ? await withApplicantCounts(ctx, viewer, cards) : cards;
-  return { ...withFit(card, profile), ownApplications };
+  const [card] = opening.memberRole ? await addFunnels(ctx, viewer, opening.pageId, cards) : cards;
+  const shareUrl = opening.status === 'open' ? `${ctx.config.appUrl}/openings/${id}` : null;
+  return { ...withFit(card, profile), answerRate, shareUrl, ownApplications };
 }
 
 /** A page's openings, with how many there are at each level. Outsiders get the open ones only. */
@@ -101,7 +105,7 @@ export async function listPageOpenings(
   ]);
   const cards = await cardsOf(ctx, rows);
   return {
-    data: memberRole ? await withApplicantCounts(ctx, viewer, cards) : cards,
+    data: memberRole ? await addFunnels(ctx, viewer, pageId, cards) : cards,
     meta: { ...meta, levels: Object.fromEntries(counts.map((row) => [row.level, row.count])) },
   };
 }

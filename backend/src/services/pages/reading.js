@@ -1,3 +1,4 @@
+import { isVerifiedClub } from '@levelpitch/domain/pages.js';
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { sql } from '../../db/sql.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
@@ -54,6 +55,14 @@ export async function requireAdmin(ctx, viewer, id) {
   return page;
 }
 
+/** The same account acting as `page`. The caller has checked that it is a member. */
+export const actAsPage = (viewer, page) => ({
+  ...viewer,
+  actorId: page.id,
+  actorKind: 'page',
+  isVerifiedPage: page.verified,
+});
+
 export async function getPage(ctx, viewer, id) {
   const page = await reachPage(ctx, viewer, id);
   const { about, website, memberRole, verificationStatus } = page;
@@ -61,6 +70,7 @@ export async function getPage(ctx, viewer, id) {
     ...pageCard(ctx, page),
     about,
     website,
+    shareUrl: isVerifiedClub(page) ? `${ctx.config.appUrl}/pages/${id}` : null,
     ...(memberRole && { memberRole, verificationStatus }),
   };
 }

@@ -1,6 +1,7 @@
 import { found } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
+import { updatePageFitRanks } from '../applications/fit.js';
 import { relistPage } from '../finding/relisting.js';
 import { relistAcademyYouth } from '../youth/relisting.js';
 
@@ -33,6 +34,7 @@ export const revisePage = (ctx, id, change) =>
         END
       WHERE id = ${id} RETURNING *`);
     await relistPage(ctx, page);
+    if (page.verified !== before.verified) await updatePageFitRanks(ctx, id);
     await relistAcademyYouth(ctx, id);
     return page;
   });

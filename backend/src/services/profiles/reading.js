@@ -1,6 +1,6 @@
 import { completionOf } from '@levelpitch/domain/completion.js';
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
-import { visibleProfile } from '@levelpitch/domain/visibility.js';
+import { SHAREABLE_FIELDS, visibleProfile } from '@levelpitch/domain/visibility.js';
 import { sql } from '../../db/sql.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
@@ -16,6 +16,18 @@ const appliedTo = ({ accountId }) => sql`
     JOIN page_members USING (page_id)
     WHERE profile_id = profiles.id AND page_members.account_id = ${accountId}
   )`;
+
+const sharesDetailsWith = ({ actorId }) => sql`
+  (
+    SELECT true FROM applications JOIN openings ON openings.id = opening_id
+    WHERE profile_id = profiles.id AND page_id = ${actorId} AND share_details LIMIT 1
+  ) IS TRUE`;
+
+/** SQL: whole profiles, with what each has granted to the viewer's acting page. Add `WHERE …`. */
+const selectProfilesForViewer = (viewer) => sql`
+  SELECT ${WHOLE_PROFILE}, ${unlockedBy(viewer)} AS unlocked,
+    ${sharesDetailsWith(viewer)} AS shares_details
+  FROM profiles`;
 
 const hasMessaged = ({ actorId }) => sql`
   EXISTS (SELECT FROM participants WHERE peer_id = ${actorId} AND actor_id = profiles.id AND has_sent)`;
@@ -38,10 +50,24 @@ function audienceOf(viewer, { unlocked }) {
   return unlocked ? 'unlocking_page' : 'verified_page';
 }
 
-function cardOf(ctx, stored, audience) {
-  const view = visibleProfile({ ...stored, experience: [] }, audience, ctx);
-  const { bio, experience, highlights, expectations, lockedFields, ...card } = view;
+export function toProfileCard(profileView) {
+  const { bio, experience, highlights, expectations, lockedFields, ...card } = profileView;
   return card;
+}
+
+const buildCard = (ctx, stored, audience) =>
+  toProfileCard(visibleProfile({ ...stored, experience: [] }, audience, ctx));
+
+/** Stored profiles by id, for `serializeProfile`. The caller has checked that the viewer may reach them. */
+export async function findProfilesForViewer(ctx, viewer, ids) {
+  const rows = await ctx.db.many(sql`${selectProfilesForViewer(viewer)} WHERE id = ANY(${ids})`);
+  return new Map(rows.map((stored) => [stored.id, stored]));
+}
+
+/** What the viewer may see of a profile from `findProfilesForViewer` or `reachProfile`. */
+export function serializeProfile(ctx, viewer, stored) {
+  const sharedFields = stored.sharesDetails ? SHAREABLE_FIELDS : [];
+  return visibleProfile(stored, audienceOf(viewer, stored), ctx, sharedFields);
 }
 
 /** A profile as its owner sees it: everything, with its settings and its completion. */
@@ -64,7 +90,7 @@ export function ownProfile(ctx, viewer, stored) {
 /** The stored profile, if it is the viewer's own or they may know that it exists. */
 export async function reachProfile(ctx, viewer, id) {
   const stored = await ctx.db.one(sql`
-    SELECT ${WHOLE_PROFILE}, ${unlockedBy(viewer)} AS unlocked FROM profiles
+    ${selectProfilesForViewer(viewer)}
     WHERE id = ${id} AND (account_id = ${viewer.accountId} OR ${reachableBy(viewer)})`);
   if (stored?.accountId !== viewer.accountId) requireConfirmedEmail(viewer);
   return found(stored);
@@ -79,7 +105,7 @@ export async function requireOwnProfile(ctx, viewer, id) {
 export async function getProfile(ctx, viewer, id) {
   const stored = await reachProfile(ctx, viewer, id);
   if (stored.accountId === viewer.accountId) return ownProfile(ctx, viewer, stored);
-  return visibleProfile(stored, audienceOf(viewer, stored), ctx);
+  return serializeProfile(ctx, viewer, stored);
 }
 
 /**
@@ -91,7 +117,7 @@ export async function profileCards(ctx, viewer, ids) {
   const rows = await ctx.db.many(sql`
     SELECT *, ${unlockedBy(viewer)} AS unlocked FROM profiles WHERE id = ANY(${ids})`);
   return new Map(
-    rows.map((stored) => [stored.id, cardOf(ctx, stored, audienceOf(viewer, stored))]),
+    rows.map((stored) => [stored.id, buildCard(ctx, stored, audienceOf(viewer, stored))]),
   );
 }
 
@@ -99,7 +125,7 @@ export async function profileCards(ctx, viewer, ids) {
 export async function listOwnProfileCards(ctx, accountId) {
   const rows = await ctx.db.many(sql`
     SELECT * FROM profiles WHERE account_id = ${accountId} ORDER BY created_at, id`);
-  return rows.map((stored) => cardOf(ctx, stored, 'anyone'));
+  return rows.map((stored) => buildCard(ctx, stored, 'anyone'));
 }
 
 /** The viewer's own profile as one of `AUDIENCES` sees it. */

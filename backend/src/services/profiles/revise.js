@@ -5,6 +5,7 @@ import { publicValues } from '@levelpitch/domain/visibility.js';
 import { transaction } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
 import { lockAccount } from '../accounts/store.js';
+import { updateProfileFitRanks } from '../applications/fit.js';
 import { relistProfile } from '../finding/relisting.js';
 import { findProfile } from './store.js';
 
@@ -21,7 +22,7 @@ export const reviseProfile = (ctx, id, change) =>
     await change?.(ctx, before);
     const after = change ? await findProfile(ctx, id) : before;
 
-    const looksTheSame = isDeepStrictEqual(
+    const hasSamePublicValues = isDeepStrictEqual(
       publicValues(before, ctx.now),
       publicValues(after, ctx.now),
     );
@@ -31,10 +32,11 @@ export const reviseProfile = (ctx, id, change) =>
       verified,
       // A club vouched for the checked name, so the badge cannot pass to another one.
       confirmed: verified && isClubConfirmed(after, ctx.now()),
-      updatedAt: looksTheSame ? after.updatedAt : ctx.now(),
+      updatedAt: hasSamePublicValues ? after.updatedAt : ctx.now(),
     };
     await ctx.db.run(update('profiles', id, derived));
     const revised = { ...after, ...derived };
     await relistProfile(ctx, revised);
+    if (!hasSamePublicValues) await updateProfileFitRanks(ctx, id);
     return revised;
   });

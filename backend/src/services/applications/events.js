@@ -1,0 +1,17 @@
+import { sql } from '../../db/sql.js';
+import { emitToAccounts } from '../../realtime/events.js';
+import { notHiddenFrom } from '../privacy/hidden.js';
+
+const RECIPIENT = { accountId: sql`recipient.account_id`, actorId: sql`recipient.actor_id` };
+
+/**
+ * Emits `hiring:changed` to the accounts of `sourceId`, the actor that made a change, and of
+ * `recipientIds`. The event has no content: clients refetch what they may see.
+ */
+export async function emitHiringChange(ctx, sourceId, recipientIds = []) {
+  const recipients = await ctx.db.many(sql`
+    SELECT DISTINCT account_id FROM actor_accounts AS recipient
+    WHERE actor_id = ANY(${[sourceId, ...recipientIds]}) AND ${notHiddenFrom(RECIPIENT, sourceId)}`);
+  const accountIds = recipients.map(({ accountId }) => accountId);
+  emitToAccounts(ctx, accountIds, 'hiring:changed', {});
+}

@@ -1,0 +1,40 @@
+import { messageInput } from '@levelpitch/domain/inputs/chat.js';
+import { accept, Refusal } from '@levelpitch/domain/refusals.js';
+import { transaction } from '../../db/database.js';
+import { sql } from '../../db/sql.js';
+import { ensureConversation } from '../chat/conversations.js';
+import { sendMessage } from '../chat/sending.js';
+import { lockPage } from '../pages/revise.js';
+import { requireApplication } from './access.js';
+import { emitHiringChange } from './events.js';
+import { addTimelineEvents } from './timeline.js';
+
+/** Records the first answer of `pageId` to each of `applicationIds`. */
+export const markAnswered = (ctx, pageId, applicationIds) =>
+  ctx.db.run(sql`
+    UPDATE applications SET answered_at = ${ctx.now()}, answered_by = ${pageId}
+    WHERE id = ANY(${applicationIds}) AND answered_at IS NULL`);
+
+/** Sends a chat message from the application's page, and adds it to the timeline. */
+export async function sendReply(ctx, viewer, { id, pageId, profileId }, { body, clientId }) {
+  const conversationId = await ensureConversation(ctx, pageId, profileId);
+  const input = { conversationId, senderId: pageId, body, clientId };
+  const message = await sendMessage(ctx, viewer, input);
+  await addTimelineEvents(ctx, [id], 'replied', message.id);
+  return message;
+}
+
+/** The sender is the opening's page, whichever actor the member has active. */
+export async function replyToApplicant(ctx, viewer, id, input) {
+  const application = await requireApplication(ctx, viewer, id);
+  if (!application.isMember) throw new Refusal('not_yours');
+  const values = accept(messageInput, input);
+  const { pageId, profileId } = application;
+
+  return transaction(ctx, async (ctx) => {
+    await lockPage(ctx, pageId);
+    await markAnswered(ctx, pageId, [id]);
+    await emitHiringChange(ctx, pageId, [profileId]);
+    return sendReply(ctx, viewer, application, values);
+  });
+}

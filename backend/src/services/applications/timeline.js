@@ -1,0 +1,14 @@
+import { sql } from '../../db/sql.js';
+
+/** Appends an event of `kind` to each application. A repeated `messageId` is ignored. */
+export const addTimelineEvents = (ctx, applicationIds, kind, messageId = null) =>
+  ctx.db.run(sql`
+    INSERT INTO application_events (application_id, kind, message_id, created_at)
+    SELECT unnest(${applicationIds}::uuid[]), ${kind}, ${messageId}, ${ctx.now()}
+    ON CONFLICT (message_id) DO NOTHING`);
+
+export const getTimeline = (ctx, applicationId) =>
+  ctx.db.many(sql`
+    SELECT kind, event.created_at, body, conversation_id
+    FROM application_events AS event LEFT JOIN messages ON messages.id = message_id
+    WHERE application_id = ${applicationId} ORDER BY event.sequence`);

@@ -1,0 +1,115 @@
+import { MEMBER_INVITATION_DAYS, MEMBER_INVITATION_LIFETIME } from '@levelpitch/domain/hiring.js';
+import { memberInvitationInput } from '@levelpitch/domain/inputs/hiring.js';
+import { MAX_COUNT } from '@levelpitch/domain/limits.js';
+import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
+import { later } from '@levelpitch/domain/time.js';
+import { transaction } from '../../db/database.js';
+import { insert, sql } from '../../db/sql.js';
+import { enqueue } from '../../jobs/queue.js';
+import { activateFirstActor, requireActorCapacity } from '../accounts/actors.js';
+import { allowance } from '../accounts/rates.js';
+import { findAccountByEmail } from '../accounts/store.js';
+import { requireConfirmedEmail } from '../accounts/viewer.js';
+import { emitHiringChange } from '../applications/events.js';
+import { sendMail } from '../mail.js';
+import { notify } from '../notifications/notify.js';
+import { getPage, pageCards, requireAdmin } from '../pages/reading.js';
+import { lockPage, revisePage } from '../pages/revise.js';
+import { listMembers } from './members.js';
+
+/** Inviting an address again renews its invitation. The result never depends on its account. */
+export function inviteMember(ctx, viewer, pageId, input) {
+  return transaction(ctx, async (ctx) => {
+    await lockPage(ctx, pageId);
+    await requireAdmin(ctx, viewer, pageId);
+    requireConfirmedEmail(viewer);
+    const { email, role } = accept(memberInvitationInput, input);
+
+    const { members, invitations } = await listMembers(ctx, viewer, pageId);
+    if (members.some((member) => member.email === email)) throw new Refusal('already_member');
+    const otherInvitations = invitations.filter((invitation) => invitation.email !== email);
+    const limit = MAX_COUNT.members;
+    if (members.length + otherInvitations.length >= limit)
+      throw new Refusal('limit_reached', { limit });
+    await allowance(ctx, 'memberInvitations', viewer.accountId).spend();
+
+    const expiresAt = later(ctx.now(), MEMBER_INVITATION_LIFETIME);
+    const { id } = await ctx.db.one(sql`
+      ${insert('member_invitations', { pageId, email, role, expiresAt })}
+      ON CONFLICT (page_id, email) DO UPDATE SET role = excluded.role, expires_at = excluded.expires_at
+      RETURNING id`);
+    await enqueue(ctx, 'mailMemberInvitation', { id, language: viewer.language });
+    return { id, email, role };
+  });
+}
+
+/** A job. `language` is the inviter's, used if the address has no account. */
+export async function mailMemberInvitation(ctx, { id, language }) {
+  const invitation = await ctx.db.one(sql`
+    SELECT email, page_id, name FROM member_invitations AS invitation
+    JOIN pages ON pages.id = page_id WHERE invitation.id = ${id}`);
+  if (!invitation) return;
+
+  const { email, pageId, name } = invitation;
+  const account = await findAccountByEmail(ctx, email);
+  await sendMail(ctx, account ?? { email, language }, (t) => ({
+    subject: t('memberInvitation.subject'),
+    paragraphs: [
+      t('notices:member_invited', { source: name }),
+      `${ctx.config.appUrl}/join`,
+      t('memberInvitation.advice', { days: MEMBER_INVITATION_DAYS }),
+    ],
+  }));
+  if (account?.emailVerified)
+    await notify(ctx, { kind: 'member_invited', accountId: account.id, sourceId: pageId });
+}
+
+export async function revokeMemberInvitation(ctx, viewer, { id: pageId, invitationId }) {
+  await requireAdmin(ctx, viewer, pageId);
+  await ctx.db.run(
+    sql`DELETE FROM member_invitations WHERE id = ${invitationId} AND page_id = ${pageId}`,
+  );
+  await emitHiringChange(ctx, pageId);
+}
+
+/** SQL: the row of `member_invitations` is current and addressed to the viewer's confirmed e-mail. */
+function isAddressedTo(ctx, viewer) {
+  requireConfirmedEmail(viewer);
+  return sql`
+    email = ${viewer.email} AND expires_at > ${ctx.now()}
+    AND (SELECT active FROM pages WHERE pages.id = page_id)`;
+}
+
+export async function listMemberInvitations(ctx, viewer) {
+  const rows = await ctx.db.many(sql`
+    SELECT * FROM member_invitations WHERE ${isAddressedTo(ctx, viewer)} ORDER BY expires_at DESC`);
+  const pageIds = rows.map(({ pageId }) => pageId);
+  const pages = await pageCards(ctx, pageIds);
+  return rows.map(({ id, role, pageId }) => ({ id, role, page: pages.get(pageId) }));
+}
+
+const consumeInvitation = async (ctx, viewer, id) =>
+  found(
+    await ctx.db.one(sql`
+      DELETE FROM member_invitations WHERE id = ${id} AND ${isAddressedTo(ctx, viewer)} RETURNING *`),
+  );
+
+/** Returns the page that the viewer has joined. */
+export function acceptMemberInvitation(ctx, viewer, id) {
+  const { accountId } = viewer;
+  return transaction(ctx, async (ctx) => {
+    await requireActorCapacity(ctx, accountId, 'page');
+    const { pageId, role } = await consumeInvitation(ctx, viewer, id);
+    await revisePage(ctx, pageId, (ctx) =>
+      ctx.db.run(insert('page_members', { pageId, accountId, role })),
+    );
+    await activateFirstActor(ctx, accountId, pageId);
+    await emitHiringChange(ctx, pageId);
+    return getPage(ctx, viewer, pageId);
+  });
+}
+
+export async function declineMemberInvitation(ctx, viewer, id) {
+  const { pageId } = await consumeInvitation(ctx, viewer, id);
+  await emitHiringChange(ctx, pageId);
+}

@@ -1,0 +1,37 @@
+import * as z from 'zod';
+import { MEMBER_ROLES } from '../hiring.js';
+import { MAX_COUNT, MAX_LENGTH } from '../limits.js';
+import { APPLICATION_STATUSES, DECISION_STATUSES } from '../statuses.js';
+import { email } from './account.js';
+import { id, line, note, optional, paragraphs } from './fields.js';
+
+export const applicationInput = z.object({
+  profileId: id,
+  note,
+  shareDetails: z.boolean().default(false),
+});
+
+export const statusMessageInput = z.object({ message: optional(paragraphs(MAX_LENGTH.message)) });
+
+export const applicationStatusInput = statusMessageInput.extend({
+  status: z.enum(APPLICATION_STATUSES),
+});
+
+export const bulkStatusInput = statusMessageInput.extend({
+  ids: z.array(id).min(1).max(MAX_COUNT.bulkApplications),
+  status: z.enum(DECISION_STATUSES),
+});
+
+export const openingInvitationInput = z.object({ profileId: id });
+
+export const memberRoleInput = z.object({ role: z.enum(MEMBER_ROLES) });
+export const memberInvitationInput = z.object({
+  email,
+  role: z.enum(MEMBER_ROLES).default('member'),
+});
+
+export const shortlistInput = z.object({ name: line(MAX_LENGTH.name).min(1) });
+export const shortlistNoteInput = z.object({ note });
+export const comparisonInput = z.object({
+  profileIds: z.array(id).min(1).max(MAX_COUNT.comparedProfiles),
+});
