@@ -1,0 +1,86 @@
+import { inspect } from 'node:util';
+import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
+import { DatabaseUnavailableError } from '@levelpitch/backend/src/db/errors.js';
+import { MINUTE } from '@levelpitch/domain/time.js';
+import { createFixture } from '../leaks/fixture.js';
+import { useWorld } from '../support/useWorld.js';
+import { listInputs, listMutations } from './mutations.js';
+import { startSandbox } from './sandbox.js';
+import { findValidCall, listCalls, NAMED_OPERATIONS } from './validCalls.js';
+import { createValueGenerator } from './values.js';
+
+const SETUP_TIMEOUT = 5 * MINUTE;
+
+const WRITE_OPERATIONS = NAMED_OPERATIONS.filter(({ method }) => method !== 'get');
+const LENGTH_LIMITED_INPUTS = NAMED_OPERATIONS.flatMap((operation) =>
+  listInputs(operation)
+    .filter(({ schema }) => schema.maxLength)
+    .map((input) => ({ ...input, route: operation.route })),
+);
+
+const world = useWorld();
+let fixture, sandbox;
+
+beforeAll(async () => {
+  fixture = await createFixture(world);
+  sandbox = await startSandbox(world);
+}, SETUP_TIMEOUT);
+
+afterAll(() => sandbox.close());
+
+const getValidCall = (route) => findValidCall(sandbox, listCalls(fixture, route));
+
+function listResourceIds({ viewers, ownerPage, opening, application, post }) {
+  const resources = [viewers.owner, viewers.stranger, viewers.unlockingPage, ownerPage];
+  return [...resources, opening, application, post].map(({ id }) => id.toUpperCase());
+}
+
+describe('malformed input causes no server error, and no write when it is refused', () => {
+  test.each(NAMED_OPERATIONS)('$route', async (operation) => {
+    const { viewer, request } = await getValidCall(operation.route);
+    const generateValues = createValueGenerator(listResourceIds(fixture));
+
+    const failures = [];
+    for (const mutation of listMutations(operation, request, generateValues)) {
+      const { response, changedTables, errors } = await sandbox.send(viewer, mutation);
+      const isPartialWrite = response.error && changedTables.length > 0;
+      if (response.status >= 500 || errors.length > 0 || isPartialWrite) {
+        failures.push(inspect({ mutation, changedTables, errors }, { maxStringLength: 400 }));
+      }
+    }
+
+    expect(failures).toEqual([]);
+  });
+});
+
+describe('a text is refused from one character past its documented length', () => {
+  test.each(LENGTH_LIMITED_INPUTS)('$route $name', async ({ route, name, schema, setValue }) => {
+    const { viewer, request } = await getValidCall(route);
+    async function getFieldError(length) {
+      const { response } = await sandbox.send(viewer, setValue(request, 'é'.repeat(length)));
+      return response.error?.fields?.[name];
+    }
+
+    const tooLong = { code: 'too_long', limit: schema.maxLength };
+    expect(await getFieldError(schema.maxLength)).not.toEqual(tooLong);
+    expect(await getFieldError(schema.maxLength + 1)).toEqual(tooLong);
+  });
+});
+
+describe('a write that loses the database at any statement is complete or absent', () => {
+  test.each(WRITE_OPERATIONS)('$route', async ({ route }) => {
+    const { viewer, request } = await getValidCall(route);
+    const statements = [];
+    const complete = await sandbox.send(viewer, request, (text) => statements.push(text));
+
+    for (const failingIndex of statements.keys()) {
+      let remainingCount = failingIndex;
+      const { changedTables } = await sandbox.send(viewer, request, () => {
+        if (remainingCount === 0) throw new DatabaseUnavailableError(new Error('Simulated outage'));
+        remainingCount -= 1;
+      });
+
+      expect([[], complete.changedTables]).toContainEqual(changedTables);
+    }
+  });
+});
