@@ -10,8 +10,14 @@ import { findValidCall, listCalls, NAMED_OPERATIONS } from './validCalls.js';
 import { createValueGenerator } from './values.js';
 
 const SETUP_TIMEOUT = 5 * MINUTE;
+const ROW_COPIES = 3;
 
 const WRITE_OPERATIONS = NAMED_OPERATIONS.filter(({ method }) => method !== 'get');
+const LIST_OPERATIONS = NAMED_OPERATIONS.filter(
+  ({ method, responses }) =>
+    method === 'get' &&
+    responses[200]?.content['application/json']?.schema.properties?.data?.type === 'array',
+);
 const LENGTH_LIMITED_INPUTS = NAMED_OPERATIONS.flatMap((operation) =>
   listInputs(operation)
     .filter(({ schema }) => schema.maxLength)
@@ -70,17 +76,37 @@ describe('a text is refused from one character past its documented length', () =
 describe('a write that loses the database at any statement is complete or absent', () => {
   test.each(WRITE_OPERATIONS)('$route', async ({ route }) => {
     const { viewer, request } = await getValidCall(route);
-    const statements = [];
-    const complete = await sandbox.send(viewer, request, (text) => statements.push(text));
+    const complete = await sandbox.send(viewer, request);
 
-    for (const failingIndex of statements.keys()) {
-      let remainingCount = failingIndex;
-      const { changedTables } = await sandbox.send(viewer, request, () => {
-        if (remainingCount === 0) throw new DatabaseUnavailableError(new Error('Simulated outage'));
-        remainingCount -= 1;
+    for (const failingIndex of complete.statements.keys()) {
+      const { changedTables } = await sandbox.send(viewer, request, (runStatement, index) => {
+        if (index >= failingIndex)
+          throw new DatabaseUnavailableError(new Error('Simulated outage'));
+        return runStatement();
       });
 
       expect([[], complete.changedTables]).toContainEqual(changedTables);
     }
+  });
+});
+
+describe('a list runs no statement once per row', () => {
+  // Every read returns each of its rows several times, which lengthens a list with no more fixtures.
+  const repeatRows = async (runStatement) =>
+    (await runStatement()).flatMap((row) => Array(ROW_COPIES).fill(row));
+
+  async function readLongList(route) {
+    for (const { viewer, request } of listCalls(fixture, route)) {
+      const result = await sandbox.send(viewer, request, repeatRows);
+      if (result.response.data?.length >= ROW_COPIES) return result;
+    }
+    throw new Error(`No case of ${route} in test/leaks/areas returns ${ROW_COPIES} rows`);
+  }
+
+  test.each(LIST_OPERATIONS)('$route', async ({ route }) => {
+    const { statements } = await readLongList(route);
+
+    const countRuns = (text) => statements.filter((other) => other === text).length;
+    expect(statements.filter((text) => countRuns(text) >= ROW_COPIES)).toEqual([]);
   });
 });

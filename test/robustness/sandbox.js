@@ -17,11 +17,7 @@ const WRITTEN_TABLES = sql`
   ORDER BY relname`;
 
 /** Presents the transaction `outer` as a whole database, in which a transaction is a savepoint. */
-function createNestedDatabase(outer, onStatement) {
-  async function many(query) {
-    onStatement(query.text);
-    return outer.many(query);
-  }
+function createNestedDatabase(outer, many) {
   const methods = {
     many,
     run: many,
@@ -67,15 +63,23 @@ export async function startSandbox(world) {
   await once(server, 'listening');
   const guest = createClient(`http://127.0.0.1:${server.address().port}`);
 
-  /** Returns `{ response, changedTables, errors }`. `onStatement` gets each SQL text before it runs. */
-  const send = (viewer, request, onStatement = () => {}) =>
+  /**
+   * Returns `{ response, changedTables, statements, errors }`. `intercept(runStatement, index)` is
+   * called in place of each statement, and returns its rows.
+   */
+  const send = (viewer, request, intercept = (runStatement) => runStatement()) =>
     world.ctx.db.begin(async (db) => {
       await db.run(sql`SAVEPOINT request`);
-      ctx.db = createNestedDatabase(db, onStatement);
+      const statements = [];
+      ctx.db = createNestedDatabase(db, async (query) => {
+        statements.push(query.text);
+        return intercept(() => db.many(query), statements.length - 1);
+      });
       ctx.requestCounts.resetKey(viewer.accountId);
       const headers = { Authorization: `Bearer ${viewer.token}`, ...request.headers };
       const response = await sendRequest(guest.withHeaders(headers), request);
-      return { response, changedTables: await rollBackRequest(db), errors: errors.splice(0) };
+      const changedTables = await rollBackRequest(db);
+      return { response, changedTables, statements, errors: errors.splice(0) };
     });
 
   return { send, close: () => once(server.close(), 'close') };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-const SEED = Number(process.env.FUZZ_SEED ?? 10);
-const SAMPLE_SIZE = Number(process.env.FUZZ_SAMPLE_SIZE ?? 3);
+export const SEED = Number(process.env.FUZZ_SEED ?? 10);
+export const SAMPLE_SIZE = Number(process.env.FUZZ_SAMPLE_SIZE ?? 3);
 
 const WRONG_TYPES = [
   null,

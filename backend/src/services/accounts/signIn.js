@@ -38,16 +38,16 @@ export async function signUp(ctx, input, networkAddress) {
   await allowance(ctx, 'signUps', networkAddress).spend();
   const passwordHash = await ctx.passwords.hash(password);
 
-  const account = await transaction(ctx, async (ctx) => {
+  const { accountId, token } = await transaction(ctx, async (ctx) => {
     const row = { email, passwordHash, language, termsAcceptedAt: ctx.now(), createdAt: ctx.now() };
-    const added = await ctx.db.one(
+    const account = await ctx.db.one(
       sql`${insert('accounts', row)} ON CONFLICT (email) DO NOTHING RETURNING *`,
     );
-    if (!added) throw new Refusal('email_taken', { fields: { email: { code: 'taken' } } });
+    if (!account) throw new Refusal('email_taken', { fields: { email: { code: 'taken' } } });
     await askForCode(ctx, 'confirm', { email });
-    return added;
+    return { accountId: account.id, token: await startSession(ctx, account) };
   });
-  return admit(ctx, account);
+  return { token, account: await getAccount(ctx, accountId) };
 }
 
 export async function signIn(ctx, input, networkAddress) {
