@@ -3,6 +3,7 @@ import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
 import { DatabaseUnavailableError } from '@levelpitch/backend/src/db/errors.js';
 import { MINUTE } from '@levelpitch/domain/time.js';
 import { createFixture } from '../leaks/fixture.js';
+import { sendRequest } from '../leaks/requests.js';
 import { useWorld } from '../support/useWorld.js';
 import { listInputs, listMutations } from './mutations.js';
 import { startSandbox } from './sandbox.js';
@@ -27,14 +28,21 @@ const LENGTH_LIMITED_INPUTS = NAMED_OPERATIONS.flatMap((operation) =>
 const world = useWorld();
 let fixture, sandbox;
 
+const getValidCall = (route) => findValidCall(sandbox, listCalls(fixture, route));
+
+/** A search takes its rows from memory, so repeating the database's rows cannot lengthen it. */
+async function addYouthProfiles() {
+  const { viewer, request } = await getValidCall('POST /youth');
+  for (let count = 1; count < ROW_COPIES; count += 1) await sendRequest(viewer, request);
+}
+
 beforeAll(async () => {
   fixture = await createFixture(world);
   sandbox = await startSandbox(world);
+  await addYouthProfiles();
 }, SETUP_TIMEOUT);
 
 afterAll(() => sandbox.close());
-
-const getValidCall = (route) => findValidCall(sandbox, listCalls(fixture, route));
 
 function listResourceIds({ viewers, ownerPage, opening, application, post }) {
   const resources = [viewers.owner, viewers.stranger, viewers.unlockingPage, ownerPage];
