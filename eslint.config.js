@@ -66,7 +66,7 @@ export default defineConfig([
   },
   {
     files: ['frontend/**/*.{js,jsx}'],
-    ignores: ['frontend/constants/theme.js'],
+    ignores: ['frontend/constants/{theme,typography}.js'],
     rules: {
       'no-restricted-syntax': [
         'error',
@@ -76,7 +76,7 @@ export default defineConfig([
         },
         {
           selector: 'Property[key.name=/^font(Family|Size)$/] > Literal',
-          message: 'Type styles are named in constants/theme.js.',
+          message: 'Text styles are defined in constants/typography.js.',
         },
       ],
     },
