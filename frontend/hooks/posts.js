@@ -24,12 +24,6 @@ export const useUpdatePost = (id) =>
 export const useDeletePost = (id, onDeleted) =>
   useApiMutation((api) => api.feed.deletePost(id).then(onDeleted), POST_QUERIES);
 
-/** Returns a function that fetches a newly signed URL, since a cached post's may have expired. */
-export function useFetchMediaUrl(postId) {
-  const api = useApi();
-  return async () => (await api.feed.getPost(postId)).mediaUrl;
-}
-
 /** Applies `changes` to a post on the focused screen. Other screens refetch when they gain focus. */
 function updateCachedPost(id, changes) {
   const applyChanges = (post) => (post?.id === id ? { ...post, ...changes } : post);
@@ -39,6 +33,16 @@ function updateCachedPost(id, changes) {
   queryClient.setQueriesData({ queryKey: ['post', id], type: 'active' }, applyChanges);
   for (const name of POST_LIST_QUERIES)
     queryClient.setQueriesData({ queryKey: [name], type: 'active' }, updateList);
+}
+
+/** Returns a function that renews a cached post's signed URLs and resolves to its `mediaUrl`. */
+export function useRenewMediaUrls(postId) {
+  const api = useApi();
+  return async () => {
+    const { author, media, mediaUrl } = await api.feed.getPost(postId);
+    updateCachedPost(postId, { author, media, mediaUrl });
+    return mediaUrl;
+  };
 }
 
 /** Returns a function that toggles the like optimistically, and rolls it back on failure. */

@@ -7,7 +7,7 @@ import { useForm } from '../../hooks/useForm';
 import { useToggle } from '../../hooks/useToggle';
 import { FormSheet, TextField } from '../form';
 import { SafetyMenu } from '../privacy/SafetyMenu';
-import { Column, FormattedText } from '../ui';
+import { Column, LinkedText } from '../ui';
 import { AuthorLine } from './AuthorLine';
 import { OwnerActions } from './OwnerActions';
 
@@ -45,7 +45,7 @@ export function Comment({ comment }) {
         />
       </AuthorLine>
       <Column style={styles.body}>
-        <FormattedText text={comment.text} />
+        <LinkedText text={comment.text} />
         {comment.canDelete && (
           <OwnerActions
             item={comment}

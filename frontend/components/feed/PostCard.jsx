@@ -7,7 +7,7 @@ import { navigateBack, navigateTo } from '../../services/navigation';
 import { getPostLink } from '../../services/postLink';
 import { LinkPreview } from '../media/LinkPreview';
 import { SafetyMenu } from '../privacy/SafetyMenu';
-import { Column, Divider, FormattedText, Icon, Panel, Row, Text, Touchable } from '../ui';
+import { Column, Divider, LinkedText, Icon, Panel, Row, Text, Touchable } from '../ui';
 import { AuthorLine } from './AuthorLine';
 import { OwnerActions } from './OwnerActions';
 import { PostMedia } from './PostMedia';
@@ -69,7 +69,7 @@ function PostActions({ post, isDetail }) {
 }
 
 function PostText({ post, isDetail }) {
-  if (isDetail) return <FormattedText text={post.text} />;
+  if (isDetail) return <LinkedText text={post.text} />;
   return (
     <Touchable href={`/posts/${post.id}`} style={styles.text}>
       <Text numberOfLines={PREVIEW_LINE_COUNT}>{post.text}</Text>

@@ -7,12 +7,15 @@ const PARTLY_VISIBLE = { itemVisiblePercentThreshold: 15, minimumViewTime: 0 };
 /** A virtualized `useApiList` of posts. Only those in `visibleIds` may hold a player. */
 export function PostList({ list, ...props }) {
   const { visibleIds, callbackPair } = useVisibleIds(list.data, PARTLY_VISIBLE);
+  // New posts must not move what is being read, but at the top they should come into view.
+  const isAtTop = visibleIds.length === 0 || visibleIds.includes(list.data[0].id);
   return (
     <PagedList
       list={list}
       renderItem={(post) => <PostCard post={post} isVisible={visibleIds.includes(post.id)} />}
       getItemType={({ media }) => media?.kind ?? 'text'}
       viewabilityConfigCallbackPairs={[callbackPair]}
+      maintainVisibleContentPosition={{ disabled: isAtTop }}
       {...props}
     />
   );

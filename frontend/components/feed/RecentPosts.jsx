@@ -13,7 +13,11 @@ function Thumbnail({ post: { media, mediaUrl } }) {
   return (
     <View style={styles.thumbnail}>
       {imageUrl && (
-        <Image alt="" source={getImageSource(imageUrl)} style={StyleSheet.absoluteFill} />
+        <Image
+          accessibilityLabel=""
+          source={getImageSource(imageUrl)}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {isVideo && <Icon name="play-circle" size="xl" />}
     </View>

@@ -21,7 +21,7 @@ const PlayBadge = ({ busy }) => (
 );
 
 /** An uploaded video: its poster, and after a tap a player for the URL from `fetchUrl()`. */
-export function InlineVideo({ id, media, fetchUrl, isVisible }) {
+export function InlineVideo({ id, media, fetchUrl, onPosterError, isVisible }) {
   const { t } = useTranslation();
   const { activeUrl, play, stop } = usePlayback(id, isVisible);
   const [errorKey, setErrorKey] = useState(null);
@@ -63,7 +63,7 @@ export function InlineVideo({ id, media, fetchUrl, isVisible }) {
   }
 
   return (
-    <MediaFrame dimensions={media} imageUrl={media.posterUrl}>
+    <MediaFrame dimensions={media} imageUrl={media.posterUrl} onImageError={onPosterError}>
       {renderContent()}
     </MediaFrame>
   );

@@ -1,5 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, opacity, radius } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
@@ -11,22 +13,39 @@ const MIN_RATIO = { phone: 4 / 5, wide: 4 / 3 };
 const BACKDROP_BLUR_RADIUS = 40;
 const PLACEHOLDER_GRADIENT = { colors: [colors.tint, colors.raised], start: [0, 0], end: [1, 1] };
 
-function Picture({ url, alt }) {
+const Placeholder = () => (
+  <View style={styles.pitch}>
+    <PitchMarkings />
+  </View>
+);
+
+function Picture({ url, alt, onError }) {
+  const [failedUrl, setFailedUrl] = useState(null);
+  // A picture that failed while offline is requested again once the connection returns.
+  useEffect(() => onlineManager.subscribe(() => setFailedUrl(null)), []);
+  if (url === failedUrl) return <Placeholder />;
+
+  function handleError() {
+    setFailedUrl(url);
+    onError?.();
+  }
   const source = getImageSource(url);
   return (
     <>
       <Image
-        alt=""
+        accessibilityLabel=""
         source={source}
         recyclingKey={source.cacheKey}
         blurRadius={BACKDROP_BLUR_RADIUS}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <Image
-        alt={alt}
+        accessible={alt !== ''}
+        accessibilityLabel={alt}
         source={source}
         recyclingKey={source.cacheKey}
         contentFit="contain"
+        onError={handleError}
         style={StyleSheet.absoluteFill}
       />
     </>
@@ -37,7 +56,7 @@ function Picture({ url, alt }) {
  * A box in the proportions of `dimensions` (`{ width, height }`) that shows `imageUrl`, or pitch
  * markings without one, behind its centred `children`.
  */
-export function MediaFrame({ dimensions, imageUrl, alt = '', children }) {
+export function MediaFrame({ dimensions, imageUrl, alt = '', onImageError, children }) {
   const { isWide } = useLayout();
   const ratio = dimensions?.height ? dimensions.width / dimensions.height : WIDESCREEN_RATIO;
   const minRatio = isWide ? MIN_RATIO.wide : MIN_RATIO.phone;
@@ -45,13 +64,7 @@ export function MediaFrame({ dimensions, imageUrl, alt = '', children }) {
   return (
     <View style={[styles.frame, { aspectRatio }]}>
       <LinearGradient {...PLACEHOLDER_GRADIENT} style={StyleSheet.absoluteFill} />
-      {imageUrl ? (
-        <Picture url={imageUrl} alt={alt} />
-      ) : (
-        <View style={styles.pitch}>
-          <PitchMarkings />
-        </View>
-      )}
+      {imageUrl ? <Picture url={imageUrl} alt={alt} onError={onImageError} /> : <Placeholder />}
       {children}
     </View>
   );

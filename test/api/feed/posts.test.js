@@ -111,6 +111,19 @@ describe('a post', () => {
     expect((await author.post('/posts', { text: 'Hello' })).error.code).toBe('email_unconfirmed');
   });
 
+  test('can be deleted while others like it and comment on it', async () => {
+    const [author, reader] = [await world.person(), await world.person()];
+    const posts = await Promise.all(Array.from({ length: 8 }, () => publishPost(author)));
+    for (const { id } of posts) {
+      const responses = await Promise.all([
+        reader.post(`/posts/${id}/comments`, { text: 'Hello' }),
+        author.delete(`/posts/${id}`),
+        reader.put(`/posts/${id}/reaction`),
+      ]);
+      expect(responses.filter(({ status }) => status >= 500)).toEqual([]);
+    }
+  });
+
   test('counts one like per actor until it is taken back', async () => {
     const reader = await world.person();
     const path = `/posts/${(await publishPost(await world.person())).id}`;

@@ -13,7 +13,7 @@ import {
   requireEditable,
   serializeAuthoredRow,
 } from './authors.js';
-import { requireVisiblePost } from './reading.js';
+import { lockVisiblePost, requireVisiblePost } from './reading.js';
 
 /** SQL: the comments that the viewer may see. The caller appends `AND …`. */
 const selectVisibleComments = (viewer) => sql`
@@ -59,10 +59,10 @@ export async function createComment(ctx, viewer, postId, input) {
   requireConfirmedEmail(viewer);
   const authorId = requireActor(viewer);
   const { text } = accept(commentInput, input);
-  const post = await requireVisiblePost(ctx, viewer, postId);
-  await requireNotHiding(ctx, authorId, post.authorId);
 
   const { id } = await transaction(ctx, async (ctx) => {
+    const post = await lockVisiblePost(ctx, viewer, postId);
+    await requireNotHiding(ctx, authorId, post.authorId);
     if (!post.isOwn) {
       await notify(ctx, {
         kind: 'post_commented',

@@ -1,12 +1,16 @@
-import { insert, sql } from '../../db/sql.js';
+import { sql } from '../../db/sql.js';
 import { requireActor, requireConfirmedEmail } from '../accounts/viewer.js';
 import { requireVisiblePost } from './reading.js';
 
 export async function addReaction(ctx, viewer, postId) {
   requireConfirmedEmail(viewer);
-  const row = { postId, actorId: requireActor(viewer), createdAt: ctx.now() };
+  const actorId = requireActor(viewer);
   await requireVisiblePost(ctx, viewer, postId);
-  await ctx.db.run(sql`${insert('reactions', row)} ON CONFLICT DO NOTHING`);
+  // The lock turns a concurrent deletion of the post into no row, not a foreign-key error.
+  await ctx.db.run(sql`
+    INSERT INTO reactions (post_id, actor_id, created_at)
+    SELECT id, ${actorId}, ${ctx.now()} FROM posts WHERE id = ${postId} FOR KEY SHARE
+    ON CONFLICT DO NOTHING`);
 }
 
 export async function removeReaction(ctx, { actorId }, postId) {

@@ -56,13 +56,17 @@ export async function serializePosts(ctx, viewer, rows) {
     }));
 }
 
+const selectVisiblePost = (viewer, id) => sql`
+  SELECT *, ${isOwnActor(viewer, sql`posts.author_id`)} AS is_own FROM posts
+  WHERE id = ${id} AND ${isActorVisible(viewer, sql`posts.author_id`)}`;
+
 /** Returns the stored post with `isOwn`, or throws `not_found` if the viewer may not see it. */
 export const requireVisiblePost = async (ctx, viewer, id) =>
-  found(
-    await ctx.db.one(sql`
-      SELECT *, ${isOwnActor(viewer, sql`posts.author_id`)} AS is_own FROM posts
-      WHERE id = ${id} AND ${isActorVisible(viewer, sql`posts.author_id`)}`),
-  );
+  found(await ctx.db.one(selectVisiblePost(viewer, id)));
+
+/** `requireVisiblePost` that also keeps the post from being deleted until the transaction ends. */
+export const lockVisiblePost = async (ctx, viewer, id) =>
+  found(await ctx.db.one(sql`${selectVisiblePost(viewer, id)} FOR KEY SHARE`));
 
 export async function getPost(ctx, viewer, id) {
   const rows = await ctx.db.many(sql`
