@@ -23,6 +23,12 @@
       * {
         scrollbar-width: thin;
       }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          animation: none !important;
+          transition: none !important;
+        }
+      }
     </style>
   </head>
   <body>

@@ -8,6 +8,7 @@ import { Column } from './Box';
 import { TextButton } from './Button';
 import { CardsSkeleton } from './Skeleton';
 import { QueryResult } from './States';
+import { DimmableView } from './Transitions';
 
 const Separator = () => <View style={styles.gap} />;
 
@@ -29,39 +30,41 @@ function LoadMoreButton({ list }) {
 export function PagedList({ list, renderItem, header, footer, empty, ...props }) {
   const refreshAction = useAction(list.refetch);
   return (
-    <FlashList
-      data={list.data}
-      renderItem={({ item }) => renderItem(item)}
-      keyExtractor={({ id }) => id}
-      getItemType={({ kind }) => kind}
-      ItemSeparatorComponent={Separator}
-      ListHeaderComponent={
-        header && (
-          <Column gap="md" style={styles.header}>
-            {header}
-          </Column>
-        )
-      }
-      ListEmptyComponent={
-        <QueryResult query={list} skeleton={<CardsSkeleton />}>
-          {() => empty}
-        </QueryResult>
-      }
-      ListFooterComponent={
-        <>
-          <LoadMoreButton list={list} />
-          {footer}
-        </>
-      }
-      onEndReached={list.loadMore}
-      onEndReachedThreshold={1}
-      onRefresh={refreshAction.run}
-      refreshing={refreshAction.isBusy}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      {...props}
-    />
+    <DimmableView dimmed={list.isPlaceholderData} style={styles.container}>
+      <FlashList
+        data={list.data}
+        renderItem={({ item }) => renderItem(item)}
+        keyExtractor={({ id }) => id}
+        getItemType={({ kind }) => kind}
+        ItemSeparatorComponent={Separator}
+        ListHeaderComponent={
+          header && (
+            <Column gap="md" style={styles.header}>
+              {header}
+            </Column>
+          )
+        }
+        ListEmptyComponent={
+          <QueryResult query={list} skeleton={<CardsSkeleton />}>
+            {() => empty}
+          </QueryResult>
+        }
+        ListFooterComponent={
+          <>
+            <LoadMoreButton list={list} />
+            {footer}
+          </>
+        }
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        onRefresh={refreshAction.run}
+        refreshing={refreshAction.isBusy}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...props}
+      />
+    </DimmableView>
   );
 }
 
@@ -88,6 +91,7 @@ export function InlineList({ list, renderItem, empty, Container = Fragment }) {
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   header: { paddingBottom: space.md },
   gap: { height: space.md },

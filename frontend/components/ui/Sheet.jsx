@@ -2,15 +2,15 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import BottomSheet from 'react-native-raw-bottom-sheet';
-import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, duration, radius, size, space, width } from '../../constants/theme';
+import { colors, radius, size, space, width } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { Column, Row } from './Box';
 import { IconButton } from './Button';
 import { Overlays } from './Overlays';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
+import { EnteringView } from './Transitions';
 
 /**
  * Open while mounted: a bottom sheet on phones, a dialog in the wide layout. `tall` fixes the
@@ -42,10 +42,7 @@ export function Sheet({ title, aside, onClose, header, footer, tall, hasForm, ch
         draggableIcon: styles.handle,
       }}
     >
-      <Animated.View
-        entering={FadeInDown.duration(duration.quick)}
-        style={[styles.content, { paddingBottom: bottom }]}
-      >
+      <EnteringView from="bottom" style={[styles.content, { paddingBottom: bottom }]}>
         <Row style={styles.head}>
           <Text variant="title" role="heading" style={styles.title}>
             {title}
@@ -64,7 +61,7 @@ export function Sheet({ title, aside, onClose, header, footer, tall, hasForm, ch
             {footer}
           </Column>
         )}
-      </Animated.View>
+      </EnteringView>
       <Overlays />
     </BottomSheet>
   );

@@ -1,28 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { colors, duration, opacity, radius, size, space } from '../../constants/theme';
+import { colors, radius, size, space } from '../../constants/theme';
 import { Column, Row } from './Box';
 import { Panel } from './Card';
-
-const PULSE_ANIMATION = {
-  animationName: { to: { opacity: opacity.disabled } },
-  animationDuration: duration.pulse,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-};
+import { PulsingView } from './Transitions';
 
 function SkeletonContainer({ children }) {
   const { t } = useTranslation();
-  const isMotionReduced = useReducedMotion();
   return (
-    <Animated.View
-      role="progressbar"
-      aria-label={t('common:loading')}
-      style={[styles.stack, !isMotionReduced && PULSE_ANIMATION]}
-    >
+    <PulsingView role="progressbar" aria-label={t('common:loading')} style={styles.stack}>
       {children}
-    </Animated.View>
+    </PulsingView>
   );
 }
 

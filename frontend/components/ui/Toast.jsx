@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, duration, radius, size, space, width } from '../../constants/theme';
 import { useOverlays } from '../../store/overlays';
 import { Row } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { EnteringView } from './Transitions';
 
 export function Toast({ toast }) {
   const { top } = useSafeAreaInsets();
@@ -18,7 +18,7 @@ export function Toast({ toast }) {
   }, [toast]);
 
   return (
-    <Animated.View entering={FadeInUp.duration(duration.quick)} style={[styles.container, { top }]}>
+    <EnteringView from="top" style={[styles.container, { top }]}>
       <Row role="alert" style={styles.toast}>
         <Icon
           name={toast.tone === 'good' ? 'checkmark-circle' : 'alert-circle'}
@@ -26,7 +26,7 @@ export function Toast({ toast }) {
         />
         <Text variant="label">{toast.message}</Text>
       </Row>
-    </Animated.View>
+    </EnteringView>
   );
 }
 
