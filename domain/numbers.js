@@ -1,4 +1,7 @@
-const IGNORED_CHARACTERS = /[\s'’\p{Sc}]/gu;
+import { fold } from './words/fold.js';
+
+const ARABIC_DECIMAL_SEPARATOR = '٫';
+const IGNORED_CHARACTERS = /[\s٬\p{Sc}]/gu;
 const GROUPED_NUMBER = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{1,2}))?$/;
 const PLAIN_NUMBER = /^(\d+)(?:[.,](\d{0,2}))?$/;
 
@@ -10,7 +13,7 @@ const isGroupSeparator = (separator, locale) =>
  * errorCode }` if it is not a number or, like "2.000" in English, is ambiguous in `locale`.
  */
 export function parseNumber(text, locale) {
-  const digits = text.normalize('NFKC').replace(IGNORED_CHARACTERS, '');
+  const digits = fold(text).replace(ARABIC_DECIMAL_SEPARATOR, '.').replace(IGNORED_CHARACTERS, '');
 
   const [, integerPart, fraction] = PLAIN_NUMBER.exec(digits) ?? [];
   if (integerPart) return { value: Number(`${integerPart}.${fraction ?? ''}`) };

@@ -1,7 +1,5 @@
-import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
-import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
-import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
-import { Syne_700Bold } from '@expo-google-fonts/syne/700Bold';
+import { Platform } from 'react-native';
+import { TYPOGRAPHY_BY_SCRIPT } from './typography';
 
 export { default as colors } from './colors.json';
 
@@ -30,29 +28,11 @@ export const duration = { quick: 160, pulse: 900, toast: 4500 };
 
 export const opacity = { hovered: 0.88, pressed: 0.65, disabled: 0.45 };
 
-export const FONT_FILES = { DMSans_400Regular, DMSans_500Medium, DMSans_700Bold, Syne_700Bold };
-
-const createFontStyle = (fontFamily) => (fontSize, lineHeight, overrides) => ({
-  fontFamily,
-  fontSize,
-  lineHeight,
-  ...overrides,
+/** iOS and Android swap `left` and `right` in a right-to-left layout, and browsers do not. */
+export const textAlign = Platform.select({
+  web: { start: 'start', end: 'end' },
+  default: { start: 'left', end: 'right' },
 });
-const [regular, medium, bold, display] = Object.keys(FONT_FILES).map(createFontStyle);
 
-export const type = {
-  hero: display(36, 41, { letterSpacing: -0.5 }),
-  headline: display(27, 33, { letterSpacing: -0.4 }),
-  title: display(23, 29, { letterSpacing: -0.4 }),
-  initials: display(14, 18),
-  heading: bold(18, 24),
-  strong: bold(16, 22),
-  body: regular(16, 23),
-  action: bold(14, 20),
-  label: medium(14, 20),
-  small: regular(14, 20),
-  tile: bold(13, 18),
-  caption: medium(13, 18),
-  overline: bold(12, 16, { letterSpacing: 1.2, textTransform: 'uppercase' }),
-  micro: medium(11, 14),
-};
+/** Text styles for controls that cannot use the `Text` component, such as inputs and charts. */
+export const type = TYPOGRAPHY_BY_SCRIPT.latin.styles;

@@ -2,6 +2,7 @@ import { CONFEDERATIONS } from '@levelpitch/domain/vocabulary/countries.js';
 import { PITCH_POSITIONS } from '@levelpitch/domain/vocabulary/positions.js';
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
+import { isolateBidiText } from '../services/bidi';
 
 const COUNTRY_GROUPS = ['country', 'movesTo'];
 
@@ -67,4 +68,4 @@ export function useI18n() {
 }
 
 /** Joins the non-empty `parts` with a middle dot. */
-export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+export const joinDetails = (...parts) => parts.filter(Boolean).map(isolateBidiText).join(' · ');

@@ -13,6 +13,9 @@ test.each([
   ['4,12', 'en', 4.12],
   ['4.12', 'es', 4.12],
   ['２０００', 'ja', 2000],
+  ['٢٬٠٠٠', 'ar', 2000],
+  ['٤٫١٢', 'ar', 4.12],
+  ['2’000', 'de', 2000],
 ])('parses %j in %s as %d', (text, locale, expected) => {
   expect(parseNumber(text, locale)).toEqual({ value: expected });
 });

@@ -1,27 +1,27 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { loadAsync } from 'expo-font';
+import { LocaleProvider } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { colors, FONT_FILES } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import { ConnectionsContext } from '../../hooks/useApi';
 import { persistOptions, queryClient } from '../../services/cache';
 import { subscribeToDeviceState } from '../../services/device';
 import { restoreLanguage } from '../../services/language';
+import { useLocale } from '../../store/locale';
 import { useSession } from '../../store/session';
+import { DirectionView } from '../ui';
+import { GestureRoot } from './GestureRoot';
 
 // `allSettled`, because a failed font request must not block start-up.
 const restoreState = () =>
-  Promise.allSettled([
-    restoreLanguage(),
-    useSession.persist.rehydrate(),
-    loadAsync({ ...FONT_FILES, ...Ionicons.font }),
-  ]);
+  Promise.allSettled([restoreLanguage(), useSession.persist.rehydrate(), loadAsync(Ionicons.font)]);
 
 /** Provides `connections` and the query cache. Renders `children` once stored state is loaded. */
 export function AppProvider({ connections, children }) {
   const [isRestored, setRestored] = useState(false);
+  const { direction } = useLocale();
 
   useEffect(() => {
     restoreState().then(() => setRestored(true));
@@ -29,13 +29,15 @@ export function AppProvider({ connections, children }) {
   }, []);
 
   return (
-    <GestureHandlerRootView style={styles.app}>
+    <GestureRoot style={styles.app}>
       <ConnectionsContext value={connections}>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-          {isRestored && children}
+          <LocaleProvider direction={direction}>
+            <DirectionView style={styles.app}>{isRestored && children}</DirectionView>
+          </LocaleProvider>
         </PersistQueryClientProvider>
       </ConnectionsContext>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,6 +1,6 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet } from 'react-native';
-import { size, space } from '../../constants/theme';
+import { size, space, textAlign } from '../../constants/theme';
 import { CountBadge } from './Badge';
 import { Column, Divider, Row } from './Box';
 import { Panel } from './Card';
@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
   body: { minHeight: size.target, paddingVertical: space.md - space.xxs, justifyContent: 'center' },
   fill: { flex: 1 },
   beforeValue: { maxWidth: '55%' },
-  value: { flex: 1, textAlign: 'right' },
+  value: { flex: 1, textAlign: textAlign.end },
 });

@@ -5,6 +5,7 @@ export { Button, IconButton, TextButton } from './Button';
 export { Card, CornerGap, Panel } from './Card';
 export { Chip, ChipRow, ChipGroup } from './Chip';
 export { CountTile, CountTileGroup } from './CountTile';
+export { DirectionView } from './DirectionView';
 export { Icon } from './Icon';
 export { controlStyles, Input } from './Input';
 export { LevelMeter } from './LevelMeter';

@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, size, width } from '../../constants/theme';
 import { useI18n } from '../../hooks/useI18n';
-import { PITCH_RATIO, PitchMarkings, Text, toggleItem, Touchable } from '../ui';
+import { DirectionView, PITCH_RATIO, PitchMarkings, Text, toggleItem, Touchable } from '../ui';
 
 const [LEFT, CENTRE, RIGHT] = ['15%', '50%', '85%'];
 
-/** The team attacks to the right. */
+/** The team attacks to the right in every language. */
 const POSITION_COORDINATES = StyleSheet.create({
   GK: { left: '8%', top: CENTRE },
   LB: { left: '23.5%', top: LEFT },
@@ -27,7 +27,7 @@ const POSITION_COORDINATES = StyleSheet.create({
 export function Pitch({ label: name, value, onChange, counts }) {
   const { getLabel, getShortPosition, formatNumber } = useI18n();
   return (
-    <View role="group" aria-label={name} style={styles.pitch}>
+    <DirectionView direction="ltr" role="group" aria-label={name} style={styles.pitch}>
       <PitchMarkings />
       {Object.entries(POSITION_COORDINATES).map(([position, coordinates]) => {
         const isSelected = value.includes(position);
@@ -52,7 +52,7 @@ export function Pitch({ label: name, value, onChange, counts }) {
           </Touchable>
         );
       })}
-    </View>
+    </DirectionView>
   );
 }
 
