@@ -22,7 +22,7 @@ const statedWhenPaid = (path) =>
   z.refine((pay) => pay.unpaid || pay[path], fault('required', { path }));
 
 /** Either "unpaid", or an amount (`min`) or range with its currency and period. */
-const pay = z
+export const payInput = z
   .object({
     unpaid: z.boolean().default(false),
     min: optional(amount),
@@ -48,7 +48,7 @@ export const openingInput = (now) =>
       country: z.enum(COUNTRIES),
       city: optional(line(MAX_LENGTH.name)),
       contractType: z.enum(CONTRACT_TYPES),
-      pay: optional(pay),
+      pay: optional(payInput),
       closesOn: optional(date),
       description: paragraphs(MAX_LENGTH.description).default(''),
       status: z.enum(OPENING_STATUSES).default('draft'),

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { setLanguage } from '../services/language';
+import { usePendingRedirect } from '../store/pendingRedirect';
 import { startSession, endSession, storeAccount, useAccount } from '../store/session';
 import { useAction } from './useAction';
 import { useApiAs } from './useApi';
@@ -43,9 +44,10 @@ export function useSwitchActor() {
 export function useActivateNewActor(getHref) {
   const switchAction = useAction(useSwitchActor());
   return async (actor) => {
+    const { href, resumesAfterOnboarding } = usePendingRedirect.getState();
     // Navigate even if the switch fails: resubmitting the form would create a duplicate.
     await switchAction.run(actor.id);
-    router.replace(getHref(actor));
+    router.replace(href && resumesAfterOnboarding ? href : getHref(actor));
   };
 }
 

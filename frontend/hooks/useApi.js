@@ -2,7 +2,7 @@ import { createContext, use, useMemo } from 'react';
 import { createApi } from '../services';
 import { queryClient } from '../services/cache';
 import { createClient } from '../services/client';
-import { endSession, useSession } from '../store/session';
+import { endSession, useActorId, useSession } from '../store/session';
 
 export const ConnectionsContext = createContext(null);
 
@@ -20,4 +20,4 @@ export function useApiAs(actorId) {
   }, [http, token, actorId]);
 }
 
-export const useApi = () => useApiAs(useSession((session) => session.actorId));
+export const useApi = () => useApiAs(useActorId());

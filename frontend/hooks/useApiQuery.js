@@ -1,14 +1,15 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { isClientError } from '../services/client';
-import { useSession } from '../store/session';
+import { useActorId, useSession } from '../store/session';
 import { useApi } from './useApi';
 
 /**
  * Scopes the cache key to the account and actor, and subscribes only while the screen is focused.
  */
 function useQueryOptions(key, { keepPrevious, ...options } = {}) {
-  const cacheScope = useSession(({ account, actorId }) => `${account?.id}/${actorId}`);
+  const actorId = useActorId();
+  const cacheScope = useSession(({ account }) => `${account?.id}/${actorId}`);
   return {
     queryKey: [...key, cacheScope],
     subscribed: useIsFocused(),

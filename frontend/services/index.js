@@ -4,11 +4,14 @@ import { createChatService } from './chat';
 import { createFeedService } from './feed';
 import { createFindingService } from './finding';
 import { createMediaService } from './media';
+import { createMemberService } from './members';
 import { createNotificationService } from './notifications';
 import { createOpeningService } from './openings';
 import { createPageService } from './pages';
 import { createPrivacyService } from './privacy';
 import { createProfileService } from './profiles';
+import { createSharingService } from './sharing';
+import { createShortlistService } from './shortlists';
 
 export const createApi = (client) => ({
   account: createAccountService(client),
@@ -17,9 +20,12 @@ export const createApi = (client) => ({
   feed: createFeedService(client),
   finding: createFindingService(client),
   media: createMediaService(client),
+  members: createMemberService(client),
   notifications: createNotificationService(client),
   openings: createOpeningService(client),
   pages: createPageService(client),
   privacy: createPrivacyService(client),
   profiles: createProfileService(client),
+  sharing: createSharingService(client),
+  shortlists: createShortlistService(client),
 });

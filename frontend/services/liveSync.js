@@ -8,6 +8,7 @@ import {
   setQueuedMessageError,
   useOutbox,
 } from '../store/outbox';
+import { HIRING_QUERY_NAMES } from './applications';
 import { queryClient } from './cache';
 import { getThreadCache } from './threadCache';
 
@@ -87,6 +88,7 @@ export function startLiveSync(socket, accountId) {
   socket.on('notification:new', ({ kind }) =>
     kind === 'message_received' ? refetchNamed(NOTIFICATION_QUERIES) : refetchAll(),
   );
+  socket.on('hiring:changed', () => refetchNamed(HIRING_QUERY_NAMES));
   socket.on('notification:read', () => refetchNamed(NOTIFICATION_QUERIES));
 
   return () => {

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { clearCache } from '../services/cache';
 import { createPersistedStore, clearPersistedStores } from './persisted';
 
@@ -25,9 +26,20 @@ export const endSession = () => Promise.all([clearPersistedStores(), clearCache(
 
 export const useAccount = () => useSession(({ account }) => account);
 
-/** Returns the card of the active profile or page. */
-export const useActor = () =>
-  useSession(({ account, actorId }) => account?.actors.find(({ id }) => id === actorId));
+/** Makes its subtree act as another of the account's actors, without switching the active one. */
+export const ActorContext = createContext(null);
+
+export function useActorId() {
+  const contextActorId = use(ActorContext);
+  const activeActorId = useSession(({ actorId }) => actorId);
+  return useIsOwn(contextActorId) ? contextActorId : activeActorId;
+}
+
+/** Returns the card of the acting profile or page. */
+export function useActor() {
+  const actorId = useActorId();
+  return useSession(({ account }) => account?.actors.find(({ id }) => id === actorId));
+}
 
 export const useIsOwn = (actorId) =>
   useSession(({ account }) => account?.actors.some(({ id }) => id === actorId));

@@ -11,6 +11,9 @@ export async function submitSignIn(page, { email, password = PASSWORD }) {
 /** Opens `path` while signed out, signs in as `user` and waits for the redirect back. */
 export async function signIn(page, user, path = '/feed') {
   await page.goto(path);
+  await getButton(page, 'Sign in').waitFor();
+  // The link to an opening or a club opens its public screen first.
+  if (page.url().includes('/public/')) await getButton(page, 'Sign in').click();
   await submitSignIn(page, user);
   await expect(page).not.toHaveURL(/\/welcome/);
 }

@@ -1,78 +1,67 @@
 import { getNextStatuses } from '@levelpitch/domain/statuses.js';
+import { useTranslation } from 'react-i18next';
 import { useSetApplicationStatus } from '../../hooks/applications';
 import { useAction } from '../../hooks/useAction';
-import { useI18n } from '../../hooks/useI18n';
 import { Body, Footer } from '../layout';
-import { OpeningCard } from '../openings/OpeningCard';
-import { PersonCard } from '../profile/PersonCard';
-import { Button, Hint, Panel, FormattedText, Row, Section } from '../ui';
-import { ApplicationStatus } from './ApplicationCard';
+import { Button, Card, FormattedText, Notice, Section } from '../ui';
+import { OpeningSummary } from './ApplicationCard';
+import { ApplicationStatus } from './ApplicationStatus';
+import { Timeline } from './Timeline';
 
-const DESTRUCTIVE_STATUSES = ['rejected', 'withdrawn'];
-
-function StatusButton({ id, status, isMain }) {
-  const { t } = useI18n();
-  const label = t(`applications:move.${status}.action`);
-  const destructive = DESTRUCTIVE_STATUSES.includes(status);
-  const statusAction = useAction(useSetApplicationStatus(id), {
+function WithdrawButton({ id }) {
+  const { t } = useTranslation();
+  const label = t('applications:move.withdrawn.action');
+  const setStatus = useSetApplicationStatus(id);
+  const withdrawAction = useAction(() => setStatus({ status: 'withdrawn' }), {
     confirmDialog: {
-      title: t(`applications:move.${status}.question`),
-      message: t(`applications:move.${status}.message`),
+      title: t('applications:move.withdrawn.question'),
+      message: t('applications:move.withdrawn.message'),
       confirmLabel: label,
-      destructive,
+      destructive: true,
     },
   });
   return (
-    <Button
-      grow
-      outlined={destructive || !isMain}
-      label={label}
-      onPress={() => statusAction.run(status)}
-      busy={statusAction.isBusy}
-    />
+    <Button outlined label={label} onPress={withdrawAction.run} busy={withdrawAction.isBusy} />
   );
 }
 
+/** The candidate's view of an application. */
 export function ApplicationDetail({ application }) {
-  const { t, formatDay } = useI18n();
-  const { id, status, side, note, opening, profile, createdAt } = application;
-  const nextStatuses = getNextStatuses(status, side);
-  const mayApplyAgain = side === 'candidate' && status === 'withdrawn' && opening.status === 'open';
+  const { t } = useTranslation();
+  const { id, status, note, shareDetails, opening, profile, timeline } = application;
+  const openingHref = `/openings/${opening.id}`;
+  const canWithdraw = getNextStatuses(status, 'candidate').includes('withdrawn');
+  const canApplyAgain = status === 'withdrawn' && opening.status === 'open';
   return (
     <>
       <Body>
-        <Panel>
-          <Row spread wrap>
-            <ApplicationStatus application={application} />
-            <Hint>{t('applications:sentOn', { day: formatDay(createdAt) })}</Hint>
-          </Row>
-        </Panel>
-        <Section
-          title={t(side === 'page' ? 'applications:applicant' : 'applications:apply.profile')}
-        >
-          <PersonCard person={profile} />
+        <Card href={openingHref} footer={<ApplicationStatus application={application} />}>
+          <OpeningSummary
+            opening={opening}
+            caption={t('applications:sentAs', { name: profile.name })}
+          />
+        </Card>
+        <Section title={t('applications:timeline')}>
+          <Timeline events={timeline} />
         </Section>
         {note && (
           <Section title={t('applications:note')}>
             <FormattedText text={note} />
           </Section>
         )}
-        <Section title={t('openings:opening')}>
-          <OpeningCard opening={opening} />
-        </Section>
+        {shareDetails && <Notice icon="eye-outline" message={t('applications:share.hint')} />}
       </Body>
-      {nextStatuses.length > 0 && (
+      {canWithdraw && (
         <Footer>
-          <Row wrap>
-            {nextStatuses.map((nextStatus, index) => (
-              <StatusButton key={nextStatus} id={id} status={nextStatus} isMain={index === 0} />
-            ))}
-          </Row>
+          <WithdrawButton id={id} />
         </Footer>
       )}
-      {mayApplyAgain && (
+      {canApplyAgain && (
         <Footer>
-          <Button label={t('applications:apply.again')} href={`/openings/${opening.id}`} />
+          <Button
+            label={t('applications:apply.again')}
+            href={`${openingHref}?apply=${profile.id}`}
+          />
         </Footer>
       )}
     </>

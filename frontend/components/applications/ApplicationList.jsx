@@ -1,28 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import { useApplications } from '../../hooks/applications';
-import { useActor } from '../../store/session';
-import { Button, EmptyState, PagedList } from '../ui';
+import { useApplications, useInvitations } from '../../hooks/applications';
+import { Button, EmptyState, InlineList, PagedList, SectionLabel } from '../ui';
 import { ApplicationCard } from './ApplicationCard';
+import { InvitationCard } from './InvitationCard';
 
-/** Applications sent by the account's profiles, or received by the active page. */
+/** The invitations and applications of the account's profiles. */
 export function ApplicationList() {
   const { t } = useTranslation();
-  const { id, kind } = useActor();
-  const action =
-    kind === 'page'
-      ? { label: t('openings:new'), href: `/pages/${id}/new-opening` }
-      : { label: t('common:browseOpenings'), href: '/openings' };
+  const invitations = useInvitations();
+  const header = invitations.data?.length > 0 && (
+    <>
+      <SectionLabel title={t('applications:invitations.title')} />
+      <InlineList
+        list={invitations}
+        renderItem={(invitation) => <InvitationCard invitation={invitation} />}
+      />
+      <SectionLabel title={t('applications:sent')} />
+    </>
+  );
   return (
     <PagedList
       list={useApplications()}
-      renderItem={(application) => <ApplicationCard withOpening application={application} />}
+      header={header}
+      renderItem={(application) => <ApplicationCard application={application} />}
       empty={
         <EmptyState
           icon="paper-plane-outline"
           title={t('applications:none.title')}
-          message={t(`applications:none.${kind}`)}
+          message={t('applications:none.profile')}
         >
-          <Button {...action} />
+          <Button label={t('common:browseOpenings')} href="/openings" />
         </EmptyState>
       }
     />

@@ -1,16 +1,17 @@
 import { applicationInput } from '@levelpitch/domain/inputs/hiring.js';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApply } from '../../hooks/applications';
 import { useStopHiding } from '../../hooks/privacy';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
-import { useToggle } from '../../hooks/useToggle';
 import { useAccount, useActor } from '../../store/session';
 import { ConfirmEmailSheet } from '../account/ConfirmEmail';
 import { ActorLine } from '../account/Switcher';
-import { ControlField, FormSheet, TextField, useValue } from '../form';
+import { ControlField, FormSheet, SwitchField, TextField, useValue } from '../form';
 import { createStopHidingDialog } from '../privacy/PageLists';
 import { Button, OptionRow, Row, RowGroup, Text, TextButton } from '../ui';
+import { ApplyPreview } from './ApplyPreview';
 
 const ProfileChoice = ({ profiles, value, onChange }) => (
   <RowGroup>
@@ -41,7 +42,7 @@ function ApplySheet({ opening, profiles, profile, onClose }) {
   const { t } = useTranslation();
   const form = useForm({
     schema: applicationInput,
-    values: { profileId: profile.id, note: '' },
+    values: { profileId: profile.id, note: '', shareDetails: false },
     onSubmit: useApply(opening.id),
     successMessage: t('applications:apply.done'),
     onSuccess: onClose,
@@ -51,25 +52,35 @@ function ApplySheet({ opening, profiles, profile, onClose }) {
   );
   return (
     <FormSheet
+      tall
       form={form}
       title={t('applications:apply.title')}
       submitLabel={t('applications:apply.send')}
       recoveryAction={recoveryAction}
       onClose={onClose}
     >
-      <ControlField
-        Control={ProfileChoice}
-        name="profileId"
-        label={t('applications:apply.profile')}
-        hint={t('applications:apply.privacy')}
-        profiles={profiles}
-      />
+      {profiles.length > 1 && (
+        <ControlField
+          Control={ProfileChoice}
+          name="profileId"
+          label={t('applications:apply.profile')}
+          profiles={profiles}
+        />
+      )}
       <TextField
         multiline
         name="note"
         label={t('applications:apply.note')}
         hint={t('applications:apply.noteHint')}
       />
+      <RowGroup>
+        <SwitchField
+          name="shareDetails"
+          title={t('applications:share.title')}
+          hint={t('applications:share.hint')}
+        />
+      </RowGroup>
+      <ApplyPreview opening={opening} />
     </FormSheet>
   );
 }
@@ -102,22 +113,25 @@ function ApplyControl({ opening, profiles, profile, onApply }) {
   return <Button label={t('applications:apply.as', { name: profile.name })} onPress={onApply} />;
 }
 
-/** The Apply button, replaced by a status if already applied or the opening is closed. */
+/**
+ * The Apply button, replaced by a status if already applied or the opening is closed. The sheet is
+ * open while the `apply` URL param is set; a profile id there preselects that profile.
+ */
 export function ApplyButton({ opening }) {
-  const sheet = useToggle();
+  const { apply: applyParam } = useLocalSearchParams();
   const { actors, emailVerified } = useAccount();
   const activeActor = useActor();
   const profiles = actors.filter(({ kind }) => kind === 'profile');
-  const sharedProps = {
-    opening,
-    profiles,
-    profile: activeActor.kind === 'profile' ? activeActor : profiles[0],
-  };
+  const findProfile = (profileId) => profiles.find(({ id }) => id === profileId);
+  const profile = findProfile(applyParam) ?? findProfile(activeActor.id) ?? profiles[0];
+  const sharedProps = { opening, profiles, profile };
   const ActiveSheet = emailVerified ? ApplySheet : ConfirmEmailSheet;
   return (
     <>
-      <ApplyControl onApply={sheet.open} {...sharedProps} />
-      {sheet.isOpen && <ActiveSheet onClose={sheet.close} {...sharedProps} />}
+      <ApplyControl onApply={() => router.setParams({ apply: 'true' })} {...sharedProps} />
+      {Boolean(applyParam && profile) && (
+        <ActiveSheet onClose={() => router.setParams({ apply: undefined })} {...sharedProps} />
+      )}
     </>
   );
 }

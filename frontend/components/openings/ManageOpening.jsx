@@ -64,6 +64,11 @@ export function ManageOpening({ opening: { id, status, applicantCount } }) {
           />
         )}
         <LinkRow icon="create-outline" title={t('openings:edit')} href={editorHref} />
+        <LinkRow
+          icon="copy-outline"
+          title={t('openings:duplicate')}
+          href={`/openings/${id}/duplicate`}
+        />
         {status === 'open' && (
           <LinkRow
             icon="close-circle-outline"

@@ -2,6 +2,7 @@ import { useSetSaved } from '../../hooks/openings';
 import { useAction } from '../../hooks/useAction';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { buildSearchHref } from '../../services/searchParams';
+import { Funnel } from '../applicants/Funnel';
 import {
   Card,
   CornerGap,
@@ -131,6 +132,7 @@ export function OwnOpeningCard({ opening }) {
         {title}
       </Text>
       <OpeningTags opening={opening} />
+      <Funnel funnel={opening.funnel} />
     </Card>
   );
 }

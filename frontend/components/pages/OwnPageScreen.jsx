@@ -1,15 +1,22 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { usePage } from '../../hooks/pages';
+import { ActorContext } from '../../store/session';
 import { QueryBody, Screen } from '../layout';
 import { FormSkeleton } from '../ui';
 
-/** Loads the page in the `id` param and passes it to `children`. Non-members are redirected. */
-export function OwnPageScreen({ title, children }) {
+/** Loads the page in the `id` param and renders `children(page)` as it. Non-members are redirected. */
+export function OwnPageScreen({ title, full, children }) {
   const { id } = useLocalSearchParams();
   return (
-    <Screen title={title}>
+    <Screen title={title} full={full}>
       <QueryBody query={usePage(id)} skeleton={<FormSkeleton />}>
-        {(page) => (page.memberRole ? children(page) : <Redirect href={`/pages/${id}`} />)}
+        {(page) =>
+          page.memberRole ? (
+            <ActorContext value={page.id}>{children(page)}</ActorContext>
+          ) : (
+            <Redirect href={`/pages/${id}`} />
+          )
+        }
       </QueryBody>
     </Screen>
   );

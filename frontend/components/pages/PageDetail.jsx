@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { useState } from 'react';
 import { usePageOpenings } from '../../hooks/openings';
 import { usePage } from '../../hooks/pages';
@@ -9,20 +8,11 @@ import { RecentPosts } from '../feed/RecentPosts';
 import { BackHeader, Body, Footer, QueryBody } from '../layout';
 import { OpeningCard } from '../openings/OpeningCard';
 import { SafetyMenu } from '../privacy/SafetyMenu';
-import {
-  Hint,
-  InlineList,
-  LevelMeter,
-  LinkRow,
-  FormattedText,
-  RowGroup,
-  Section,
-  StatTile,
-  StatTiles,
-  toggleItem,
-} from '../ui';
+import { ShareButton } from '../sharing/ShareButton';
+import { Hint, InlineList, LevelMeter, Section, StatTile, StatTiles, toggleItem } from '../ui';
 import { LevelGuideButton } from '../vocabulary/LevelGuide';
 import { LevelLadder } from '../vocabulary/LevelLadder';
+import { PageAbout } from './PageAbout';
 import { PageHeader } from './PageHeader';
 
 function PageView({ page, menu }) {
@@ -46,22 +36,7 @@ function PageView({ page, menu }) {
         )}
         {counts && <StatTile value={formatNumber(total)} caption={t('pages:openNow')} />}
       </StatTiles>
-      {page.about && (
-        <Section title={t('pages:field.about')}>
-          <FormattedText text={page.about} />
-        </Section>
-      )}
-      {page.website && (
-        <RowGroup>
-          <LinkRow
-            role="link"
-            icon="globe-outline"
-            endIcon="open-outline"
-            title={new URL(page.website).hostname}
-            onPress={() => openURL(page.website)}
-          />
-        </RowGroup>
-      )}
+      <PageAbout page={page} />
       <Section title={t('common:nav.openings')} aside={total > 0 && <LevelGuideButton />}>
         {total > 0 && (
           <LevelLadder
@@ -84,7 +59,12 @@ function PageView({ page, menu }) {
 /** The public view of a page, as a screen or, with `inPane`, in the detail pane. */
 export function PageDetail({ id, inPane }) {
   const query = usePage(id);
-  const actions = query.data && <SafetyMenu target={query.data} party={query.data} />;
+  const actions = query.data && (
+    <>
+      <ShareButton url={query.data.shareUrl} />
+      <SafetyMenu target={query.data} party={query.data} />
+    </>
+  );
   return (
     <>
       {!inPane && <BackHeader>{actions}</BackHeader>}

@@ -3,11 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { usePageOpenings } from '../../hooks/openings';
 import { useConfirmations, usePage } from '../../hooks/pages';
 import { ConfirmEmailNotice } from '../account/ConfirmEmail';
+import { NeedsAnswer } from '../applicants/NeedsAnswer';
 import { FollowBar } from '../feed/FollowBar';
 import { RecentPosts } from '../feed/RecentPosts';
 import { Body, QueryBody } from '../layout';
 import { OwnOpeningCard } from '../openings/OpeningCard';
-import { Button, Hint, InlineList, LinkRow, RowGroup, Section, SegmentedControl } from '../ui';
+import { ShareButton } from '../sharing/ShareButton';
+import {
+  Button,
+  Hint,
+  InlineList,
+  LinkRow,
+  Notice,
+  Row,
+  RowGroup,
+  Section,
+  SegmentedControl,
+  TextButton,
+} from '../ui';
 import { PageHeader } from './PageHeader';
 
 const STATUSES = ['open', 'draft', 'closed'];
@@ -45,21 +58,55 @@ function ConfirmationsRow({ pageId }) {
   );
 }
 
-/** The management view of a page. */
+function VerificationNotice({ page: { id, verified, verificationStatus } }) {
+  const { t } = useTranslation();
+  if (verified) return null;
+  return (
+    <Notice
+      icon="shield-outline"
+      tone="warning"
+      message={t(`pages:verification.about.${verificationStatus}`)}
+    >
+      {verificationStatus !== 'pending' && (
+        <TextButton label={t('pages:verification.get')} href={`/pages/${id}/verification`} />
+      )}
+    </Notice>
+  );
+}
+
+/** The management view of the page `id`, which must be the acting actor. */
 export function PageHome({ id }) {
   const { t } = useTranslation();
   return (
     <QueryBody query={usePage(id)}>
       {(page) => (
         <Body>
-          <PageHeader page={page} />
+          <PageHeader page={page} menu={<ShareButton url={page.shareUrl} />} />
           <FollowBar party={page} />
           <ConfirmEmailNotice />
-          <Button icon="add" label={t('openings:new')} href={`/pages/${id}/new-opening`} />
+          <VerificationNotice page={page} />
+          <Row wrap>
+            <Button grow icon="add" label={t('openings:new')} href={`/pages/${id}/new-opening`} />
+            <Button
+              grow
+              outlined
+              icon="bookmark-outline"
+              label={t('shortlists:title')}
+              href={`/pages/${id}/shortlists`}
+            />
+          </Row>
+          <NeedsAnswer pageId={id} />
           <OwnOpenings pageId={id} />
           <Section title={t('common:nav.page')}>
             <RowGroup>
-              <LinkRow icon="create-outline" title={t('pages:edit')} href={`/pages/${id}/edit`} />
+              {page.memberRole === 'admin' && (
+                <LinkRow icon="create-outline" title={t('pages:edit')} href={`/pages/${id}/edit`} />
+              )}
+              <LinkRow
+                icon="people-outline"
+                title={t('members:title')}
+                href={`/pages/${id}/members`}
+              />
               <LinkRow icon="eye-outline" title={t('pages:viewPublic')} href={`/pages/${id}`} />
               <LinkRow
                 icon="shield-checkmark-outline"

@@ -5,6 +5,7 @@ import { ConfirmEmailNotice } from '../account/ConfirmEmail';
 import { FollowBar } from '../feed/FollowBar';
 import { RecentPosts } from '../feed/RecentPosts';
 import { Body } from '../layout';
+import { YourPages } from '../pages/YourPages';
 import { Button, LinkRow, Notice, RowGroup, TextButton } from '../ui';
 import { Completion } from './Completion';
 import { ProfileHeader, ProfileSections } from './ProfileView';
@@ -63,6 +64,7 @@ export function OwnProfile({ profile }) {
         />
         <LinkRow icon="settings-outline" title={t('common:nav.settings')} href="/settings" />
       </RowGroup>
+      <YourPages />
       <ProfileSections profile={profile} />
       <RecentPosts actorId={profile.id} />
     </Body>

@@ -2,7 +2,8 @@ import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { MessageButton } from '../chat/MessageButton';
 import { FitPoints } from '../openings/Fit';
 import { UnlockButton } from '../privacy/Unlock';
-import { Card, Icon, LevelTag, PartyLine, Row, Status, Tag, Tags } from '../ui';
+import { ShortlistButton } from '../shortlists/ShortlistButton';
+import { Card, CornerGap, Icon, LevelTag, PartyLine, Row, Status, Tag, Tags } from '../ui';
 
 const MAX_POSITION_TAGS = 3;
 
@@ -71,8 +72,15 @@ export function PersonCard({ person, ...link }) {
     </>
   );
   return (
-    <Card href={`/profiles/${person.id}`} footer={footer} {...link}>
-      <PersonSummary person={person} />
+    <Card
+      href={`/profiles/${person.id}`}
+      corner={<ShortlistButton profile={person} />}
+      footer={footer}
+      {...link}
+    >
+      <PersonSummary person={person}>
+        <CornerGap />
+      </PersonSummary>
       <FitPoints fit={person.fit} />
     </Card>
   );

@@ -7,6 +7,8 @@ import { BackHeader, Body, Footer, QueryBody } from '../layout';
 import { SafetyMenu } from '../privacy/SafetyMenu';
 import { UnlockButton } from '../privacy/Unlock';
 import { WithheldFields } from '../privacy/WithheldFields';
+import { InviteButton } from '../shortlists/InviteButton';
+import { ShortlistButton } from '../shortlists/ShortlistButton';
 import { Row } from '../ui';
 import { OwnProfile } from './OwnProfile';
 import { ProfileHeader, ProfileSections } from './ProfileView';
@@ -18,6 +20,7 @@ function OtherProfile({ profile, menu }) {
       <Body>
         <ProfileHeader profile={profile} menu={menu} />
         <FollowBar party={profile} />
+        <InviteButton prominent profile={profile} />
         <ProfileSections profile={profile} />
         <WithheldFields profile={profile} />
         <RecentPosts actorId={profile.id} />
@@ -35,7 +38,12 @@ function OtherProfile({ profile, menu }) {
 /** Rendered as a screen or, with `inPane`, in the detail pane, which has no header bar. */
 export function ProfileDetail({ id, inPane }) {
   const query = useProfile(id);
-  const actions = query.data && <SafetyMenu target={query.data} party={query.data} />;
+  const actions = query.data && (
+    <>
+      <ShortlistButton profile={query.data} />
+      <SafetyMenu target={query.data} party={query.data} />
+    </>
+  );
   return (
     <>
       {!inPane && <BackHeader>{actions}</BackHeader>}

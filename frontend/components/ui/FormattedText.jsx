@@ -1,19 +1,18 @@
+import { parseParagraphs } from '@levelpitch/domain/paragraphs.js';
 import { Column, Row } from './Box';
 import { Text } from './Text';
 
-// Word processors paste their bullets as symbols, dashes or private-use characters.
-const BULLET_PATTERN = /^\s*(?:[•◦▪■●○‣·➢\uF0A7\uF0B7]\s*|[-–*]\s+)/;
 const BULLET_GLYPH = '•';
 
-function Line({ text }) {
-  if (!BULLET_PATTERN.test(text)) return <Text selectable>{text}</Text>;
+function Line({ text, isBullet }) {
+  if (!isBullet) return <Text selectable>{text}</Text>;
   return (
     <Row top gap="md">
       <Text tone="brand" aria-hidden>
         {BULLET_GLYPH}
       </Text>
       <Column fill>
-        <Text selectable>{text.replace(BULLET_PATTERN, '')}</Text>
+        <Text selectable>{text}</Text>
       </Column>
     </Row>
   );
@@ -23,10 +22,10 @@ function Line({ text }) {
 export function FormattedText({ text }) {
   return (
     <Column gap="md">
-      {text.split(/\n\s*\n/).map((paragraph, paragraphIndex) => (
+      {parseParagraphs(text).map((lines, paragraphIndex) => (
         <Column key={paragraphIndex} gap="xs">
-          {paragraph.split('\n').map((line, index) => (
-            <Line key={index} text={line} />
+          {lines.map((line, index) => (
+            <Line key={index} {...line} />
           ))}
         </Column>
       ))}

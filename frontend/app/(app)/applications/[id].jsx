@@ -1,18 +1,34 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { ApplicantDetail } from '../../../components/applicants/ApplicantDetail';
 import { ApplicationDetail } from '../../../components/applications/ApplicationDetail';
 import { QueryBody, Screen } from '../../../components/layout';
+import { SafetyMenu } from '../../../components/privacy/SafetyMenu';
 import { CardsSkeleton } from '../../../components/ui';
 import { useApplication } from '../../../hooks/applications';
+import { ActorContext } from '../../../store/session';
 
 export default function Application() {
   const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  const query = useApplication(id);
+
+  if (query.data?.side === 'page') {
+    const { opening, profile } = query.data;
+    return (
+      <ActorContext value={opening.pageId}>
+        <Screen
+          title={t('applications:applicant')}
+          actions={<SafetyMenu target={profile} party={profile} />}
+        >
+          <ApplicantDetail id={id} />
+        </Screen>
+      </ActorContext>
+    );
+  }
   return (
     <Screen title={t('applications:application')}>
-      <QueryBody
-        query={useApplication(useLocalSearchParams().id)}
-        skeleton={<CardsSkeleton count={2} />}
-      >
+      <QueryBody query={query} skeleton={<CardsSkeleton count={2} />}>
         {(application) => <ApplicationDetail application={application} />}
       </QueryBody>
     </Screen>

@@ -1,24 +1,12 @@
-import { openingInput } from '@levelpitch/domain/inputs/opening.js';
 import {
   CONTRACT_TYPES,
   CONTRACT_TYPES_BY_CATEGORY,
 } from '@levelpitch/domain/vocabulary/contracts.js';
 import { LICENCES_BY_CATEGORY } from '@levelpitch/domain/vocabulary/licences.js';
 import { GAMES } from '@levelpitch/domain/vocabulary/people.js';
-import { useForm } from '../../hooks/useForm';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useI18n } from '../../hooks/useI18n';
-import { ConfirmEmailNotice } from '../account/ConfirmEmail';
-import {
-  ChoiceField,
-  DateField,
-  FieldPair,
-  FormBody,
-  SelectField,
-  TextField,
-  useValue,
-} from '../form';
-import { Button, Row, Section } from '../ui';
+import { ChoiceField, DateField, FieldPair, SelectField, TextField, useValue } from '../form';
+import { Section } from '../ui';
 import {
   CategoryAndRoleFields,
   CountryField,
@@ -95,46 +83,10 @@ function TermsFields() {
   );
 }
 
-/** Creates or edits `opening`. An unpublished opening can be saved as a draft. */
-export function OpeningForm({ opening, onSubmit, onSuccess }) {
+export function OpeningFields() {
   const { t } = useI18n();
-  const form = useForm({
-    schema: openingInput(new Date()),
-    values: opening,
-    onSubmit,
-    successMessage: t('openings:saved'),
-    onSuccess,
-  });
-  useLeaveGuard(form);
-
-  const createSubmitHandler = (status) => () => {
-    form.setValue('status', status);
-    return form.submit();
-  };
-  const draftButtons = (
-    <Row wrap>
-      <Button
-        outlined
-        grow
-        label={t('openings:saveDraft')}
-        onPress={createSubmitHandler('draft')}
-      />
-      <Button
-        grow
-        label={t('openings:publish')}
-        onPress={createSubmitHandler('open')}
-        busy={form.isSubmitting}
-      />
-    </Row>
-  );
-
   return (
-    <FormBody
-      form={form}
-      submitLabel={t('common:save')}
-      buttons={opening.status === 'draft' ? draftButtons : undefined}
-    >
-      <ConfirmEmailNotice />
+    <>
       <TextField
         name="title"
         label={t('openings:field.title')}
@@ -149,6 +101,6 @@ export function OpeningForm({ opening, onSubmit, onSuccess }) {
         label={t('openings:about')}
         hint={t('openings:field.descriptionHint')}
       />
-    </FormBody>
+    </>
   );
 }

@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next';
+import { OwnPageScreen } from '../../../../components/pages/OwnPageScreen';
+import { PageHome } from '../../../../components/pages/PageHome';
+
+export default function ManagePage() {
+  const { t } = useTranslation();
+  return (
+    <OwnPageScreen title={t('common:nav.page')}>{({ id }) => <PageHome id={id} />}</OwnPageScreen>
+  );
+}

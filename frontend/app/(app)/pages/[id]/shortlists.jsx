@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { OwnPageScreen } from '../../../../components/pages/OwnPageScreen';
+import { ShortlistIndex } from '../../../../components/shortlists/ShortlistIndex';
+
+export default function Shortlists() {
+  const { t } = useTranslation();
+  return (
+    <OwnPageScreen title={t('shortlists:title')}>
+      {({ id }) => <ShortlistIndex pageId={id} />}
+    </OwnPageScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { isVerifiedClub } from '@levelpitch/domain/pages.js';
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Body, Footer } from '../../../components/layout';
+import { Advert, Publisher } from '../../../components/openings/Advert';
+import { PublicScreen, startAuthentication } from '../../../components/sharing/PublicScreen';
+import { Button } from '../../../components/ui';
+import { usePublicOpening } from '../../../hooks/sharing';
+
+export default function PublicOpening() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  const query = usePublicOpening(id);
+  const href = `/openings/${id}`;
+  return (
+    <PublicScreen
+      title={query.data?.title ?? t('openings:opening')}
+      query={query}
+      signedInHref={href}
+    >
+      {(opening) => (
+        <>
+          <Body>
+            <Publisher
+              opening={opening}
+              href={isVerifiedClub(opening.page) && `/public/pages/${opening.pageId}`}
+            />
+            <Advert opening={opening} />
+          </Body>
+          <Footer>
+            <Button
+              label={t('applications:apply.title')}
+              onPress={() => startAuthentication('/sign-up', `${href}?apply=true`)}
+            />
+          </Footer>
+        </>
+      )}
+    </PublicScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import { joinDetails, useI18n } from '../../hooks/useI18n';
+import { ApplicationStatus } from '../applications/ApplicationStatus';
+import { FitLabel } from '../openings/Fit';
+import { PersonSummary, useOccupationLabel } from '../profile/PersonCard';
+import { Card, Column, CornerGap, Hint, LevelTag, PartyName, Row, Text } from '../ui';
+import { SelectionCheckbox } from './SelectionCheckbox';
+
+function ApplicantCheckbox({ application: { id, status, profile }, selection }) {
+  if (status === 'withdrawn') return null;
+  return <SelectionCheckbox name={profile.name} ids={[id]} selection={selection} />;
+}
+
+/** Has a checkbox if given a `selection`, and otherwise names the opening. */
+export function ApplicantCard({ application, selection }) {
+  const { formatTimeAgo } = useI18n();
+  const { id, profile, opening, note, fit, createdAt } = application;
+  const footer = (
+    <>
+      <Row wrap>
+        <ApplicationStatus application={application} />
+        <Hint>{formatTimeAgo(createdAt)}</Hint>
+      </Row>
+      <FitLabel fit={fit} />
+    </>
+  );
+  return (
+    <Card
+      href={`/applications/${id}`}
+      corner={selection && <ApplicantCheckbox application={application} selection={selection} />}
+      footer={footer}
+    >
+      <PersonSummary person={profile}>{selection && <CornerGap />}</PersonSummary>
+      {!selection && <Text variant="action">{opening.title}</Text>}
+      {note && <Hint numberOfLines={2}>{note}</Hint>}
+    </Card>
+  );
+}
+
+/** The narrow card of a board column. */
+export function CompactApplicantCard({ application, selection, ...link }) {
+  const { getLabel, formatTimeAgo } = useI18n();
+  const { id, profile, fit, createdAt } = application;
+  return (
+    <Card
+      href={`/applications/${id}`}
+      corner={<ApplicantCheckbox application={application} selection={selection} />}
+      {...link}
+    >
+      <Column gap="xxs">
+        <Row gap={null}>
+          <Column fill>
+            <PartyName party={profile} numberOfLines={2} />
+          </Column>
+          <CornerGap />
+        </Row>
+        <Hint>
+          {joinDetails(useOccupationLabel(profile), getLabel('country', profile.country))}
+        </Hint>
+      </Column>
+      <Row spread wrap>
+        <LevelTag level={profile.level} />
+        <FitLabel fit={fit} />
+      </Row>
+      <Text variant="caption" tone="soft">
+        {formatTimeAgo(createdAt)}
+      </Text>
+    </Card>
+  );
+}

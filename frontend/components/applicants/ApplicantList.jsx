@@ -1,0 +1,70 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useApplicants } from '../../hooks/applications';
+import { getStatusLabel } from '../applications/ApplicationStatus';
+import { Chip, ChipRow, Hint, PagedList, Row, Text } from '../ui';
+import { ApplicantCard } from './ApplicantCard';
+import { countStatuses, getListedStatuses } from './Funnel';
+import { SelectionCheckbox } from './SelectionCheckbox';
+import { SortControl, useApplicantSort } from './SortControl';
+
+function StatusChips({ funnel, selectedStatus }) {
+  const { t } = useTranslation();
+  const statuses = getListedStatuses(funnel);
+  const options = [
+    { status: undefined, label: t('applications:all'), count: countStatuses(funnel, statuses) },
+    ...statuses.map((status) => ({
+      status,
+      label: getStatusLabel(t, status),
+      count: funnel[status],
+    })),
+  ];
+  return (
+    <ChipRow scrollable role="radiogroup" aria-label={t('applications:applicants')}>
+      {options.map(({ status, label, count }) => (
+        <Chip
+          key={label}
+          role="radio"
+          label={label}
+          count={count}
+          selected={status === selectedStatus}
+          onPress={() => router.setParams({ status })}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+/** The phone layout: one list, filtered by the `status` URL param. */
+export function ApplicantList({ opening: { id, title, funnel }, selection }) {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams();
+  const status = getListedStatuses(funnel).find((value) => value === params.status);
+  const applicants = useApplicants(id, { status, sort: useApplicantSort() });
+  const selectable =
+    applicants.data?.filter((application) => application.status !== 'withdrawn') ?? [];
+  const header = (
+    <>
+      <Text variant="heading">{title}</Text>
+      <StatusChips funnel={funnel} selectedStatus={status} />
+      <Row spread>
+        <SortControl />
+        <SelectionCheckbox
+          ids={selectable.map((application) => application.id)}
+          selection={selection}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <PagedList
+      list={applicants}
+      header={header}
+      extraData={selection.ids}
+      renderItem={(application) => (
+        <ApplicantCard application={application} selection={selection} />
+      )}
+      empty={<Hint centered>{t('applications:none.status')}</Hint>}
+    />
+  );
+}

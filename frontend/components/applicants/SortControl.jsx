@@ -1,0 +1,28 @@
+import { APPLICANT_SORTS } from '@levelpitch/domain/hiring.js';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SegmentedControl } from '../ui';
+
+const CONTROL_WIDTH = 260;
+
+export function useApplicantSort() {
+  const { sort } = useLocalSearchParams();
+  return APPLICANT_SORTS.includes(sort) ? sort : APPLICANT_SORTS[0];
+}
+
+export function SortControl() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.control}>
+      <SegmentedControl
+        label={t('finding:sortBy')}
+        options={APPLICANT_SORTS.map((value) => ({ value, label: t(`finding:sort.${value}`) }))}
+        value={useApplicantSort()}
+        onChange={(sort) => router.setParams({ sort })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ control: { width: CONTROL_WIDTH, flexShrink: 1 } });
