@@ -60,6 +60,8 @@ async function matchChanges(ctx) {
  */
 export const spotMatches = (ctx) =>
   transaction(ctx, async ({ db }) => {
+    // This transaction is idle while the matching runs, which can outlast the pool's timeout.
+    await db.run(sql`SET LOCAL idle_in_transaction_session_timeout = '1h'`);
     const { isAlone } = await db.one(
       sql`SELECT pg_try_advisory_xact_lock(hashtext('alerts')) AS is_alone`,
     );
