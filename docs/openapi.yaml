@@ -142,6 +142,8 @@ paths:
     $ref: api/notifications.yaml#/paths/~1notifications
   /notifications/read:
     $ref: api/notifications.yaml#/paths/~1notifications~1read
+  /notifications/settings:
+    $ref: api/notifications.yaml#/paths/~1notifications~1settings
   /notifications/{id}/read:
     $ref: api/notifications.yaml#/paths/~1notifications~1%7Bid%7D~1read
   /openings/{id}:

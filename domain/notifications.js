@@ -4,7 +4,10 @@ const receivedContactRequests = () => '/my-youth?show=requests';
 const sentContactRequests = () => '/youth/requests';
 const pageVerification = ({ actorId }) => `/pages/${actorId}/verification`;
 
-/** Each kind of notification: the screen that it leads to, and whether it is also e-mailed. */
+/**
+ * Each kind of notification: the `path` of its screen, whether it is also `mailed`, and the `topic`
+ * under which an account can turn it off.
+ */
 export const NOTIFICATIONS = {
   message_received: { path: ({ subjectId }) => `/conversations/${subjectId}`, topic: 'messages' },
   profile_unlocked: { path: ({ actorId }) => `/profiles/${actorId}/privacy`, mailed: true },
@@ -25,6 +28,7 @@ export const NOTIFICATIONS = {
   application_removed: { path: () => '/applications', mailed: true },
   post_commented: { path: ({ subjectId }) => `/posts/${subjectId}`, topic: 'feed' },
   post_removed: { path: () => '/notifications', mailed: true },
+  message_removed: { path: () => '/notifications', mailed: true },
   comment_removed: { path: () => '/notifications', mailed: true },
   contact_requested: { path: receivedContactRequests, mailed: true, topic: 'contact_requests' },
   contact_accepted: { path: sentContactRequests, mailed: true, topic: 'contact_requests' },
@@ -34,22 +38,25 @@ export const NOTIFICATIONS = {
   contact_request_removed: { path: sentContactRequests, mailed: true },
   report_upheld: { path: () => '/notifications' },
   report_dismissed: { path: () => '/notifications' },
-  saved_search_matches: { path: ({ subjectId }) => `/saved-searches/${subjectId}` },
-  readiness_check: { path: ({ actorId }) => `/profiles/${actorId}`, mailed: true },
-  application_received: { path: application },
-  application_withdrawn: { path: application },
-  application_viewed: { path: application, mailed: true },
-  application_shortlisted: { path: application, mailed: true },
-  application_offered: { path: application, mailed: true },
-  application_rejected: { path: application, mailed: true },
-  opening_closed: { path: application, mailed: true },
+  saved_search_matches: {
+    path: ({ subjectId }) => `/saved-searches/${subjectId}`,
+    topic: 'alerts',
+  },
+  readiness_check: { path: ({ actorId }) => `/profiles/${actorId}`, mailed: true, topic: 'alerts' },
+  application_received: { path: application, topic: 'applications' },
+  application_withdrawn: { path: application, topic: 'applications' },
+  application_viewed: { path: application, mailed: true, topic: 'applications' },
+  application_shortlisted: { path: application, mailed: true, topic: 'applications' },
+  application_offered: { path: application, mailed: true, topic: 'applications' },
+  application_rejected: { path: application, mailed: true, topic: 'applications' },
+  opening_closed: { path: application, mailed: true, topic: 'applications' },
   opening_invited: {
     path: ({ subjectId }) => `/openings/${subjectId}`,
     mailed: true,
     topic: 'applications',
   },
   member_invited: { path: () => '/join' },
-  opening_expired: { path: ({ subjectId }) => `/openings/${subjectId}` },
+  opening_expired: { path: ({ subjectId }) => `/openings/${subjectId}`, topic: 'applications' },
 };
 
 export const notificationPath = (notification) =>

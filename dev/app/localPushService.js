@@ -5,7 +5,7 @@ import { requestPermission, showSystemNotification } from './systemNotifications
 const POLL_INTERVAL = 5 * SECOND;
 
 /** A `PushService` with no vendor: it polls the in-app list over `http` for new notifications. */
-export function createLocalPushService(http, { pollInterval = POLL_INTERVAL } = {}) {
+export function createLocalPushService(http) {
   const callbacks = new Set();
   const emit = (notification, wasOpened) =>
     callbacks.forEach((callback) => callback(notification, { wasOpened }));
@@ -34,7 +34,7 @@ export function createLocalPushService(http, { pollInterval = POLL_INTERVAL } = 
     }
 
     pollNotifications();
-    const timer = setInterval(pollNotifications, pollInterval);
+    const timer = setInterval(pollNotifications, POLL_INTERVAL);
     return () => {
       clearInterval(timer);
       controller.abort();

@@ -1,6 +1,7 @@
 import { createStage } from './stage.js';
 import { seedApplications } from './steps/applications.js';
 import { seedConfirmations } from './steps/confirmations.js';
+import { seedConversations } from './steps/conversations.js';
 import { seedFeed } from './steps/feed.js';
 import { seedHiring } from './steps/hiring.js';
 import { seedIdentityResults } from './steps/identityResults.js';
@@ -32,6 +33,7 @@ const STEPS = [
   seedSavedOpenings,
   seedIdentityResults,
   seedReports,
+  seedConversations,
   seedFeed,
 ];
 

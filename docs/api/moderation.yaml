@@ -206,7 +206,7 @@ paths:
         default: { $ref: 'common.yaml#/responses/refused' }
 
 Status: { enum: [open, resolved] }
-TargetType: { enum: [profile, page, opening, post, comment, contact_request] }
+TargetType: { enum: [profile, page, opening, post, comment, message, contact_request] }
 Remark: { properties: { note: { $ref: 'common.yaml#/Note' } } }
 Reason: { required: [note], properties: { note: { type: string, maxLength: 2000 } } }
 

@@ -19,6 +19,19 @@ paths:
                       properties: { unread: { type: integer } },
                     }
         default: { $ref: 'common.yaml#/responses/refused' }
+  /notifications/settings:
+    get:
+      summary: How each topic of notification is delivered
+      responses:
+        '200': { $ref: '#/responses/settings' }
+        default: { $ref: 'common.yaml#/responses/refused' }
+    patch:
+      summary: Change it for the topics given
+      requestBody:
+        content: { application/json: { schema: { $ref: '#/NotificationSettings' } } }
+      responses:
+        '200': { $ref: '#/responses/settings' }
+        default: { $ref: 'common.yaml#/responses/refused' }
   /notifications/read:
     post:
       summary: Mark them all read
@@ -32,6 +45,19 @@ paths:
       responses:
         '200': { $ref: 'common.yaml#/responses/done' }
         default: { $ref: 'common.yaml#/responses/refused' }
+
+responses:
+  settings:
+    description: OK
+    content:
+      application/json: { schema: { properties: { data: { $ref: '#/NotificationSettings' } } } }
+
+NotificationSettings:
+  description: >-
+    A mode for each `topic` of `domain/notifications.js`. `all` is in the app and by e-mail, for the
+    topics that have e-mails.
+  type: object
+  additionalProperties: { enum: [all, app, 'off'] }
 
 Notification:
   properties:

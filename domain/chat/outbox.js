@@ -1,6 +1,7 @@
 import { SECOND } from '../time.js';
 
-const DEFAULT_BACKOFF = { minDelay: SECOND, maxDelay: 30 * SECOND };
+const MIN_RETRY_DELAY = SECOND;
+const MAX_RETRY_DELAY = 30 * SECOND;
 const TRANSIENT_ERROR_CODES = ['unavailable', 'too_many_requests', 'signed_out'];
 
 /**
@@ -8,8 +9,7 @@ const TRANSIENT_ERROR_CODES = ['unavailable', 'too_many_requests', 'signed_out']
  * must return the same message until `onSent(stored)` or `onRefused(message, error)` is called for
  * it; the server ignores a repeated `clientId`. Call `flush` when the queue or connection changes.
  */
-export function createOutboxSender(socket, outbox, backoff = DEFAULT_BACKOFF) {
-  const { getNextMessage, onSent, onRefused } = outbox;
+export function createOutboxSender(socket, { getNextMessage, onSent, onRefused }) {
   let isFlushing = false;
   let isStopped = false;
   let failureCount = 0;
@@ -31,7 +31,7 @@ export function createOutboxSender(socket, outbox, backoff = DEFAULT_BACKOFF) {
   }
 
   function scheduleRetry() {
-    const delay = Math.min(backoff.minDelay * 2 ** failureCount, backoff.maxDelay);
+    const delay = Math.min(MIN_RETRY_DELAY * 2 ** failureCount, MAX_RETRY_DELAY);
     failureCount += 1;
     retryTimer = setTimeout(flush, delay);
   }

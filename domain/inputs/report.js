@@ -2,7 +2,15 @@ import * as z from 'zod';
 import { MAX_LENGTH } from '../limits.js';
 import { id, note, paragraphs } from './fields.js';
 
-export const REPORT_TARGETS = ['profile', 'page', 'opening', 'post', 'comment', 'contact_request'];
+export const REPORT_TARGETS = [
+  'profile',
+  'page',
+  'opening',
+  'post',
+  'comment',
+  'message',
+  'contact_request',
+];
 export const REPORT_STATUSES = ['open', 'resolved'];
 
 /** The reasons that the app offers. Other clients may give theirs in words. */

@@ -9,10 +9,12 @@ export const waitForConnection = (socket) =>
     socket.once('connect_error', reject);
   });
 
+export const createSocket = (origin, token) =>
+  io(origin, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
+
 /** A connected socket of `user`. `getEvents(name)` returns the payloads received so far. */
 export function connectSocket(origin, user) {
-  const options = { auth: { token: user.token }, transports: ['websocket'], reconnection: false };
-  const socket = io(origin, { ...options, forceNew: true });
+  const socket = createSocket(origin, user.token);
   const events = [];
   socket.onAny((name, payload) => events.push({ name, payload }));
   const getEvents = (name) =>
@@ -33,3 +35,14 @@ export const sendMessage = (socket, conversationId, body, overrides) =>
     clientId: randomUUID(),
     ...overrides,
   });
+
+/** A club and a person with an empty conversation, each with a `socket` and `send(body)`. */
+export async function startChat(world) {
+  const [club, person] = [await world.club(), await world.person()];
+  const conversationId = await openConversation(club, person);
+  for (const user of [club, person]) {
+    user.socket = await connectSocket(world.origin, user);
+    user.send = (body, overrides) => sendMessage(user.socket, conversationId, body, overrides);
+  }
+  return { club, person, conversationId };
+}

@@ -4,6 +4,7 @@ import { checkReadiness, lapseConfirmations } from '../services/alerts/ageing.js
 import { mailMatches, planDailyMail } from '../services/alerts/dailyMail.js';
 import { planAlerts, sendAlerts } from '../services/alerts/telling.js';
 import { mailMemberInvitation } from '../services/members/invitations.js';
+import { mailUnreadMessages, planUnreadMail } from '../services/chat/mailing.js';
 import { mailNotification } from '../services/notifications/mailing.js';
 import { closeExpiredOpenings } from '../services/openings/closing.js';
 import { unlockAbandonedJobs } from './abandonedJobs.js';
@@ -22,8 +23,10 @@ export const TASKS = {
   mailNotification,
   mailPageRequest,
   mailStanding,
+  mailUnreadMessages,
   planAlerts,
   planDailyMail,
+  planUnreadMail,
   removeMediaFile: (ctx, { id }) => ctx.mediaFiles.remove(id),
   sendAlerts,
   sweep,
@@ -37,6 +40,7 @@ export const SCHEDULE = {
   lapseConfirmations: '10 0 * * *',
   planAlerts: '* * * * *',
   planDailyMail: '10 7 * * *',
+  planUnreadMail: '*/5 * * * *',
   sweep: '30 * * * *',
   unlockAbandonedJobs: '* * * * *',
 };

@@ -1,5 +1,9 @@
 import { Router } from 'express';
 import { listNotifications, markNotificationsRead } from '../services/notifications/reading.js';
+import {
+  getNotificationSettings,
+  updateNotificationSettings,
+} from '../services/notifications/settings.js';
 import { ok, paged } from './answers.js';
 
 export const notificationRoutes = (ctx) =>
@@ -7,6 +11,14 @@ export const notificationRoutes = (ctx) =>
     .get(
       '/notifications',
       paged(({ viewer, query }) => listNotifications(ctx, viewer, query)),
+    )
+    .get(
+      '/notifications/settings',
+      ok(({ viewer }) => getNotificationSettings(ctx, viewer)),
+    )
+    .patch(
+      '/notifications/settings',
+      ok(({ viewer, body }) => updateNotificationSettings(ctx, viewer, body)),
     )
     .post(
       '/notifications/read',

@@ -12,6 +12,8 @@ export const ROUTES = {
     getCount: ({ data, meta }) => meta.unread - data.filter(({ readAt }) => !readAt).length,
     expectedCounts: {},
   },
+  'GET /notifications/settings': {},
+  'PATCH /notifications/settings': { request: () => ({ body: { messages: 'app' } }) },
   'POST /notifications/read': {},
   'POST /notifications/{id}/read': {
     request: ({ notification }) => ({ params: notification }),

@@ -1,5 +1,6 @@
 import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
+import { emitToAccounts } from '../../realtime/events.js';
 import { notify } from '../notifications/notify.js';
 import { IS_CURRENT, MAY_BE_TOLD, STILL_THEIRS, UNSEEN_MATCHES } from './matches.js';
 import { spotMatches } from './spotting.js';
@@ -11,7 +12,7 @@ const SECONDS_OF_RUNS = [0, 20, 40];
 
 /** One notification for each search: an unread one is brought up to date. */
 async function notifySearchers(ctx, searchIds) {
-  const notices = await ctx.db.many(sql`
+  const notifications = await ctx.db.many(sql`
     WITH due AS MATERIALIZED (
       SELECT id AS subject_id, account_id, actor_id,
         jsonb_build_object('title', name, 'count', (SELECT count(*) ${UNSEEN_MATCHES})) AS details,
@@ -24,11 +25,16 @@ async function notifySearchers(ctx, searchIds) {
       UPDATE notifications SET details = due.details, created_at = ${ctx.now()}, read_at = NULL
       FROM due WHERE id = unread_id AND due.details -> 'count' <> '0'
     )
-    SELECT * FROM due WHERE unread_id IS NULL AND details -> 'count' <> '0'`);
+    SELECT * FROM due WHERE details -> 'count' <> '0'`);
+  const added = notifications.filter(({ unreadId }) => !unreadId);
+  const updatedAccountIds = notifications
+    .filter(({ unreadId }) => unreadId)
+    .map(({ accountId }) => accountId);
   await notify(
     ctx,
-    notices.map((notice) => ({ ...notice, kind: KIND })),
+    added.map((notification) => ({ ...notification, kind: KIND })),
   );
+  emitToAccounts(ctx, updatedAccountIds, 'notification:new', { kind: KIND });
 }
 
 /** Tells of what was found for the next few searches. Gives the id to go on after, if any. */

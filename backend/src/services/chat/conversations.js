@@ -9,18 +9,16 @@ import { requireNotHiding } from '../privacy/hidden.js';
 import { requireNotYouth } from '../youth/reading.js';
 import { getConversation } from './inbox.js';
 
-async function findConversationId(ctx, actorId, peerId) {
-  const participant = await ctx.db.one(sql`
-    SELECT conversation_id FROM participants WHERE actor_id = ${actorId} AND peer_id = ${peerId}`);
-  return participant?.conversationId;
-}
+const findParticipant = (ctx, actorId, peerId) =>
+  ctx.db.one(sql`
+    SELECT conversation_id, listed_at FROM participants WHERE actor_id = ${actorId} AND peer_id = ${peerId}`);
 
 /** Must run in a transaction. The lock keeps concurrent calls from creating two. */
 async function findOrCreateConversation(ctx, actorId, peerId) {
   const pairKey = [actorId, peerId].sort().join();
   await ctx.db.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${pairKey}, 0))`);
-  const existingId = await findConversationId(ctx, actorId, peerId);
-  if (existingId) return { id: existingId, isNew: false };
+  const existing = await findParticipant(ctx, actorId, peerId);
+  if (existing) return { id: existing.conversationId, isNew: false };
 
   const { id } = await ctx.db.one(sql`INSERT INTO conversations DEFAULT VALUES RETURNING id`);
   await ctx.db.run(sql`
@@ -52,16 +50,18 @@ export async function openConversation(ctx, viewer, input) {
   requireConfirmedEmail(viewer);
   if (recipientId === actorId) throw new Refusal('not_oneself');
   await requireNotHiding(ctx, actorId, recipientId);
-  // An existing conversation stays open after its recipient becomes unsearchable.
-  if (!(await findConversationId(ctx, actorId, recipientId))) {
+  // A conversation in the actor's inbox stays open after its recipient becomes unsearchable.
+  const existing = await findParticipant(ctx, actorId, recipientId);
+  if (!existing?.listedAt) {
     await requireNotYouth(ctx, recipientId);
     await reachParty(ctx, viewer, recipientId);
   }
 
-  return transaction(ctx, async (ctx) => {
+  const conversationId = await transaction(ctx, async (ctx) => {
     const { id, isNew } = await findOrCreateConversation(ctx, actorId, recipientId);
     if (isNew) await allowance(ctx, 'newConversations', viewer.accountId).spend();
     await addToInboxes(ctx, id, [actorId]);
-    return getConversation(ctx, viewer, id);
+    return id;
   });
+  return getConversation(ctx, viewer, conversationId);
 }

@@ -1,5 +1,10 @@
 import { visibleProfile } from '@levelpitch/domain/visibility.js';
 import { sql } from '../../db/sql.js';
+import {
+  removeMessageBody,
+  REPORTABLE_MESSAGES,
+  requireReportableMessage,
+} from '../chat/moderation.js';
 import { purgeComment, requireVisibleComment } from '../feed/comments.js';
 import { purgePost } from '../feed/editing.js';
 import { requireVisiblePost } from '../feed/reading.js';
@@ -91,6 +96,14 @@ export const TARGETS = {
     rows: sql`SELECT * FROM comments`,
     show: (_ctx, { text }) => ({ texts: [text] }),
     remove: purgeComment,
+  },
+
+  message: {
+    reach: requireReportableMessage,
+    author: 'senderId',
+    rows: REPORTABLE_MESSAGES,
+    show: (_ctx, { body }) => ({ texts: [body] }),
+    remove: removeMessageBody,
   },
 
   contact_request: CONTACT_REQUEST_TARGET,
