@@ -1,6 +1,7 @@
 import { SHAPES } from '@levelpitch/domain/finding/listings.js';
+import { RowSet } from '../finding/engine/rowSet.js';
 import { Table } from '../finding/engine/table.js';
-import { matchFilters, matchText } from '../finding/matching.js';
+import { findRowsByFilter, matchText } from '../finding/matching.js';
 import { ofClubs, ofKind, scopeOf } from '../finding/views.js';
 
 /** Each state that a listing was in, `from` one change's number `until` the next. */
@@ -17,7 +18,8 @@ function statesOf({ id, ownerId, entry, changes }) {
 export function historyOf(list, listings, now) {
   const states = listings.flatMap(statesOf);
   const table = new Table(SHAPES[list]);
-  states.forEach((state, at) => table.upsertListing({ ...state, slot: at + 1, version: 1 }));
+  states.forEach((state, index) => table.upsertListing({ ...state, slot: index + 1, version: 1 }));
+  const statesByRow = new Map(states.map((state, index) => [table.getRow(index + 1), state]));
 
   const { listed } = table;
   const findable = new Set(scopeOf(list, table, listed, now).toArray());
@@ -28,10 +30,11 @@ export function historyOf(list, listings, now) {
 
   return ({ criteria, since }) => {
     const isOfClubs = criteria.kind === 'club';
-    const filtered = matchFilters(table, isOfClubs ? clubs : usual, criteria.filters, now);
+    const filterSets = Object.values(findRowsByFilter(table, criteria.filters, now));
+    const filtered = RowSet.intersection([isOfClubs ? clubs : usual, ...filterSets]);
     const [before, after] = [new Set(), new Set()];
     for (const row of matchText(table, filtered, criteria).toArray()) {
-      const { id, ownerId, from, until } = states[row - 1];
+      const { id, ownerId, from, until } = statesByRow.get(row);
       const result = isOfClubs ? ownerId : id;
       if (from < since && since < until) before.add(result);
       if (until === Infinity && findable.has(row)) after.add(result);

@@ -4,9 +4,10 @@ import { openingCards } from '../openings/reading.js';
 import { pageCards } from '../pages/reading.js';
 import { pagingOf } from './cursors.js';
 import { Ranking } from './engine/ranking.js';
+import { RowSet } from './engine/rowSet.js';
 import { scoreByFit } from './fitRanking.js';
 import { actingProfile, withFit } from './ownFit.js';
-import { createGroupCounter, createRowCounter, search } from './search.js';
+import { createGroupCounter, createRowCounter, runSearch } from './search.js';
 import { ofClubs, ofKind, withView } from './views.js';
 
 const OPENINGS_PER_CLUB = 4;
@@ -66,7 +67,8 @@ function searchBoard(view, query, { sort, profile, paging }) {
     query.kind === 'club'
       ? createGroupCounter(ofClubs(table), table.columns.clubId)
       : createRowCounter(everyOpening);
-  const { matches, meta } = search(view, query, counter);
+  const { conditions, meta } = runSearch(view, query, counter);
+  const matches = RowSet.intersection(conditions);
   const openingRows = matches.and(everyOpening).toArray();
   const openings = verifiedFirst(ORDERS[sort](new Ranking(table, openingRows), profile));
   const clubs = clubsAmong(view, matches, openingRows);

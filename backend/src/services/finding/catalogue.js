@@ -4,22 +4,24 @@ import { sql } from '../../db/sql.js';
 import { Table } from './engine/table.js';
 
 const SLOTS_PER_BATCH = 2000;
+const ROWS_PER_CHUNK = 1024;
+// Leaves room for partly filled chunks and for new listings.
+const CAPACITY_FACTOR = 1.05;
 
-// Highest slot first, so that a table's arrays are allocated once, at their full length.
-const fetchBatch = (db, list, lastSlot) =>
+const fetchBatch = (db, list, offset) =>
   db.many(sql`
     SELECT slot, version, id, entry FROM listings
-    WHERE list = ${list} AND slot <= ${lastSlot} AND slot > ${lastSlot - SLOTS_PER_BATCH}
-    ORDER BY slot DESC`);
+    WHERE list = ${list} AND slot > ${offset} AND slot <= ${offset + SLOTS_PER_BATCH} ORDER BY slot`);
 
 async function loadTable(db, list) {
-  const table = new Table(SHAPES[list]);
   const { maxSlot } = await db.one(
     sql`SELECT coalesce(max(slot), 0) AS max_slot FROM listings WHERE list = ${list}`,
   );
-  let listings = await fetchBatch(db, list, maxSlot);
-  for (let lastSlot = maxSlot; lastSlot > 0; lastSlot -= SLOTS_PER_BATCH) {
-    const nextBatch = fetchBatch(db, list, lastSlot - SLOTS_PER_BATCH);
+  const capacity = Math.ceil(maxSlot * CAPACITY_FACTOR);
+  const table = new Table(SHAPES[list], { capacity, rowsPerChunk: ROWS_PER_CHUNK });
+  let listings = await fetchBatch(db, list, 0);
+  for (let offset = 0; offset < maxSlot; offset += SLOTS_PER_BATCH) {
+    const nextBatch = fetchBatch(db, list, offset + SLOTS_PER_BATCH);
     // Lets the pool send that query, so that PostgreSQL runs it while this batch is parsed.
     await Promise.race([setImmediate(), nextBatch]);
     for (const listing of listings) table.upsertListing(listing);
@@ -49,7 +51,8 @@ export async function openCatalogue(db) {
           get_changed_listings(${lastSnapshot}) AS changed_listings`);
       for (const listing of changedListings) tables[listing.list].upsertListing(listing);
       lastSnapshot = snapshot;
-      return callback(tables[list], tables[list].listed.without(hiddenSlots));
+      const table = tables[list];
+      return callback(table, table.listed.without(hiddenSlots.map((slot) => table.getRow(slot))));
     },
   };
 }

@@ -20,16 +20,11 @@ export function findText(table, scope, text, texts) {
   return { rows, forgiving: !rows.isEmpty() };
 }
 
-/** The set of rows that each of `filters` matches, as `{ filter, rows }`. */
+/** The set of rows that each of `filters` matches, keyed by filter. */
 export const findRowsByFilter = (table, filters, now) =>
-  Object.entries(filters).map(([filter, values]) => ({
-    filter,
-    rows: table.getFacet(filter, now).findRows(values),
-  }));
-
-/** The rows of `scope` that are in all `conditions`, which come from `findRowsByFilter`. */
-export const intersectConditions = (scope, conditions, output) =>
-  RowSet.intersect([scope, ...conditions.map(({ rows }) => rows)], output);
-
-export const matchFilters = (table, scope, filters, now) =>
-  intersectConditions(scope, findRowsByFilter(table, filters, now));
+  Object.fromEntries(
+    Object.entries(filters).map(([filter, values]) => [
+      filter,
+      table.getFacet(filter, now).findRows(values),
+    ]),
+  );

@@ -6,7 +6,7 @@ import { profileCards } from '../profiles/reading.js';
 import { pageOf, pagingOf } from './cursors.js';
 import { Ranking } from './engine/ranking.js';
 import { scoreByFit } from './fitRanking.js';
-import { search } from './search.js';
+import { runSearch } from './search.js';
 import { withView } from './views.js';
 
 /** How listed people fit an opening, as far as the viewer may know. */
@@ -35,7 +35,7 @@ export async function findPeople(ctx, viewer, { openingId, ...query }) {
   const { found, meta } = await withView(ctx, viewer, 'people', (view) => {
     const candidates = opening ? candidatesFor(opening, viewer, view.table) : null;
     const scope = candidates?.among(view.scope) ?? view.scope;
-    const { rows, meta } = search({ ...view, scope }, query);
+    const { rows, meta } = runSearch({ ...view, scope }, query);
 
     const ranking = new Ranking(view.table, rows);
     if (sort === 'fit') candidates.score(ranking);

@@ -2,67 +2,63 @@ import { getApplicableFilters } from '@levelpitch/domain/finding/filters.js';
 import { nearestSearches } from '@levelpitch/domain/finding/nearest.js';
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { readSearch, writeSearch } from './criteria.js';
-import { RowSet } from './engine/rowSet.js';
-import { findRowsByFilter, findText, intersectConditions } from './matching.js';
+import { Selection } from './engine/selection.js';
+import { findRowsByFilter, findText } from './matching.js';
 
 const ZERO_LEVEL_COUNTS = Object.fromEntries(LEVELS.map((level) => [level, 0]));
+
+// A search is synchronous, so all searches can share this memory.
+const resultSelection = new Selection();
+const temporarySelection = new Selection();
 
 /** A counter of the rows that are in `countedRows`. */
 export const createRowCounter = (countedRows) => ({
   countedRows,
-  countTotal: (set, rows) => rows?.length ?? set.count(),
-  countOptions: (facet, set, rows) => facet.countRows(set, rows),
+  countTotal: (selection) => selection.rowCount,
+  countOptions: (facet, selection) => facet.countRows(selection),
 });
 
 /** A counter of the distinct values of `column` in the rows that are in `countedRows`. */
 export const createGroupCounter = (countedRows, column) => ({
   countedRows,
-  countTotal: (set, rows = set.toArray()) => column.countCodes(rows).filter(Boolean).length,
-  countOptions: (facet, set, rows = set.toArray()) => facet.countGroups(rows, column),
+  countTotal: (selection) => column.countCodes(selection.getRows()).filter(Boolean).length,
+  countOptions: (facet, selection) => facet.countGroups(selection.getRows(), column),
 });
 
 /**
  * Runs `query` on a view `{ table, scope, list, language, now }`; rows outside `scope` have no
- * effect. Returns the set of `matches`, the array of counted `rows`, and the response's `meta`.
+ * effect. Returns the response's `meta`, the `conditions` (the sets that every match is in), and
+ * the counted `rows`, an array that is valid until the next search.
  */
-export function search(view, query, counter = createRowCounter(view.scope)) {
+export function runSearch(view, query, counter = createRowCounter(view.scope)) {
   const { table, scope, list, now } = view;
   const { filters, ...parsedQuery } = readSearch(view, query);
   const textMatches = findText(table, scope, parsedQuery.text).rows;
-  const conditions = findRowsByFilter(table, filters, now);
-  const matches = intersectConditions(textMatches, conditions);
-  const keepCountedRows = (set) =>
-    counter.countedRows === scope ? set : set.and(counter.countedRows);
-  const countedMatches = keepCountedRows(matches);
-  const rows = countedMatches.toArray();
-  const temporarySet = new RowSet();
+  const rowsByFilter = findRowsByFilter(table, filters, now);
+  const conditions = [...Object.values(rowsByFilter), textMatches];
+  const results = resultSelection.selectRows([...conditions, counter.countedRows]);
+  const selectVariant = (sets) => temporarySelection.selectRows([...sets, counter.countedRows]);
 
   function countOptions(filter) {
-    const facet = table.getFacet(filter, now);
-    if (!filters[filter]) return counter.countOptions(facet, countedMatches, rows);
-    const otherConditions = conditions.filter((condition) => condition.filter !== filter);
-    const set = intersectConditions(textMatches, otherConditions, temporarySet);
-    return counter.countOptions(facet, keepCountedRows(set));
+    const { [filter]: ownRows, ...otherRows } = rowsByFilter;
+    const selection = ownRows ? selectVariant([...Object.values(otherRows), textMatches]) : results;
+    return counter.countOptions(table.getFacet(filter, now), selection);
   }
 
   function countAlternative(alternative) {
-    const set = intersectConditions(
-      alternative.text ? textMatches : scope,
-      findRowsByFilter(table, alternative.filters, now),
-      temporarySet,
-    );
-    return counter.countTotal(keepCountedRows(set));
+    const sets = Object.values(findRowsByFilter(table, alternative.filters, now));
+    return counter.countTotal(selectVariant([...sets, alternative.text ? textMatches : scope]));
   }
 
   const facets = Object.fromEntries(
     getApplicableFilters(list, filters.category).map((filter) => [filter, countOptions(filter)]),
   );
-  const total = counter.countTotal(countedMatches, rows);
+  const total = counter.countTotal(results);
   const nearest =
     total > 0 ? [] : nearestSearches({ text: parsedQuery.text, filters }, countAlternative);
   return {
-    matches,
-    rows,
+    conditions,
+    rows: results.getRows(),
     meta: {
       ...parsedQuery,
       total,

@@ -1,7 +1,7 @@
 import { sql } from '../../db/sql.js';
 import { pageOf, pagingOf } from '../finding/cursors.js';
 import { Ranking } from '../finding/engine/ranking.js';
-import { search } from '../finding/search.js';
+import { runSearch } from '../finding/search.js';
 import { withView } from '../finding/views.js';
 import { getYouthCards, requireVerifiedPage } from './reading.js';
 import { selectBlockers } from './store.js';
@@ -19,7 +19,8 @@ export async function searchYouth(ctx, viewer, query) {
   const blockedSlots = await listBlockedSlots(ctx, viewer);
 
   const { ids, meta } = await withView(ctx, { ...viewer, actorId: null }, 'youth', (view) => {
-    const { rows, meta } = search({ ...view, scope: view.scope.without(blockedSlots) }, query);
+    const blockedRows = blockedSlots.map((slot) => view.table.getRow(slot));
+    const { rows, meta } = runSearch({ ...view, scope: view.scope.without(blockedRows) }, query);
     const { places, nextCursor } = pageOf(new Ranking(view.table, rows), paging);
     return { ids: places.map(({ id }) => id), meta: { ...meta, sort: 'newest', nextCursor } };
   });

@@ -10,9 +10,13 @@ export class Column {
   /** Indexed by code. Code 0 is null, the value of a row that was never set. */
   values = [null];
   /** Indexed by row. */
-  codes = new Uint8Array();
+  codes;
   #codesByJson = new Map([['null', 0]]);
   #changeListeners = [];
+
+  constructor(capacity = 0) {
+    this.codes = new Uint8Array(capacity);
+  }
 
   /** `listener(row, previousCode, code)` is called whenever a row is set. */
   addChangeListener(listener) {

@@ -1,11 +1,7 @@
 import { ensureCapacity } from './arrays.js';
 import { RowSet } from './rowSet.js';
 
-// Intersecting two bitmaps costs about as much as scanning one in this many of the table's rows.
-const SCAN_COST_RATIO = 32;
-
 // Reused by every count, because allocating them per search costs more than the counting.
-let rowBuffer = new Int32Array();
 let codeCountBuffer = new Int32Array();
 let distinctCodeBuffer = new Int32Array();
 
@@ -113,15 +109,14 @@ export class Facet {
     return optionCounts;
   }
 
-  /** The number of rows in `set` that match each option. `rows` is `set.toArray()`, if available. */
-  countRows(set, rows) {
+  /** The number of rows in `selection` that match each option. */
+  countRows(selection) {
     this.#indexNewValues();
-    const rowCount = rows?.length ?? set.count();
-    if (this.#optionIds.size * this.#column.codes.length < rowCount * SCAN_COST_RATIO) {
-      return this.#collectCounts((id) => set.countIntersection(this.#getBitmap(id)));
+    // Intersecting one block costs about as much as scanning one row.
+    if (this.#optionIds.size * selection.blockCount < selection.rowCount) {
+      return this.#collectCounts((id) => selection.countIntersection(this.#getBitmap(id)));
     }
-    rowBuffer = ensureCapacity(rowBuffer, rowCount);
-    const optionCounts = this.#countByScan(rows ?? set.toArray(rowBuffer));
+    const optionCounts = this.#countByScan(selection.getRows());
     return this.#collectCounts((id) => optionCounts[id]);
   }
 

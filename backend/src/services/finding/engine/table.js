@@ -2,6 +2,7 @@ import { ensureCapacity } from './arrays.js';
 import { Column } from './column.js';
 import { cellsOf } from './entry.js';
 import { Facet } from './facet.js';
+import { RowAllocator } from './rowAllocator.js';
 import { RowSet } from './rowSet.js';
 import { WordIndex } from './wordIndex.js';
 
@@ -10,41 +11,54 @@ const MAX_SCAN = { rowCount: 500, tableFraction: 0.1 };
 const ID_BYTES = 16;
 const ID_GROUPS = /(.{8})(.{4})(.{4})(.{4})/;
 
-const each = (keys, make) => Object.fromEntries(keys.map((key) => [key, make(key)]));
+const createByKey = (keys, createValue) =>
+  Object.fromEntries(keys.map((key) => [key, createValue()]));
 
 /** The listings of one list, in memory. Sets from it may hold unlisted rows: `and` them with a scope. */
 export class Table {
   listed = new RowSet();
-  times = new Float64Array();
-  #ids = new Uint8Array();
-  #versions = new Int32Array();
+  #allocator;
+  #ids;
+  #versionBySlot;
   #texts;
-  #cells;
+  #cellStores;
   #facets = new Map();
   #year;
 
-  /** `shape` is one of `SHAPES`. */
-  constructor(shape) {
+  /** `shape` is one of `SHAPES`. `capacity` is the number of rows to allocate memory for. */
+  constructor(shape, { capacity = 0, rowsPerChunk = 1 } = {}) {
     this.shape = shape;
-    this.columns = each(shape.fields, () => new Column());
-    this.#texts = each(shape.texts, () => new WordIndex());
-    this.#cells = [...Object.values(this.columns), ...Object.values(this.#texts)];
+    this.times = new Float64Array(capacity);
+    this.columns = createByKey(shape.fields, () => new Column(capacity));
+    this.#allocator = new RowAllocator({ capacity, rowsPerChunk });
+    this.#ids = new Uint8Array(capacity * ID_BYTES);
+    this.#versionBySlot = new Int32Array(capacity);
+    this.#texts = createByKey(shape.texts, () => new WordIndex(capacity));
+    this.#cellStores = [...Object.values(this.columns), ...Object.values(this.#texts)];
+  }
+
+  /** Returns 0, which is in no scope, if `slot` has never been listed. */
+  getRow(slot) {
+    return this.#allocator.getRow(slot);
   }
 
   /** Applies a row of `listings`, unless the table already has that version or a later one. */
-  upsertListing({ slot: row, version, id, entry }) {
-    this.#versions = ensureCapacity(this.#versions, row);
-    if (version <= this.#versions[row]) return;
-    this.#versions[row] = version;
-    if (entry === null) return this.listed.delete(row);
+  upsertListing({ slot, version, id, entry }) {
+    this.#versionBySlot = ensureCapacity(this.#versionBySlot, slot);
+    if (version <= this.#versionBySlot[slot]) return;
+    this.#versionBySlot[slot] = version;
+    if (entry === null) return this.listed.delete(this.getRow(slot));
 
     const cells = cellsOf(entry);
+    // Rows are partitioned by a shape's first two fields, which are its most used filters.
+    const [time, firstField, secondField] = cells;
+    const row = this.getRow(slot) || this.#allocator.allocateRow(slot, firstField + secondField);
     this.listed.add(row);
     this.times = ensureCapacity(this.times, row);
-    this.times[row] = Number(cells[0]);
+    this.times[row] = Number(time);
     this.#ids = ensureCapacity(this.#ids, (row + 1) * ID_BYTES);
     this.#ids.set(Buffer.from(id.replaceAll('-', ''), 'hex'), row * ID_BYTES);
-    this.#cells.forEach((store, index) => store.set(row, cells[index + 1]));
+    this.#cellStores.forEach((store, index) => store.set(row, cells[index + 1]));
   }
 
   idAt(row) {
@@ -84,18 +98,16 @@ export class Table {
   /** The rows of `scope` in which any of `texts` matches `query`, which is `{ phrase, allowsTypo }`. */
   findPhrase(scope, texts, query) {
     const indexes = texts.map((text) => this.#texts[text]);
-    const matches = RowSet.withCapacity(this.times.length);
     const scanLimit = Math.min(
       MAX_SCAN.rowCount,
-      Math.floor(this.times.length * MAX_SCAN.tableFraction),
+      this.#allocator.rowCount * MAX_SCAN.tableFraction,
     );
-    if (scope.hasMoreRowsThan(scanLimit)) {
-      for (const index of indexes) index.collectRows(query, matches);
-      return RowSet.intersect([matches, scope], matches);
+    if (!scope.hasMoreRowsThan(scanLimit)) {
+      const lacksPhrase = (row) => !indexes.some((index) => index.hasPhrase(row, query));
+      return scope.without(scope.toArray().filter(lacksPhrase));
     }
-    for (const row of scope.toArray(new Int32Array(scanLimit))) {
-      if (indexes.some((index) => index.hasPhrase(row, query))) matches.add(row);
-    }
-    return matches;
+    const matches = RowSet.withCapacity(this.times.length);
+    for (const index of indexes) index.collectRows(query, matches);
+    return matches.and(scope);
   }
 }

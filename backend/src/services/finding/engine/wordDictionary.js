@@ -1,6 +1,6 @@
 import { isNearlyStartOf, isStartOf } from '@levelpitch/domain/words/match.js';
 import { ensureCapacity } from './arrays.js';
-import { countBits } from './rowSet.js';
+import { countBits } from './bits.js';
 
 /** Two words that differ by one typo share two of their first three letters, in the same order. */
 const getBucketKeys = ([a = '', b = '', c]) => (c ? [a + b, a + c, b + c] : [a + b]);

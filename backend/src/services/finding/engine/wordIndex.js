@@ -3,6 +3,7 @@ import { ensureCapacity } from './arrays.js';
 import { WordDictionary } from './wordDictionary.js';
 
 const DELETED_ROW = -1;
+const EXPECTED_WORDS_PER_ROW = 2;
 
 /**
  * An inverted index over one text of every row. A `phrase` is a list of folded words that must be
@@ -13,11 +14,19 @@ export class WordIndex {
   // Every occurrence of a word has a position, from 1. A row's positions are consecutive, and a
   // word's positions form a linked list, so millions of occurrences need no object each.
   #positionCount = 0;
-  #codeByPosition = new Int32Array();
-  #rowByPosition = new Int32Array();
-  #previousByPosition = new Int32Array();
+  #codeByPosition;
+  #rowByPosition;
+  #previousByPosition;
+  #firstPositionByRow;
   #lastPositionByCode = new Int32Array();
-  #firstPositionByRow = new Int32Array();
+
+  constructor(rowCapacity) {
+    const positionCapacity = rowCapacity * EXPECTED_WORDS_PER_ROW;
+    this.#codeByPosition = new Int32Array(positionCapacity);
+    this.#rowByPosition = new Int32Array(positionCapacity);
+    this.#previousByPosition = new Int32Array(positionCapacity);
+    this.#firstPositionByRow = new Int32Array(rowCapacity);
+  }
 
   #appendWord(row, word) {
     const code = this.#dictionary.internWord(word);
