@@ -18,6 +18,8 @@ export function devConfig({ databaseUrl, host, urls, mailbox, identity }) {
     PORT: new URL(urls.api).port,
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'Levelpitch <hello@levelpitch.test>',
+    OPERATOR_NAME: 'Levelpitch Demo Ltd',
+    OPERATOR_CONTACT: 'privacy@levelpitch.test',
     MEDIA_DIR: join(DATA_DIR, `media-${encodeURIComponent(databaseNameIn(databaseUrl))}`),
     ...identity.settings,
     // Production takes plain HTTP on loopback only, so the address for a phone is set below.

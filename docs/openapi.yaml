@@ -24,12 +24,22 @@ components:
 paths:
   /account:
     $ref: api/accounts.yaml#/paths/~1account
+  /account/email/change:
+    $ref: api/settings.yaml#/paths/~1account~1email~1change
+  /account/email/change/confirm:
+    $ref: api/settings.yaml#/paths/~1account~1email~1change~1confirm
   /account/email/confirm:
     $ref: api/accounts.yaml#/paths/~1account~1email~1confirm
   /account/email/resend:
     $ref: api/accounts.yaml#/paths/~1account~1email~1resend
   /account/kyc:
     $ref: api/identity.yaml#/paths/~1account~1kyc
+  /account/password:
+    $ref: api/settings.yaml#/paths/~1account~1password
+  /account/sessions:
+    $ref: api/settings.yaml#/paths/~1account~1sessions
+  /account/sessions/{id}:
+    $ref: api/settings.yaml#/paths/~1account~1sessions~1%7Bid%7D
   /account/youth:
     $ref: api/youth.yaml#/paths/~1account~1youth
   /actors/{id}/posts:
@@ -154,6 +164,8 @@ paths:
     $ref: api/applications.yaml#/paths/~1openings~1%7Bid%7D~1applications
   /openings/{id}/invitations:
     $ref: api/applications.yaml#/paths/~1openings~1%7Bid%7D~1invitations
+  /operator:
+    $ref: api/settings.yaml#/paths/~1operator
   /pages:
     $ref: api/pages.yaml#/paths/~1pages
   /pages/{id}:

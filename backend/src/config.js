@@ -56,6 +56,8 @@ const SETTINGS = z.object({
     )
     .refine((levels) => levels.length > 0, 'must name at least one level'),
   KYC_SCOPES: text().default('openid'),
+  OPERATOR_NAME: text().optional(),
+  OPERATOR_CONTACT: text().optional(),
   MEDIA_DIR: text().default('media'),
   PORT: createIntegerSchema({ max: 65_535 }, 'must be a port number').default(3000),
   HOST: text().default('127.0.0.1'),
@@ -102,6 +104,10 @@ export function readConfig(env) {
       clientSecret: settings.KYC_CLIENT_SECRET,
       assuranceLevels: settings.KYC_ASSURANCE_LEVELS,
       scopes: settings.KYC_SCOPES,
+    },
+    operator: {
+      name: settings.OPERATOR_NAME ?? settings.PUBLIC_URL.hostname,
+      contact: settings.OPERATOR_CONTACT ?? settings.MAIL_FROM,
     },
     port: settings.PORT,
     host: settings.HOST,

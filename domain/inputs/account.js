@@ -44,4 +44,7 @@ export const emailInput = z.object({ email });
 export const codeInput = z.object({ code });
 export const codeSignInInput = z.object({ email, code });
 export const passwordResetInput = z.object({ email, code, password: newPassword });
+export const passwordInput = z.object({ password });
+export const passwordChangeInput = z.object({ password, newPassword });
+export const emailChangeInput = z.object({ email, password });
 export const accountInput = z.object({ language, activeProfileId: id }).partial();

@@ -1,4 +1,5 @@
 import { mailCode } from '../services/accounts/codes.js';
+import { mailEmailChange, mailPasswordChange } from '../services/accounts/securityMail.js';
 import { mailPageRequest, mailStanding } from '../services/moderation/mailing.js';
 import { checkReadiness, lapseConfirmations } from '../services/alerts/ageing.js';
 import { mailMatches, planDailyMail } from '../services/alerts/dailyMail.js';
@@ -18,10 +19,12 @@ export const TASKS = {
   lapseConfirmations,
   mailCode,
   mailContactRequest,
+  mailEmailChange,
   mailMatches,
   mailMemberInvitation,
   mailNotification,
   mailPageRequest,
+  mailPasswordChange,
   mailStanding,
   mailUnreadMessages,
   planAlerts,

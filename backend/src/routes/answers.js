@@ -45,7 +45,16 @@ export async function readRequest(req, queryRules = []) {
     throw new Refusal('invalid_input', { fields });
   }
   const { viewer, params, body, ip, file } = req;
-  return { viewer, params, body, ip, file, query: matchedData(url, { locations: ['query'] }) };
+  const userAgent = req.get('User-Agent');
+  return {
+    viewer,
+    params,
+    body,
+    ip,
+    file,
+    userAgent,
+    query: matchedData(url, { locations: ['query'] }),
+  };
 }
 
 const answering = (status) => (serve, queryRules) => async (req, res) => {

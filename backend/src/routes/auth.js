@@ -9,11 +9,11 @@ export const authRoutes = (ctx) =>
   Router()
     .post(
       '/auth/signup',
-      created(({ body, ip }) => signUp(ctx, body, ipKeyGenerator(ip))),
+      created(({ body, ip, userAgent }) => signUp(ctx, body, ipKeyGenerator(ip), userAgent)),
     )
     .post(
       '/auth/login',
-      ok(({ body, ip }) => signIn(ctx, body, ipKeyGenerator(ip))),
+      ok(({ body, ip, userAgent }) => signIn(ctx, body, ipKeyGenerator(ip), userAgent)),
     )
     .post(
       '/auth/code',
@@ -21,7 +21,7 @@ export const authRoutes = (ctx) =>
     )
     .post(
       '/auth/code/login',
-      ok(({ body }) => signInWithCode(ctx, body)),
+      ok(({ body, userAgent }) => signInWithCode(ctx, body, userAgent)),
     )
     .post(
       '/auth/password/code',
@@ -29,5 +29,5 @@ export const authRoutes = (ctx) =>
     )
     .post(
       '/auth/password/reset',
-      ok(({ body }) => resetPassword(ctx, body)),
+      ok(({ body, userAgent }) => resetPassword(ctx, body, userAgent)),
     );

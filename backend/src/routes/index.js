@@ -22,6 +22,7 @@ import { profileRoutes } from './profiles.js';
 import { savedSearchRoutes, unsubscribeRoutes } from './savedSearches.js';
 import { createPublicRouter } from './sharing.js';
 import { createShortlistRouter } from './shortlists.js';
+import { createOperatorRouter, createSettingsRouter } from './settings.js';
 import { verificationRoutes } from './verification.js';
 import { createYouthRouter } from './youth.js';
 
@@ -30,6 +31,7 @@ export const apiRoutes = (ctx) =>
     .use(neverCached, json({ limit: MAX_JSON_BYTES }))
     .use(healthRoutes(ctx))
     .use(authRoutes(ctx))
+    .use(createOperatorRouter(ctx))
     .use(unsubscribeRoutes(ctx))
     .use(identityCallbackRoutes(ctx))
     .use(mediaFileRoutes(ctx))
@@ -39,6 +41,7 @@ export const apiRoutes = (ctx) =>
     .use(findingRoutes(ctx))
     .use(savedSearchRoutes(ctx))
     .use(accountRoutes(ctx))
+    .use(createSettingsRouter(ctx))
     .use(identityRoutes(ctx))
     .use(profileRoutes(ctx))
     .use(privacyRoutes(ctx))

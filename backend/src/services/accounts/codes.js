@@ -18,19 +18,23 @@ export async function askForCode(ctx, purpose, input) {
   await enqueue(ctx, 'mailCode', { accountId: account?.id ?? null, purpose });
 }
 
-/** The code is drawn here, in the job, so that the queue never holds one. */
+/** The code is generated in this job, so that the queue never stores one. */
 export async function mailCode(ctx, { accountId, purpose }) {
   const account = await findAccount(ctx, accountId);
-  if (!account) return;
+  const isEmailChange = purpose === 'change_email';
+  const email = isEmailChange ? account?.pendingEmail : account?.email;
+  if (!email) return;
 
   const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0');
   await ctx.db.run(sql`
-    INSERT INTO codes (account_id, purpose, digest, expires_at)
-    VALUES (${accountId}, ${purpose}, ${digest(ctx, 'code', accountId, code)}, ${later(ctx.now(), CODE.lifetime)})
+    INSERT INTO codes (account_id, purpose, digest, expires_at, new_email)
+    VALUES (${accountId}, ${purpose}, ${digest(ctx, 'code', accountId, code)}, ${later(ctx.now(), CODE.lifetime)},
+      ${isEmailChange ? email : null})
     ON CONFLICT (account_id, purpose)
-    DO UPDATE SET digest = excluded.digest, expires_at = excluded.expires_at, tries = 0`);
+    DO UPDATE SET digest = excluded.digest, expires_at = excluded.expires_at,
+      new_email = excluded.new_email, tries = 0`);
 
-  await sendMail(ctx, account, (t) => ({
+  await sendMail(ctx, { ...account, email }, (t) => ({
     subject: t(`code.${purpose}.subject`, { code }),
     paragraphs: [
       t(`code.${purpose}.lead`),
@@ -41,7 +45,7 @@ export async function mailCode(ctx, { accountId, purpose }) {
   }));
 }
 
-/** Call it outside a transaction: a wrong try must count although the request is refused. */
+/** Call it outside a transaction, so that a failed attempt is counted despite the refusal. */
 export async function redeemCode(ctx, purpose, accountId, code) {
   const ours = sql`account_id = ${accountId} AND purpose = ${purpose}`;
   const live = await ctx.db.one(sql`
@@ -50,6 +54,7 @@ export async function redeemCode(ctx, purpose, accountId, code) {
   const redeemed =
     live &&
     (await ctx.db.one(sql`
-      DELETE FROM codes WHERE ${ours} AND digest = ${digest(ctx, 'code', accountId, code)} RETURNING tries`));
+      DELETE FROM codes WHERE ${ours} AND digest = ${digest(ctx, 'code', accountId, code)} RETURNING new_email`));
   if (!redeemed) throw invalidField('code', 'wrong_code');
+  return redeemed;
 }

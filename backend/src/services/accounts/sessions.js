@@ -4,15 +4,21 @@ import { DAY, later } from '@levelpitch/domain/time.js';
 import jwt from 'jsonwebtoken';
 import { insert, sql } from '../../db/sql.js';
 import { disconnectSockets } from '../../realtime/events.js';
+import { parseUserAgent } from './devices.js';
 import { findViewer } from './viewer.js';
 
 const LIFETIME = 90 * DAY;
 
-/** The token only names a session row, so deleting the row ends it at once. */
-export async function startSession(ctx, account) {
+/** The token only references a session row, so deleting the row revokes it immediately. */
+export async function startSession(ctx, account, userAgent) {
   if (account.suspended) throw new Refusal('suspended');
   const now = ctx.now();
-  const session = { accountId: account.id, createdAt: now, expiresAt: later(now, LIFETIME) };
+  const session = {
+    accountId: account.id,
+    ...parseUserAgent(userAgent),
+    createdAt: now,
+    expiresAt: later(now, LIFETIME),
+  };
   const { id } = await ctx.db.one(sql`${insert('sessions', session)} RETURNING id`);
   return jwt.sign({}, ctx.key, { subject: account.authId, jwtid: id });
 }

@@ -14,26 +14,26 @@ import { endAllSessions, startSession } from './sessions.js';
 import { changeStanding } from './standing.js';
 import { findAccountByEmail, lockAccount } from './store.js';
 
-/** Starts a session, unless the password was reset while the holder was proving who they are. */
-async function admit(ctx, { id, passwordHash }) {
+/** Starts a session, unless `passwordHash` has changed since the credentials were verified. */
+async function completeSignIn(ctx, { id, passwordHash }, userAgent) {
   const token = await transaction(ctx, async (ctx) => {
     const account = await lockAccount(ctx, id);
-    if (account.passwordHash !== passwordHash) throw new Refusal('wrong_credentials');
-    return startSession(ctx, account);
+    if (account?.passwordHash !== passwordHash) throw new Refusal('wrong_credentials');
+    return startSession(ctx, account, userAgent);
   });
   return { token, account: await getAccount(ctx, id) };
 }
 
-/** Hands the account to whoever reads its e-mail, and shuts everyone else out. */
-async function reclaim(ctx, id, passwordHash) {
+/** Sets `passwordHash`, confirms the e-mail, and replaces all sessions with a new one. */
+async function resetCredentials(ctx, id, passwordHash, userAgent) {
   await transaction(ctx, async (ctx) => {
     await changeStanding(ctx, id, { emailVerified: true, passwordHash });
     await endAllSessions(ctx, id);
   });
-  return admit(ctx, { id, passwordHash });
+  return completeSignIn(ctx, { id, passwordHash }, userAgent);
 }
 
-export async function signUp(ctx, input, networkAddress) {
+export async function signUp(ctx, input, networkAddress, userAgent) {
   const { email, password, language } = accept(signUpInput, input);
   await allowance(ctx, 'signUps', networkAddress).spend();
   const passwordHash = await ctx.passwords.hash(password);
@@ -45,12 +45,12 @@ export async function signUp(ctx, input, networkAddress) {
     );
     if (!account) throw new Refusal('email_taken', { fields: { email: { code: 'taken' } } });
     await askForCode(ctx, 'confirm', { email });
-    return { accountId: account.id, token: await startSession(ctx, account) };
+    return { accountId: account.id, token: await startSession(ctx, account, userAgent) };
   });
   return { token, account: await getAccount(ctx, accountId) };
 }
 
-export async function signIn(ctx, input, networkAddress) {
+export async function signIn(ctx, input, networkAddress, userAgent) {
   const { email, password } = accept(signInInput, input);
   const failures = allowance(ctx, 'failedSignIns', email, networkAddress);
   await failures.requireSomeLeft();
@@ -62,7 +62,7 @@ export async function signIn(ctx, input, networkAddress) {
   }
   // Guesses that are sent all at once pass the first check together.
   await failures.requireSomeLeft();
-  return admit(ctx, account);
+  return completeSignIn(ctx, account, userAgent);
 }
 
 async function holderOfCode(ctx, purpose, { email, code }) {
@@ -71,14 +71,16 @@ async function holderOfCode(ctx, purpose, { email, code }) {
   return account;
 }
 
-export async function signInWithCode(ctx, input) {
+export async function signInWithCode(ctx, input, userAgent) {
   const account = await holderOfCode(ctx, 'sign_in', accept(codeSignInInput, input));
   // Anyone can sign up with another's address, and must not stay in once its owner arrives.
-  return account.emailVerified ? admit(ctx, account) : reclaim(ctx, account.id, null);
+  return account.emailVerified
+    ? completeSignIn(ctx, account, userAgent)
+    : resetCredentials(ctx, account.id, null, userAgent);
 }
 
-export async function resetPassword(ctx, input) {
+export async function resetPassword(ctx, input, userAgent) {
   const { password, ...proof } = accept(passwordResetInput, input);
   const account = await holderOfCode(ctx, 'reset', proof);
-  return reclaim(ctx, account.id, await ctx.passwords.hash(password));
+  return resetCredentials(ctx, account.id, await ctx.passwords.hash(password), userAgent);
 }

@@ -1,0 +1,38 @@
+import { Router } from 'express';
+import { endOtherSessions, endOwnSession, listSessions } from '../services/accounts/devices.js';
+import { confirmEmailChange, requestEmailChange } from '../services/accounts/emailChange.js';
+import { changePassword } from '../services/accounts/password.js';
+import { ok, paged } from './answers.js';
+
+export const createOperatorRouter = (ctx) =>
+  Router().get(
+    '/operator',
+    ok(() => ctx.config.operator),
+  );
+
+export const createSettingsRouter = (ctx) =>
+  Router()
+    .post(
+      '/account/password',
+      ok(({ viewer, body }) => changePassword(ctx, viewer, body)),
+    )
+    .post(
+      '/account/email/change',
+      ok(({ viewer, body }) => requestEmailChange(ctx, viewer, body)),
+    )
+    .post(
+      '/account/email/change/confirm',
+      ok(({ viewer, body }) => confirmEmailChange(ctx, viewer, body)),
+    )
+    .get(
+      '/account/sessions',
+      paged(({ viewer, query }) => listSessions(ctx, viewer, query)),
+    )
+    .delete(
+      '/account/sessions',
+      ok(({ viewer }) => endOtherSessions(ctx, viewer)),
+    )
+    .delete(
+      '/account/sessions/:id',
+      ok(({ viewer, params }) => endOwnSession(ctx, viewer, params.id)),
+    );

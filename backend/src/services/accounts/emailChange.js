@@ -1,0 +1,46 @@
+import { codeInput, emailChangeInput } from '@levelpitch/domain/inputs/account.js';
+import { accept, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
+import { transaction } from '../../db/database.js';
+import { sql, update } from '../../db/sql.js';
+import { enqueue } from '../../jobs/queue.js';
+import { getAccount } from './account.js';
+import { redeemCode } from './codes.js';
+import { runWithPassword } from './password.js';
+import { allowance } from './rates.js';
+import { changeStanding } from './standing.js';
+import { findAccountByEmail } from './store.js';
+
+/** The response is the same if `email` has an account, but no code is sent then. */
+export async function requestEmailChange(ctx, viewer, input) {
+  const { email, password } = accept(emailChangeInput, input);
+  if (email === viewer.email) throw invalidField('email', 'unchanged');
+
+  await runWithPassword(ctx, viewer, password, async (ctx, { id }) => {
+    await allowance(ctx, 'codesSent', id).spend();
+    await allowance(ctx, 'codesSent', email).spend();
+    const isTaken = await findAccountByEmail(ctx, email);
+    await ctx.db.run(update('accounts', id, { pendingEmail: isTaken ? null : email }));
+    await enqueue(ctx, 'mailCode', { accountId: id, purpose: 'change_email' });
+  });
+}
+
+export async function confirmEmailChange(ctx, viewer, input) {
+  const { accountId } = viewer;
+  const { code } = accept(codeInput, input);
+  const { newEmail } = await redeemCode(ctx, 'change_email', accountId, code);
+
+  await transaction(ctx, async (ctx) => {
+    if (await findAccountByEmail(ctx, newEmail)) throw new Refusal('email_taken');
+    await changeStanding(ctx, accountId, {
+      email: newEmail,
+      emailVerified: true,
+      pendingEmail: null,
+      // An unconfirmed address may be a stranger's.
+      previousEmail: viewer.emailVerified ? viewer.email : null,
+    });
+    // Codes that were sent to the previous address must stop working.
+    await ctx.db.run(sql`DELETE FROM codes WHERE account_id = ${accountId}`);
+    await enqueue(ctx, 'mailEmailChange', { accountId });
+  });
+  return getAccount(ctx, accountId);
+}
