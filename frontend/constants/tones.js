@@ -3,7 +3,7 @@ export const STATUS_TONES = {
   pending: 'warning',
   verified: 'good',
   confirmed: 'good',
-  shortlisted: 'brand',
+  shortlisted: 'warning',
   offered: 'good',
   rejected: 'danger',
   declined: 'danger',

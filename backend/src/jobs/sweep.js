@@ -6,6 +6,7 @@ export async function sweep(ctx) {
   const now = ctx.now();
   await ctx.db.run(sql`DELETE FROM sessions WHERE expires_at <= ${now}`);
   await ctx.db.run(sql`DELETE FROM codes WHERE expires_at <= ${now}`);
+  await ctx.db.run(sql`DELETE FROM member_invitations WHERE expires_at <= ${now}`);
   await ctx.db.run(sql`DELETE FROM rate_counters WHERE expires_at <= ${now}`);
   await ctx.db.run(
     sql`DELETE FROM media WHERE actor_id IS NULL AND report_id IS NULL AND created_at < ${later(now, -DAY)}`,

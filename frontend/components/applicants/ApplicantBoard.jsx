@@ -78,7 +78,7 @@ export function ApplicantBoard({ opening, selection }) {
               onPress={() => router.setParams({ selected: undefined })}
             />
           </Row>
-          <ApplicantDetail id={openedId} />
+          <ApplicantDetail inPane id={openedId} />
         </Column>
       )}
     </Column>

@@ -19,11 +19,11 @@ const NEXT_STEP_BY_STATUS = {
   shortlisted: 'offered',
 };
 
-function ApplicantView({ application }) {
+function ApplicantView({ application, menu }) {
   const { t } = useTranslation();
   const { id, status, note, fit, opening, profile, timeline } = application;
   const setStatus = useSetApplicationStatus(id);
-  const nextStatuses = getNextStatuses(status);
+  const nextStatuses = getNextStatuses(status, 'page');
   const cardFooter = (
     <>
       <ApplicationStatus application={application} />
@@ -36,7 +36,7 @@ function ApplicantView({ application }) {
   return (
     <>
       <Body>
-        <ProfileHeader profile={profile} menu={<ShortlistButton profile={profile} />} />
+        <ProfileHeader profile={profile} menu={menu} />
         <Card href={`/openings/${opening.id}`} footer={cardFooter}>
           <Text variant="heading">{opening.title}</Text>
           <FitPoints fit={fit} />
@@ -67,8 +67,13 @@ function ApplicantView({ application }) {
 }
 
 /** The page's view of an application. Loading it marks the application viewed. */
-export const ApplicantDetail = ({ id }) => (
+export const ApplicantDetail = ({ id, inPane }) => (
   <QueryBody query={useApplication(id)}>
-    {(application) => <ApplicantView application={application} />}
+    {(application) => (
+      <ApplicantView
+        application={application}
+        menu={inPane && <ShortlistButton profile={application.profile} />}
+      />
+    )}
   </QueryBody>
 );

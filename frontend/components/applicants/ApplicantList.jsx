@@ -2,10 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApplicants } from '../../hooks/applications';
 import { getStatusLabel } from '../applications/ApplicationStatus';
-import { Chip, ChipRow, Hint, PagedList, Row, Text } from '../ui';
+import { Chip, ChipRow, Hint, PagedList, Row, Text, TextButton } from '../ui';
 import { ApplicantCard } from './ApplicantCard';
 import { countStatuses, getListedStatuses } from './Funnel';
-import { SelectionCheckbox } from './SelectionCheckbox';
 import { SortControl, useApplicantSort } from './SortControl';
 
 function StatusChips({ funnel, selectedStatus }) {
@@ -41,18 +40,21 @@ export function ApplicantList({ opening: { id, title, funnel }, selection }) {
   const params = useLocalSearchParams();
   const status = getListedStatuses(funnel).find((value) => value === params.status);
   const applicants = useApplicants(id, { status, sort: useApplicantSort() });
-  const selectable =
-    applicants.data?.filter((application) => application.status !== 'withdrawn') ?? [];
+  const selectableIds = (applicants.data ?? [])
+    .filter((application) => application.status !== 'withdrawn')
+    .map((application) => application.id);
   const header = (
     <>
       <Text variant="heading">{title}</Text>
       <StatusChips funnel={funnel} selectedStatus={status} />
       <Row spread>
         <SortControl />
-        <SelectionCheckbox
-          ids={selectable.map((application) => application.id)}
-          selection={selection}
-        />
+        {selectableIds.length > 0 && (
+          <TextButton
+            label={t('applications:select.all')}
+            onPress={() => selection.toggleIds(selectableIds)}
+          />
+        )}
       </Row>
     </>
   );

@@ -142,7 +142,7 @@ export function OpeningEditor({ draftKey, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  panes: { flexDirection: 'row', justifyContent: 'center' },
+  panes: { flexDirection: 'row' },
   pane: { maxWidth: width.column },
   preview: { borderStartWidth: size.border, borderColor: colors.line },
 });

@@ -18,7 +18,8 @@ import {
   Touchable,
 } from '../ui';
 
-const MIN_COLUMN_WIDTH = 168;
+// On a phone, the edge of a third column shows that the table scrolls.
+const MIN_COLUMN_WIDTH = 152;
 const EMPTY_CELL = '–';
 
 /** Returns `[label, getText(profile, note)]` for each row of the table. */
@@ -54,10 +55,10 @@ function useComparisonRows() {
   ];
 }
 
-function ColumnHeader({ profile }) {
+function ColumnHeader({ shortlistId, profile }) {
   const { t } = useI18n();
   return (
-    <Touchable href={`/profiles/${profile.id}`} style={styles.header}>
+    <Touchable href={`/shortlists/${shortlistId}/${profile.id}`} style={styles.header}>
       <Avatar party={profile} />
       <PartyName party={profile} />
       <Tags>
@@ -88,7 +89,7 @@ function ComparisonRow({ label, texts }) {
   );
 }
 
-function ComparisonTable({ entries }) {
+function ComparisonTable({ shortlistId, entries }) {
   const { t } = useI18n();
   const rows = useComparisonRows();
   if (entries.length === 0) {
@@ -107,7 +108,7 @@ function ComparisonTable({ entries }) {
       <Row gap="md" style={styles.headers}>
         {entries.map(({ profile }) => (
           <Column key={profile.id} style={styles.column}>
-            <ColumnHeader profile={profile} />
+            <ColumnHeader shortlistId={shortlistId} profile={profile} />
           </Column>
         ))}
       </Row>
@@ -126,7 +127,7 @@ export const Comparison = ({ shortlistId, profileIds }) => (
   <QueryBody query={useComparison(shortlistId, profileIds)}>
     {(entries) => (
       <Body>
-        <ComparisonTable entries={entries} />
+        <ComparisonTable shortlistId={shortlistId} entries={entries} />
       </Body>
     )}
   </QueryBody>

@@ -56,7 +56,7 @@ export function EntryCard({ shortlistId, entry, selection }) {
   return (
     <>
       <Card
-        href={`/profiles/${profile.id}`}
+        href={`/shortlists/${shortlistId}/${profile.id}`}
         corner={<SelectionCheckbox name={profile.name} ids={[profile.id]} selection={selection} />}
         footer={footer}
       >

@@ -4,6 +4,7 @@ import { ApplicantDetail } from '../../../components/applicants/ApplicantDetail'
 import { ApplicationDetail } from '../../../components/applications/ApplicationDetail';
 import { QueryBody, Screen } from '../../../components/layout';
 import { SafetyMenu } from '../../../components/privacy/SafetyMenu';
+import { ShortlistButton } from '../../../components/shortlists/ShortlistButton';
 import { CardsSkeleton } from '../../../components/ui';
 import { useApplication } from '../../../hooks/applications';
 import { ActorContext } from '../../../store/session';
@@ -19,7 +20,12 @@ export default function Application() {
       <ActorContext value={opening.pageId}>
         <Screen
           title={t('applications:applicant')}
-          actions={<SafetyMenu target={profile} party={profile} />}
+          actions={
+            <>
+              <ShortlistButton profile={profile} />
+              <SafetyMenu target={profile} party={profile} />
+            </>
+          }
         >
           <ApplicantDetail id={id} />
         </Screen>
