@@ -41,8 +41,7 @@ async function serializeComments(ctx, viewer, rows) {
 export const requireVisibleComment = async (ctx, viewer, id) =>
   found(await ctx.db.one(sql`${selectVisibleComments(viewer)} AND comments.id = ${id}`));
 
-async function getComment(ctx, viewer, id) {
-  const row = await requireVisibleComment(ctx, viewer, id);
+async function serializeComment(ctx, viewer, row) {
   const [comment] = await serializeComments(ctx, viewer, [row]);
   return found(comment);
 }
@@ -60,7 +59,7 @@ export async function createComment(ctx, viewer, postId, input) {
   const authorId = requireActor(viewer);
   const { text } = accept(commentInput, input);
 
-  const { id } = await transaction(ctx, async (ctx) => {
+  const stored = await transaction(ctx, async (ctx) => {
     const post = await lockVisiblePost(ctx, viewer, postId);
     await requireNotHiding(ctx, authorId, post.authorId);
     if (!post.isOwn) {
@@ -72,9 +71,9 @@ export async function createComment(ctx, viewer, postId, input) {
       });
     }
     const row = { postId, authorId, text, createdAt: ctx.now() };
-    return ctx.db.one(sql`${insert('comments', row)} RETURNING id`);
+    return ctx.db.one(sql`${insert('comments', row)} RETURNING *`);
   });
-  return getComment(ctx, viewer, id);
+  return serializeComment(ctx, viewer, { ...stored, isOwn: true });
 }
 
 export async function updateComment(ctx, viewer, id, input) {
@@ -83,7 +82,7 @@ export async function updateComment(ctx, viewer, id, input) {
   const { text } = accept(commentInput, input);
   if (text !== comment.text)
     await ctx.db.run(update('comments', id, { text, editedAt: ctx.now() }));
-  return getComment(ctx, viewer, id);
+  return serializeComment(ctx, viewer, await requireVisibleComment(ctx, viewer, id));
 }
 
 /**
