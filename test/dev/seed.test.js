@@ -45,7 +45,7 @@ async function signIn(login) {
   return { ...guest.withHeaders({ Authorization: `Bearer ${token}` }), actor: account.actors[0] };
 }
 
-const FOR_ALL = ['/board', '/people'];
+const FOR_ALL = ['/feed', '/following', '/board', '/people'];
 const FOR_USERS = [...FOR_ALL, '/applications', '/notifications', '/saved-searches'];
 const FOR_PEOPLE = [...FOR_USERS, '/saved-openings', '/profiles/:id/unlocks'];
 const FOR_PAGES = [...FOR_USERS, '/pages/:id/openings'];

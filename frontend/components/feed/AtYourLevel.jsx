@@ -11,7 +11,8 @@ const SUGGESTION_COUNT = 3;
 
 function SuggestedPerson({ item: person }) {
   const { getLabel } = useI18n();
-  const job = getLabel('position', person.positions[0]) ?? getLabel('role', person.role);
+  const position = person.category === 'player' && getLabel('position', person.positions[0]);
+  const job = position || getLabel('role', person.role);
   return <FollowCard party={person} caption={joinDetails(job, getLabel('level', person.level))} />;
 }
 

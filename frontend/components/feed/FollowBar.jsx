@@ -1,6 +1,6 @@
 import { useActorStats } from '../../hooks/follows';
-import { joinDetails, useI18n } from '../../hooks/useI18n';
-import { Row, Text } from '../ui';
+import { useI18n } from '../../hooks/useI18n';
+import { Row, Text, TextButton } from '../ui';
 import { FollowButton } from './FollowButton';
 
 /** The follower and post counts of `party`, with its Follow button. */
@@ -9,13 +9,19 @@ export function FollowBar({ party }) {
   const { data: stats } = useActorStats(party.id);
   return (
     <Row spread>
-      <Text variant="label" tone="soft">
-        {stats &&
-          joinDetails(
-            t('feed:followers', { count: stats.followerCount }),
-            t('feed:postCount', { count: stats.postCount }),
-          )}
-      </Text>
+      <Row fill wrap gap="lg">
+        {stats && (
+          <Text variant="label" tone="soft">
+            {t('feed:followers', { count: stats.followerCount })}
+          </Text>
+        )}
+        {stats?.postCount > 0 && (
+          <TextButton
+            label={t('feed:postCount', { count: stats.postCount })}
+            href={`/actors/${party.id}/posts`}
+          />
+        )}
+      </Row>
       <FollowButton party={party} />
     </Row>
   );

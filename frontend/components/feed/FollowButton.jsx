@@ -12,7 +12,6 @@ export function FollowButton({ party }) {
 
   return (
     <Chip
-      icon={isFollowing ? 'checkmark' : undefined}
       label={t(isFollowing ? 'feed:follow.following' : 'feed:follow.action')}
       description={t(isFollowing ? 'feed:follow.followingName' : 'feed:follow.actionName', {
         name: party.name,

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, radius, size, space } from '../../constants/theme';
+import { colors, radius, size } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { usePlayback } from '../../hooks/usePlayback';
 import { canPlayVideo } from '../../services/videoFile';
-import { Icon, Notice, TextButton, Touchable } from '../ui';
+import { Icon, Notice, Touchable } from '../ui';
 import { DurationBadge } from './DurationBadge';
 import { MediaFrame } from './MediaFrame';
 import { VideoPlayer } from './VideoPlayer';
@@ -37,35 +37,24 @@ export function InlineVideo({ id, media, fetchUrl, onPosterError, isVisible }) {
     stop();
   }
 
-  function renderContent() {
-    if (activeUrl) return <VideoPlayer url={activeUrl} onError={handleError} />;
-    if (errorKey) {
-      return (
-        <View style={styles.error}>
-          <Notice icon="videocam-off-outline" tone="danger" message={t(errorKey)}>
-            {errorKey === 'feed:video.failed' && (
-              <TextButton label={t('common:retry')} onPress={playAction.run} />
-            )}
-          </Notice>
-        </View>
-      );
-    }
-    return (
-      <Touchable
-        label={t('feed:video.play')}
-        onPress={playAction.run}
-        style={[StyleSheet.absoluteFill, styles.button]}
-      >
-        <PlayBadge busy={playAction.isBusy} />
-        <DurationBadge durationMs={media.durationMs} />
-      </Touchable>
-    );
-  }
-
   return (
-    <MediaFrame dimensions={media} imageUrl={media.posterUrl} onImageError={onPosterError}>
-      {renderContent()}
-    </MediaFrame>
+    <>
+      <MediaFrame dimensions={media} imageUrl={media.posterUrl} onImageError={onPosterError}>
+        {activeUrl ? (
+          <VideoPlayer url={activeUrl} onError={handleError} />
+        ) : (
+          <Touchable
+            label={t('feed:video.play')}
+            onPress={playAction.run}
+            style={[StyleSheet.absoluteFill, styles.button]}
+          >
+            <PlayBadge busy={playAction.isBusy} />
+            <DurationBadge durationMs={media.durationMs} />
+          </Touchable>
+        )}
+      </MediaFrame>
+      {errorKey && <Notice icon="videocam-off-outline" tone="danger" message={t(errorKey)} />}
+    </>
   );
 }
 
@@ -79,5 +68,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.brand,
   },
   button: { alignItems: 'center' },
-  error: { alignSelf: 'stretch', padding: space.md },
 });
