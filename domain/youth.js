@@ -17,6 +17,9 @@ export const GUARDIAN_PROFILE = {
   anonymous: true,
 };
 
+export const isGuardianProfile = (profile) =>
+  Object.entries(GUARDIAN_PROFILE).every(([field, value]) => profile[field] === value);
+
 const MIN_AGE = 6;
 
 /** The options of the range filters. Both bounds are inclusive, and a missing bound is open. */

@@ -295,6 +295,8 @@ QueuedRequest:
 
 ReceivedRequest:
   allOf: [{ $ref: '#/QueuedRequest' }, { $ref: '#/AnsweredRequest' }]
+  properties:
+    representativeProfileId: { $ref: 'common.yaml#/Id' }
 
 ReceivedMeta:
   allOf: [{ $ref: 'common.yaml#/Paging' }]

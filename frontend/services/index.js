@@ -10,8 +10,10 @@ import { createOpeningService } from './openings';
 import { createPageService } from './pages';
 import { createPrivacyService } from './privacy';
 import { createProfileService } from './profiles';
+import { createSettingsService } from './settings';
 import { createSharingService } from './sharing';
 import { createShortlistService } from './shortlists';
+import { createYouthService } from './youth';
 
 export const createApi = (client) => ({
   account: createAccountService(client),
@@ -26,6 +28,8 @@ export const createApi = (client) => ({
   pages: createPageService(client),
   privacy: createPrivacyService(client),
   profiles: createProfileService(client),
+  settings: createSettingsService(client),
   sharing: createSharingService(client),
   shortlists: createShortlistService(client),
+  youth: createYouthService(client),
 });

@@ -5,7 +5,8 @@ import {
   LISTS,
 } from '@levelpitch/domain/finding/filters.js';
 
-const LIST_PATHS = { board: '/openings', people: '/people' };
+const LIST_PATHS = { board: '/openings', people: '/people', youth: '/youth' };
+const FIXED_FILTERS = { youth: { category: ['player'] } };
 const NON_FILTER_PARAMS = ['q', 'sort', 'kind', 'openingId'];
 
 const keepIfAllowed = (values, input) => (values.includes(input) ? input : undefined);
@@ -18,6 +19,7 @@ export function parseSearchParams(list, params) {
   });
   return {
     ...Object.fromEntries(filters),
+    ...FIXED_FILTERS[list],
     q: String(params.q ?? ''),
     sort: keepIfAllowed(LISTS[list].sorts, params.sort),
     kind: keepIfAllowed(BOARD_KINDS, params.kind),
@@ -33,6 +35,8 @@ export const toSearchParams = (list, search) =>
       search[name]?.toString() || undefined,
     ]),
   );
+
+export const canSaveSearch = (list, search) => list !== 'youth' && !search.openingId;
 
 export const buildSearchHref = (list, search) => {
   const input = Object.entries(toSearchParams(list, search)).filter(([, value]) => value);

@@ -2,7 +2,11 @@ import { createPersistedStore } from './persisted';
 
 const MAX_RECENT_SEARCHES = 6;
 
-export const useRecentSearches = createPersistedStore('recentSearches', { board: [], people: [] });
+export const useRecentSearches = createPersistedStore('recentSearches', {
+  board: [],
+  people: [],
+  youth: [],
+});
 
 export const addRecentSearch = (list, text) =>
   useRecentSearches.setState((recent) => ({

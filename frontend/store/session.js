@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { clearCache } from '../services/cache';
+import { deleteExportFile } from '../services/exportFile';
 import { createPersistedStore, clearPersistedStores } from './persisted';
 
 export const useSession = createPersistedStore('session', {
@@ -22,7 +23,8 @@ export function startSession({ token, account }) {
   storeAccount(account);
 }
 
-export const endSession = () => Promise.all([clearPersistedStores(), clearCache()]);
+export const endSession = () =>
+  Promise.all([clearPersistedStores(), clearCache(), deleteExportFile()]);
 
 export const useAccount = () => useSession(({ account }) => account);
 

@@ -10,7 +10,7 @@ import {
   SubmitButton,
   TextField,
 } from '../../components/form';
-import { TextButton } from '../../components/ui';
+import { Row, TextButton } from '../../components/ui';
 import { completeSignIn, useAccountService } from '../../hooks/account';
 import { useForm } from '../../hooks/useForm';
 
@@ -46,7 +46,10 @@ export default function SignUp() {
         <FormError hideValidationError />
         <SubmitButton label={t('auth:signUp.action')} />
       </Form>
-      <TextButton label={t('auth:signUp.readTerms')} href="/terms" />
+      <Row spread wrap>
+        <TextButton label={t('auth:signUp.readTerms')} href="/terms" />
+        <TextButton label={t('legal:privacy.title')} href="/privacy-notice" />
+      </Row>
     </AuthScreen>
   );
 }

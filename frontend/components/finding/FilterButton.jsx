@@ -11,7 +11,7 @@ export function FilterButton({ finder }) {
   const activeFilterCount = LISTS[list].filters.filter(
     (filter) => search[filter].length > 0,
   ).length;
-  const resultKind = list === 'people' ? 'people' : (search.kind ?? 'opening');
+  const resultKind = list === 'board' ? (search.kind ?? 'opening') : list;
   const submitLabel = meta
     ? t(`finding:show.${resultKind}`, { count: meta.total })
     : t('common:done');

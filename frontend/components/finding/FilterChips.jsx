@@ -3,6 +3,7 @@ import { CATEGORIES } from '@levelpitch/domain/vocabulary/roles.js';
 import { CATEGORY_ICONS } from '../../constants/icons';
 import { useLayout } from '../../hooks/useLayout';
 import { useI18n } from '../../hooks/useI18n';
+import { canSaveSearch } from '../../services/searchParams';
 import { Chip, ChipRow, toggleItem } from '../ui';
 import { SaveSearch } from './SaveSearch';
 import { MAX_LISTED_VALUES, useChipLabel } from './useChipLabel';
@@ -11,7 +12,7 @@ const FILTERS_WITH_OWN_CONTROL = ['category', 'level'];
 
 function SelectedValues({ finder, filter }) {
   const { t } = useI18n();
-  const getChipLabel = useChipLabel();
+  const getChipLabel = useChipLabel(finder.list);
   const values = finder.search[filter];
   const chips =
     values.length > MAX_LISTED_VALUES
@@ -33,9 +34,10 @@ function SelectedValues({ finder, filter }) {
   ));
 }
 
-function Suggestions({ finder: { search, meta, applySuggestion } }) {
+function Suggestions({ finder }) {
+  const { search, meta, applySuggestion } = finder;
   const { t } = useI18n();
-  const getChipLabel = useChipLabel();
+  const getChipLabel = useChipLabel(finder.list);
   const newSuggestions = (meta?.suggestions ?? []).filter(
     ({ filter, value }) => !search[filter].includes(value),
   );
@@ -76,23 +78,24 @@ export function FilterChips({ finder }) {
   const { isDesktop } = useLayout();
   const { list, search } = finder;
   const { filters } = LISTS[list];
+  const showsCategories = !isDesktop && filters.includes('category');
   const hasCriteria = Boolean(search.q) || filters.some((filter) => search[filter].length > 0);
 
   return (
     // Changing `key` resets the scroll offset, since selected categories move to the start.
     <ChipRow key={search.category.join()} scrollable={!isDesktop}>
       <Suggestions finder={finder} />
-      {!isDesktop && <Categories finder={finder} values={search.category} />}
+      {showsCategories && <Categories finder={finder} values={search.category} />}
       {filters.map(
         (filter) =>
           !FILTERS_WITH_OWN_CONTROL.includes(filter) && (
             <SelectedValues key={filter} finder={finder} filter={filter} />
           ),
       )}
-      {hasCriteria && !search.openingId && (
+      {hasCriteria && canSaveSearch(list, search) && (
         <SaveSearch finder={finder} Trigger={Chip} label={t('finding:save.chip')} />
       )}
-      {!isDesktop && (
+      {showsCategories && (
         <Categories
           finder={finder}
           values={CATEGORIES.filter((value) => !search.category.includes(value))}

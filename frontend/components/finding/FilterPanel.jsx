@@ -1,4 +1,5 @@
 import { filterValues, LISTS } from '@levelpitch/domain/finding/filters.js';
+import { getBirthYearRange, listYears } from '@levelpitch/domain/youth.js';
 import { StyleSheet } from 'react-native';
 import { CATEGORY_ICONS } from '../../constants/icons';
 import { useI18n } from '../../hooks/useI18n';
@@ -16,8 +17,11 @@ import { LevelGuideButton } from '../vocabulary/LevelGuide';
 import { LevelLadder } from '../vocabulary/LevelLadder';
 import { MultiSelect } from '../vocabulary/MultiSelect';
 import { Pitch } from '../vocabulary/Pitch';
+import { useFilterLabel } from './useFilterLabel';
 
 const CHIP_FILTERS = [
+  'height',
+  'sprint',
   'readiness',
   'country',
   'movesTo',
@@ -32,19 +36,21 @@ const BADGE_FILTERS = ['verified', 'confirmed'];
 
 /** Returns the control props for `filter`, with the result count of each of its `values`. */
 function useFilter(
-  { search, meta, setFilter },
+  { list, search, meta, setFilter },
   filter,
   values = filterValues(filter, search.category),
 ) {
-  const { t, getOptions } = useI18n();
+  const { t } = useI18n();
+  const getFilterLabel = useFilterLabel(list);
   const counts = meta?.facets[filter];
   return {
     label: t(`finding:filter.${filter}`),
     value: search[filter],
     onChange: (newValues) => setFilter(filter, newValues),
-    options: getOptions(filter, values).map((option) => ({
-      ...option,
-      count: counts && (counts[option.value] ?? 0),
+    options: values.map((value) => ({
+      value,
+      label: getFilterLabel(filter, value),
+      count: counts && (counts[value] ?? 0),
     })),
     counts,
   };
@@ -102,6 +108,15 @@ function ChipFilter({ finder, filter, values, title }) {
   );
 }
 
+function BirthYearFilter({ finder, aside }) {
+  const control = useFilter(finder, 'birthYear', listYears(getBirthYearRange(new Date())));
+  return (
+    <Section title={control.label} aside={aside}>
+      <ChipGroup multiple {...control} />
+    </Section>
+  );
+}
+
 const BadgeFilter = ({ finder, filter }) => <ChipGroup multiple {...useFilter(finder, filter)} />;
 
 export function ClearFilters({ finder: { list, search, replaceSearch } }) {
@@ -120,18 +135,20 @@ export function ClearFilters({ finder: { list, search, replaceSearch } }) {
 export function FilterPanel({ finder, aside }) {
   const { t } = useI18n();
   const { category } = finder.search;
+  const isYouthList = finder.list === 'youth';
+  const FirstFilter = isYouthList ? BirthYearFilter : CategoryFilter;
   const staffCategories = category.filter((name) => name !== 'player');
   const getSupportedFilters = (filters) =>
     filters.filter((filter) => LISTS[finder.list].filters.includes(filter));
 
   return (
     <>
-      <CategoryFilter finder={finder} aside={aside} />
+      <FirstFilter finder={finder} aside={aside} />
       <Section title={t('finding:filter.level')} aside={<LevelGuideButton subject={category[0]} />}>
         <LevelFilter finder={finder} />
       </Section>
       {(category.length === 0 || category.includes('player')) && <PitchFilter finder={finder} />}
-      <ChipFilter finder={finder} filter="role" />
+      {!isYouthList && <ChipFilter finder={finder} filter="role" />}
       {staffCategories.length > 0 && (
         <ChipFilter
           finder={finder}
@@ -143,13 +160,15 @@ export function FilterPanel({ finder, aside }) {
       {getSupportedFilters(CHIP_FILTERS).map((filter) => (
         <ChipFilter key={filter} finder={finder} filter={filter} />
       ))}
-      <Section title={t('finding:badges')}>
-        <Row wrap>
-          {getSupportedFilters(BADGE_FILTERS).map((filter) => (
-            <BadgeFilter key={filter} finder={finder} filter={filter} />
-          ))}
-        </Row>
-      </Section>
+      {!isYouthList && (
+        <Section title={t('finding:badges')}>
+          <Row wrap>
+            {getSupportedFilters(BADGE_FILTERS).map((filter) => (
+              <BadgeFilter key={filter} finder={finder} filter={filter} />
+            ))}
+          </Row>
+        </Section>
+      )}
     </>
   );
 }

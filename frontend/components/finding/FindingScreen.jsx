@@ -23,8 +23,15 @@ function useSelection() {
   return [selected, (item) => navigation.setParams({ selected: `${item.kind}:${item.id}` })];
 }
 
-/** The search screen shared by the board and people lists. */
-export function FindingScreen({ finder, title, titleKey, placeholder, summary }) {
+/** The search screen shared by the board, people and youth lists. */
+export function FindingScreen({
+  finder,
+  title,
+  titleKey,
+  header = <TabHeader titleKey={titleKey} />,
+  placeholder,
+  summary,
+}) {
   const { isWide, isDesktop } = useLayout();
   const [selected, select] = useSelection();
   const [kind, id] = String(selected ?? '').split(':');
@@ -42,7 +49,7 @@ export function FindingScreen({ finder, title, titleKey, placeholder, summary })
   const searchHref = buildSearchHref(finder.list, finder.search);
   useEffect(() => listRef.current.scrollToOffset({ offset: 0, animated: false }), [searchHref]);
 
-  const header = (
+  const listHeader = (
     <>
       {recentSearches.isOpen && !finder.text && (
         <RecentSearches finder={finder} onClose={recentSearches.close} />
@@ -61,7 +68,7 @@ export function FindingScreen({ finder, title, titleKey, placeholder, summary })
           </Column>
         )}
         <Column fill={!isWide} style={isWide && styles.list}>
-          <TabHeader titleKey={titleKey} />
+          {header}
           <Column gap="xs" style={styles.controls}>
             <SearchField
               ref={fieldRef}
@@ -78,7 +85,7 @@ export function FindingScreen({ finder, title, titleKey, placeholder, summary })
             ref={listRef}
             list={finder.results}
             extraData={selected}
-            header={header}
+            header={listHeader}
             renderItem={(item) => (
               <ResultCard
                 item={item}

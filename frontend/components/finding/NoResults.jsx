@@ -1,4 +1,5 @@
 import { useI18n } from '../../hooks/useI18n';
+import { canSaveSearch } from '../../services/searchParams';
 import { Button, EmptyState, LinkRow, RowGroup } from '../ui';
 import { SaveSearch } from './SaveSearch';
 
@@ -7,6 +8,8 @@ export function NoResults({ finder }) {
   const { t, formatList } = useI18n();
   const { nearest } = finder.meta;
   const { sort, kind, openingId } = finder.search;
+  const canSave = canSaveSearch(finder.list, finder.search);
+  const fallbackMessage = canSave ? t('finding:none.early') : undefined;
 
   function describeAlternative({ reason, filter, values, total }) {
     const names = reason === 'position' ? formatList(filter, values) : null;
@@ -20,7 +23,7 @@ export function NoResults({ finder }) {
     <EmptyState
       icon="search"
       title={t(`finding:none.${finder.list}`)}
-      message={t(nearest.length > 0 ? 'finding:none.tryThese' : 'finding:none.early')}
+      message={nearest.length > 0 ? t('finding:none.tryThese') : fallbackMessage}
     >
       {nearest.length > 0 && (
         <RowGroup>
@@ -33,9 +36,7 @@ export function NoResults({ finder }) {
           ))}
         </RowGroup>
       )}
-      {!openingId && (
-        <SaveSearch finder={finder} Trigger={Button} label={t('finding:save.tellMe')} />
-      )}
+      {canSave && <SaveSearch finder={finder} Trigger={Button} label={t('finding:save.tellMe')} />}
     </EmptyState>
   );
 }

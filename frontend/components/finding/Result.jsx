@@ -7,9 +7,12 @@ import { PageDetail } from '../pages/PageDetail';
 import { PersonCard } from '../profile/PersonCard';
 import { ProfileDetail } from '../profile/ProfileDetail';
 import { EmptyState } from '../ui';
+import { YouthCard } from '../youth/YouthCard';
+import { YouthDetail } from '../youth/YouthDetail';
 
 export function ResultCard({ item, ...link }) {
   if (item.kind === 'profile') return <PersonCard person={item} {...link} />;
+  if (item.kind === 'youth') return <YouthCard youth={item} {...link} />;
   return item.kind === 'club' ? (
     <ClubCard club={item} {...link} />
   ) : (
@@ -22,6 +25,7 @@ export function ResultDetail({ kind, id }) {
   const { t } = useTranslation();
   if (kind === 'profile') return <ProfileDetail inPane id={id} />;
   if (kind === 'opening') return <OpeningDetail inPane id={id} />;
+  if (kind === 'youth') return <YouthDetail id={id} />;
   if (kind === 'club') return <PageDetail inPane id={id} />;
   return (
     <Body>

@@ -20,7 +20,7 @@ import {
 import { LevelGuideButton } from '../vocabulary/LevelGuide';
 
 /** The result count, as a live region for screen readers, beside `sortControl`. */
-function ResultCount({ finder, title, sortControl }) {
+export function ResultCount({ finder, title, sortControl }) {
   const { isDesktop } = useLayout();
   const aside = (
     <Row gap={null} style={!isDesktop && styles.toEdge}>

@@ -41,8 +41,15 @@ function SidebarItem({ name, icon, label, count }) {
 
 export function Sidebar() {
   const { t } = useTranslation();
+  const { kind, category } = useActor();
   const items = [
     ...useTabs(),
+    kind === 'page' && { name: 'youth', icon: 'shirt', label: t('youth:space') },
+    category === 'academy_youth' && {
+      name: 'my-youth',
+      icon: 'shirt',
+      label: t('youth:own.title'),
+    },
     {
       name: 'notifications',
       icon: 'notifications',
@@ -50,7 +57,7 @@ export function Sidebar() {
       count: useUnreadCount(),
     },
     { name: 'settings', icon: 'settings', label: t('common:nav.settings') },
-  ];
+  ].filter(Boolean);
   return (
     <Column role="navigation" style={styles.sidebar}>
       <Column style={styles.wordmark}>

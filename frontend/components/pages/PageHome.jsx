@@ -21,6 +21,7 @@ import {
   SegmentedControl,
   TextButton,
 } from '../ui';
+import { OwnYouthRow } from '../youth/OwnYouthRow';
 import { PageHeader } from './PageHeader';
 
 const STATUSES = ['open', 'draft', 'closed'];
@@ -115,6 +116,8 @@ export function PageHome({ id }) {
                 href={`/pages/${id}/verification`}
               />
               {page.verified && page.type === 'club' && <ConfirmationsRow pageId={id} />}
+              <LinkRow icon="shield-half" title={t('youth:space')} href="/youth" />
+              {page.verified && page.type === 'club' && <OwnYouthRow />}
               <LinkRow
                 icon="bookmark-outline"
                 title={t('finding:saved.searches.title')}

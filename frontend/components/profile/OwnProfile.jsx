@@ -1,3 +1,4 @@
+import { isGuardianProfile } from '@levelpitch/domain/youth.js';
 import { useTranslation } from 'react-i18next';
 import { useUpdateProfile } from '../../hooks/profiles';
 import { useAction } from '../../hooks/useAction';
@@ -7,6 +8,7 @@ import { RecentPosts } from '../feed/RecentPosts';
 import { Body } from '../layout';
 import { YourPages } from '../pages/YourPages';
 import { Button, LinkRow, Notice, RowGroup, TextButton } from '../ui';
+import { OwnYouthRow } from '../youth/OwnYouthRow';
 import { Completion } from './Completion';
 import { ProfileHeader, ProfileSections } from './ProfileView';
 
@@ -44,12 +46,17 @@ export function OwnProfile({ profile }) {
       <FollowBar party={profile} />
       <ConfirmEmailNotice />
       {readinessInDoubt && <ReadinessPrompt profile={profile} />}
-      <Completion percent={completionPct} missing={missing}>
-        <Button label={t('profile:edit')} href={`/profiles/${id}/edit`} />
-      </Completion>
+      {isGuardianProfile(profile) ? (
+        <Button outlined label={t('profile:edit')} href={`/profiles/${id}/edit`} />
+      ) : (
+        <Completion percent={completionPct} missing={missing}>
+          <Button label={t('profile:edit')} href={`/profiles/${id}/edit`} />
+        </Completion>
+      )}
       <RowGroup>
         <LinkRow icon="paper-plane-outline" title={t('applications:mine')} href="/applications" />
         <LinkRow icon="bookmark-outline" title={t('finding:saved.title')} href="/saved" />
+        <OwnYouthRow />
         <LinkRow
           icon="eye-off-outline"
           title={t('privacy:title')}

@@ -17,4 +17,6 @@ export { default as openings } from './openings.json';
 export { default as pages } from './pages.json';
 export { default as privacy } from './privacy.json';
 export { default as profile } from './profile.json';
+export { default as settings } from './settings.json';
 export { default as shortlists } from './shortlists.json';
+export { default as youth } from './youth.json';

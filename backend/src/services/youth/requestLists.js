@@ -59,7 +59,11 @@ export async function listReceivedRequests(ctx, viewer, paging) {
     ),
   ]);
   const requests = await presentWithCards(ctx, rows);
-  const data = rows.map(({ conversationId }, index) => ({ ...requests[index], conversationId }));
+  const data = rows.map(({ conversationId, representativeProfileId }, index) => ({
+    ...requests[index],
+    conversationId,
+    representativeProfileId,
+  }));
   return { data, meta: { ...meta, pending } };
 }
 

@@ -1,0 +1,32 @@
+import { profileInput } from '@levelpitch/domain/inputs/profile.js';
+import { GUARDIAN_PROFILE } from '@levelpitch/domain/youth.js';
+import { useTranslation } from 'react-i18next';
+import { useActivateNewActor } from '../../hooks/account';
+import { useCreateProfile } from '../../hooks/profiles';
+import { useForm } from '../../hooks/useForm';
+import { FormBody, TextField } from '../form';
+import { CountryField } from '../vocabulary/fields';
+import { YouthBanner } from './YouthBanner';
+
+export function NewGuardianForm({ children }) {
+  const { t } = useTranslation();
+  const form = useForm({
+    schema: profileInput(new Date()),
+    values: { ...GUARDIAN_PROFILE, alias: t('youth:form.guardian'), country: null },
+    onSubmit: useCreateProfile(),
+    onSuccess: useActivateNewActor(() => '/my-youth'),
+  });
+  return (
+    <FormBody form={form} submitLabel={t('profile:create')}>
+      {children}
+      <YouthBanner title={t('youth:guardian.title')} message={t('youth:guardian.message')} />
+      <TextField
+        name="alias"
+        kind="name"
+        label={t('profile:field.alias')}
+        hint={t('youth:guardian.aliasHint')}
+      />
+      <CountryField />
+    </FormBody>
+  );
+}

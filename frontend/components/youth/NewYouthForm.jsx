@@ -1,0 +1,79 @@
+import { createNewYouthInput } from '@levelpitch/domain/inputs/youth.js';
+import { useTranslation } from 'react-i18next';
+import { useForm } from '../../hooks/useForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useCreateYouth } from '../../hooks/youth';
+import { useAccount, useActor } from '../../store/session';
+import { CheckField, ChoiceField, FormBody, useSetValues, useValue } from '../form';
+import { navigateBack } from '../layout';
+import { Hint, RowGroup, Section } from '../ui';
+import { YouthBanner } from './YouthBanner';
+import { YouthFields, YouthPreview } from './YouthFields';
+
+const ALIAS_PLACEHOLDER = 'Y-••••••';
+
+const INITIAL_VALUES = {
+  birthYear: null,
+  positions: [],
+  level: null,
+  country: null,
+  game: null,
+  metrics: { heightCm: null, dominantFoot: null, sprint30mSec: null },
+  relation: 'guardian',
+  academyPageId: null,
+  consent: false,
+};
+
+/** Renders nothing unless the account is a member of a verified club. */
+function RelationField() {
+  const { t } = useTranslation();
+  const setValues = useSetValues();
+  const clubs = useAccount().actors.filter(({ type, verified }) => type === 'club' && verified);
+  if (clubs.length === 0) return null;
+
+  return (
+    <ChoiceField
+      name="academyPageId"
+      label={t('youth:form.relation')}
+      options={[
+        { value: null, label: t('youth:form.guardian') },
+        ...clubs.map(({ id, name }) => ({ value: id, label: t('youth:form.academy', { name }) })),
+      ]}
+      onChanged={(pageId) =>
+        setValues({ relation: pageId ? 'academy' : 'guardian', consent: false })
+      }
+    />
+  );
+}
+
+function ConsentField() {
+  const { t } = useTranslation();
+  return <CheckField name="consent" label={t(`youth:form.consent.${useValue('relation')}`)} />;
+}
+
+export function NewYouthForm() {
+  const { t } = useTranslation();
+  const form = useForm({
+    schema: createNewYouthInput(new Date()),
+    values: INITIAL_VALUES,
+    onSubmit: useCreateYouth(),
+    successMessage: t('youth:form.added'),
+    onSuccess: () => navigateBack('/my-youth'),
+  });
+  useLeaveGuard(form);
+
+  return (
+    <FormBody form={form} submitLabel={t('youth:form.submit')}>
+      <YouthBanner title={t('youth:banner.title')} message={t('youth:form.lead')} />
+      <YouthFields />
+      <YouthPreview alias={ALIAS_PLACEHOLDER} />
+      <Section title={t('youth:form.consent.title')}>
+        <RelationField />
+        <RowGroup>
+          <ConsentField />
+        </RowGroup>
+        <Hint>{t('youth:form.representedBy', { name: useActor().name })}</Hint>
+      </Section>
+    </FormBody>
+  );
+}
