@@ -57,8 +57,13 @@ describe.each([
   test('lists the account’s actors', async () => {
     expect((await person.get('/account')).data).toMatchObject({
       activeProfileId: person.id,
-      actors: [{ id: person.id, kind: 'profile', name: 'Overlap', realName: 'Ana Ruiz' }],
+      actors: [{ id: person.id, kind: 'profile', name: 'Overlap', realName: null }],
     });
+  });
+
+  test('shows a profile’s real name to its owner alone', async () => {
+    expect((await person.get(`/profiles/${person.id}`)).data.realName).toBe('Ana Ruiz');
+    expect((await club.get(`/profiles/${person.id}`)).data.realName).toBeNull();
   });
 
   test('keeps one conversation per pair of actors', async () => {

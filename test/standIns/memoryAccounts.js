@@ -3,7 +3,7 @@ import { getRevealedIdentity } from '@levelpitch/domain/chat/identity.js';
 import { accountInput } from '@levelpitch/domain/inputs/account.js';
 import { pageInput } from '@levelpitch/domain/inputs/page.js';
 import { profileInput } from '@levelpitch/domain/inputs/profile.js';
-import { accept, Refusal } from '@levelpitch/domain/refusals.js';
+import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 import { visibleProfile } from '@levelpitch/domain/visibility.js';
 
 const PLAYER = { category: 'player', role: 'player', country: 'ES', alias: 'Alias' };
@@ -12,6 +12,7 @@ const CLUB = { type: 'club', country: 'ES', level: 'pro', name: 'Club' };
 /** The accounts, sessions and actors of the in-memory server. */
 export function createMemoryAccounts({ actors, now, onSignOut }) {
   const accountsByToken = new Map();
+  const profiles = new Map();
   const viewContext = { now, mediaUrl: () => null };
 
   function authenticate(token) {
@@ -25,9 +26,9 @@ export function createMemoryAccounts({ actors, now, onSignOut }) {
     return token;
   }
 
-  function addActor({ card, publicCard, revealedIdentity }, token = createAccount()) {
+  function addActor({ card, revealedIdentity }, token = createAccount()) {
     const account = authenticate(token);
-    const { id, kind, name, photoUrl, verified } = publicCard;
+    const { id, kind, name, photoUrl, verified } = card;
     const party = { id, kind, name, photoUrl, verified };
     actors.set(id, { id, account, card, party, revealedIdentity });
     account.actorIds.push(id);
@@ -46,17 +47,13 @@ export function createMemoryAccounts({ actors, now, onSignOut }) {
       verified: false,
       confirmed: false,
     };
-    const publicCard = visibleProfile(stored, 'anyone', viewContext);
-    const { bio, experience, highlights, expectations, lockedFields, ...ownCard } = visibleProfile(
+    profiles.set(stored.id, stored);
+    const { bio, experience, highlights, expectations, lockedFields, ...card } = visibleProfile(
       stored,
-      'owner',
+      'anyone',
       viewContext,
     );
-    const card = { ...ownCard, name: publicCard.name };
-    return addActor(
-      { card, publicCard, revealedIdentity: getRevealedIdentity(stored, viewContext) },
-      token,
-    );
+    return addActor({ card, revealedIdentity: getRevealedIdentity(stored, viewContext) }, token);
   }
 
   /** Adds a page to the account of `token`, or to a new one. */
@@ -73,7 +70,7 @@ export function createMemoryAccounts({ actors, now, onSignOut }) {
       photoUrl: null,
       verified: false,
     };
-    return addActor({ card, publicCard: card }, token);
+    return addActor({ card }, token);
   }
 
   const formatAccount = ({ id, activeProfileId, actorIds }) => ({
@@ -91,6 +88,10 @@ export function createMemoryAccounts({ actors, now, onSignOut }) {
     'PATCH /account': ({ account, body }) => ({
       data: formatAccount(Object.assign(account, accept(accountInput, body))),
     }),
+    'GET /profiles/{id}'({ account, id }) {
+      const audience = account.actorIds.includes(id) ? 'owner' : 'anyone';
+      return { data: visibleProfile(found(profiles.get(id)), audience, viewContext) };
+    },
     'POST /auth/logout'({ token }) {
       accountsByToken.delete(token);
       onSignOut(token);

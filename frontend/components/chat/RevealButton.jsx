@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { revealIdentity } from '../../hooks/chat';
+import { useProfile } from '../../hooks/profiles';
 import { useAction } from '../../hooks/useAction';
 import { confirmAndNavigate } from '../../services/navigation';
 import { Icon, Row, Text, TextButton } from '../ui';
@@ -8,6 +9,8 @@ import { Icon, Row, Text, TextButton } from '../ui';
 export function RevealButton({ conversation, profile }) {
   const { t } = useTranslation();
   const { name } = conversation.party;
+  const { data: ownProfile } = useProfile(profile.id);
+  const hasNothingToReveal = ownProfile && !ownProfile.realName && !ownProfile.photoUrl;
   const reveal = useAction(() => revealIdentity(conversation), {
     confirmDialog: {
       title: t('chat:reveal.question', { name }),
@@ -39,7 +42,7 @@ export function RevealButton({ conversation, profile }) {
     <TextButton
       icon="eye-outline"
       label={t('chat:reveal.action')}
-      onPress={profile.realName || profile.photoUrl ? reveal.run : offerProfileEdit}
+      onPress={hasNothingToReveal ? offerProfileEdit : reveal.run}
       busy={reveal.isBusy}
     />
   );

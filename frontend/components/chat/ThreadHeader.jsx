@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, size, space } from '../../constants/theme';
-import { navigateBack } from '../layout';
+import { getPartyHref, navigateBack } from '../../services/navigation';
 import { SafetyMenu } from '../privacy/SafetyMenu';
 import { Column, IconButton, PartyLine, Row, Touchable } from '../ui';
 import { usePeer } from './usePeer';
@@ -12,7 +12,6 @@ export function ThreadHeader({ conversation, hasBackButton, onReportMessage }) {
   const peer = usePeer(conversation);
   const caption = conversation.identityRevealed[peer.id] && t('chat:reveal.byPeer');
   const peerLine = <PartyLine party={peer} caption={caption} />;
-  const href = peer.kind === 'page' ? `/pages/${peer.id}` : `/profiles/${peer.id}`;
 
   return (
     <Row gap="xxs" style={[styles.bar, hasBackButton && styles.withBackButton]}>
@@ -23,7 +22,9 @@ export function ThreadHeader({ conversation, hasBackButton, onReportMessage }) {
           onPress={() => navigateBack('/inbox')}
         />
       )}
-      <Column fill>{peer.id ? <Touchable href={href}>{peerLine}</Touchable> : peerLine}</Column>
+      <Column fill>
+        {peer.id ? <Touchable href={getPartyHref(peer)}>{peerLine}</Touchable> : peerLine}
+      </Column>
       {peer.id && <SafetyMenu target={peer} party={peer} onReportMessage={onReportMessage} />}
     </Row>
   );
