@@ -55,6 +55,8 @@ export const NOTIFICATIONS = {
     mailed: true,
     topic: 'applications',
   },
+  opening_deleted: { path: () => '/applications', mailed: true },
+  page_inherited: { path: ({ actorId }) => `/pages/${actorId}/members`, mailed: true },
   member_invited: { path: () => '/join' },
   opening_expired: { path: ({ subjectId }) => `/openings/${subjectId}`, topic: 'applications' },
 };
