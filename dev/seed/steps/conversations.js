@@ -25,13 +25,20 @@ async function seedConversation({ at, logins, pageNamed }, script) {
 
   const messages = [];
   for (const [index, [senderIndex, age, body]] of script.messages.entries()) {
-    const input = { conversationId, body, clientId: `${conversationId}/${index}` };
-    messages.push(await sendMessage(at(age), actors[senderIndex].viewer, input));
+    const [sender, recipient] = [actors[senderIndex], actors[1 - senderIndex]];
+    const input = {
+      conversationId,
+      senderId: sender.id,
+      body,
+      clientId: `${conversationId}/${index}`,
+    };
+    messages.push(await sendMessage(at(age), sender.viewer, input));
     if (index < script.messages.length - script.unreadCount) {
-      await markMessagesRead(at(age), actors[1 - senderIndex].viewer, { conversationId });
+      await markMessagesRead(at(age), recipient.viewer, { conversationId, senderId: recipient.id });
     }
   }
-  if (script.reveals) await revealIdentity(at(0), actors[1].viewer, { conversationId });
+  if (script.reveals)
+    await revealIdentity(at(0), actors[1].viewer, { conversationId, senderId: actors[1].id });
   return messages;
 }
 
