@@ -80,6 +80,12 @@ paths:
     $ref: api/moderation.yaml#/paths/~1admin~1reports~1%7Bid%7D~1decision
   /admin/reports/{id}/restoration:
     $ref: api/moderation.yaml#/paths/~1admin~1reports~1%7Bid%7D~1restoration
+  /analytics/openings:
+    $ref: api/analytics.yaml#/paths/~1analytics~1openings
+  /analytics/posts:
+    $ref: api/analytics.yaml#/paths/~1analytics~1posts
+  /analytics/views:
+    $ref: api/analytics.yaml#/paths/~1analytics~1views
   /applications:
     $ref: api/applications.yaml#/paths/~1applications
   /applications/{id}:
@@ -132,6 +138,8 @@ paths:
     $ref: api/feed.yaml#/paths/~1following~1%7Bid%7D
   /healthz:
     $ref: api/accounts.yaml#/paths/~1healthz
+  /impressions:
+    $ref: api/analytics.yaml#/paths/~1impressions
   /invitations:
     $ref: api/applications.yaml#/paths/~1invitations
   /invitations/{id}:

@@ -1,4 +1,5 @@
 const application = ({ subjectId }) => `/applications/${subjectId}`;
+const getAnalyticsPath = ({ actorId }) => `/actors/${actorId}/analytics`;
 const identity = () => '/verification';
 const receivedContactRequests = () => '/my-youth?show=requests';
 const sentContactRequests = () => '/youth/requests';
@@ -11,6 +12,9 @@ const pageVerification = ({ actorId }) => `/pages/${actorId}/verification`;
 export const NOTIFICATIONS = {
   message_received: { path: ({ subjectId }) => `/conversations/${subjectId}`, topic: 'messages' },
   profile_unlocked: { path: ({ actorId }) => `/profiles/${actorId}/privacy`, mailed: true },
+  profile_viewed: { path: getAnalyticsPath, topic: 'views' },
+  profile_viewed_by_anonymous_page: { path: getAnalyticsPath, topic: 'views' },
+  profile_viewed_by_anonymous_profile: { path: getAnalyticsPath, topic: 'views' },
   confirmation_requested: {
     path: ({ actorId }) => `/pages/${actorId}/confirmations`,
     mailed: true,

@@ -61,6 +61,8 @@ Details:
 
 PageInput:
   allOf: [{ $ref: '#/CardValues' }, { $ref: '#/Details' }]
+  properties:
+    browsesAnonymously: { type: boolean, description: Its views do not name it. An unlock does. }
 
 Identity:
   allOf: [{ $ref: '#/CardValues' }]
@@ -75,12 +77,13 @@ PageCard:
 
 Page:
   allOf: [{ $ref: '#/PageCard' }, { $ref: '#/Details' }]
-  description: '`memberRole` and `verificationStatus` are for its members only.'
+  description: '`memberRole`, `verificationStatus` and `browsesAnonymously` are for its members only.'
   properties:
     shareUrl:
       {
         type: [string, 'null'],
         description: "A verified club's link, which opens without an account.",
       }
+    browsesAnonymously: { type: boolean }
     memberRole: { enum: [admin, member] }
     verificationStatus: { $ref: 'accounts.yaml#/CheckStatus' }

@@ -16,6 +16,7 @@ export const pageInput = z
     about: note,
     website: optional(link),
     photoUrl: optional(line(MAX_LENGTH.link)),
+    browsesAnonymously: z.boolean().default(false),
   })
   .overwrite((page) => (page.type === 'club' ? page : { ...page, level: null }));
 

@@ -3,6 +3,7 @@ import { json, Router } from 'express';
 import { neverCached } from '../middleware/securityHeaders.js';
 import { signedIn } from '../middleware/signedIn.js';
 import { accountRoutes } from './account.js';
+import { createAnalyticsRouter } from './analytics.js';
 import { createApplicationRouter } from './applications.js';
 import { authRoutes } from './auth.js';
 import { createChatRoutes } from './chat.js';
@@ -53,6 +54,7 @@ export const apiRoutes = (ctx) =>
     .use(createMemberRouter(ctx))
     .use(createShortlistRouter(ctx))
     .use(createFeedRouter(ctx))
+    .use(createAnalyticsRouter(ctx))
     .use(createChatRoutes(ctx))
     .use(notificationRoutes(ctx))
     .use(createYouthRouter(ctx))

@@ -1,8 +1,9 @@
 import { OPENING_STATUSES } from '@levelpitch/domain/statuses.js';
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { Router } from 'express';
+import { viewOpening } from '../services/analytics/recording.js';
 import { createOpening, deleteDraft, updateOpening } from '../services/openings/editing.js';
-import { getOpening, listPageOpenings } from '../services/openings/reading.js';
+import { listPageOpenings } from '../services/openings/reading.js';
 import { listSavedOpenings, saveOpening, unsaveOpening } from '../services/openings/saved.js';
 import { created, listQuery, ok, paged } from './answers.js';
 
@@ -21,7 +22,7 @@ export const openingRoutes = (ctx) =>
     )
     .get(
       '/openings/:id',
-      ok(({ viewer, params }) => getOpening(ctx, viewer, params.id)),
+      ok(({ viewer, params }) => viewOpening(ctx, viewer, params.id)),
     )
     .patch(
       '/openings/:id',

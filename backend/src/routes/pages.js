@@ -1,6 +1,6 @@
 import { Router } from 'express';
+import { viewPage } from '../services/analytics/recording.js';
 import { createPage, updatePage } from '../services/pages/editing.js';
-import { getPage } from '../services/pages/reading.js';
 import { created, ok } from './answers.js';
 
 export const pageRoutes = (ctx) =>
@@ -11,7 +11,7 @@ export const pageRoutes = (ctx) =>
     )
     .get(
       '/pages/:id',
-      ok(({ viewer, params }) => getPage(ctx, viewer, params.id)),
+      ok(({ viewer, params }) => viewPage(ctx, viewer, params.id)),
     )
     .patch(
       '/pages/:id',

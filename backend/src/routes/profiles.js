@@ -1,11 +1,11 @@
 import { Router } from 'express';
+import { viewProfile } from '../services/analytics/recording.js';
 import { createProfile, updateProfile } from '../services/profiles/editing.js';
 import {
   addExperience,
   removeExperience,
   updateExperience,
 } from '../services/profiles/experience.js';
-import { getProfile } from '../services/profiles/reading.js';
 import { created, ok } from './answers.js';
 
 export const profileRoutes = (ctx) =>
@@ -16,7 +16,7 @@ export const profileRoutes = (ctx) =>
     )
     .get(
       '/profiles/:id',
-      ok(({ viewer, params }) => getProfile(ctx, viewer, params.id)),
+      ok(({ viewer, params }) => viewProfile(ctx, viewer, params.id)),
     )
     .patch(
       '/profiles/:id',

@@ -10,7 +10,9 @@ const RECIPIENT = {
 
 /** SQL: notifications whose other party their recipient may still know of. Add `AND …`. */
 export const SHOWN_NOTIFICATIONS = sql`
-  SELECT *, created_at AS sort_at FROM notifications WHERE ${notHiddenFrom(RECIPIENT, sql`source_id`)}`;
+  SELECT *, created_at AS sort_at FROM notifications
+  WHERE ${notHiddenFrom(RECIPIENT, sql`source_id`)}
+    AND NOT EXISTS (SELECT FROM profiles WHERE profiles.id = source_id AND NOT active)`;
 
 export async function presentNotifications(ctx, viewer, rows) {
   const parties = await partiesOf(

@@ -65,12 +65,12 @@ export const actAsPage = (viewer, page) => ({
 
 export async function getPage(ctx, viewer, id) {
   const page = await reachPage(ctx, viewer, id);
-  const { about, website, memberRole, verificationStatus } = page;
+  const { about, website, memberRole, verificationStatus, browsesAnonymously } = page;
   return {
     ...pageCard(ctx, page),
     about,
     website,
     shareUrl: isVerifiedClub(page) ? `${ctx.config.appUrl}/pages/${id}` : null,
-    ...(memberRole && { memberRole, verificationStatus }),
+    ...(memberRole && { memberRole, verificationStatus, browsesAnonymously }),
   };
 }

@@ -1,7 +1,7 @@
 import { reasonInput } from '@levelpitch/domain/inputs/moderation.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
-import { newestFirst } from '../../db/paging.js';
+import { listOldestFirst, newestFirst } from '../../db/paging.js';
 import { sql, update } from '../../db/sql.js';
 import { findAccount } from '../accounts/store.js';
 import { sendMail } from '../mail.js';
@@ -16,7 +16,8 @@ export const UNREVIEWED_CONTACT_REQUESTS = sql`
 /** Moderators see the page and the youth card, never the representative. */
 export async function listContactRequestQueue(ctx, { status = 'open', ...paging }) {
   const queue = sql`${selectContactRequests(ctx)} WHERE reviewed = ${status === 'resolved'}`;
-  const { rows, meta } = await newestFirst(ctx, queue, paging);
+  const listPage = status === 'resolved' ? newestFirst : listOldestFirst;
+  const { rows, meta } = await listPage(ctx, queue, paging);
   return { data: await presentWithCards(ctx, rows), meta };
 }
 
