@@ -15,3 +15,12 @@ export async function emitHiringChange(ctx, sourceId, recipientIds = []) {
   const accountIds = recipients.map(({ accountId }) => accountId);
   emitToAccounts(ctx, accountIds, 'hiring:changed', {});
 }
+
+/** Emits `hiring:changed` to the members of `pageId` and the applicants of `openingId`. */
+export async function emitOpeningChange(ctx, pageId, openingId) {
+  const applications = await ctx.db.many(
+    sql`SELECT profile_id FROM applications WHERE opening_id = ${openingId}`,
+  );
+  const profileIds = applications.map(({ profileId }) => profileId);
+  await emitHiringChange(ctx, pageId, profileIds);
+}

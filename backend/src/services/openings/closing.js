@@ -2,7 +2,7 @@ import { WAITING_STATUSES } from '@levelpitch/domain/statuses.js';
 import { earliestToday } from '@levelpitch/domain/time.js';
 import { transaction } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
-import { emitHiringChange } from '../applications/events.js';
+import { emitOpeningChange } from '../applications/events.js';
 import { addTimelineEvents } from '../applications/timeline.js';
 import { notify } from '../notifications/notify.js';
 import { lockPage } from '../pages/revise.js';
@@ -15,12 +15,8 @@ export async function notifyWaitingApplicants(ctx, openingId) {
     FROM applications JOIN openings ON openings.id = opening_id
     WHERE opening_id = ${openingId} AND openings.status = 'open'
       AND applications.status = ANY(${WAITING_STATUSES})`);
-  if (waiting.length === 0) return;
-
   const applicationIds = waiting.map(({ id }) => id);
-  const profileIds = waiting.map(({ profileId }) => profileId);
   await addTimelineEvents(ctx, applicationIds, 'closed');
-  await emitHiringChange(ctx, waiting[0].pageId, profileIds);
   await notify(
     ctx,
     waiting.map(({ id, profileId, pageId, title }) => ({
@@ -45,6 +41,7 @@ export async function closeExpiredOpenings(ctx) {
 
       await notifyWaitingApplicants(ctx, id);
       await writeOpening(ctx, pageId, () => update('openings', id, { status: 'closed' }));
+      await emitOpeningChange(ctx, pageId, id);
       await notify(ctx, {
         kind: 'opening_expired',
         actorId: pageId,

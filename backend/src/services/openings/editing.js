@@ -6,7 +6,7 @@ import { accept, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { insert, sql, update } from '../../db/sql.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
-import { emitHiringChange } from '../applications/events.js';
+import { emitHiringChange, emitOpeningChange } from '../applications/events.js';
 import { updateOpeningFitRanks } from '../applications/fit.js';
 import { requireMember } from '../pages/reading.js';
 import { lockPage } from '../pages/revise.js';
@@ -48,7 +48,7 @@ export async function updateOpening(ctx, viewer, id, patch) {
     if (columns.status === 'closed') await notifyWaitingApplicants(ctx, id);
     await writeOpening(ctx, pageId, () => update('openings', id, columns));
     if (changesFit(stored, columns)) await updateOpeningFitRanks(ctx, id);
-    await emitHiringChange(ctx, pageId);
+    await emitOpeningChange(ctx, pageId, id);
   });
   return getOpening(ctx, viewer, id);
 }
