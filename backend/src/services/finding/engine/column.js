@@ -1,5 +1,7 @@
 import { ensureCapacity } from './arrays.js';
+import { StringPool } from './stringPool.js';
 
+const NULL_JSON = 'null';
 const ARRAY_TYPE_BY_FIRST_CODE = new Map([
   [2 ** 8, Uint16Array],
   [2 ** 16, Int32Array],
@@ -11,11 +13,12 @@ export class Column {
   values = [null];
   /** Indexed by row. */
   codes;
-  #codesByJson = new Map([['null', 0]]);
+  #jsonPool = new StringPool();
   #changeListeners = [];
 
   constructor(capacity = 0) {
     this.codes = new Uint8Array(capacity);
+    this.#jsonPool.internString(NULL_JSON, 0, NULL_JSON.length);
   }
 
   /** `listener(row, previousCode, code)` is called whenever a row is set. */
@@ -27,8 +30,10 @@ export class Column {
     this.#changeListeners = [];
   }
 
-  set(row, json) {
-    const code = this.#codesByJson.get(json) ?? this.#addValue(JSON.parse(json));
+  /** Sets `row` to the value whose JSON is `entry.slice(start, end)`. */
+  setCell(row, entry, start, end) {
+    const code = this.#jsonPool.internString(entry, start, end);
+    if (code === this.values.length) this.#addValue(JSON.parse(entry.slice(start, end)));
     if (row >= this.codes.length) this.codes = ensureCapacity(this.codes, row);
     const previousCode = this.codes[row];
     this.codes[row] = code;
@@ -37,8 +42,6 @@ export class Column {
 
   #addValue(value) {
     const code = this.values.push(value) - 1;
-    // A new string, because a substring would keep its whole entry in memory.
-    this.#codesByJson.set(JSON.stringify(value), code);
     const WiderArray = ARRAY_TYPE_BY_FIRST_CODE.get(code);
     if (WiderArray) this.codes = new WiderArray(this.codes);
     return code;

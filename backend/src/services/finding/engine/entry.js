@@ -17,4 +17,12 @@ export const entryOf = ({ fields, texts }, listing) =>
     ...texts.map((text) => storedWordsOf(listing[text] ?? '').join(' ')),
   ].join(SEPARATOR);
 
-export const cellsOf = (entry) => entry.split(SEPARATOR);
+/** The offset in `entry` at which each cell ends. The next cell starts one character later. */
+export function findCellEnds(entry) {
+  const cellEnds = [];
+  for (let end = entry.indexOf(SEPARATOR); end >= 0; end = entry.indexOf(SEPARATOR, end + 1)) {
+    cellEnds.push(end);
+  }
+  cellEnds.push(entry.length);
+  return cellEnds;
+}

@@ -27,14 +27,10 @@ export class Ranking {
     return this;
   }
 
-  /** Replaces each score with `convert(score)`, asking once for each distinct score. */
-  rescore(convert) {
+  /** Replaces each score with `convertScore(score)`. */
+  mapScores(convertScore) {
     const scores = this.#scores;
-    const known = new Map();
-    for (let at = 0; at < scores.length; at++) {
-      const score = scores[at];
-      scores[at] = known.get(score) ?? known.set(score, convert(score)).get(score);
-    }
+    for (let index = 0; index < scores.length; index++) scores[index] = convertScore(scores[index]);
     return this;
   }
 

@@ -1,6 +1,6 @@
 import { ensureCapacity } from './arrays.js';
 import { Column } from './column.js';
-import { cellsOf } from './entry.js';
+import { findCellEnds } from './entry.js';
 import { Facet } from './facet.js';
 import { RowAllocator } from './rowAllocator.js';
 import { RowSet } from './rowSet.js';
@@ -49,16 +49,18 @@ export class Table {
     this.#versionBySlot[slot] = version;
     if (entry === null) return this.listed.delete(this.getRow(slot));
 
-    const cells = cellsOf(entry);
+    const cellEnds = findCellEnds(entry);
     // Rows are partitioned by a shape's first two fields, which are its most used filters.
-    const [time, firstField, secondField] = cells;
-    const row = this.getRow(slot) || this.#allocator.allocateRow(slot, firstField + secondField);
+    const partition = entry.slice(cellEnds[0], cellEnds[2]);
+    const row = this.getRow(slot) || this.#allocator.allocateRow(slot, partition);
     this.listed.add(row);
     this.times = ensureCapacity(this.times, row);
-    this.times[row] = Number(time);
+    this.times[row] = Number(entry.slice(0, cellEnds[0]));
     this.#ids = ensureCapacity(this.#ids, (row + 1) * ID_BYTES);
     this.#ids.set(Buffer.from(id.replaceAll('-', ''), 'hex'), row * ID_BYTES);
-    this.#cellStores.forEach((store, index) => store.set(row, cells[index + 1]));
+    this.#cellStores.forEach((store, index) =>
+      store.setCell(row, entry, cellEnds[index] + 1, cellEnds[index + 1]),
+    );
   }
 
   idAt(row) {

@@ -2,6 +2,7 @@ import { isNearlyStartOf, isStartOf } from '@levelpitch/domain/words/match.js';
 import { ensureCapacity } from './arrays.js';
 import { WordDictionary } from './wordDictionary.js';
 
+const SPACE_CODE = ' '.charCodeAt(0);
 const DELETED_ROW = -1;
 const EXPECTED_WORDS_PER_ROW = 2;
 
@@ -28,8 +29,7 @@ export class WordIndex {
     this.#firstPositionByRow = new Int32Array(rowCapacity);
   }
 
-  #appendWord(row, word) {
-    const code = this.#dictionary.internWord(word);
+  #appendWord(row, code) {
     const position = ++this.#positionCount;
     if (position >= this.#codeByPosition.length) {
       this.#codeByPosition = ensureCapacity(this.#codeByPosition, position);
@@ -58,18 +58,24 @@ export class WordIndex {
     return positions;
   }
 
-  /** `text` is folded words separated by spaces. Rows are numbered from 1. */
-  set(row, text) {
+  /** Sets `row` to `entry.slice(start, end)`: folded words separated by spaces. */
+  setCell(row, entry, start, end) {
     const oldPositions = this.#getPositions(row);
     if (oldPositions.length > 0) {
       const oldText = oldPositions.map((position) => this.#getWord(position, row)).join(' ');
-      if (oldText === text) return;
+      if (oldText === entry.slice(start, end)) return;
       for (const position of oldPositions) this.#rowByPosition[position] = DELETED_ROW;
     }
-    if (!text) return;
+    if (start === end) return;
+
     this.#firstPositionByRow = ensureCapacity(this.#firstPositionByRow, row);
     this.#firstPositionByRow[row] = this.#positionCount + 1;
-    for (const word of text.split(' ')) this.#appendWord(row, word);
+    let wordStart = start;
+    for (let index = start; index <= end; index++) {
+      if (index < end && entry.charCodeAt(index) !== SPACE_CODE) continue;
+      this.#appendWord(row, this.#dictionary.internWord(entry, wordStart, index));
+      wordStart = index + 1;
+    }
   }
 
   #hasPhraseAt(position, row, { phrase, allowsTypo }) {
@@ -91,7 +97,7 @@ export class WordIndex {
     const isSingleTerm = query.phrase.length === 1;
     const codes = isSingleTerm
       ? this.#dictionary.findCodesByPrefix(firstTerm, query.allowsTypo)
-      : [this.#dictionary.getCode(firstTerm)];
+      : this.#dictionary.findCodesByWord(firstTerm);
 
     for (const code of codes) {
       let position = this.#lastPositionByCode[code];

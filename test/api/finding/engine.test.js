@@ -1,0 +1,72 @@
+import { expect, test } from '@jest/globals';
+import { Column } from '@levelpitch/backend/src/services/finding/engine/column.js';
+import { RowAllocator } from '@levelpitch/backend/src/services/finding/engine/rowAllocator.js';
+import { RowSet } from '@levelpitch/backend/src/services/finding/engine/rowSet.js';
+import { Selection } from '@levelpitch/backend/src/services/finding/engine/selection.js';
+import { StringPool } from '@levelpitch/backend/src/services/finding/engine/stringPool.js';
+import fc from 'fast-check';
+
+// These cover sizes that the search property test does not reach.
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 50 };
+const LONG_ARRAY = { maxLength: 200, size: 'max' };
+
+function createRowSet(rows) {
+  const set = new RowSet();
+  for (const row of rows) set.add(row);
+  return set;
+}
+
+test('a column keeps every value when its codes outgrow 8 and 16 bits', () => {
+  const rows = Array.from({ length: 2 ** 16 + 1 }, (_, row) => row);
+  const column = new Column();
+
+  for (const row of rows) column.setCell(row, String(row), 0, String(row).length);
+
+  expect(rows.filter((row) => column.values[column.codes[row]] !== row)).toEqual([]);
+});
+
+test('a string pool numbers strings in order of first appearance', () => {
+  const stringsArbitrary = fc.array(
+    fc.string({ unit: fc.constantFrom('a', 'b', 'я', '𠮷'), maxLength: 4 }),
+    LONG_ARRAY,
+  );
+  const property = fc.property(stringsArbitrary, (strings) => {
+    const pool = new StringPool();
+    const distinctStrings = [...new Set(strings)];
+
+    const codes = strings.map((string) => pool.internString(`<${string}>`, 1, string.length + 1));
+
+    expect(codes).toEqual(strings.map((string) => distinctStrings.indexOf(string)));
+    expect(codes.map((code) => pool.getString(code))).toEqual(strings);
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('a reused selection equals the intersection of sets of any lengths', () => {
+  const selection = new Selection();
+  const rowsArbitrary = fc.nat(500).chain((maxRow) => fc.uniqueArray(fc.nat(maxRow), LONG_ARRAY));
+  const property = fc.property(
+    fc.array(rowsArbitrary, { minLength: 1, maxLength: 3 }),
+    (rowLists) => {
+      const expectedRows = rowLists[0].filter((row) =>
+        rowLists.every((rows) => rows.includes(row)),
+      );
+
+      selection.selectRows(rowLists.map(createRowSet));
+
+      expect([...selection.getRows()]).toEqual(expectedRows.sort((a, b) => a - b));
+    },
+  );
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('a row allocator never gives two slots the same row', () => {
+  const property = fc.property(fc.array(fc.nat(3), LONG_ARRAY), (partitions) => {
+    const allocator = new RowAllocator({ capacity: 0, rowsPerChunk: 4 });
+
+    const rows = partitions.map((partition, slot) => allocator.allocateRow(slot, partition));
+
+    expect(new Set(rows).size).toBe(partitions.length);
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
