@@ -4,7 +4,7 @@ import i18next from 'eslint-plugin-i18next';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
-const APP = ['frontend/**/*.{js,jsx}', 'dev/app/**/*.js'];
+const APP = ['frontend/**/*.{js,jsx}', 'dev/app/**/*.js', 'test/screens/**/*.{js,jsx}'];
 const TOOLING = ['dev', 'test', 'bench'];
 
 const TEXT_PROPS = [
