@@ -6,5 +6,7 @@ export const LOGINS = {
   physio: { email: 'physio@levelpitch.test', who: 'Hannah Thackray, a physiotherapist' },
   club: { email: 'club@levelpitch.test', who: 'Atlético Ribamar, a verified club' },
   agency: { email: 'agency@levelpitch.test', who: 'Far Post Talent, an unverified agency' },
+  guardian: { email: 'guardian@levelpitch.test', who: 'a parent of two young players' },
+  academy: { email: 'academy@levelpitch.test', who: 'the academy manager of CD Valdeolmar' },
   moderator: { email: 'moderator@levelpitch.test', who: 'a moderator' },
 };

@@ -49,7 +49,9 @@ const FOR_ALL = ['/feed', '/following', '/board', '/people'];
 const FOR_USERS = [...FOR_ALL, '/applications', '/notifications', '/saved-searches'];
 const FOR_PEOPLE = [...FOR_USERS, '/saved-openings', '/profiles/:id/unlocks'];
 const FOR_PAGES = [...FOR_USERS, '/pages/:id/openings'];
+const FOR_REPRESENTATIVES = ['/account/youth', '/contact-requests', '/conversations', '/feed'];
 const AT_THE_DESK = [
+  'contact-requests',
   'page-requests',
   'identity-results',
   'identity-results?status=shared',
@@ -68,9 +70,11 @@ test.each([
   [
     'club',
     { name: 'Atlético Ribamar', verified: true },
-    [...FOR_PAGES, '/pages/:id/confirmations'],
+    [...FOR_PAGES, '/pages/:id/confirmations', '/youth', '/contact-requests/sent'],
   ],
   ['agency', { type: 'agency', verified: false }, FOR_PAGES],
+  ['guardian', { alias: 'Touchline Parent' }, FOR_REPRESENTATIVES],
+  ['academy', { role: 'academy_manager' }, FOR_REPRESENTATIVES],
   ['moderator', { kind: 'profile' }, [...FOR_ALL, ...AT_THE_DESK]],
 ])('the %s login has something in every list', async (login, actor, paths) => {
   const user = await signIn(login);
@@ -95,7 +99,7 @@ test('the test club finds the test player first, and can still unlock them and g
 
 test.each([
   ['category of person', sql`SELECT category AS value FROM profiles`, CATEGORIES],
-  ['level of person', sql`SELECT level AS value FROM profiles`, LEVELS],
+  ['level of person', sql`SELECT level AS value FROM profiles WHERE searchable`, LEVELS],
   ['category of opening', sql`SELECT category AS value FROM openings`, CATEGORIES],
   ['status of opening', sql`SELECT status AS value FROM openings`, OPENING_STATUSES],
   ['status of application', sql`SELECT status AS value FROM applications`, APPLICATION_STATUSES],

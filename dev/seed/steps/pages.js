@@ -26,13 +26,13 @@ const PAGES = [
   ...COUNTRIES.flatMap(({ code, clubs }) =>
     Object.entries(clubs).map(([name, level]) => club(name, code, level)),
   ),
-  scout('Ojeo Atlántico', 'ES'),
+  { ...scout('Ojeo Atlántico', 'ES'), verified: true },
   scout('Cold Tuesday Scouting', 'GB-ENG'),
   scout('Nordlys Talentspejder', 'DK'),
   scout('Olheiros da Várzea Alta', 'BR'),
   agency('Tres Palos Representación', 'ES'),
-  agency('Linha de Fundo Gestão', 'PT'),
-  agency('Petit Pont Conseil', 'FR'),
+  { ...agency('Linha de Fundo Gestão', 'PT'), verified: true },
+  { ...agency('Petit Pont Conseil', 'FR'), verified: true },
   { ...agency('Golden Ticket Trials', 'GB-ENG'), verified: false },
 ];
 
