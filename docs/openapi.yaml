@@ -32,6 +32,8 @@ paths:
     $ref: api/accounts.yaml#/paths/~1account~1email~1confirm
   /account/email/resend:
     $ref: api/accounts.yaml#/paths/~1account~1email~1resend
+  /account/export:
+    $ref: api/settings.yaml#/paths/~1account~1export
   /account/kyc:
     $ref: api/identity.yaml#/paths/~1account~1kyc
   /account/password:

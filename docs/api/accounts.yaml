@@ -167,6 +167,15 @@ paths:
                 properties:
                   data: { $ref: '#/Account' }
         default: { $ref: 'common.yaml#/responses/refused' }
+    delete:
+      summary: Delete the account and everything it owns. Sent messages stay, from "Deleted user".
+      requestBody:
+        content:
+          application/json:
+            schema: { required: [password], properties: { password: { type: string } } }
+      responses:
+        '200': { $ref: 'common.yaml#/responses/done' }
+        default: { $ref: 'common.yaml#/responses/refused' }
   /account/email/confirm:
     post:
       summary: Confirm the e-mail address

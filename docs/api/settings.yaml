@@ -12,6 +12,18 @@ paths:
                 properties:
                   data: { $ref: '#/Operator' }
         default: { $ref: 'common.yaml#/responses/refused' }
+  /account/export:
+    get:
+      summary: Everything held about the account
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                properties:
+                  data: { $ref: '#/Export' }
+        default: { $ref: 'common.yaml#/responses/refused' }
   /account/password:
     post:
       summary: Change the password, which ends every other session
@@ -75,6 +87,12 @@ Operator:
   properties:
     name: { type: string }
     contact: { type: string }
+
+Export:
+  description: A list of rows for each table. Another profile or page is a row's `party`, as anyone sees it.
+  properties:
+    exportedAt: { $ref: 'common.yaml#/Time' }
+  additionalProperties: { type: array, items: { type: object } }
 
 PasswordChange:
   required: [password, newPassword]

@@ -5,6 +5,8 @@ import { ALL_VIEWERS, EXCLUDED_VIEWERS, SIGNED_IN_VIEWERS } from './viewers.js';
 
 export const isRead = ({ route }) => route.startsWith('GET ');
 
+const listItems = ({ getItems }, data) => getItems?.(data) ?? [data].flat();
+
 /**
  * An output is something that a viewer received: its `text`, and the `items` in it, each of which
  * describes one thing. `requestText` holds what the viewer sent, and therefore already knew.
@@ -17,7 +19,7 @@ const toOutput = (routeCase, request, viewerName, response) => ({
   source: `${routeCase.route} (${response.status})`,
   requestText: JSON.stringify([request.path, request.body]),
   text: JSON.stringify({ ...response, bytes: response.bytes?.toString('latin1') }),
-  items: [response.data ?? []].flat().map((item) => JSON.stringify(item)),
+  items: listItems(routeCase, response.data ?? []).map((item) => JSON.stringify(item)),
 });
 
 const sendAsEach = (fixture, routeCase, request, viewerNames) =>

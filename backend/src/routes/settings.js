@@ -1,4 +1,6 @@
 import { Router } from 'express';
+import { deleteAccount } from '../services/accountData/deletion.js';
+import { exportAccount } from '../services/accountData/export.js';
 import { endOtherSessions, endOwnSession, listSessions } from '../services/accounts/devices.js';
 import { confirmEmailChange, requestEmailChange } from '../services/accounts/emailChange.js';
 import { changePassword } from '../services/accounts/password.js';
@@ -12,6 +14,14 @@ export const createOperatorRouter = (ctx) =>
 
 export const createSettingsRouter = (ctx) =>
   Router()
+    .delete(
+      '/account',
+      ok(({ viewer, body }) => deleteAccount(ctx, viewer, body)),
+    )
+    .get(
+      '/account/export',
+      ok(({ viewer }) => exportAccount(ctx, viewer)),
+    )
     .post(
       '/account/password',
       ok(({ viewer, body }) => changePassword(ctx, viewer, body)),

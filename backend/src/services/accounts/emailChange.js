@@ -19,8 +19,8 @@ export async function requestEmailChange(ctx, viewer, input) {
     await allowance(ctx, 'codesSent', id).spend();
     await allowance(ctx, 'codesSent', email).spend();
     const isTaken = await findAccountByEmail(ctx, email);
-    await ctx.db.run(update('accounts', id, { pendingEmail: isTaken ? null : email }));
-    await enqueue(ctx, 'mailCode', { accountId: id, purpose: 'change_email' });
+    await ctx.db.run(update('accounts', id, { pendingEmail: email }));
+    await enqueue(ctx, 'mailCode', { accountId: isTaken ? null : id, purpose: 'change_email' });
   });
 }
 
