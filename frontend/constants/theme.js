@@ -15,6 +15,7 @@ export const size = {
   chip: 36,
   tag: 24,
   textArea: 120,
+  chart: 160,
   icon: { sm: 15, md: 18, lg: 24, xl: 32 },
   avatar: { sm: 34, md: 44, lg: 72 },
 };

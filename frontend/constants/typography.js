@@ -34,6 +34,7 @@ const VARIANTS = {
   headline: { font: 'display', fontSize: 27, lineHeight: 33, letterSpacing: -0.4 },
   title: { font: 'display', fontSize: 23, lineHeight: 29, letterSpacing: -0.4 },
   initials: { font: 'display', fontSize: 14, lineHeight: 18 },
+  figure: { font: 'bold', fontSize: 36, lineHeight: 42 },
   heading: { font: 'bold', fontSize: 18, lineHeight: 24 },
   strong: { font: 'bold', fontSize: 16, lineHeight: 22 },
   body: { font: 'regular', fontSize: 16, lineHeight: 23 },

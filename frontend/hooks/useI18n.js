@@ -52,6 +52,7 @@ function createI18nHelpers(t) {
       toLocalMoment(date).format(
         t(moment().isSame(date, 'year') ? 'common:dates.day' : 'common:dates.dayAndYear'),
       ),
+    formatWeekday: (date) => toLocalMoment(date).format('ddd'),
     formatMonth: (date) => toLocalMoment(date).format(t('common:dates.month')),
   };
 }

@@ -1,4 +1,5 @@
 import { createAccountService } from './account';
+import { createAnalyticsService } from './analytics';
 import { createApplicationService } from './applications';
 import { createChatService } from './chat';
 import { createFeedService } from './feed';
@@ -17,6 +18,7 @@ import { createYouthService } from './youth';
 
 export const createApi = (client) => ({
   account: createAccountService(client),
+  analytics: createAnalyticsService(client),
   applications: createApplicationService(client),
   chat: createChatService(client),
   feed: createFeedService(client),

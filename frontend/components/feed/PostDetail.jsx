@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useComments } from '../../hooks/posts';
+import { useImpressions } from '../../hooks/viewTracking';
 import { useAccount } from '../../store/session';
 import { Hint, PagedList, SectionLabel } from '../ui';
 import { Comment } from './Comment';
@@ -9,6 +10,7 @@ import { PostCard } from './PostCard';
 export function PostDetail({ post }) {
   const { t } = useTranslation();
   const { emailVerified } = useAccount();
+  useImpressions([post.id]);
   return (
     <>
       <PagedList

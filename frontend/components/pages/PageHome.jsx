@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePageOpenings } from '../../hooks/openings';
 import { useConfirmations, usePage } from '../../hooks/pages';
 import { ConfirmEmailNotice } from '../account/ConfirmEmail';
+import { AnalyticsLinkRow, AnonymousBrowsingRow } from '../analytics/AnalyticsRows';
 import { NeedsAnswer } from '../applicants/NeedsAnswer';
 import { FollowBar } from '../feed/FollowBar';
 import { RecentPosts } from '../feed/RecentPosts';
@@ -100,6 +101,7 @@ export function PageHome({ id }) {
           <OwnOpenings pageId={id} />
           <Section title={t('common:nav.page')}>
             <RowGroup>
+              <AnalyticsLinkRow actorId={id} />
               {page.memberRole === 'admin' && (
                 <LinkRow icon="create-outline" title={t('pages:edit')} href={`/pages/${id}/edit`} />
               )}
@@ -123,6 +125,7 @@ export function PageHome({ id }) {
                 title={t('finding:saved.searches.title')}
                 href="/saved?show=searches"
               />
+              {page.memberRole === 'admin' && <AnonymousBrowsingRow page={page} />}
               <LinkRow icon="settings-outline" title={t('common:nav.settings')} href="/settings" />
             </RowGroup>
           </Section>

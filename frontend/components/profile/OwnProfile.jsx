@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateProfile } from '../../hooks/profiles';
 import { useAction } from '../../hooks/useAction';
 import { ConfirmEmailNotice } from '../account/ConfirmEmail';
+import { AnalyticsLinkRow } from '../analytics/AnalyticsRows';
 import { FollowBar } from '../feed/FollowBar';
 import { RecentPosts } from '../feed/RecentPosts';
 import { Body } from '../layout';
@@ -55,6 +56,7 @@ export function OwnProfile({ profile }) {
       )}
       <RowGroup>
         <LinkRow icon="paper-plane-outline" title={t('applications:mine')} href="/applications" />
+        <AnalyticsLinkRow actorId={id} />
         <LinkRow icon="bookmark-outline" title={t('finding:saved.title')} href="/saved" />
         <OwnYouthRow />
         <LinkRow

@@ -1,4 +1,5 @@
 import { useProfile } from '../../hooks/profiles';
+import { useOfflineProfileView } from '../../hooks/viewTracking';
 import { useActor } from '../../store/session';
 import { MessageButton } from '../chat/MessageButton';
 import { FollowBar } from '../feed/FollowBar';
@@ -15,6 +16,7 @@ import { ProfileHeader, ProfileSections } from './ProfileView';
 
 function OtherProfile({ profile, menu }) {
   const mayUnlock = useActor().kind === 'page' && !profile.unlocked;
+  useOfflineProfileView(profile.id);
   return (
     <>
       <Body>

@@ -50,6 +50,18 @@ export const DetailSkeleton = () => (
   </SkeletonContainer>
 );
 
+export const ChartSkeleton = () => (
+  <SkeletonContainer>
+    <Panel>
+      <View style={[styles.placeholder, styles.short]} />
+      <View style={[styles.placeholder, styles.long]} />
+      <View style={[styles.placeholder, styles.chart]} />
+    </Panel>
+    <View style={[styles.placeholder, styles.short]} />
+    <Panel style={styles.block} />
+  </SkeletonContainer>
+);
+
 export const FormSkeleton = ({ count = 4 }) => (
   <SkeletonContainer>
     {Array.from({ length: count }, (_, index) => (
@@ -68,5 +80,6 @@ const styles = StyleSheet.create({
   short: { width: '40%' },
   tile: { height: size.avatar.lg },
   field: { height: size.control },
+  chart: { height: size.chart, borderRadius: radius.control },
   block: { height: size.textArea },
 });

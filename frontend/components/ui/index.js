@@ -23,7 +23,7 @@ export { ScrollArea, useScrollToView } from './ScrollArea';
 export { Section, SectionLabel } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
-export { CardsSkeleton, DetailSkeleton, FormSkeleton } from './Skeleton';
+export { CardsSkeleton, ChartSkeleton, DetailSkeleton, FormSkeleton } from './Skeleton';
 export { EmptyState, ErrorState, QueryResult } from './States';
 export { StatTile, StatTiles } from './StatTile';
 export { LevelTag, Tag, Tags } from './Tag';

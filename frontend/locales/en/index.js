@@ -3,6 +3,7 @@ import 'moment/locale/en-gb';
 export { default as words } from '@levelpitch/domain/locales/en/index.js';
 export { default as notices } from '@levelpitch/domain/locales/en/notices.json';
 export { default as account } from './account.json';
+export { default as analytics } from './analytics.json';
 export { default as applications } from './applications.json';
 export { default as auth } from './auth.json';
 export { default as chat } from './chat.json';
