@@ -1,23 +1,24 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
+import { createRequire } from 'node:module';
 import getPort from 'get-port';
 import { createClient } from '../support/client.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-const ENTRY_POINT = fileURLToPath(new URL('../../backend/src/index.js', import.meta.url));
+const PROJECT_DIRECTORY = new URL('../..', import.meta.url);
+const { scripts } = createRequire(import.meta.url)('../../package.json');
 const ULIMIT_BLOCK_BYTES = 512;
 
 /**
- * Runs the production entry point as a child process, and waits until it listens. With
+ * Runs the `start` script in a shell, as npm does, and waits until it listens. With
  * `maxFileBytes`, the kernel fails any write past that size of a file, as a full disk does.
  */
 export async function startServerProcess(settings, { maxFileBytes } = {}) {
   const port = await getPort({ host: '127.0.0.1' });
   const setLimit = maxFileBytes ? `ulimit -f ${maxFileBytes / ULIMIT_BLOCK_BYTES};` : '';
-  const child = spawn('sh', ['-c', `${setLimit} exec "$0" "$1"`, process.execPath, ENTRY_POINT], {
-    // Outside the repository, so that a developer's .env is not read.
-    cwd: settings.MEDIA_DIR,
+  const child = spawn(setLimit + scripts.start, {
+    shell: true,
+    cwd: PROJECT_DIRECTORY,
     env: { ...process.env, ...settings, HOST: '127.0.0.1', PORT: String(port) },
   });
   const exitCode = once(child, 'close').then(([code]) => code);
