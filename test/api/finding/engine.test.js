@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { Column } from '@levelpitch/backend/src/services/finding/engine/column.js';
+import { Facet } from '@levelpitch/backend/src/services/finding/engine/facet.js';
 import { RowAllocator } from '@levelpitch/backend/src/services/finding/engine/rowAllocator.js';
 import { RowSet } from '@levelpitch/backend/src/services/finding/engine/rowSet.js';
 import { Selection } from '@levelpitch/backend/src/services/finding/engine/selection.js';
@@ -16,11 +17,30 @@ function createRowSet(rows) {
   return set;
 }
 
+function setValue(column, row, value) {
+  const json = JSON.stringify(value);
+  column.setCell(row, json, 0, json.length);
+}
+
+test('a rare option in a large table follows changes to its column', () => {
+  const column = new Column(1_000_000);
+  const facet = new Facet(column, (country) => (country ? [country] : []));
+  const findRows = (country) => [...facet.findRows([country]).toArray()];
+  for (const row of [1, 2]) setValue(column, row, 'TV');
+  expect(findRows('TV')).toEqual([1, 2]);
+
+  setValue(column, 1, 'TV');
+  setValue(column, 1, 'ES');
+  setValue(column, 1_500_000, 'TV');
+
+  expect(findRows('TV')).toEqual([2, 1_500_000]);
+});
+
 test('a column keeps every value when its codes outgrow 8 and 16 bits', () => {
   const rows = Array.from({ length: 2 ** 16 + 1 }, (_, row) => row);
   const column = new Column();
 
-  for (const row of rows) column.setCell(row, String(row), 0, String(row).length);
+  for (const row of rows) setValue(column, row, row);
 
   expect(rows.filter((row) => column.values[column.codes[row]] !== row)).toEqual([]);
 });

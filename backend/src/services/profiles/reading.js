@@ -55,8 +55,13 @@ export function toProfileCard(profileView) {
   return card;
 }
 
+// Parsing the other columns would be a large part of a search's time.
+const CARD_COLUMNS = sql`
+  id, category, role, positions, level, readiness, game, foot, birth_year, alias, real_name, photo_id,
+  country, area, licences, anonymous, field_visibility, verified, confirmed`;
+
 const buildCard = (ctx, stored, audience) =>
-  toProfileCard(visibleProfile({ ...stored, experience: [] }, audience, ctx));
+  toProfileCard(visibleProfile({ ...stored, experience: [], expectations: {} }, audience, ctx));
 
 /** Stored profiles by id, for `serializeProfile`. The caller has checked that the viewer may reach them. */
 export async function findProfilesForViewer(ctx, viewer, ids) {
@@ -115,7 +120,7 @@ export async function getProfile(ctx, viewer, id) {
 export async function profileCards(ctx, viewer, ids) {
   if (ids.length === 0) return new Map();
   const rows = await ctx.db.many(sql`
-    SELECT *, ${unlockedBy(viewer)} AS unlocked FROM profiles WHERE id = ANY(${ids})`);
+    SELECT ${CARD_COLUMNS}, ${unlockedBy(viewer)} AS unlocked FROM profiles WHERE id = ANY(${ids})`);
   return new Map(
     rows.map((stored) => [stored.id, buildCard(ctx, stored, audienceOf(viewer, stored))]),
   );

@@ -1,5 +1,9 @@
 import { ensureCapacity } from './arrays.js';
+import { RowList } from './rowList.js';
 import { RowSet } from './rowSet.js';
+
+// In a table of at least `minTableSize` rows, a rare option is stored as a `RowList`.
+const RARE_OPTION = { minTableSize: 250_000, maxFraction: 0.005 };
 
 // Reused by every count, because allocating them per search costs more than the counting.
 let codeCountBuffer = new Int32Array();
@@ -14,16 +18,16 @@ export class Facet {
   // The option ids of a code are in #optionIdList, from #offsets[code] up to #offsets[code + 1].
   #optionIdList = new Uint16Array();
   #offsets = [0];
-  // Keyed by option id. A bitmap is built on first use, and updated from then on.
-  #bitmaps = new Map();
+  // Keyed by option id. A `RowSet` or `RowList` is built on first use, and updated from then on.
+  #rowsByOptionId = new Map();
 
   constructor(column, getOptions) {
     this.#column = column;
     this.#getOptions = getOptions;
     column.addChangeListener((row, previousCode, code) => {
       this.#indexNewValues();
-      this.#forEachOptionId(previousCode, (id) => this.#bitmaps.get(id)?.delete(row));
-      this.#forEachOptionId(code, (id) => this.#bitmaps.get(id)?.add(row));
+      this.#forEachOptionId(previousCode, (id) => this.#rowsByOptionId.get(id)?.delete(row));
+      this.#forEachOptionId(code, (id) => this.#rowsByOptionId.get(id)?.add(row));
     });
   }
 
@@ -61,8 +65,16 @@ export class Facet {
   }
 
   #getBitmap(optionId) {
-    if (!this.#bitmaps.has(optionId)) this.#bitmaps.set(optionId, this.#buildBitmap(optionId));
-    return this.#bitmaps.get(optionId);
+    const tableSize = this.#column.codes.length;
+    if (!this.#rowsByOptionId.has(optionId)) {
+      const bitmap = this.#buildBitmap(optionId);
+      const isRare =
+        tableSize >= RARE_OPTION.minTableSize &&
+        !bitmap.hasMoreRowsThan(tableSize * RARE_OPTION.maxFraction);
+      this.#rowsByOptionId.set(optionId, isRare ? new RowList(bitmap.toArray()) : bitmap);
+    }
+    const rows = this.#rowsByOptionId.get(optionId);
+    return rows instanceof RowList ? rows.toRowSet(tableSize) : rows;
   }
 
   /** The rows that match any of `options`. */
