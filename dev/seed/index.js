@@ -16,6 +16,7 @@ import { seedReports } from './steps/reports.js';
 import { seedSavedOpenings } from './steps/savedOpenings.js';
 import { announceMatches, seedSavedSearches } from './steps/savedSearches.js';
 import { seedUnlocks } from './steps/unlocks.js';
+import { seedViews } from './steps/views.js';
 import { seedYouth } from './steps/youth.js';
 
 /** Each step is handed the world so far, and may return more of it for the steps after. */
@@ -37,6 +38,7 @@ const STEPS = [
   seedYouth,
   seedConversations,
   seedFeed,
+  seedViews,
 ];
 
 const TIDYING = [announceMatches, readOldNotifications, discardMail];
