@@ -5,7 +5,7 @@ import { createErrorHandler, handleNotFound } from './middleware/errors.js';
 import { assignRequestId, logRequests } from './middleware/requestLog.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
 import { deskRoutes } from './routes/desk.js';
-import { healthRoutes } from './routes/health.js';
+import { createHealthRoutes } from './routes/health.js';
 import { apiRoutes } from './routes/index.js';
 import { createLinkPreviewRouter } from './routes/sharing.js';
 import { webAppRoutes } from './routes/webApp.js';
@@ -17,7 +17,7 @@ export function createApp(ctx) {
   return express()
     .set('trust proxy', config.trustProxy)
     .set('etag', false)
-    .use(assignRequestId, logRequests(log), securityHeaders(config), healthRoutes(ctx))
+    .use(assignRequestId, logRequests(log), securityHeaders(config), createHealthRoutes(ctx))
     .use(
       '/api',
       cors({ origin: config.appUrl, maxAge: PREFLIGHT_SECONDS }),

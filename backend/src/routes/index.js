@@ -1,17 +1,17 @@
 import { MAX_JSON_BYTES } from '@levelpitch/domain/limits.js';
 import { json, Router } from 'express';
 import { neverCached } from '../middleware/securityHeaders.js';
-import { signedIn } from '../middleware/signedIn.js';
+import { requireSession } from '../middleware/requireSession.js';
 import { accountRoutes } from './account.js';
 import { createAnalyticsRouter } from './analytics.js';
 import { createApplicationRouter } from './applications.js';
-import { authRoutes } from './auth.js';
+import { createAuthRoutes } from './auth.js';
 import { createChatRoutes } from './chat.js';
 import { confirmationRoutes } from './confirmations.js';
 import { createFeedRouter } from './feed.js';
 import { findingRoutes } from './finding.js';
-import { healthRoutes } from './health.js';
-import { identityCallbackRoutes, identityRoutes } from './identity.js';
+import { createHealthRoutes } from './health.js';
+import { createIdentityCallbackRoutes, identityRoutes } from './identity.js';
 import { mediaFileRoutes, uploadRoutes } from './media.js';
 import { createMemberRouter } from './members.js';
 import { moderationRoutes } from './moderation.js';
@@ -30,15 +30,15 @@ import { createYouthRouter } from './youth.js';
 export const apiRoutes = (ctx) =>
   Router()
     .use(neverCached, json({ limit: MAX_JSON_BYTES }))
-    .use(healthRoutes(ctx))
-    .use(authRoutes(ctx))
+    .use(createHealthRoutes(ctx))
+    .use(createAuthRoutes(ctx))
     .use(createOperatorRouter(ctx))
     .use(unsubscribeRoutes(ctx))
-    .use(identityCallbackRoutes(ctx))
+    .use(createIdentityCallbackRoutes(ctx))
     .use(mediaFileRoutes(ctx))
     .use(createPublicRouter(ctx))
     // Everything below needs a session.
-    .use(signedIn(ctx))
+    .use(requireSession(ctx))
     .use(findingRoutes(ctx))
     .use(savedSearchRoutes(ctx))
     .use(accountRoutes(ctx))

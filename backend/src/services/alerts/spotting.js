@@ -58,7 +58,7 @@ async function matchChanges(ctx) {
  * Runs every saved search over the oldest changes, and says whether there were any. The transaction
  * only keeps other runs out: matches are stored outside it, so that no user waits for its locks.
  */
-export const spotMatches = (ctx) =>
+export const detectMatches = (ctx) =>
   transaction(ctx, async ({ db }) => {
     // This transaction is idle while the matching runs, which can outlast the pool's timeout.
     await db.run(sql`SET LOCAL idle_in_transaction_session_timeout = '1h'`);

@@ -3,7 +3,7 @@ import { sql } from '../../db/sql.js';
 import { emitToAccounts } from '../../realtime/events.js';
 import { notify } from '../notifications/notify.js';
 import { IS_CURRENT, MAY_BE_TOLD, STILL_THEIRS, UNSEEN_MATCHES } from './matches.js';
-import { spotMatches } from './spotting.js';
+import { detectMatches } from './spotting.js';
 
 const KIND = 'saved_search_matches';
 const SEARCHES_AT_ONCE = 500;
@@ -66,7 +66,7 @@ const tellSome = (ctx, after) =>
 
 export async function sendAlerts(ctx) {
   for (let hadChanges = true; hadChanges;) {
-    hadChanges = await spotMatches(ctx);
+    hadChanges = await detectMatches(ctx);
     for (let after = LOWEST_ID; after;) after = await tellSome(ctx, after);
   }
 }
