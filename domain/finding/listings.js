@@ -130,7 +130,9 @@ export function pageListing(page) {
 export function createYouthListing(youth) {
   if (youth.state !== 'listed') return null;
   const { metrics, ...card } = toYouthCard(youth);
-  return { ...card, ...metrics, birthYearText: String(card.birthYear), time: youth.createdAt };
+  // Truncated to the month, or siblings and teammates who were added together would be adjacent.
+  const time = new Date(Date.UTC(youth.createdAt.getUTCFullYear(), youth.createdAt.getUTCMonth()));
+  return { ...card, ...metrics, birthYearText: String(card.birthYear), time };
 }
 
 export function openingListing(opening, page) {

@@ -1,14 +1,18 @@
+import { isGuardianProfile } from '@levelpitch/domain/youth.js';
 import { useTranslation } from 'react-i18next';
 import { ConfirmEmailForm } from '../../components/account/ConfirmEmail';
 import { Body, Screen } from '../../components/layout';
 import { Panel, Section, Status, Text } from '../../components/ui';
 import { ActorBadges } from '../../components/verification/ActorBadges';
 import { IdentityCheck } from '../../components/verification/IdentityCheck';
+import { NextStep } from '../../components/youth/NextStep';
+import { useOwnProfile } from '../../hooks/profiles';
 import { useAccount } from '../../store/session';
 
 export default function Verification() {
   const { t } = useTranslation();
   const { email, emailVerified, kycStatus } = useAccount();
+  const { data: profile } = useOwnProfile();
   return (
     <Screen title={t('account:verification.title')}>
       <Body>
@@ -24,6 +28,7 @@ export default function Verification() {
         <IdentityCheck />
         {kycStatus === 'verified' && <ActorBadges />}
       </Body>
+      {kycStatus === 'verified' && profile && isGuardianProfile(profile) && <NextStep />}
     </Screen>
   );
 }

@@ -17,11 +17,10 @@ import { LevelGuideButton } from '../vocabulary/LevelGuide';
 import { LevelLadder } from '../vocabulary/LevelLadder';
 import { MultiSelect } from '../vocabulary/MultiSelect';
 import { Pitch } from '../vocabulary/Pitch';
+import { RangeTiles } from './RangeTiles';
 import { useFilterLabel } from './useFilterLabel';
 
 const CHIP_FILTERS = [
-  'height',
-  'sprint',
   'readiness',
   'country',
   'movesTo',
@@ -32,6 +31,7 @@ const CHIP_FILTERS = [
   'licence',
 ];
 const MIN_CATEGORY_TILE_WIDTH = 108;
+const RANGE_FILTERS = ['height', 'sprint'];
 const BADGE_FILTERS = ['verified', 'confirmed'];
 
 /** Returns the control props for `filter`, with the result count of each of its `values`. */
@@ -108,14 +108,23 @@ function ChipFilter({ finder, filter, values, title }) {
   );
 }
 
-function BirthYearFilter({ finder, aside }) {
-  const control = useFilter(finder, 'birthYear', listYears(getBirthYearRange(new Date())));
+function RangeFilter({ finder, filter, values, aside, narrow }) {
+  const control = useFilter(finder, filter, values);
   return (
     <Section title={control.label} aside={aside}>
-      <ChipGroup multiple {...control} />
+      <RangeTiles narrow={narrow} {...control} />
     </Section>
   );
 }
+
+const BirthYearFilter = (props) => (
+  <RangeFilter
+    narrow
+    filter="birthYear"
+    values={listYears(getBirthYearRange(new Date()))}
+    {...props}
+  />
+);
 
 const BadgeFilter = ({ finder, filter }) => <ChipGroup multiple {...useFilter(finder, filter)} />;
 
@@ -157,6 +166,9 @@ export function FilterPanel({ finder, aside }) {
           title={t('finding:filter.specialism')}
         />
       )}
+      {getSupportedFilters(RANGE_FILTERS).map((filter) => (
+        <RangeFilter key={filter} finder={finder} filter={filter} />
+      ))}
       {getSupportedFilters(CHIP_FILTERS).map((filter) => (
         <ChipFilter key={filter} finder={finder} filter={filter} />
       ))}

@@ -1,4 +1,3 @@
-import { isGuardianProfile } from '@levelpitch/domain/youth.js';
 import { useTranslation } from 'react-i18next';
 import { useUpdateProfile } from '../../hooks/profiles';
 import { useAction } from '../../hooks/useAction';
@@ -47,13 +46,9 @@ export function OwnProfile({ profile }) {
       <FollowBar party={profile} />
       <ConfirmEmailNotice />
       {readinessInDoubt && <ReadinessPrompt profile={profile} />}
-      {isGuardianProfile(profile) ? (
-        <Button outlined label={t('profile:edit')} href={`/profiles/${id}/edit`} />
-      ) : (
-        <Completion percent={completionPct} missing={missing}>
-          <Button label={t('profile:edit')} href={`/profiles/${id}/edit`} />
-        </Completion>
-      )}
+      <Completion percent={completionPct} missing={missing}>
+        <Button label={t('profile:edit')} href={`/profiles/${id}/edit`} />
+      </Completion>
       <RowGroup>
         <LinkRow icon="paper-plane-outline" title={t('applications:mine')} href="/applications" />
         <AnalyticsLinkRow actorId={id} />

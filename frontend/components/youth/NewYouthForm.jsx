@@ -1,11 +1,11 @@
 import { createNewYouthInput } from '@levelpitch/domain/inputs/youth.js';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useCreateYouth } from '../../hooks/youth';
 import { useAccount, useActor } from '../../store/session';
 import { CheckField, ChoiceField, FormBody, useSetValues, useValue } from '../form';
-import { navigateBack } from '../layout';
 import { Hint, RowGroup, Section } from '../ui';
 import { YouthBanner } from './YouthBanner';
 import { YouthFields, YouthPreview } from './YouthFields';
@@ -58,7 +58,7 @@ export function NewYouthForm() {
     values: INITIAL_VALUES,
     onSubmit: useCreateYouth(),
     successMessage: t('youth:form.added'),
-    onSuccess: () => navigateBack('/my-youth'),
+    onSuccess: () => router.dismissTo('/my-youth'),
   });
   useLeaveGuard(form);
 

@@ -86,19 +86,19 @@ export function ReceivedRequest({ request }) {
               t('youth:born', { year: youth.birthYear }),
             )}
           </Text>
-          <Text>{message}</Text>
+          {message && <Text>{message}</Text>}
         </Column>
-        {flags.map((flag) => (
-          <Notice
-            key={flag}
-            icon="warning-outline"
-            tone="warning"
-            message={t(`youth:flags.${flag}`)}
-          />
-        ))}
         <Divider />
         {status === 'pending' ? (
           <>
+            {flags.map((flag) => (
+              <Notice
+                key={flag}
+                icon="warning-outline"
+                tone="warning"
+                message={t(`youth:flags.${flag}`)}
+              />
+            ))}
             <Hint>{t('youth:request.advice')}</Hint>
             <AnswerButtons key={id} request={request} />
           </>

@@ -4,7 +4,7 @@ import { FEET, GAMES } from '@levelpitch/domain/vocabulary/people.js';
 import { getBirthYearRange, listYears } from '@levelpitch/domain/youth.js';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, ControlField, FieldPair, NumberField, useValue } from '../form';
-import { Panel, Section } from '../ui';
+import { Column, Hint, Panel, Section } from '../ui';
 import { CountryField, LevelField } from '../vocabulary/fields';
 import { Pitch } from '../vocabulary/Pitch';
 import { YouthSummary } from './YouthSummary';
@@ -36,7 +36,10 @@ export function YouthFields() {
     <>
       <ChoiceField name="birthYear" label={t('finding:filter.birthYear')} options={birthYears} />
       <ControlField Control={Pitch} name="positions" label={t('finding:filter.position')} />
-      <LevelField subject="player" />
+      <Column gap="xs">
+        <LevelField subject="club" />
+        <Hint>{t('youth:form.levelHint')}</Hint>
+      </Column>
       <CountryField />
       <ChoiceField
         optional

@@ -139,7 +139,12 @@ describe('moderators', () => {
     expect((await getLatestNotification(guardian)).kind).toBe('contact_intercepted');
   });
 
-  test('stop a request for good', async () => {
+  test('withhold a stopped message from the representative', async () => {
+    await dataOf(stopRequest());
+    expect((await guardian.get('/contact-requests')).data).toMatchObject([{ message: null }]);
+  });
+
+  test('stop a request permanently', async () => {
     await dataOf(stopRequest());
     world.clock.advance(60 * DAY);
     expect((await answerRequest('accepted')).error.code).toBe('contact_stopped');

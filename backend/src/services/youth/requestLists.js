@@ -59,8 +59,10 @@ export async function listReceivedRequests(ctx, viewer, paging) {
     ),
   ]);
   const requests = await presentWithCards(ctx, rows);
-  const data = rows.map(({ conversationId, representativeProfileId }, index) => ({
+  const data = rows.map(({ message, stopped, conversationId, representativeProfileId }, index) => ({
     ...requests[index],
+    // A stopped message may hold a way to make contact elsewhere.
+    message: stopped ? null : message,
     conversationId,
     representativeProfileId,
   }));
