@@ -47,7 +47,7 @@ export function ApplicantList({ opening: { id, title, funnel }, selection }) {
     <>
       <Text variant="heading">{title}</Text>
       <StatusChips funnel={funnel} selectedStatus={status} />
-      <Row spread>
+      <Row spread wrap>
         <SortControl />
         {selectableIds.length > 0 && (
           <TextButton

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../ui';
 
-const CONTROL_WIDTH = 260;
+const CONTROL_WIDTH = 232;
 
 export function useApplicantSort() {
   const { sort } = useLocalSearchParams();

@@ -1,7 +1,11 @@
+import { isVerifiedClub } from '@levelpitch/domain/pages.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSwitchActor } from '../../hooks/account';
 import { usePageOpenings } from '../../hooks/openings';
 import { useConfirmations, usePage } from '../../hooks/pages';
+import { useAction } from '../../hooks/useAction';
+import { useSession } from '../../store/session';
 import { ConfirmEmailNotice } from '../account/ConfirmEmail';
 import { AnalyticsLinkRow, AnonymousBrowsingRow } from '../analytics/AnalyticsRows';
 import { NeedsAnswer } from '../applicants/NeedsAnswer';
@@ -76,6 +80,37 @@ function VerificationNotice({ page: { id, verified, verificationStatus } }) {
   );
 }
 
+/** These screens act as the active actor, so a member must switch to the page to open them. */
+function ActivePageLinks({ page }) {
+  const { t } = useTranslation();
+  const isActive = useSession(({ actorId }) => actorId === page.id);
+  const switchAction = useAction(useSwitchActor());
+  if (!isActive) {
+    return (
+      <RowGroup>
+        <LinkRow
+          icon="swap-horizontal"
+          endIcon={null}
+          title={t('members:switch.action')}
+          hint={t('members:switch.hint')}
+          onPress={() => switchAction.run(page.id)}
+        />
+      </RowGroup>
+    );
+  }
+  return (
+    <RowGroup>
+      <LinkRow icon="shield-half" title={t('youth:space')} href="/youth" />
+      {isVerifiedClub(page) && <OwnYouthRow />}
+      <LinkRow
+        icon="bookmark-outline"
+        title={t('finding:saved.searches.title')}
+        href="/saved?show=searches"
+      />
+    </RowGroup>
+  );
+}
+
 /** The management view of the page `id`, which must be the acting actor. */
 export function PageHome({ id }) {
   const { t } = useTranslation();
@@ -117,17 +152,11 @@ export function PageHome({ id }) {
                 value={t(`pages:verification.status.${page.verificationStatus}`)}
                 href={`/pages/${id}/verification`}
               />
-              {page.verified && page.type === 'club' && <ConfirmationsRow pageId={id} />}
-              <LinkRow icon="shield-half" title={t('youth:space')} href="/youth" />
-              {page.verified && page.type === 'club' && <OwnYouthRow />}
-              <LinkRow
-                icon="bookmark-outline"
-                title={t('finding:saved.searches.title')}
-                href="/saved?show=searches"
-              />
+              {isVerifiedClub(page) && <ConfirmationsRow pageId={id} />}
               {page.memberRole === 'admin' && <AnonymousBrowsingRow page={page} />}
               <LinkRow icon="settings-outline" title={t('common:nav.settings')} href="/settings" />
             </RowGroup>
+            <ActivePageLinks page={page} />
           </Section>
           <RecentPosts actorId={page.id} />
         </Body>

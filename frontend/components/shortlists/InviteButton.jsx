@@ -80,7 +80,8 @@ export function InviteButton({ profile, prominent }) {
       ) : (
         <TextButton
           icon="paper-plane-outline"
-          label={t('shortlists:invite.action')}
+          label={t('shortlists:invite.short')}
+          description={t('shortlists:invite.action')}
           onPress={sheet.open}
         />
       )}
