@@ -1,26 +1,16 @@
 import { SECOND } from '@levelpitch/domain/time.js';
-import { useApiAs } from './useApi';
 import { useApiList } from './useApiQuery';
 
 const REFETCH_INTERVAL = 30 * SECOND;
 
-// These hooks act as `actorId`, because a notification can open the analytics of an inactive actor.
+export const useViewers = (query) =>
+  useApiList(['viewers', query], (api, page) => api.analytics.listViewers({ ...query, ...page }), {
+    keepPrevious: true,
+    refetchInterval: REFETCH_INTERVAL,
+  });
 
-export function useViewers(actorId, query) {
-  const { analytics } = useApiAs(actorId);
-  return useApiList(
-    ['viewers', actorId, query],
-    (_api, page) => analytics.listViewers({ ...query, ...page }),
-    { keepPrevious: true, refetchInterval: REFETCH_INTERVAL },
-  );
-}
+export const usePostStatistics = () =>
+  useApiList(['postStatistics'], (api, page) => api.analytics.listPosts(page));
 
-export function usePostStatistics(actorId) {
-  const { analytics } = useApiAs(actorId);
-  return useApiList(['postStatistics', actorId], (_api, page) => analytics.listPosts(page));
-}
-
-export function useOpeningStatistics(actorId) {
-  const { analytics } = useApiAs(actorId);
-  return useApiList(['openingStatistics', actorId], (_api, page) => analytics.listOpenings(page));
-}
+export const useOpeningStatistics = () =>
+  useApiList(['openingStatistics'], (api, page) => api.analytics.listOpenings(page));

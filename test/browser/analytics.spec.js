@@ -6,7 +6,6 @@ import { dataOf } from '../support/client.js';
 import { followActor, publishPost } from '../support/posts.js';
 
 const getSummary = (owner) => dataOf(owner.get('/analytics/views'));
-const pollViewTotal = (owner) => expect.poll(async () => (await getSummary(owner)).total);
 
 test('Acceptance check 8: Profile views', async ({ world, page, newDevice }) => {
   const club = await world.club({ name: 'CD Ribeira' });
@@ -28,7 +27,7 @@ test('a view notification opens a chart that has a text equivalent', async ({ wo
 
   await expect(page.getByRole('img', { name: /Busiest day: .+, with 1\./ })).toBeVisible();
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
-  await getButton(page, 'Views by day').click();
+  await getButton(page, 'By day').click();
   await expect(getDialog(page).getByText(/^\d+ views?$/)).toHaveText([
     '1 view',
     ...Array(6).fill('0 views'),
@@ -70,7 +69,7 @@ test('a profile that is opened offline counts on reconnecting', async ({ world, 
   world.clock.advance(MINUTE);
   await openAndCloseProfile();
   await page.context().setOffline(false);
-  await pollViewTotal(player).toBe(2);
+  await expect.poll(async () => (await getSummary(player)).total).toBe(2);
 });
 
 test("a page's admin turns on anonymous browsing", async ({ world, page }) => {

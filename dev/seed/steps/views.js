@@ -10,10 +10,11 @@ import { inLanes } from '../stage.js';
 
 const HISTORY_DAYS = 92;
 const NOTIFICATION_DAYS = 1;
+const RECENCY_BIAS = 1.25;
 const VIEW_COUNTS = { player: 190, physio: 70, club: 170, agency: 30 };
 
 /** An age of up to `maxAge` days. Recent ages are more likely, so that the charts rise. */
-const drawAge = (chance, maxAge) => maxAge * chance.between(0.01, 1) ** 1.4;
+const drawAge = (chance, maxAge) => maxAge * chance.between(0, 1) ** RECENCY_BIAS;
 
 function planActorViews({ chance, scaled, logins }, visitors) {
   return Object.entries(VIEW_COUNTS).flatMap(([login, viewCount]) => {

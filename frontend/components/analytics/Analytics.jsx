@@ -19,7 +19,7 @@ const TABS = {
 
 function SubjectReport({ actor, subject, days }) {
   const { t } = useTranslation();
-  const viewers = useViewers(actor.id, { subject, days, limit: VIEWERS_PER_PAGE });
+  const viewers = useViewers({ subject, days, limit: VIEWERS_PER_PAGE });
   const title = t(`analytics:${subject === 'actor' ? actor.kind : subject}.views`);
   return (
     <QueryResult query={viewers} skeleton={<ChartSkeleton />}>
@@ -28,7 +28,7 @@ function SubjectReport({ actor, subject, days }) {
           <ViewSummary title={title} summary={viewers.meta} />
           {subject === 'actor' && <Viewers actor={actor} list={viewers} />}
           {subject === 'actor' && actor.kind === 'profile' && <UnlockedBy profileId={actor.id} />}
-          {subject === 'post' && <PostStatistics actorId={actor.id} />}
+          {subject === 'post' && <PostStatistics />}
           {subject === 'opening' && <OpeningStatistics pageId={actor.id} />}
         </>
       )}
@@ -36,7 +36,7 @@ function SubjectReport({ actor, subject, days }) {
   );
 }
 
-/** The analytics of an own profile or page. The subject and the period are kept in the URL. */
+/** The analytics of the acting profile or page. The subject and the period are kept in the URL. */
 export function Analytics({ actor }) {
   const { t } = useTranslation();
   const params = useLocalSearchParams();

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useViewers } from '../../hooks/analytics';
 import { useUpdatePage } from '../../hooks/pages';
 import { useAction } from '../../hooks/useAction';
+import { ActorContext } from '../../store/session';
 import { LinkRow, SwitchRow } from '../ui';
 
-export function AnalyticsLinkRow({ actorId }) {
+function WeeklyViewsRow({ actorId }) {
   const { t } = useTranslation();
-  const { meta } = useViewers(actorId, { days: PERIOD_DAYS[0], limit: 1 });
+  const { meta } = useViewers({ days: PERIOD_DAYS[0], limit: 1 });
   return (
     <LinkRow
       icon="stats-chart-outline"
@@ -17,6 +18,13 @@ export function AnalyticsLinkRow({ actorId }) {
     />
   );
 }
+
+/** `actorId` can be any profile or page of the account, not only the active one. */
+export const AnalyticsLinkRow = ({ actorId }) => (
+  <ActorContext value={actorId}>
+    <WeeklyViewsRow actorId={actorId} />
+  </ActorContext>
+);
 
 export function AnonymousBrowsingRow({ page }) {
   const { t } = useTranslation();

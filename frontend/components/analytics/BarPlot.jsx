@@ -14,14 +14,16 @@ export default function BarPlot({ values, width, axisWidth }) {
   const columnWidth = (width - axisWidth) / values.length;
   const barWidth = columnWidth * BAR_WIDTH_RATIO;
   const gapWidth = columnWidth - barWidth;
+  // In place of `initialSpacing`, which the library applies twice on the web.
+  const firstBarOffset = axisWidth + gapWidth / 2;
   return (
     <BarChart
       data={values.map((value) => ({ value }))}
-      width={width - axisWidth}
+      width={width - firstBarOffset}
       height={size.chart - 2 * LABEL_OVERHANG}
       barWidth={barWidth}
       spacing={gapWidth}
-      initialSpacing={gapWidth / 2}
+      initialSpacing={0}
       endSpacing={0}
       barBorderTopLeftRadius={space.xs}
       barBorderTopRightRadius={space.xs}
@@ -29,7 +31,7 @@ export default function BarPlot({ values, width, axisWidth }) {
       maxValue={Math.ceil(Math.max(...values) / SECTION_COUNT) * SECTION_COUNT}
       noOfSections={SECTION_COUNT}
       formatYLabel={(label) => formatNumber(Number(label))}
-      yAxisLabelWidth={axisWidth}
+      yAxisLabelWidth={firstBarOffset}
       yAxisTextStyle={styles.axisLabel}
       yAxisThickness={0}
       xAxisThickness={size.border}

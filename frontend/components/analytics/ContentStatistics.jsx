@@ -32,12 +32,12 @@ function Figures({ counts }) {
   );
 }
 
-export function PostStatistics({ actorId }) {
+export function PostStatistics() {
   const { t } = useI18n();
   return (
     <Section title={t('analytics:sincePublished')}>
       <InlineList
-        list={usePostStatistics(actorId)}
+        list={usePostStatistics()}
         renderItem={(post) => (
           <PostSummary post={post}>
             <Figures
@@ -87,7 +87,7 @@ export function OpeningStatistics({ pageId }) {
   return (
     <Section title={t('analytics:sincePublished')}>
       <InlineList
-        list={useOpeningStatistics(pageId)}
+        list={useOpeningStatistics()}
         renderItem={(opening) => <OpeningSummary opening={opening} />}
         empty={
           <EmptyState

@@ -1,6 +1,6 @@
 import { useI18n } from '../../hooks/useI18n';
 import { useToggle } from '../../hooks/useToggle';
-import { Column, Hint, Icon, IconButton, InfoRow, Panel, Row, RowGroup, Sheet, Text } from '../ui';
+import { Column, Hint, Icon, InfoRow, Panel, Row, RowGroup, Sheet, Text, TextButton } from '../ui';
 import { ViewsChart } from './ViewsChart';
 
 const TRENDS = {
@@ -54,7 +54,7 @@ export function ViewSummary({ title, summary: { total, previousTotal, series } }
           <Text variant="figure">{formatNumber(total)}</Text>
         </Column>
         {total > 0 && (
-          <IconButton
+          <TextButton
             icon="list"
             tone="soft"
             label={t('analytics:byDay')}

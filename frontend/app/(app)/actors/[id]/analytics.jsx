@@ -4,7 +4,7 @@ import { Analytics } from '../../../../components/analytics/Analytics';
 import { Body, Screen } from '../../../../components/layout';
 import { ErrorState } from '../../../../components/ui';
 import { joinDetails } from '../../../../hooks/useI18n';
-import { useAccount } from '../../../../store/session';
+import { ActorContext, useAccount } from '../../../../store/session';
 
 export default function AnalyticsScreen() {
   const { t } = useTranslation();
@@ -14,7 +14,9 @@ export default function AnalyticsScreen() {
   return (
     <Screen title={joinDetails(t('analytics:title'), actors.length > 1 && actor?.name)}>
       {actor ? (
-        <Analytics key={id} actor={actor} />
+        <ActorContext value={id}>
+          <Analytics actor={actor} />
+        </ActorContext>
       ) : (
         <Body>
           <ErrorState error={{ code: 'not_found' }} />
