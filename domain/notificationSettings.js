@@ -4,7 +4,14 @@ import { NOTIFICATIONS } from './notifications.js';
 const KINDS = Object.values(NOTIFICATIONS);
 
 /** What an account can configure. A kind of notification with no `topic` is always delivered. */
-export const NOTIFICATION_TOPICS = [...new Set(KINDS.flatMap(({ topic }) => topic ?? []))];
+export const NOTIFICATION_TOPICS = [
+  'messages',
+  'applications',
+  'views',
+  'alerts',
+  'feed',
+  'contact_requests',
+];
 
 // Unread messages have an e-mail of their own, rather than one per notification.
 const hasEmail = (topic) =>

@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 
 const RESULTS_DIRECTORY = 'test-results';
 const JEST_REPORT = `${RESULTS_DIRECTORY}/jest.json`;
+const SCREENS_REPORT = `${RESULTS_DIRECTORY}/screens.json`;
 
 const countJestResults = (report) => ({
   passed: report.numPassedTests,
@@ -21,6 +22,11 @@ const STEPS = [
   {
     script: `test:node -- --json --outputFile=${JEST_REPORT}`,
     reportPath: JEST_REPORT,
+    countResults: countJestResults,
+  },
+  {
+    script: `test:screens -- --json --outputFile=${SCREENS_REPORT}`,
+    reportPath: SCREENS_REPORT,
     countResults: countJestResults,
   },
   {

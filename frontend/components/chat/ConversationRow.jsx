@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, space } from '../../constants/theme';
+import { colors, size, space } from '../../constants/theme';
 import { usePrefetchThread, useQueuedMessages } from '../../hooks/useThread';
 import { useTimeLabels } from '../../hooks/useTimeLabels';
 import { useMessageDrafts } from '../../store/messageDrafts';
@@ -69,7 +69,13 @@ export function ConversationRow({ conversation, selected, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: -space.sm, paddingHorizontal: space.sm, paddingVertical: space.md },
-  selected: { backgroundColor: colors.raised },
+  row: {
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.md,
+    borderWidth: size.border,
+    borderColor: colors.clear,
+  },
+  selected: { borderColor: colors.brand, backgroundColor: colors.panel },
   time: { flexShrink: 0 },
 });

@@ -71,6 +71,7 @@ describe('invalid use', () => {
 
   test('events count towards the account’s request limit', async () => {
     const { club } = await startChat(world);
+    world.clock.freeze();
     for (let count = 0; count < RATES.requests.limit; count++) {
       await world.ctx.requestCounts.increment(club.accountId);
     }

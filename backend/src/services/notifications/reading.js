@@ -1,5 +1,6 @@
 import { newestFirst } from '../../db/paging.js';
 import { empty, sql } from '../../db/sql.js';
+import { emitToAccounts } from '../../realtime/events.js';
 import { partiesOf } from '../parties.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
 
@@ -47,4 +48,5 @@ export async function markNotificationsRead(ctx, { accountId }, id) {
   await ctx.db.run(sql`
     UPDATE notifications SET read_at = ${ctx.now()}
     WHERE account_id = ${accountId} AND read_at IS NULL ${id ? sql`AND id = ${id}` : empty}`);
+  emitToAccounts(ctx, [accountId], 'notification:read', {});
 }
