@@ -30,6 +30,7 @@ paths:
   /conversations/unread:
     get:
       summary: The number of unread messages, by the id of each of the account's profiles and pages
+      description: Each number covers at most 100 conversations.
       responses:
         '200':
           description: OK

@@ -5,13 +5,15 @@ import { partiesOf } from '../parties.js';
 import { findLastMessages } from './history.js';
 import { isVisibleTo, requireReader } from './participants.js';
 
-const CONVERSATION_ROWS = sql`
-  SELECT conversation_id AS id, actor_id, peer_id, revealed, unread_count, listed_at AS sort_at,
+// A badge shows at most "99+", so counting further would only cost time.
+const MAX_COUNTED_CONVERSATIONS = 100;
+
+const CONVERSATION_COLUMNS = sql`
+  conversation_id AS id, actor_id, peer_id, revealed, unread_count, listed_at AS sort_at,
     (
       SELECT revealed FROM participants AS peer
       WHERE peer.conversation_id = participants.conversation_id AND peer.actor_id = participants.peer_id
-    ) AS peer_revealed
-  FROM participants`;
+    ) AS peer_revealed`;
 
 /** The name and photo of each peer that has revealed itself in its row's conversation, by id. */
 async function findRevealedIdentities(ctx, rows) {
@@ -55,9 +57,14 @@ async function formatConversations(ctx, viewer, rows) {
 
 /** The acting actor's conversations, the most recently active first. */
 export async function listConversations(ctx, viewer, paging) {
+  // OFFSET 0 makes PostgreSQL sort first, so visibility is checked for one page of rows only.
   const query = sql`
-    ${CONVERSATION_ROWS}
-    WHERE actor_id = ${viewer.actorId} AND listed_at IS NOT NULL AND ${isVisibleTo(viewer.accountId)}`;
+    SELECT ${CONVERSATION_COLUMNS}
+    FROM (
+      SELECT * FROM participants WHERE actor_id = ${viewer.actorId} AND listed_at IS NOT NULL
+      ORDER BY listed_at DESC, conversation_id DESC OFFSET 0
+    ) AS participants
+    WHERE ${isVisibleTo(viewer.accountId)}`;
   const { rows, meta } = await newestFirst(ctx, query, paging);
   return { data: await formatConversations(ctx, viewer, rows), meta };
 }
@@ -68,7 +75,7 @@ export async function getConversation(ctx, viewer, id) {
   const isVerifiedPage = viewer.isVerifiedPage && actorId === viewer.actorId;
   const reader = { ...viewer, actorId, actorKind, isVerifiedPage };
   const rows = await ctx.db.many(sql`
-    ${CONVERSATION_ROWS} WHERE conversation_id = ${id} AND actor_id = ${actorId}`);
+    SELECT ${CONVERSATION_COLUMNS} FROM participants WHERE conversation_id = ${id} AND actor_id = ${actorId}`);
   const [conversation] = await formatConversations(ctx, reader, rows);
   return conversation;
 }
@@ -77,8 +84,12 @@ export async function getConversation(ctx, viewer, id) {
 export async function countUnreadMessages(ctx, { accountId }) {
   const rows = await ctx.db.many(sql`
     SELECT actor_id, sum(unread_count) AS unread_count
-    FROM participants JOIN actor_accounts AS own USING (actor_id)
-    WHERE own.account_id = ${accountId} AND unread_count > 0 AND ${isVisibleTo(accountId)}
+    FROM actor_accounts AS own, LATERAL (
+      SELECT unread_count FROM participants
+      WHERE actor_id = own.actor_id AND unread_count > 0 AND ${isVisibleTo(accountId)}
+      LIMIT ${MAX_COUNTED_CONVERSATIONS}
+    ) AS unread
+    WHERE own.account_id = ${accountId}
     GROUP BY actor_id`);
   return Object.fromEntries(rows.map((row) => [row.actorId, row.unreadCount]));
 }
