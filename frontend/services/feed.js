@@ -1,19 +1,25 @@
-import moment from 'moment';
 import { encodePath } from './client';
 
-/** Converts the server's remaining time to a deadline on this device's clock, right or wrong. */
-const addEditDeadline = ({ editableForMs, ...item }) => ({
-  ...item,
-  editDeadline: editableForMs === null ? null : moment().add(editableForMs, 'ms').valueOf(),
-});
-
-const addEditDeadlines = (page) => ({ ...page, data: page.data.map(addEditDeadline) });
+/**
+ * Awaits `request` and converts each item's `editableForMs` to an `editDeadline` on this device's
+ * clock. Counting from the start of the request keeps a slow response from extending the window.
+ */
+async function addEditDeadlines(request) {
+  const startTime = Date.now();
+  const addDeadline = ({ editableForMs, ...item }) => ({
+    ...item,
+    editDeadline: editableForMs === null ? null : startTime + editableForMs,
+  });
+  const result = await request;
+  const isPage = Array.isArray(result.data);
+  return isPage ? { ...result, data: result.data.map(addDeadline) } : addDeadline(result);
+}
 
 export const createFeedService = (client) => ({
-  listFeed: (query) => client.list('/feed', query).then(addEditDeadlines),
+  listFeed: (query) => addEditDeadlines(client.list('/feed', query)),
   listAuthorPosts: (actorId, query) =>
-    client.list(encodePath`/actors/${actorId}/posts`, query).then(addEditDeadlines),
-  getPost: (id) => client.get(encodePath`/posts/${id}`).then(addEditDeadline),
+    addEditDeadlines(client.list(encodePath`/actors/${actorId}/posts`, query)),
+  getPost: (id) => addEditDeadlines(client.get(encodePath`/posts/${id}`)),
   createPost: (input) => client.post('/posts', input),
   updatePost: (id, changes) => client.patch(encodePath`/posts/${id}`, changes),
   deletePost: (id) => client.delete(encodePath`/posts/${id}`),
@@ -21,7 +27,7 @@ export const createFeedService = (client) => ({
     client[hasReacted ? 'put' : 'delete'](encodePath`/posts/${id}/reaction`),
 
   listComments: (postId, query) =>
-    client.list(encodePath`/posts/${postId}/comments`, query).then(addEditDeadlines),
+    addEditDeadlines(client.list(encodePath`/posts/${postId}/comments`, query)),
   createComment: (postId, input) => client.post(encodePath`/posts/${postId}/comments`, input),
   updateComment: (id, input) => client.patch(encodePath`/comments/${id}`, input),
   deleteComment: (id) => client.delete(encodePath`/comments/${id}`),

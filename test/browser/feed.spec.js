@@ -45,6 +45,8 @@ for (const [name, offsetMs] of [
     await signIn(page, author, `/posts/${post.id}`);
     await expect(getButton(page, 'Edit')).toHaveCount(2);
 
+    // With no further response, only the app's own timer can remove the control.
+    await page.route('**/api/**', (route) => route.abort());
     await page.clock.fastForward(4 * MINUTE);
     await expect(getButton(page, 'Edit')).toHaveCount(2);
     await page.clock.fastForward(MINUTE + SECOND);
