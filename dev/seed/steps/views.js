@@ -45,18 +45,16 @@ function planOpeningViews({ chance, logins, openings }, visitors) {
     );
 }
 
-/** Each plan is one visit to the feed, which shows some of the posts that existed by then. */
-function planImpressions({ chance, scaled, posts }, visitors) {
-  const oldestPostAge = Math.max(...posts.map(({ age }) => age));
-  return Array.from({ length: scaled(160) }, () => {
-    const age = drawAge(chance, oldestPostAge);
-    const postIds = posts.filter((post) => post.age > age && chance.odds(0.8)).map(({ id }) => id);
-    return {
-      visitor: chance.one(visitors.people),
-      age,
-      record: (ctx, viewer) => recordImpressions(ctx, viewer, { postIds }),
-    };
-  });
+function planImpressions({ chance, logins, posts }, visitors) {
+  return posts
+    .filter(({ author }) => Object.values(logins).includes(author))
+    .flatMap((post) =>
+      chance.some(visitors.people, 32, 48).map((visitor) => ({
+        visitor,
+        age: drawAge(chance, post.age),
+        record: (ctx, viewer) => recordImpressions(ctx, viewer, { postIds: [post.id] }),
+      })),
+    );
 }
 
 /** Three months of views for the test logins. Scouts browse anonymously. */

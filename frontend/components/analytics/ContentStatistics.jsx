@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useOpeningStatistics, usePostStatistics } from '../../hooks/analytics';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { PostSummary } from '../feed/PostSummary';
@@ -20,9 +21,9 @@ function Figures({ counts }) {
   return (
     <>
       <Divider />
-      <Row top>
+      <Row top wrap>
         {Object.entries(counts).map(([name, count]) => (
-          <Column key={name} fill>
+          <Column key={name} style={styles.figure}>
             <Text variant="heading">{formatNumber(count)}</Text>
             <Hint>{t(`analytics:figures.${name}`)}</Hint>
           </Column>
@@ -102,3 +103,7 @@ export function OpeningStatistics({ pageId }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1 },
+});

@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.panel,
   },
-  segment: { flex: 1, padding: space.xs },
+  // Sized from its label, so that one long word is not broken while the others have room.
+  segment: { flexGrow: 1, flexShrink: 1, padding: space.xs },
   selected: { backgroundColor: colors.tint },
 });

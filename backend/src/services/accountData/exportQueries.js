@@ -49,7 +49,8 @@ export function buildExportQueries(ctx, { accountId, emailVerified, email }) {
       WHERE blocker_id IN ${ownActors}`,
 
     pages: sql`
-      SELECT id, type, name, country, level, city, about, website, photo_id, verification_status, created_at
+      SELECT id, type, name, country, level, city, about, website, photo_id, verification_status,
+        browses_anonymously, created_at
       FROM pages WHERE id IN ${ownActors}`,
     pageMembers: sql`SELECT page_id, role FROM page_members WHERE account_id = ${accountId}`,
     pageRequests: sql`
