@@ -11,17 +11,16 @@ export function useConversations(actorId) {
   return useApiList(['conversations', actorId], (_api, page) => api.chat.list(page));
 }
 
-const findInCachedInbox = (actorId, id) =>
+const getCachedInbox = (actorId) =>
   queryClient
     .getQueriesData({ queryKey: ['conversations', actorId] })
-    .flatMap(([, list]) => list?.pages.flatMap((page) => page.data) ?? [])
-    .find((conversation) => conversation.id === id);
+    .flatMap(([, list]) => list?.pages.flatMap((page) => page.data) ?? []);
 
 /** Starts from the inbox's copy, so that a thread opens without a request, offline too. */
 export function useConversation(id) {
   const actor = useActor();
   return useApiQuery(['conversation', id], (api) => api.chat.get(id), {
-    initialData: () => findInCachedInbox(actor.id, id),
+    initialData: () => getCachedInbox(actor.id).find((conversation) => conversation.id === id),
   });
 }
 
@@ -29,8 +28,14 @@ export function useConversation(id) {
 export const useUnreadMessageCounts = () =>
   useApiQuery(['unreadMessages'], (api) => api.chat.getUnreadCounts()).data ?? {};
 
-export const useOpenConversation = () =>
-  useApiMutation((api, recipientId) => api.chat.open(recipientId), ['conversations']);
+/** A conversation that is in the cached inbox opens without a request, offline too. */
+export function useOpenConversation() {
+  const actor = useActor();
+  const openOnServer = useApiMutation((api, id) => api.chat.open(id), ['conversations']);
+  return async (recipientId) =>
+    getCachedInbox(actor.id).find(({ party }) => party?.id === recipientId) ??
+    openOnServer(recipientId);
+}
 
 export const revealIdentity = ({ id, actorId }) =>
   emitSocketEvent('identity:reveal', { conversationId: id, senderId: actorId });

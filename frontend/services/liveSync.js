@@ -17,8 +17,8 @@ const MAX_REFETCH_DELAY = 2 * SECOND;
 
 const NOTIFICATION_QUERIES = ['notifications', 'unread'];
 const INBOX_QUERIES = ['conversations', 'unreadMessages'];
-// Refetching these lists would move their rows while someone reads them.
-const BROWSING_QUERIES = ['board', 'people', 'feed'];
+// Refetching would move the rows of these lists during reading, and `openedSearch` is a write.
+const EXCLUDED_QUERIES = ['board', 'people', 'youth', 'feed', 'openedSearch'];
 
 /** Batches refetches, so that a burst of events causes one request per query. */
 function createRefetcher() {
@@ -28,9 +28,11 @@ function createRefetcher() {
       const batch = matchers;
       matchers = [];
       const filters = { predicate: ({ queryKey }) => batch.some((matches) => matches(queryKey)) };
-      // A first fetch in flight may predate the event, and invalidation alone would reuse it.
-      await queryClient.cancelQueries(filters);
-      await queryClient.invalidateQueries(filters);
+      // A request in flight may predate the event. It is awaited, not cancelled, so that frequent
+      // events cannot keep a slow connection from ever loading.
+      const options = { cancelRefetch: false };
+      await queryClient.refetchQueries({ ...filters, fetchStatus: 'fetching' }, options);
+      await queryClient.invalidateQueries(filters, options);
     },
     REFETCH_DELAY,
     { maxWait: MAX_REFETCH_DELAY },
@@ -43,7 +45,7 @@ function createRefetcher() {
   return {
     refetchNamed: (names) => refetchMatching(([name]) => names.includes(name)),
     refetchConversation: (id) => refetchMatching((queryKey) => queryKey.includes(id)),
-    refetchAll: () => refetchMatching(([name]) => !BROWSING_QUERIES.includes(name)),
+    refetchAll: () => refetchMatching(([name]) => !EXCLUDED_QUERIES.includes(name)),
     cancel: flush.cancel,
   };
 }

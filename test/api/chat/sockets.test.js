@@ -1,13 +1,16 @@
 import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
 import { transaction } from '@levelpitch/backend/src/db/database.js';
+import { sweep } from '@levelpitch/backend/src/jobs/sweep.js';
 import { emitToAccounts } from '@levelpitch/backend/src/realtime/events.js';
 import { startServer } from '@levelpitch/backend/src/server.js';
 import { MAX_LENGTH, RATES } from '@levelpitch/domain/limits.js';
+import { DAY } from '@levelpitch/domain/time.js';
 import getPort from 'get-port';
 import { PASSWORD } from '../../support/cast.js';
 import { dataOf } from '../../support/client.js';
+import { addMember } from '../../support/hiring.js';
 import { moderatorIn } from '../../support/moderator.js';
-import { connectSocket, startChat } from '../../support/sockets.js';
+import { connectSocket, openConversation, sendMessage, startChat } from '../../support/sockets.js';
 import { useWorld } from '../../support/useWorld.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
@@ -27,6 +30,20 @@ describe('live events', () => {
 
     await waitUntil(() => person.socket.events.length > 0);
     expect(person.socket.getEvents('probe')).toEqual(['committed']);
+  });
+
+  test('a member of a page that the sender hides from gets no event of any kind', async () => {
+    const [club, member, person] = [await world.club(), await world.person(), await world.person()];
+    await addMember(club, member);
+    await dataOf(person.put(`/profiles/${person.id}/hidden-from/${club.id}`));
+    const conversationId = await openConversation(person, member);
+    const memberSocket = await connectSocket(world.origin, member);
+
+    await dataOf(sendMessage(await connectSocket(world.origin, person), conversationId, 'Hello'));
+    emitToAccounts(world.ctx, [member.accountId], 'probe', {});
+
+    await waitUntil(() => memberSocket.getEvents('probe').length > 0);
+    expect(memberSocket.events.map(({ name }) => name)).toEqual(['probe']);
   });
 
   test('a repeated clientId prompts a refetch instead of a second delivery', async () => {
@@ -130,6 +147,16 @@ describe('with a second server on the same database', () => {
     await dataOf(
       world.guest.post('/auth/password/reset', { email, code, password: 'a new password' }),
     );
+
+    expect(await disconnection).toBe('io server disconnect');
+  });
+
+  test('the sweep closes the socket of an expired session', async () => {
+    const person = await connectPerson();
+    const disconnection = waitForDisconnect(person);
+
+    world.clock.advance(91 * DAY);
+    await sweep(world.ctx);
 
     expect(await disconnection).toBe('io server disconnect');
   });
