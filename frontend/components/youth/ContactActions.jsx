@@ -61,7 +61,7 @@ export function ContactActions({ youth, prominent }) {
     <>
       <Trigger
         icon="chatbubble-outline"
-        label={t('youth:message')}
+        label={t('chat:message')}
         onPress={explainBlock}
         {...messageProps}
       />

@@ -107,7 +107,8 @@ export function buildExportQueries(ctx, { accountId, emailVerified, email }) {
 
     youthProfiles: sql`SELECT * FROM youth_profiles WHERE representative_profile_id IN ${ownProfiles}`,
     contactRequests: sql`
-      SELECT youth_profile_id, page_id AS party_id, message, flags, status, stopped, created_at, answered_at
+      SELECT youth_profile_id, page_id AS party_id, flags, status, stopped, created_at, answered_at,
+        CASE WHEN NOT stopped OR author_account_id = ${accountId} THEN message END AS message
       FROM contact_requests WHERE id IN (
         SELECT id FROM contact_requests WHERE author_account_id = ${accountId}
         UNION SELECT id FROM (${selectReceivedRequests(ctx, { accountId })}) AS received

@@ -17,7 +17,7 @@ const ALIAS_PAIR_COUNT = 3;
 
 const pickCharacter = (characters) => characters[randomInt(characters.length)];
 
-function generateAlias() {
+export function generateAlias() {
   const pairs = Array.from(
     { length: ALIAS_PAIR_COUNT },
     () => pickCharacter(ALIAS_DIGITS) + pickCharacter(ALIAS_CONSONANTS),
