@@ -1,10 +1,10 @@
 import { PERIOD_DAYS } from '@levelpitch/domain/analytics.js';
-import { DateTime } from 'luxon';
 import { newestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { requireActor } from '../accounts/viewer.js';
 import { isActorVisible } from '../feed/authors.js';
 import { partiesOf } from '../parties.js';
+import { listDays } from './days.js';
 
 const ANONYMOUS_NAMES = { page: 'anonymous organization', profile: 'anonymous profile' };
 
@@ -13,15 +13,6 @@ const selectViews = (viewer, subject, startTime) => sql`
   SELECT * FROM views
   WHERE owner_id = ${viewer.actorId} AND subject = ${subject} AND created_at >= ${startTime}
     AND (viewer_id IS NULL OR ${isActorVisible(viewer, sql`views.viewer_id`)})`;
-
-/** The last `dayCount` calendar days in `timeZone`, oldest first, each `{ date, startTime }`. */
-function listDays(now, timeZone, dayCount) {
-  const localNow = DateTime.fromJSDate(now, { zone: timeZone });
-  return Array.from({ length: dayCount }, (_, index) => {
-    const start = localNow.minus({ days: dayCount - 1 - index }).startOf('day');
-    return { date: start.toISODate(), startTime: start.toJSDate() };
-  });
-}
 
 async function countViewsByDay(ctx, viewer, subject, days) {
   const startTimes = days.map(({ startTime }) => startTime);
