@@ -31,9 +31,14 @@ export async function notify(ctx, notifications) {
       SELECT id, account_id, "actorId", "sourceId", kind, "subjectId", coalesce(details, '{}'), ${ctx.now()}
       FROM addressed WHERE mode <> 'off'
       RETURNING account_id, actor_id, source_id, kind
+    ), mail_batch AS (
+      SELECT array_agg(json_populate_record(
+        NULL::graphile_worker.job_spec,
+        json_build_object('identifier', 'mailNotification', 'payload', json_build_object('id', id))
+      )) AS job_specs
+      FROM addressed WHERE mailed AND mode = 'all' HAVING count(*) > 0
     ), mail_jobs AS (
-      SELECT graphile_worker.add_job('mailNotification', json_build_object('id', id))
-      FROM addressed WHERE mailed AND mode = 'all'
+      SELECT graphile_worker.add_jobs(job_specs) FROM mail_batch
     )
     SELECT kind, array_agg(DISTINCT account_id) AS account_ids,
       (SELECT count(*) FROM mail_jobs) AS mail_job_count
