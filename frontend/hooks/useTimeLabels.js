@@ -3,6 +3,8 @@ import { useI18n } from './useI18n';
 
 export const isSameDay = (a, b) => moment(a).isSame(b, 'day');
 
+const isYesterday = (time) => isSameDay(time, moment().subtract(1, 'day'));
+
 /** Returns formatters for the times in threads, the inbox and notifications. */
 export function useTimeLabels() {
   const { t, locale, formatDay } = useI18n();
@@ -10,12 +12,12 @@ export function useTimeLabels() {
 
   function formatRelativeDay(time) {
     if (isSameDay(time, moment())) return t('chat:today');
-    return isSameDay(time, moment().subtract(1, 'day')) ? t('chat:yesterday') : formatDay(time);
+    return isYesterday(time) ? t('chat:yesterday') : formatDay(time);
   }
-  return {
-    formatClockTime,
-    formatRelativeDay,
-    formatTimeOrDay: (time) =>
-      isSameDay(time, moment()) ? formatClockTime(time) : formatRelativeDay(time),
-  };
+
+  function formatTimeOrDay(time) {
+    if (isSameDay(time, moment())) return formatClockTime(time);
+    return isYesterday(time) ? t('chat:yesterday') : moment(time).locale(locale).format('l');
+  }
+  return { formatClockTime, formatRelativeDay, formatTimeOrDay };
 }

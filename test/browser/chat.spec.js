@@ -159,6 +159,20 @@ test('the switcher counts the unread messages of another profile', async ({ worl
   ).toBeVisible();
 });
 
+test('Privacy reveals the identity in one conversation', async ({ world, page }) => {
+  const { club, person, conversationId } = await startChat(world);
+  await dataOf(person.patch(`/profiles/${person.id}`, { realName: 'Ana Ruiz' }));
+  await club.send('Who are you?');
+  await signIn(page, person, `/profiles/${person.id}/privacy`);
+
+  await getButton(page, 'Reveal identity to…').click();
+  await getDialog(page).getByRole('button', { name: /Club/ }).click();
+  await getButton(page, 'Reveal identity').click();
+
+  await expect(getVisibleText(page, 'Identity revealed')).toBeVisible();
+  expect((await club.get(`/conversations/${conversationId}`)).data.party.name).toBe('Ana Ruiz');
+});
+
 test('scrolling up loads older messages back to the first', async ({ world, page }) => {
   const { club, person, conversationId } = await startChat(world);
   for (let number = 1; number <= 60; number++) await club.send(`Message ${number}`);

@@ -23,7 +23,7 @@ function SpeakingAs({ conversation }) {
           {t('chat:speakingAs', { name: actor.name })}
         </Text>
       </Column>
-      {actor.kind === 'profile' && <RevealButton conversation={conversation} profile={actor} />}
+      {actor.kind === 'profile' && <RevealButton conversation={conversation} />}
     </Row>
   );
 }

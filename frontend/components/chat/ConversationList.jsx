@@ -42,7 +42,7 @@ export function ConversationList({ selectedId, onSelect }) {
         <LinkRow
           icon="paper-plane-outline"
           title={t(isPage ? 'applications:applicants' : 'applications:mine')}
-          href="/applications"
+          href={isPage ? `/pages/${actor.id}/applicants` : '/applications'}
         />
       </RowGroup>
       <SectionLabel title={t('chat:messages')} />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useErrorFormatter } from '../../hooks/useErrorFormatter';
 import { removeQueuedMessage, setQueuedMessageError } from '../../store/outbox';
@@ -30,7 +31,7 @@ export function FailedMessageActions({ message, party }) {
       <Hint role="alert">
         {code === 'not_found' ? t('chat:unavailable') : formatError({ code, details })}
       </Hint>
-      <Row wrap gap="lg">
+      <Row wrap gap="lg" style={styles.actions}>
         <TextButton tone="ink" label={t('common:discard.action')} onPress={discard.run} />
         {code === 'hidden_from_page' && party ? (
           <StopHidingButton profileId={message.senderId} page={party} onStopped={retry} />
@@ -41,3 +42,5 @@ export function FailedMessageActions({ message, party }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ actions: { rowGap: 0, justifyContent: 'flex-end' } });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import { colors, space } from '../../constants/theme';
 import { isSameDay, useTimeLabels } from '../../hooks/useTimeLabels';
-import { Column, Divider, Hint, Notice, Row, Text, TextButton } from '../ui';
+import { Avatar, Column, Divider, Hint, Notice, Row, Text, TextButton } from '../ui';
 import { getDeliveryStatus } from './DeliveryStatus';
 import { MessageBubble } from './MessageBubble';
 
@@ -65,7 +65,10 @@ function ThreadStart({ party, thread }) {
         <Notice icon="shield-checkmark-outline" message={t('openings:neverPay')} />
       )}
       {party && thread.messages.length === 0 && (
-        <Hint centered>{t('chat:start', { name: party.name })}</Hint>
+        <Column centered gap="md" style={styles.introduction}>
+          <Avatar party={party} size="lg" />
+          <Hint centered>{t('chat:start', { name: party.name })}</Hint>
+        </Column>
       )}
     </Column>
   );
@@ -115,5 +118,6 @@ export function MessageList({ conversation, thread, onReport }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  introduction: { paddingVertical: space.xl },
   day: { paddingTop: space.lg, paddingBottom: space.md },
 });
