@@ -1,9 +1,9 @@
 import { LANGUAGE_NAMES } from '@levelpitch/domain/languages.js';
 import { useTranslation } from 'react-i18next';
 import { LanguageSheet } from '../../../components/account/Language';
-import { useSignOutAction } from '../../../components/account/useSignOutAction';
 import { Body, Screen } from '../../../components/layout';
 import { ExportRow } from '../../../components/settings/ExportRow';
+import { SignOutAndDeleteRows } from '../../../components/settings/SignOutAndDeleteRows';
 import { LinkRow, RowGroup, Section } from '../../../components/ui';
 import { useToggle } from '../../../hooks/useToggle';
 import { useAccount } from '../../../store/session';
@@ -11,7 +11,6 @@ import { useAccount } from '../../../store/session';
 export default function Settings() {
   const { t, i18n } = useTranslation();
   const languageSheet = useToggle();
-  const signOutAction = useSignOutAction();
   return (
     <Screen title={t('common:nav.settings')}>
       <Body>
@@ -64,21 +63,7 @@ export default function Settings() {
             <LinkRow icon="document-text-outline" title={t('legal:terms.title')} href="/terms" />
           </RowGroup>
         </Section>
-        <RowGroup>
-          <LinkRow
-            icon="log-out-outline"
-            endIcon={null}
-            title={t('account:signOut.action')}
-            onPress={signOutAction.run}
-          />
-          <LinkRow
-            icon="trash-outline"
-            iconTone="danger"
-            tone="danger"
-            title={t('settings:deletion.title')}
-            href="/delete-account"
-          />
-        </RowGroup>
+        <SignOutAndDeleteRows />
       </Body>
       {languageSheet.isOpen && <LanguageSheet onClose={languageSheet.close} />}
     </Screen>
