@@ -59,9 +59,7 @@ export class Facet {
         if (optionIdList[offset] === optionId) isMatchByCode[code] = 1;
       }
     }
-    const bitmap = RowSet.withCapacity(codes.length);
-    for (let row = 0; row < codes.length; row++) if (isMatchByCode[codes[row]]) bitmap.add(row);
-    return bitmap;
+    return RowSet.fromCodes(codes, isMatchByCode);
   }
 
   #getBitmap(optionId) {

@@ -19,6 +19,19 @@ export class RowSet {
     return new RowSet(new Int32Array(Math.ceil(rowCount / BITS_PER_BLOCK)));
   }
 
+  /** The rows for which `isMatchByCode[codes[row]]` is 1. */
+  static fromCodes(codes, isMatchByCode) {
+    const { blocks } = RowSet.withCapacity(codes.length);
+    for (let index = 0; index < blocks.length; index++) {
+      const firstRow = index * BITS_PER_BLOCK;
+      const bitCount = Math.min(BITS_PER_BLOCK, codes.length - firstRow);
+      let bits = 0;
+      for (let bit = 0; bit < bitCount; bit++) bits |= isMatchByCode[codes[firstRow + bit]] << bit;
+      blocks[index] = bits;
+    }
+    return new RowSet(blocks);
+  }
+
   static union(sets) {
     return sets.length > 0 ? sets.reduce((union, set) => union.or(set)) : new RowSet();
   }
