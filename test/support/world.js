@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { createPasswordHasher } from '@levelpitch/backend/src/adapters/passwords.js';
 import { readConfig } from '@levelpitch/backend/src/config.js';
+import { closeContext, openContext } from '@levelpitch/backend/src/context.js';
 import { sql } from '@levelpitch/backend/src/db/sql.js';
 import { startServer } from '@levelpitch/backend/src/server.js';
 import { castOf } from './cast.js';
@@ -18,8 +19,11 @@ async function jobsDone({ db }) {
   }
 }
 
-/** The real server on an empty database of its own, with a real mailbox and a clock to move. */
-export async function startWorld(settings = {}) {
+/**
+ * The real server on a database of its own, with a real mailbox and an adjustable clock.
+ * `populate(ctx)` runs on the empty database, before the job worker starts.
+ */
+export async function startWorld(settings = {}, { populate } = {}) {
   const environment = await startEnvironment();
   const { origin, mailbox } = environment;
   const config = readConfig({ ...environment.settings, ...settings });
@@ -27,7 +31,13 @@ export async function startWorld(settings = {}) {
   const faults = [];
   const log = { info() {}, warn() {}, error: (fault) => faults.push(fault) };
   const passwords = createPasswordHasher(LOWEST_BCRYPT_COST);
-  const { ctx, close } = await startServer(config, { log, now: clock.now, passwords });
+  const dependencies = { log, now: clock.now, passwords };
+  if (populate) {
+    const setupContext = await openContext(config, dependencies);
+    await populate(setupContext);
+    await closeContext(setupContext);
+  }
+  const { ctx, close } = await startServer(config, dependencies);
 
   const world = {
     ctx,

@@ -1,0 +1,91 @@
+/**
+ * Every screen, as `[route file in frontend/app, login, URL]`. A login is a key of the seeded
+ * world's `sessions` (`null` is signed out), and `{name}` in a URL is a key of its `ids`.
+ */
+const ROWS = [
+  ['(auth)/welcome.jsx', null, '/welcome'],
+  ['(auth)/sign-up.jsx', null, '/sign-up'],
+  ['(auth)/sign-in-code.jsx', null, '/sign-in-code'],
+  ['(auth)/reset-password.jsx', null, '/reset-password'],
+  ['public/openings/[id].jsx', null, '/public/openings/{opening}'],
+  ['public/pages/[id].jsx', null, '/public/pages/{club}'],
+  ['privacy-notice.jsx', null, '/privacy-notice'],
+  ['safety.jsx', null, '/safety'],
+  ['terms.jsx', null, '/terms'],
+  ['unsubscribe.jsx', null, '/unsubscribe?token=unused'],
+  ['+not-found.jsx', null, '/no-such-screen'],
+
+  ['onboarding.jsx', 'newcomer', '/onboarding'],
+  ['join.jsx', 'newcomer', '/join'],
+
+  ['index.jsx', 'player', '/'],
+  ['(app)/(tabs)/feed.jsx', 'player', '/feed'],
+  ['(app)/(tabs)/openings.jsx', 'player', '/openings'],
+  ['(app)/(tabs)/inbox.jsx', 'player', '/inbox'],
+  ['(app)/(tabs)/me.jsx', 'player', '/me'],
+  ['(app)/actors/[id]/analytics.jsx', 'player', '/actors/{player}/analytics'],
+  ['(app)/actors/[id]/posts.jsx', 'player', '/actors/{club}/posts'],
+  ['(app)/applications/index.jsx', 'player', '/applications'],
+  ['(app)/applications/[id].jsx', 'player', '/applications/{sentApplication}'],
+  ['(app)/blocked.jsx', 'player', '/blocked'],
+  ['(app)/conversations/[id].jsx', 'player', '/conversations/{conversation}'],
+  ['(app)/following.jsx', 'player', '/following'],
+  ['(app)/new.jsx', 'player', '/new'],
+  ['(app)/notification-settings.jsx', 'player', '/notification-settings'],
+  ['(app)/notifications.jsx', 'player', '/notifications'],
+  ['(app)/openings/[id]/index.jsx', 'player', '/openings/{opening}'],
+  ['(app)/pages/[id]/index.jsx', 'player', '/pages/{club}'],
+  ['(app)/posts/new.jsx', 'player', '/posts/new'],
+  ['(app)/posts/[id]/index.jsx', 'player', '/posts/{post}'],
+  ['(app)/profiles/[id]/edit.jsx', 'player', '/profiles/{player}/edit'],
+  ['(app)/profiles/[id]/preview.jsx', 'player', '/profiles/{player}/preview'],
+  ['(app)/profiles/[id]/privacy.jsx', 'player', '/profiles/{player}/privacy'],
+  ['(app)/saved.jsx', 'player', '/saved'],
+  ['(app)/saved.jsx', 'player', '/saved?show=searches'],
+  ['(app)/saved-searches/[id].jsx', 'player', '/saved-searches/{savedSearch}'],
+  ['(app)/settings/index.jsx', 'player', '/settings'],
+  ['(app)/settings/devices.jsx', 'player', '/settings/devices'],
+  ['(app)/settings/email.jsx', 'player', '/settings/email'],
+  ['(app)/settings/password.jsx', 'player', '/settings/password'],
+  ['(app)/verification.jsx', 'player', '/verification'],
+  ['delete-account.jsx', 'player', '/delete-account'],
+
+  ['(app)/(tabs)/people.jsx', 'club', '/people'],
+  ['(app)/(tabs)/me.jsx', 'club', '/me'],
+  ['(app)/actors/[id]/analytics.jsx', 'club', '/actors/{club}/analytics'],
+  ['(app)/applications/[id].jsx', 'club', '/applications/{receivedApplication}'],
+  ['(app)/openings/[id]/index.jsx', 'club', '/openings/{opening}'],
+  ['(app)/openings/[id]/applicants.jsx', 'club', '/openings/{opening}/applicants'],
+  ['(app)/openings/[id]/duplicate.jsx', 'club', '/openings/{opening}/duplicate'],
+  ['(app)/openings/[id]/edit.jsx', 'club', '/openings/{opening}/edit'],
+  ['(app)/pages/[id]/applicants.jsx', 'club', '/pages/{club}/applicants'],
+  ['(app)/pages/[id]/confirmations.jsx', 'club', '/pages/{club}/confirmations'],
+  ['(app)/pages/[id]/edit.jsx', 'club', '/pages/{club}/edit'],
+  ['(app)/pages/[id]/manage.jsx', 'club', '/pages/{club}/manage'],
+  ['(app)/pages/[id]/members.jsx', 'club', '/pages/{club}/members'],
+  ['(app)/pages/[id]/new-opening.jsx', 'club', '/pages/{club}/new-opening'],
+  ['(app)/pages/[id]/shortlists.jsx', 'club', '/pages/{club}/shortlists'],
+  ['(app)/pages/[id]/verification.jsx', 'club', '/pages/{club}/verification'],
+  ['(app)/posts/[id]/edit.jsx', 'club', '/posts/{post}/edit'],
+  ['(app)/profiles/[id]/index.jsx', 'club', '/profiles/{player}'],
+  ['(app)/shortlists/[id]/index.jsx', 'club', '/shortlists/{shortlist}'],
+  ['(app)/shortlists/[id]/[profileId].jsx', 'club', '/shortlists/{shortlist}/{firstEntry}'],
+  [
+    '(app)/shortlists/[id]/compare.jsx',
+    'club',
+    '/shortlists/{shortlist}/compare?profileIds={firstEntry},{secondEntry}',
+  ],
+  ['(app)/youth/index.jsx', 'club', '/youth'],
+  ['(app)/youth/[id].jsx', 'club', '/youth/{youth}'],
+  ['(app)/youth/requests.jsx', 'club', '/youth/requests'],
+
+  ['(app)/my-youth/index.jsx', 'guardian', '/my-youth'],
+  ['(app)/my-youth/new.jsx', 'guardian', '/my-youth/new'],
+  ['(app)/my-youth/[id].jsx', 'guardian', '/my-youth/{youth}'],
+];
+
+export const SCREENS = ROWS.map(([file, login, url]) => ({ file, login, url }));
+
+/** Returns the URL of `screen` with each `{name}` replaced by `ids[name]`. */
+export const getScreenUrl = (screen, ids) =>
+  screen.url.replace(/\{(\w+)\}/g, (_placeholder, name) => ids[name]);
