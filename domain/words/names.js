@@ -1,3 +1,4 @@
+import { isUnspaced } from './fold.js';
 import { asFiller, asText, isMeaningful, isText } from './parts.js';
 
 const CODE_IN_CAPITALS = /^\p{Lu}{2,3}$/u;
@@ -20,15 +21,21 @@ export function settleAmbiguous(parts, text) {
 }
 
 /**
- * Turns into text the phrases that belong to a listed name. A name is only ever grown outwards from
- * a word that is not vocabulary, so an alias such as "Left Back Spain" captures nobody's query.
+ * Whether `part` can start or end a name. Filler qualifies only in a script without spaces, where a
+ * particle is also a syllable of names: "이" in "이하은".
+ */
+const canBeNameBoundary = (part) => isMeaningful(part) || isUnspaced(part.words[0]);
+
+/**
+ * Converts to text the `parts` that belong to a listed name. A match extends only from a part that
+ * is not vocabulary, so an alias such as "Left Back Spain" never overrides a query's filters.
  */
 export function keepListedNames(parts, isName) {
   const named = new Set();
 
-  function grow(from, step) {
+  function extendName(from, step) {
     for (let to = from + step; parts[to] && !isText(parts[to]); to += step) {
-      if (!isMeaningful(parts[to])) continue;
+      if (!canBeNameBoundary(parts[to])) continue;
       const run = parts.slice(Math.min(from, to), Math.max(from, to) + 1);
       if (!isName(run.flatMap(({ words }) => words))) return;
       for (const part of run) named.add(part);
@@ -37,8 +44,8 @@ export function keepListedNames(parts, isName) {
 
   parts.forEach((part, at) => {
     if (!isText(part)) return;
-    grow(at, -1);
-    grow(at, 1);
+    extendName(at, -1);
+    extendName(at, 1);
   });
   return parts.map((part) => (named.has(part) ? asText(part) : part));
 }

@@ -149,7 +149,7 @@ describe('a language without spaces', () => {
   };
   const lexicon = buildLexicon([japanese, LOCALES.en]);
   const readJapanese = (query) =>
-    readWith(lexicon, query, { list: 'people', isName: listing(['青葉タイタンズ']) });
+    readWith(lexicon, query, { list: 'people', isName: listing(['青葉タイタンズ', 'のぞみ']) });
 
   test.each([
     [
@@ -163,6 +163,10 @@ describe('a language without spaces', () => {
     ['青葉タイタンズのphysio', { role: ['physiotherapist'] }, '青葉タイタンズ'],
   ])('%s', (query, understood, text) => {
     expect(readJapanese(query)).toEqual(reading(understood, text));
+  });
+
+  test('keeps a particle that is a syllable of a listed name', () => {
+    expect(readJapanese('のぞみのゴールキーパー')).toEqual(reading({ position: ['GK'] }, 'のぞみ'));
   });
 
   test('wins over English', () => {
