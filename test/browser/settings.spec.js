@@ -77,7 +77,7 @@ test('an account with no profile is deleted from onboarding', async ({ world, pa
   const user = await world.account();
   await signIn(page, user);
   await getButton(page, 'More actions').click();
-  await getButton(page, 'Delete account').click();
+  await page.getByRole('link', { name: 'Delete account' }).click();
   await submitDeletion(page);
   expect((await user.get('/account')).status).toBe(401);
 });
