@@ -1,6 +1,5 @@
-import { Platform } from 'react-native';
 import { createConnections } from './services/connections';
+import { getServerOrigin } from './services/serverOrigin';
 import { startApp } from './start';
 
-// The web app is served from the API's origin.
-startApp(createConnections(Platform.OS === 'web' ? '' : process.env.EXPO_PUBLIC_API_URL));
+startApp(createConnections(getServerOrigin()));

@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppProvider } from './components/layout/AppProvider';
 
 const routes = require.context('./app');
@@ -18,5 +19,7 @@ export function startApp({ http, connectChat, pushService }) {
       </AppProvider>
     );
   }
+  // `AppProvider` hides the splash screen once the stored state is loaded.
+  preventAutoHideAsync();
   registerRootComponent(App);
 }

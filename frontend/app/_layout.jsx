@@ -1,19 +1,28 @@
-import { DarkTheme, ThemeProvider } from 'expo-router';
+import { DarkTheme, LocaleProvider, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { ScreenStack } from '../components/layout/ScreenStack';
 import { ErrorState, Overlays } from '../components/ui';
 import { colors } from '../constants/theme';
+import { useLocale } from '../store/locale';
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.canvas } };
 const RENDER_ERROR = { code: 'server_fault', status: 500 };
 
-export const ErrorBoundary = ({ retry }) => <ErrorState error={RENDER_ERROR} onRetry={retry} />;
+export const ErrorBoundary = ({ retry }) => (
+  <SafeAreaView>
+    <ErrorState error={RENDER_ERROR} onRetry={retry} />
+  </SafeAreaView>
+);
 
 export default function RootLayout() {
+  const { direction } = useLocale();
   return (
     <ThemeProvider value={THEME}>
       <StatusBar style="light" />
-      <ScreenStack />
+      <LocaleProvider direction={direction}>
+        <ScreenStack />
+      </LocaleProvider>
       <Overlays />
     </ThemeProvider>
   );

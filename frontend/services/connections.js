@@ -17,7 +17,7 @@ export const createConnections = (origin) => ({
     transitional: { clarifyTimeoutError: true },
   }),
   connectChat: (token) =>
-    io(origin || undefined, {
+    io(origin, {
       auth: { token },
       // Unlike long polling, WebSocket needs no sticky sessions across server processes.
       transports: ['websocket'],

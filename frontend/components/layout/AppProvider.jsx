@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { loadAsync } from 'expo-font';
-import { LocaleProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/theme';
@@ -9,7 +9,6 @@ import { ConnectionsContext } from '../../hooks/useApi';
 import { persistOptions, queryClient } from '../../services/cache';
 import { subscribeToDeviceState } from '../../services/device';
 import { restoreLanguage } from '../../services/language';
-import { useLocale } from '../../store/locale';
 import { useSession } from '../../store/session';
 import { DirectionView } from '../ui';
 import { GestureRoot } from './GestureRoot';
@@ -21,20 +20,21 @@ const restoreState = () =>
 /** Provides `connections` and the query cache. Renders `children` once stored state is loaded. */
 export function AppProvider({ connections, children }) {
   const [isRestored, setRestored] = useState(false);
-  const { direction } = useLocale();
 
   useEffect(() => {
     restoreState().then(() => setRestored(true));
     return subscribeToDeviceState();
   }, []);
 
+  useEffect(() => {
+    if (isRestored) hideSplashScreen();
+  }, [isRestored]);
+
   return (
     <GestureRoot style={styles.app}>
       <ConnectionsContext value={connections}>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-          <LocaleProvider direction={direction}>
-            <DirectionView style={styles.app}>{isRestored && children}</DirectionView>
-          </LocaleProvider>
+          <DirectionView style={styles.app}>{isRestored && children}</DirectionView>
         </PersistQueryClientProvider>
       </ConnectionsContext>
     </GestureRoot>
