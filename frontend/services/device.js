@@ -4,13 +4,21 @@ import { AppState } from 'react-native';
 
 const applyNetworkState = ({ isConnected }) => onlineManager.setOnline(isConnected !== false);
 
+const refreshNetworkState = () => getNetworkStateAsync().then(applyNetworkState);
+
+function applyAppState(state) {
+  // A suspended app misses network events.
+  if (state === 'active') refreshNetworkState();
+  focusManager.setFocused(state === 'active');
+}
+
 /** Forwards app focus and connectivity to the query cache. Returns an unsubscribe function. */
 export function subscribeToDeviceState() {
   // The listener reports only changes, and the app may start in airplane mode.
-  getNetworkStateAsync().then(applyNetworkState);
+  refreshNetworkState();
   const listeners = [
     addNetworkStateListener(applyNetworkState),
-    AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active')),
+    AppState.addEventListener('change', applyAppState),
   ];
   return () => listeners.forEach((listener) => listener.remove());
 }

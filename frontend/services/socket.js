@@ -4,6 +4,8 @@ import { useConnection } from '../store/connection';
 import { ApiError } from './client';
 
 const HANDSHAKE_RETRY_DELAY = 5 * SECOND;
+// After this long in the background, the system may have closed the connection without an event.
+const MAX_BACKGROUND_DURATION = 10 * SECOND;
 
 /**
  * Keeps `socket` connected while the device is online, and calls `onSignedOut` if the server
@@ -11,10 +13,21 @@ const HANDSHAKE_RETRY_DELAY = 5 * SECOND;
  */
 export function keepSocketConnected(socket, onSignedOut) {
   let retryTimer;
+  let blurTime = null;
 
   // Disconnecting first discards the pending backoff delay.
   function reconnectNow() {
     if (onlineManager.isOnline() && !socket.connected) socket.disconnect().connect();
+  }
+
+  function handleFocusChange(isFocused) {
+    if (!isFocused) {
+      blurTime = Date.now();
+      return;
+    }
+    if (blurTime !== null && Date.now() - blurTime > MAX_BACKGROUND_DURATION) socket.disconnect();
+    blurTime = null;
+    reconnectNow();
   }
 
   // Socket.IO retries network failures with backoff, but not the two cases below.
@@ -30,7 +43,7 @@ export function keepSocketConnected(socket, onSignedOut) {
 
   const unsubscribers = [
     onlineManager.subscribe((isOnline) => (isOnline ? reconnectNow() : socket.disconnect())),
-    focusManager.subscribe((isFocused) => isFocused && reconnectNow()),
+    focusManager.subscribe(handleFocusChange),
   ];
   useConnection.setState({ socket });
 

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { createContext, use } from 'react';
 import { clearCache } from '../services/cache';
 import { deleteExportFile } from '../services/exportFile';
@@ -24,7 +25,7 @@ export function startSession({ token, account }) {
 }
 
 export const endSession = () =>
-  Promise.all([clearPersistedStores(), clearCache(), deleteExportFile()]);
+  Promise.all([clearPersistedStores(), clearCache(), deleteExportFile(), Image.clearDiskCache()]);
 
 export const useAccount = () => useSession(({ account }) => account);
 

@@ -36,6 +36,7 @@ export default function SignUp() {
           kind="email"
           label={t('auth:email')}
           hint={t('auth:signUp.emailHint')}
+          onNext={() => form.setFocus('password')}
         />
         <PasswordField
           isNew

@@ -24,7 +24,13 @@ export default function Welcome() {
       subtitle={t('auth:welcome.lead')}
     >
       <Form form={form}>
-        <TextField inlineLabel name="email" kind="email" label={t('auth:email')} />
+        <TextField
+          inlineLabel
+          name="email"
+          kind="email"
+          label={t('auth:email')}
+          onNext={() => form.setFocus('password')}
+        />
         <PasswordField inlineLabel label={t('auth:password')} />
         <FormError hideValidationError />
         <SubmitButton label={t('auth:signIn')} />

@@ -45,7 +45,7 @@ export function AuthScreen({ title, headlineKey, subtitle, isFirst, children }) 
         )}
         <LanguageChip />
       </Row>
-      <Body style={[styles.body, isWide && styles.centered]}>
+      <Body refreshable={false} style={[styles.body, isWide && styles.centered]}>
         <Column gap="sm" style={styles.heading}>
           <TwoToneTitle textKey={headlineKey} variant="hero" />
           <Text tone="soft">{subtitle}</Text>

@@ -7,6 +7,7 @@ import { setMessageDraft, useMessageDrafts } from '../../store/messageDrafts';
 import { enqueueMessage } from '../../store/outbox';
 import { useAccount } from '../../store/session';
 import { Column, controlStyles, Hint, Icon, Row, Text, Touchable } from '../ui';
+import { useInputAlignment } from '../ui/Input';
 import { getComposerInputProps } from './composerInput';
 import { RevealButton } from './RevealButton';
 
@@ -34,6 +35,7 @@ export function Composer({ conversation }) {
   const draft = useMessageDrafts((drafts) => drafts[conversationId] ?? '');
   const { data, fields } = check(bodyInput, { body: draft });
   const isTooLong = fields?.body.code === 'too_long';
+  const alignmentStyle = useInputAlignment();
 
   function sendDraft() {
     if (!data) return;
@@ -59,6 +61,7 @@ export function Composer({ conversation }) {
           style={[
             controlStyles.text,
             styles.input,
+            alignmentStyle,
             isTooLong && controlStyles.invalid,
             platformStyle,
           ]}

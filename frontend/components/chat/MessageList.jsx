@@ -2,6 +2,7 @@ import { MINUTE } from '@levelpitch/domain/time.js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { KEYBOARD_SCROLL_PROPS } from '../../constants/keyboard';
 import { colors, space } from '../../constants/theme';
 import { isSameDay, useTimeLabels } from '../../hooks/useTimeLabels';
 import { Avatar, Column, Divider, Hint, Notice, Row, Text, TextButton } from '../ui';
@@ -109,9 +110,10 @@ export function MessageList({ conversation, thread, onReport }) {
       ListFooterComponent={<ThreadStart party={conversation.party} thread={thread} />}
       onEndReached={thread.loadError ? undefined : thread.loadOlder}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
+      // Android's default detaches rows, after which their text cannot be selected.
+      removeClippedSubviews={false}
       contentContainerStyle={styles.content}
+      {...KEYBOARD_SCROLL_PROPS}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams, useNavigation, useScrollToTop } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, size, space, width } from '../../constants/theme';
@@ -38,6 +38,7 @@ export function FindingScreen({
   const recentSearches = useToggle();
   const fieldRef = useRef(null);
   const listRef = useRef(null);
+  useScrollToTop(listRef);
   useListKeys({
     fieldRef,
     listRef,

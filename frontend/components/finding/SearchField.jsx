@@ -6,7 +6,7 @@ import { Column, IconButton, Input, Row } from '../ui';
 export function SearchField({ finder, children, ...input }) {
   const { t } = useTranslation();
   return (
-    <Row role="search">
+    <Row accessibilityRole="search">
       <Column fill>
         <Input
           icon="search"

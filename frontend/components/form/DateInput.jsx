@@ -9,7 +9,7 @@ import { PickerButton } from './PickerButton';
 
 /** Picks a `YYYY-MM-DD` date with Android's dialog or iOS's inline calendar. */
 export function DateInput({ label, value, onChange, invalid }) {
-  const { t, formatDay } = useI18n();
+  const { t, locale, formatDay } = useI18n();
   const calendar = useToggle();
   const displayedDate = moment(value ?? undefined).toDate();
   const selectDate = (date) => onChange(moment(date).locale('en').format('YYYY-MM-DD'));
@@ -49,6 +49,7 @@ export function DateInput({ label, value, onChange, invalid }) {
         >
           <DateTimePicker
             display="inline"
+            locale={locale}
             themeVariant="dark"
             accentColor={colors.brand}
             {...pickerProps}

@@ -11,7 +11,7 @@ export function FormBody({
 }) {
   return (
     <Form form={form}>
-      <Body>
+      <Body refreshable={false}>
         <Column gap="lg">{children}</Column>
       </Body>
       <Footer>

@@ -8,7 +8,7 @@ export function OptionPicker({ label, options, value, onChange, placeholder, ...
   const { t } = useTranslation();
   return (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       selectedValue={value ?? EMPTY_VALUE}
       onValueChange={(newValue) => onChange(newValue || null)}
       {...props}

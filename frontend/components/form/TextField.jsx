@@ -1,5 +1,6 @@
 import { parseNumber } from '@levelpitch/domain/numbers.js';
 import { useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { useI18n } from '../../hooks/useI18n';
 import { IconButton, Input } from '../ui';
 import { Field } from './Field';
@@ -14,15 +15,35 @@ const INPUT_PROPS_BY_KIND = {
     icon: 'keypad-outline',
     inputMode: 'numeric',
     autoComplete: 'one-time-code',
+    enterKeyHint: 'go',
   },
   link: { ...NO_AUTOCORRECT, icon: 'link-outline', inputMode: 'url' },
   name: { autoCapitalize: 'words', autoCorrect: false },
 };
 
-/** With `inlineLabel`, `label` is rendered as the placeholder. */
-export function TextField({ name, label, aside, hint, kind, inlineLabel, customError, ...props }) {
+/** In a browser Enter submits. On a phone, an unlabelled Return key only closes the keyboard. */
+function getEnterKeyProps({ multiline, enterKeyHint }, submit, onNext) {
+  if (multiline) return {};
+  if (Platform.OS === 'web' || ['go', 'send'].includes(enterKeyHint))
+    return { onSubmitEditing: submit };
+  return onNext ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext } : {};
+}
+
+/** With `inlineLabel`, `label` is the placeholder. `onNext` handles a phone's Return key. */
+export function TextField({
+  name,
+  label,
+  aside,
+  hint,
+  kind,
+  inlineLabel,
+  customError,
+  onNext,
+  ...props
+}) {
   const { value, onChange, onBlur, registerInput, errorMessage, submit } = useField(name);
   const inputRef = useRef(null);
+  const inputProps = { ...INPUT_PROPS_BY_KIND[kind], ...props };
   return (
     <Field
       registerInput={registerInput}
@@ -40,9 +61,8 @@ export function TextField({ name, label, aside, hint, kind, inlineLabel, customE
         invalid={Boolean(errorMessage)}
         onChangeText={onChange}
         onBlur={onBlur}
-        onSubmitEditing={props.multiline ? undefined : submit}
-        {...INPUT_PROPS_BY_KIND[kind]}
-        {...props}
+        {...getEnterKeyProps(inputProps, submit, onNext)}
+        {...inputProps}
       />
     </Field>
   );
@@ -55,6 +75,7 @@ export function PasswordField({ isNew, ...props }) {
     <TextField
       name="password"
       icon="key-outline"
+      enterKeyHint="go"
       secureTextEntry={!isVisible}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       {...NO_AUTOCORRECT}

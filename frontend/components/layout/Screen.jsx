@@ -1,9 +1,11 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space, width } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDocumentTitle } from '../../hooks/useDocumentTitle';
 import { useLayout } from '../../hooks/useLayout';
 import { Column, DetailSkeleton, QueryResult, ScrollArea } from '../ui';
+import { useRefreshControl } from '../ui/useRefreshControl';
 import { BackHeader } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -35,11 +37,15 @@ export function Screen({
   );
 }
 
-/** The scrollable content of a screen. */
-export function Body({ style, children }) {
+/** The scrollable content of a screen, with pull to refresh if `refreshable`. */
+export function Body({ refreshable = true, style, children }) {
   const { bottom } = useSafeAreaInsets();
+  const refreshControl = useRefreshControl();
   return (
-    <ScrollArea contentContainerStyle={[styles.body, { paddingBottom: space.xl + bottom }, style]}>
+    <ScrollArea
+      refreshControl={refreshable ? refreshControl : undefined}
+      contentContainerStyle={[styles.body, { paddingBottom: space.xl + bottom }, style]}
+    >
       {children}
     </ScrollArea>
   );
@@ -47,11 +53,15 @@ export function Body({ style, children }) {
 
 /** The fixed bar that holds a screen's main action. */
 export function Footer({ children }) {
-  const { bottom } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const { isWide } = useLayout();
   return (
     <View
-      style={[styles.footer, isWide ? styles.wideFooter : { paddingBottom: space.lg + bottom }]}
+      style={[
+        styles.footer,
+        isWide && styles.wideFooter,
+        { paddingBottom: space.lg + bottomInset },
+      ]}
     >
       {children}
     </View>

@@ -2,6 +2,7 @@ import { usePathname, useUnstableGlobalHref } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space, width } from '../../constants/theme';
 import { useUnreadCount } from '../../hooks/notifications';
 import { useActor } from '../../store/session';
@@ -42,6 +43,7 @@ function SidebarItem({ name, icon, label, count }) {
 export function Sidebar() {
   const { t } = useTranslation();
   const { kind, category } = useActor();
+  const { top, bottom } = useSafeAreaInsets();
   const items = [
     ...useTabs(),
     kind === 'page' && { name: 'youth', icon: 'shirt', label: t('youth:space') },
@@ -59,7 +61,7 @@ export function Sidebar() {
     { name: 'settings', icon: 'settings', label: t('common:nav.settings') },
   ].filter(Boolean);
   return (
-    <Column role="navigation" style={styles.sidebar}>
+    <Column role="navigation" style={[styles.sidebar, { marginTop: top, marginBottom: bottom }]}>
       <Column style={styles.wordmark}>
         <Wordmark />
       </Column>

@@ -9,6 +9,8 @@ function Tab({ name, icon, label, count, isCurrent, onPress }) {
     <Touchable
       href={`/${name}`}
       aria-current={isCurrent && 'page'}
+      // iOS and Android have no `aria-current`.
+      accessibilityState={{ selected: isCurrent }}
       onPress={onPress}
       style={styles.tab}
     >
@@ -22,9 +24,13 @@ function Tab({ name, icon, label, count, isCurrent, onPress }) {
 }
 
 export function TabBar({ state: { routes, index }, navigation, insets }) {
-  // Passing the route's params preserves a list's filters.
-  const openTab = (name) =>
-    navigation.navigate(name, routes.find((route) => route.name === name).params);
+  function openTab(name) {
+    const { key, params } = routes.find((route) => route.name === name);
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    // Passing the route's params preserves a list's filters.
+    navigation.navigate(name, params);
+  }
 
   return (
     <Row

@@ -16,7 +16,6 @@ import {
 import { PayFields } from './PayFields';
 
 const CATEGORY_DEPENDENT_DEFAULTS = { position: null, licence: null, contractType: null };
-const DESCRIPTION_LINES = 10;
 
 /** Default values for a new opening, taken from its page. */
 export const createBlankOpening = ({ country, city, level }) => ({
@@ -96,7 +95,7 @@ export function OpeningFields() {
       <TermsFields />
       <TextField
         multiline
-        rows={DESCRIPTION_LINES}
+        tall
         name="description"
         label={t('openings:about')}
         hint={t('openings:field.descriptionHint')}

@@ -31,7 +31,7 @@ export function SafetyMenu({ target, party, onReportMessage }) {
         label={t('common:moreActions')}
         onPress={() => setActiveSheet('menu')}
       />
-      {activeSheet && (
+      {activeSheet === 'menu' && (
         <Sheet title={t('common:moreActions')} onClose={closeSheet}>
           <RowGroup>
             {onReportMessage && (
@@ -58,9 +58,9 @@ export function SafetyMenu({ target, party, onReportMessage }) {
               onPress={block.run}
             />
           </RowGroup>
-          {activeSheet === 'report' && <ReportSheet target={target} onClose={closeSheet} />}
         </Sheet>
       )}
+      {activeSheet === 'report' && <ReportSheet target={target} onClose={closeSheet} />}
     </>
   );
 }

@@ -16,7 +16,11 @@ export function Dialog({ title, message, confirmLabel, destructive, onClose }) {
       aria-label={title}
       onRequestClose={() => onClose(false)}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.content}
+      >
         <Panel style={styles.dialog}>
           <Text variant="heading" role="heading">
             {title}

@@ -1,12 +1,27 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, radius, size, space, type } from '../../constants/theme';
+import { useLocale } from '../../store/locale';
 import { Row } from './Box';
 import { Icon } from './Icon';
 
-/** A text input with a leading `icon` and trailing `children`. */
-export function Input({ icon, label, invalid, multiline, onFocus, onBlur, children, ...props }) {
+/** Unlike `Text`, a native text input does not mirror its alignment in a right-to-left layout. */
+export const useInputAlignment = () => useLocale().direction === 'rtl' && styles.rightAligned;
+
+/** A text input with a leading `icon` and trailing `children`. `tall` enlarges a `multiline` one. */
+export function Input({
+  icon,
+  label,
+  invalid,
+  multiline,
+  tall,
+  onFocus,
+  onBlur,
+  children,
+  ...props
+}) {
   const [hasFocus, setFocus] = useState(false);
+  const alignmentStyle = useInputAlignment();
   return (
     <Row
       style={[
@@ -21,6 +36,8 @@ export function Input({ icon, label, invalid, multiline, onFocus, onBlur, childr
         aria-label={label}
         aria-invalid={invalid}
         multiline={multiline}
+        // iOS then scrolls the form, not the input, to keep the caret above the keyboard.
+        scrollEnabled={false}
         placeholderTextColor={colors.soft}
         selectionColor={colors.brand}
         keyboardAppearance="dark"
@@ -32,7 +49,13 @@ export function Input({ icon, label, invalid, multiline, onFocus, onBlur, childr
           setFocus(false);
           onBlur?.();
         }}
-        style={[controlStyles.text, styles.input, multiline && styles.multiline]}
+        style={[
+          controlStyles.text,
+          styles.input,
+          alignmentStyle,
+          multiline && styles.multiline,
+          tall && styles.tall,
+        ]}
         {...props}
       />
       {children}
@@ -64,5 +87,7 @@ const styles = StyleSheet.create({
     lineHeight: type.body.lineHeight,
     verticalAlign: 'top',
   },
+  tall: { minHeight: 2 * size.textArea },
+  rightAligned: { textAlign: 'right' },
   withButton: { paddingEnd: 0 },
 });

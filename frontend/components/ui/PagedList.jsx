@@ -2,6 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KEYBOARD_SCROLL_PROPS } from '../../constants/keyboard';
 import { space } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { Column } from './Box';
@@ -9,6 +11,7 @@ import { TextButton } from './Button';
 import { CardsSkeleton } from './Skeleton';
 import { QueryResult } from './States';
 import { DimmableView } from './Transitions';
+import { useRefreshControl } from './useRefreshControl';
 
 const Separator = () => <View style={styles.gap} />;
 
@@ -28,7 +31,8 @@ function LoadMoreButton({ list }) {
 
 /** A virtualized `useApiList` result, with loading, empty and error states. */
 export function PagedList({ list, renderItem, header, footer, empty, ...props }) {
-  const refreshAction = useAction(list.refetch);
+  const { bottom } = useSafeAreaInsets();
+  const refreshControl = useRefreshControl();
   return (
     <DimmableView dimmed={list.isPlaceholderData} style={styles.container}>
       <FlashList
@@ -57,11 +61,10 @@ export function PagedList({ list, renderItem, header, footer, empty, ...props })
         }
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
-        onRefresh={refreshAction.run}
-        refreshing={refreshAction.isBusy}
+        refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom: space.lg + bottom }]}
+        {...KEYBOARD_SCROLL_PROPS}
         {...props}
       />
     </DimmableView>
@@ -92,7 +95,7 @@ export function InlineList({ list, renderItem, empty, Container = Fragment }) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+  content: { paddingHorizontal: space.lg, paddingTop: space.xs },
   header: { paddingBottom: space.md },
   gap: { height: space.md },
 });

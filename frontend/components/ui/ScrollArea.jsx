@@ -1,5 +1,6 @@
 import { createContext, use, useCallback, useRef } from 'react';
 import { ScrollView } from 'react-native';
+import { KEYBOARD_SCROLL_PROPS } from '../../constants/keyboard';
 import { space } from '../../constants/theme';
 
 const ScrollToViewContext = createContext(null);
@@ -20,7 +21,7 @@ export function ScrollArea(props) {
 
   return (
     <ScrollToViewContext value={scrollToView}>
-      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" tabIndex={0} {...props} />
+      <ScrollView ref={scrollViewRef} tabIndex={0} {...KEYBOARD_SCROLL_PROPS} {...props} />
     </ScrollToViewContext>
   );
 }

@@ -1,9 +1,10 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import BottomSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space, width } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLayout } from '../../hooks/useLayout';
 import { Column, Row } from './Box';
 import { IconButton } from './Button';
@@ -14,14 +15,20 @@ import { EnteringView } from './Transitions';
 
 /**
  * Open while mounted: a bottom sheet on phones, a dialog in the wide layout. `tall` fixes the
- * height. `hasForm` disables closing by dragging or by pressing the backdrop.
+ * height. `hasForm` disables closing by dragging or by pressing the backdrop. A sheet inside another
+ * must close first: closing both at once blocks all touches on iOS.
  */
 export function Sheet({ title, aside, onClose, header, footer, tall, hasForm, children }) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const sheet = useRef(null);
-  useEffect(() => sheet.current.open(), []);
+  useEffect(() => {
+    // The sheet avoids only a keyboard that opens after it.
+    Keyboard.dismiss();
+    sheet.current.open();
+  }, []);
 
   return (
     <BottomSheet
@@ -36,13 +43,17 @@ export function Sheet({ title, aside, onClose, header, footer, tall, hasForm, ch
         statusBarTranslucent: true,
         'aria-label': title,
       }}
+      customAvoidingViewProps={{ behavior: 'padding' }}
       customStyles={{
-        wrapper: styles.scrim,
+        wrapper: [styles.scrim, { paddingTop: top }],
         container: [styles.sheet, tall && styles.tall, isWide && styles.dialog],
         draggableIcon: styles.handle,
       }}
     >
-      <EnteringView from="bottom" style={[styles.content, { paddingBottom: bottom }]}>
+      <EnteringView
+        from="bottom"
+        style={[styles.content, { paddingBottom: isWide ? 0 : bottomInset }]}
+      >
         <Row style={styles.head}>
           <Text variant="title" role="heading" style={styles.title}>
             {title}

@@ -3,7 +3,7 @@ import { Platform, Pressable, StyleSheet } from 'react-native';
 import { opacity, radius, size } from '../../constants/theme';
 import { navigateTo } from '../../services/navigation';
 
-const SPACE_ACTIVATED_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+const SELECTION_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
 
 /** Base of every pressable control. Navigates to `href` unless `onPress` is set. */
 export function Touchable({
@@ -19,7 +19,7 @@ export function Touchable({
     // With a modifier key, the browser opens the link in a new tab.
     if (href && (event.metaKey || event.ctrlKey)) return;
     event.preventDefault();
-    if (Platform.OS !== 'web') selectionAsync();
+    if (Platform.OS !== 'web' && SELECTION_ROLES.includes(role)) selectionAsync();
     if (onPress) onPress();
     else navigateTo(href);
   }
@@ -32,7 +32,7 @@ export function Touchable({
       disabled={disabled}
       onPress={handlePress}
       onKeyDown={(event) =>
-        event.key === ' ' && SPACE_ACTIVATED_ROLES.includes(role) && handlePress(event)
+        event.key === ' ' && SELECTION_ROLES.includes(role) && handlePress(event)
       }
       style={({ hovered, pressed }) => [
         styles.target,

@@ -1,35 +1,66 @@
+import { parseUrl } from '@levelpitch/domain/embeds.js';
+import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WebView } from 'react-native-webview';
 import { colors } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { showToast } from '../../store/overlays';
 import { IconButton, Row, Text } from '../ui';
+
+const WEB_VIEW_SCHEME = /^(https?|about|blob|data):/;
 
 /** Shows the provider's `url` in a web view. Calls `onEnd` when the server redirects back. */
 export function ProviderFlow({ url, onEnd }) {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+
+  function handleError() {
+    onEnd();
+    showToast(t('errors:identity_unavailable'), 'danger');
+  }
 
   function shouldStartLoad(request) {
-    const { origin, pathname } = new URL(request.url);
-    const isReturnUrl = origin !== new URL(url).origin && pathname === '/verification';
+    // A provider can hand over to another app, such as a bank's.
+    if (!WEB_VIEW_SCHEME.test(request.url)) {
+      openURL(request.url).catch(handleError);
+      return false;
+    }
+    const target = parseUrl(request.url);
+    const isReturnUrl =
+      target?.pathname === '/verification' && target.origin !== new URL(url).origin;
     if (isReturnUrl) onEnd();
     return !isReturnUrl;
   }
+
   return (
     <Modal animationType="slide" onRequestClose={onEnd}>
-      <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
+      {/* iOS's web view avoids the keyboard by itself. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+        style={[styles.page, { paddingTop: top }]}
+      >
         <Row>
           <IconButton icon="close" label={t('common:close')} onPress={onEnd} />
           <Text variant="strong">{t('account:identity.title')}</Text>
         </Row>
         <WebView
           incognito
+          startInLoadingState
+          // A camera preview is an inline video that starts without a tap.
           allowsInlineMediaPlayback
+          mediaPlaybackRequiresUserAction={false}
+          mediaCapturePermissionGrantType="grantIfSameHostElsePrompt"
           source={{ uri: url }}
+          originWhitelist={['*']}
           onShouldStartLoadWithRequest={shouldStartLoad}
+          onError={handleError}
+          containerStyle={{ marginBottom: bottomInset }}
         />
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

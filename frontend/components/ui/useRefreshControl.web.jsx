@@ -1,0 +1,2 @@
+/** react-native-web has no pull to refresh. */
+export function useRefreshControl() {}
