@@ -4,7 +4,7 @@ import { wordsOf } from './words/fold.js';
 const CONFIRMATION_YEARS = 3;
 
 /** Whether a real name is made of words of the checked name, so that no check can be lent out. */
-export function matchesCheckedName(realName, checkedName) {
+function matchesCheckedName(realName, checkedName) {
   const words = wordsOf(realName ?? '');
   const checked = wordsOf(checkedName ?? '');
   return words.length > 0 && words.every((word) => checked.includes(word));
