@@ -3,3 +3,6 @@ export const LANGUAGE_NAMES = { en: 'English', es: 'Español' };
 
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES);
 export const DEFAULT_LANGUAGE = 'en';
+
+/** The subset of `LANGUAGES` that the admin panel is translated into. */
+export const ADMIN_LANGUAGES = ['en', 'es'];

@@ -6,9 +6,9 @@ import { followLinks } from './navigation.js';
 import { mount } from './screen.js';
 import { currentSession } from './session.js';
 import { signInView } from './views/signIn.js';
-import { loadWords } from './words.js';
+import { loadTranslations } from './words.js';
 
-await loadWords();
+await loadTranslations();
 followLinks();
 mount(() =>
   currentSession() ? html`${shell()} ${decisionDialog()} ${toastRegion()}` : signInView(),

@@ -1,4 +1,4 @@
-import { DAY, DEFAULT_LANGUAGE, HOUR, i18next, LANGUAGES, MINUTE } from './libraries.js';
+import { DAY, DEFAULT_LANGUAGE, HOUR, i18next, ADMIN_LANGUAGES, MINUTE } from './libraries.js';
 import { redraw } from './screen.js';
 
 const STORAGE_KEY = 'levelpitch.desk.language';
@@ -15,11 +15,15 @@ async function speak(language) {
   Object.assign(document.documentElement, { lang: language, dir: i18next.dir(language) });
 }
 
-export async function loadWords() {
+export async function loadTranslations() {
   // lit-html writes every value as text, so nothing needs escaping.
   await i18next.init({ resources: {}, defaultNS: 'desk', interpolation: { escapeValue: false } });
-  const wanted = [localStorage.getItem(STORAGE_KEY), ...navigator.languages].map(languageOf);
-  await speak(wanted.find((language) => LANGUAGES.includes(language)) ?? DEFAULT_LANGUAGE);
+  const preferredLanguages = [localStorage.getItem(STORAGE_KEY), ...navigator.languages].map(
+    languageOf,
+  );
+  await speak(
+    preferredLanguages.find((language) => ADMIN_LANGUAGES.includes(language)) ?? DEFAULT_LANGUAGE,
+  );
 }
 
 export async function chooseLanguage(language) {

@@ -4,7 +4,7 @@ import express from 'express';
 import { createErrorHandler, handleNotFound } from './middleware/errors.js';
 import { assignRequestId, logRequests } from './middleware/requestLog.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
-import { deskRoutes } from './routes/desk.js';
+import { createAdminPanelRoutes } from './routes/desk.js';
 import { createHealthRoutes } from './routes/health.js';
 import { apiRoutes } from './routes/index.js';
 import { createLinkPreviewRouter } from './routes/sharing.js';
@@ -25,7 +25,7 @@ export function createApp(ctx) {
       handleNotFound,
     )
     .use(compression())
-    .use('/admin', deskRoutes())
+    .use('/admin', createAdminPanelRoutes())
     .use(createLinkPreviewRouter(ctx), webAppRoutes(config))
     .use(handleNotFound, createErrorHandler(log));
 }

@@ -9,7 +9,7 @@ const COUNTRY_GROUPS = ['country', 'movesTo'];
 function createI18nHelpers(t) {
   const locale = t('common:locale');
   const numberFormat = new Intl.NumberFormat(locale);
-  const toLocalMoment = (time) => moment(time).locale(locale);
+  const toLocalMoment = (time) => moment(time).locale(t('common:dates.locale'));
 
   /** Translates a vocabulary or filter `value`. Returns null if `value` is empty. */
   function getLabel(group, value) {
@@ -26,6 +26,7 @@ function createI18nHelpers(t) {
   return {
     t,
     locale,
+    toLocalMoment,
     getLabel,
     getOptions,
     getSortedOptions: (group, values) => {

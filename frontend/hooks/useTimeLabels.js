@@ -7,8 +7,8 @@ const isYesterday = (time) => isSameDay(time, moment().subtract(1, 'day'));
 
 /** Returns formatters for the times in threads, the inbox and notifications. */
 export function useTimeLabels() {
-  const { t, locale, formatDay } = useI18n();
-  const formatClockTime = (time) => moment(time).locale(locale).format('LT');
+  const { t, toLocalMoment, formatDay } = useI18n();
+  const formatClockTime = (time) => toLocalMoment(time).format('LT');
 
   function formatRelativeDay(time) {
     if (isSameDay(time, moment())) return t('chat:today');
@@ -17,7 +17,7 @@ export function useTimeLabels() {
 
   function formatTimeOrDay(time) {
     if (isSameDay(time, moment())) return formatClockTime(time);
-    return isYesterday(time) ? t('chat:yesterday') : moment(time).locale(locale).format('l');
+    return isYesterday(time) ? t('chat:yesterday') : toLocalMoment(time).format('l');
   }
   return { formatClockTime, formatRelativeDay, formatTimeOrDay };
 }

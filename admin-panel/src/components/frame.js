@@ -1,4 +1,4 @@
-import { html, i18next, keyed, LANGUAGE_NAMES, nothing, t } from '../libraries.js';
+import { ADMIN_LANGUAGES, html, i18next, keyed, LANGUAGE_NAMES, nothing, t } from '../libraries.js';
 import { addressOf, currentQuery, currentView, go } from '../navigation.js';
 import { chooseLanguage } from '../words.js';
 import { icon } from './marks.js';
@@ -61,17 +61,17 @@ export const searchForm = (label) => html`
   </form>
 `;
 
-export const languagePicker = () => html`
+export const renderLanguagePicker = () => html`
   <label class="picker">
     ${icon('language-outline')}
     <select
       aria-label=${t('common.language')}
       @change=${({ target }) => chooseLanguage(target.value)}
     >
-      ${Object.entries(LANGUAGE_NAMES).map(
-        ([code, name]) =>
+      ${ADMIN_LANGUAGES.map(
+        (code) =>
           html`<option value=${code} lang=${code} ?selected=${code === i18next.language}>
-            ${name}
+            ${LANGUAGE_NAMES[code]}
           </option>`,
       )}
     </select>

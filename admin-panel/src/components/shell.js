@@ -6,7 +6,7 @@ import { redraw } from '../screen.js';
 import { currentSession } from '../session.js';
 import { VIEW_GROUPS } from '../views/index.js';
 import { formatNumber } from '../words.js';
-import { heading, languagePicker } from './frame.js';
+import { heading, renderLanguagePicker } from './frame.js';
 import { icon, wordmark } from './marks.js';
 import { emptyState } from './states.js';
 
@@ -62,7 +62,7 @@ export function shell() {
         <div class="whoami stack close">
           <small class="soft">${currentSession().email}</small>
           <div class="row apart">
-            ${languagePicker()}
+            ${renderLanguagePicker()}
             <button
               class="round"
               aria-label=${t('common.signOut')}

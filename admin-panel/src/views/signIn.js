@@ -1,6 +1,6 @@
 import { signIn } from '../api.js';
 import { createForm, field, refusal } from '../components/form.js';
-import { heading, languagePicker } from '../components/frame.js';
+import { heading, renderLanguagePicker } from '../components/frame.js';
 import { wordmark } from '../components/marks.js';
 import { html, t } from '../libraries.js';
 
@@ -29,7 +29,7 @@ export const signInView = () => html`
       />
       <circle cx="52.5" cy="34" r="9.15" />
     </svg>
-    <header class="row apart">${wordmark()} ${languagePicker()}</header>
+    <header class="row apart">${wordmark()} ${renderLanguagePicker()}</header>
     <main class="stack">
       ${heading('signIn')}
       <form class="stack close" novalidate @submit=${form.submit}>

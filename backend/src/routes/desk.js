@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { LANGUAGES } from '@levelpitch/domain/languages.js';
+import { ADMIN_LANGUAGES } from '@levelpitch/domain/languages.js';
 import { found } from '@levelpitch/domain/refusals.js';
 import express, { Router } from 'express';
 
@@ -24,8 +24,8 @@ async function wordsIn(language) {
   return { desk: asDesk(`./locales/${language}.json`), vocabulary, countries };
 }
 
-/** The moderators' desk, with the packages that it depends on. Any other path is one of its views. */
-export function deskRoutes() {
+/** Serves the admin panel and its dependencies. Any other path returns its `index.html`. */
+export function createAdminPanelRoutes() {
   const router = Router();
   for (const name of Object.keys(asDesk(MANIFEST).dependencies)) {
     router.use(`/packages/${name}`, files(folderOf(name)));
@@ -34,7 +34,9 @@ export function deskRoutes() {
     .use('/src', files(join(ROOT, 'src')))
     .use('/styles', files(join(ROOT, 'styles')))
     .get('/words/:language', async (req, res) => {
-      res.json(await wordsIn(found(LANGUAGES.find((known) => known === req.params.language))));
+      res.json(
+        await wordsIn(found(ADMIN_LANGUAGES.find((language) => language === req.params.language))),
+      );
     })
     .get('/{*view}', (_req, res) => res.sendFile('index.html', { root: ROOT }));
 }
