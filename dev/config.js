@@ -9,7 +9,7 @@ const DATA_DIR = fileURLToPath(new URL('.data', import.meta.url));
 const SECRET = 'for development only, and known to everyone';
 
 /** The real server's settings, pointed at the stand-ins. */
-export function devConfig({ databaseUrl, host, urls, mailbox, identity }) {
+export function createDevConfig({ databaseUrl, host, urls, mailbox, identity }) {
   const config = readConfig({
     DATABASE_URL: databaseUrl,
     JWT_SECRET: SECRET,

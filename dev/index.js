@@ -1,6 +1,6 @@
 import { SECOND } from '@levelpitch/domain/time.js';
 import { startServer } from '@levelpitch/backend/src/server.js';
-import { devConfig } from './config.js';
+import { createDevConfig } from './config.js';
 import { DATABASE_URL } from './databases.js';
 import { startIdentityProvider } from './identity/index.js';
 import { startMailbox } from './mailbox.js';
@@ -59,7 +59,7 @@ async function run() {
   const redirectUri = `${urls.api}/api/kyc/callback`;
   const identity = keep(await startIdentityProvider({ host, port: ports.identity, redirectUri }));
 
-  const config = devConfig({ databaseUrl: DATABASE_URL, host, urls, mailbox, identity });
+  const config = createDevConfig({ databaseUrl: DATABASE_URL, host, urls, mailbox, identity });
   const state = await prepareDatabase(config, { fill, log, reset });
   keep(await startServer(config, { log }));
 

@@ -1,8 +1,8 @@
 const application = ({ subjectId }) => `/applications/${subjectId}`;
 const getAnalyticsPath = ({ actorId }) => `/actors/${actorId}/analytics`;
 const identity = () => '/verification';
-const receivedContactRequests = () => '/my-youth?show=requests';
-const sentContactRequests = () => '/youth/requests';
+const getReceivedRequestsPath = () => '/my-youth?show=requests';
+const getSentRequestsPath = () => '/youth/requests';
 const pageVerification = ({ actorId }) => `/pages/${actorId}/verification`;
 
 /**
@@ -34,12 +34,12 @@ export const NOTIFICATIONS = {
   post_removed: { path: () => '/notifications', mailed: true },
   message_removed: { path: () => '/notifications', mailed: true },
   comment_removed: { path: () => '/notifications', mailed: true },
-  contact_requested: { path: receivedContactRequests, mailed: true, topic: 'contact_requests' },
-  contact_accepted: { path: sentContactRequests, mailed: true, topic: 'contact_requests' },
-  contact_declined: { path: sentContactRequests, topic: 'contact_requests' },
-  contact_intercepted: { path: receivedContactRequests, mailed: true },
-  contact_stopped: { path: sentContactRequests, mailed: true },
-  contact_request_removed: { path: sentContactRequests, mailed: true },
+  contact_requested: { path: getReceivedRequestsPath, mailed: true, topic: 'contact_requests' },
+  contact_accepted: { path: getSentRequestsPath, mailed: true, topic: 'contact_requests' },
+  contact_declined: { path: getSentRequestsPath, topic: 'contact_requests' },
+  contact_intercepted: { path: getReceivedRequestsPath, mailed: true },
+  contact_stopped: { path: getSentRequestsPath, mailed: true },
+  contact_request_removed: { path: getSentRequestsPath, mailed: true },
   report_upheld: { path: () => '/notifications' },
   report_dismissed: { path: () => '/notifications' },
   saved_search_matches: {

@@ -50,17 +50,17 @@ function maySee(profile, audience, field) {
  * lets out, so a new column stays private until it is added here. A withheld value looks exactly
  * like one that was never filled in. `sharedFields` are shown too, unless they are `hidden`.
  */
-export function visibleProfile(profile, audience, { now, mediaUrl }, sharedFields = []) {
+export function getVisibleProfile(profile, audience, { now, mediaUrl }, sharedFields = []) {
   const isShared = (field) =>
     sharedFields.includes(field) && profile.fieldVisibility[field] !== 'hidden';
-  const shown = (field, value, blank = null) =>
+  const getIfVisible = (field, value, blank = null) =>
     maySee(profile, audience, field) || isShared(field) ? value : blank;
   const isLocked = (field) =>
     effectiveVisibility(profile, field) === 'unlocked' && !isShared(field);
   const { expectations } = profile;
-  const realName = shown('realName', profile.realName);
-  const photoId = shown('photo', profile.photoId);
-  const birthYear = shown('age', profile.birthYear);
+  const realName = getIfVisible('realName', profile.realName);
+  const photoId = getIfVisible('photo', profile.photoId);
+  const birthYear = getIfVisible('age', profile.birthYear);
 
   return {
     id: profile.id,
@@ -79,8 +79,8 @@ export function visibleProfile(profile, audience, { now, mediaUrl }, sharedField
     confirmed: profile.confirmed,
     realName,
     photoUrl: photoId && mediaUrl(photoId),
-    bio: shown('bio', profile.bio),
-    experience: shown('experience', profile.experience, []).map(
+    bio: getIfVisible('bio', profile.bio),
+    experience: getIfVisible('experience', profile.experience, []).map(
       ({ title, organization, level, fromDate, toDate }) => ({
         title,
         organization,
@@ -89,16 +89,16 @@ export function visibleProfile(profile, audience, { now, mediaUrl }, sharedField
         toDate,
       }),
     ),
-    highlights: shown('highlights', profile.highlights, []),
-    licences: shown('licences', profile.licences, []),
-    country: shown('country', profile.country),
-    area: shown('country', profile.area),
+    highlights: getIfVisible('highlights', profile.highlights, []),
+    licences: getIfVisible('licences', profile.licences, []),
+    country: getIfVisible('country', profile.country),
+    area: getIfVisible('country', profile.area),
     ageBand: birthYear && ageBandOf(birthYear, now()),
     expectations: {
-      regions: shown('expectations', expectations.regions, []),
-      contractTypes: shown('expectations', expectations.contractTypes, []),
-      salaryMin: shown('salary', expectations.salaryMin),
-      currency: shown('salary', expectations.currency),
+      regions: getIfVisible('expectations', expectations.regions, []),
+      contractTypes: getIfVisible('expectations', expectations.contractTypes, []),
+      salaryMin: getIfVisible('salary', expectations.salaryMin),
+      currency: getIfVisible('salary', expectations.currency),
     },
     unlocked: audience === 'unlocking_page',
     lockedFields: audience === 'verified_page' ? GUARDED_FIELDS.filter(isLocked) : [],
@@ -107,4 +107,4 @@ export function visibleProfile(profile, audience, { now, mediaUrl }, sharedField
 
 /** All that search, counts, order, alerts and a club's fit may read, whoever is looking. */
 export const publicValues = (profile, now) =>
-  visibleProfile(profile, 'verified_page', { now, mediaUrl: () => null });
+  getVisibleProfile(profile, 'verified_page', { now, mediaUrl: () => null });

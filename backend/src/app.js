@@ -3,10 +3,10 @@ import cors from 'cors';
 import express from 'express';
 import { createErrorHandler, handleNotFound } from './middleware/errors.js';
 import { assignRequestId, logRequests } from './middleware/requestLog.js';
-import { securityHeaders } from './middleware/securityHeaders.js';
+import { setSecurityHeaders } from './middleware/securityHeaders.js';
 import { createAdminPanelRoutes } from './routes/desk.js';
-import { createHealthRoutes } from './routes/health.js';
-import { apiRoutes } from './routes/index.js';
+import { createHealthRouter } from './routes/health.js';
+import { createApiRouter } from './routes/index.js';
 import { createLinkPreviewRouter } from './routes/sharing.js';
 import { webAppRoutes } from './routes/webApp.js';
 
@@ -17,11 +17,11 @@ export function createApp(ctx) {
   return express()
     .set('trust proxy', config.trustProxy)
     .set('etag', false)
-    .use(assignRequestId, logRequests(log), securityHeaders(config), createHealthRoutes(ctx))
+    .use(assignRequestId, logRequests(log), setSecurityHeaders(config), createHealthRouter(ctx))
     .use(
       '/api',
       cors({ origin: config.appUrl, maxAge: PREFLIGHT_SECONDS }),
-      apiRoutes(ctx),
+      createApiRouter(ctx),
       handleNotFound,
     )
     .use(compression())

@@ -7,7 +7,7 @@ const POLL_INTERVAL = 5 * SECOND;
 /** A `PushService` with no vendor: it polls the in-app list over `http` for new notifications. */
 export function createLocalPushService(http) {
   const callbacks = new Set();
-  const emit = (notification, wasOpened) =>
+  const emitNotification = (notification, wasOpened) =>
     callbacks.forEach((callback) => callback(notification, { wasOpened }));
 
   function register({ token, title }) {
@@ -21,8 +21,8 @@ export function createLocalPushService(http) {
     let seenIds;
 
     function raiseNotification(notification) {
-      if (AppState.currentState === 'active') emit(notification, false);
-      else showSystemNotification(title, () => emit(notification, true));
+      if (AppState.currentState === 'active') emitNotification(notification, false);
+      else showSystemNotification(title, () => emitNotification(notification, true));
     }
 
     async function pollNotifications() {

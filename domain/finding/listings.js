@@ -1,4 +1,4 @@
-import { publicValues, visibleProfile } from '../visibility.js';
+import { publicValues, getVisibleProfile } from '../visibility.js';
 import { confederationOf, countriesIn } from '../vocabulary/countries.js';
 import { licencesMet } from '../vocabulary/licences.js';
 import { ageBandOf, FEET, GAMES } from '../vocabulary/people.js';
@@ -99,7 +99,7 @@ function standingOf({ readiness, readinessInDoubt, confirmed, verified }) {
 export function personListing(profile, now) {
   if (!profile.active || !profile.searchable) return null;
   const shown = publicValues(profile, now);
-  const shownToAnyone = visibleProfile(profile, 'anyone', { now, mediaUrl: () => null });
+  const shownToAnyone = getVisibleProfile(profile, 'anyone', { now, mediaUrl: () => null });
   return {
     ...shown,
     ...traitsOf(shown),

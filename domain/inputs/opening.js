@@ -35,7 +35,7 @@ export const payInput = z
   .refine(({ min, max }) => !max || max >= min, fault('below_minimum', { path: 'max' }));
 
 /** A whole opening, as of the date `now`. Only a draft may lack its description. */
-export const openingInput = (now) =>
+export const createOpeningInput = (now) =>
   z
     .object({
       title: name(MAX_LENGTH.title),

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test } from '@jest/globals';
 import { createIdentityClient } from '@levelpitch/backend/src/adapters/identity.js';
-import { verdictOn } from '@levelpitch/backend/src/services/identity/verdict.js';
+import { getVerdict } from '@levelpitch/backend/src/services/identity/verdict.js';
 import { HOUR } from '@levelpitch/domain/time.js';
 import { startIdentityProvider } from '../../dev/identity/index.js';
 import { dataOf } from '../support/client.js';
@@ -184,7 +184,7 @@ describe('a callback changes nothing when it is', () => {
 
 describe('verified claims', () => {
   const verdict = (verifiedClaims) =>
-    verdictOn({ verifiedClaims }, ['high'], new Date('2030-06-15T10:00Z'));
+    getVerdict({ verifiedClaims }, ['high'], new Date('2030-06-15T10:00Z'));
 
   test.each([
     ['2012-06-15', 'passed'],

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import getPort from 'get-port';
-import { devConfig } from '../../dev/config.js';
+import { createDevConfig } from '../../dev/config.js';
 import { databaseUrlOf, dropDatabase } from '../../dev/databases.js';
 import { startIdentityProvider } from '../../dev/identity/index.js';
 import { startMailbox } from '../../dev/mailbox.js';
@@ -14,7 +14,7 @@ export async function startStandIns() {
   const api = `http://${LOOPBACK}:${await getPort({ host: LOOPBACK })}`;
   const mailbox = await startMailbox();
   const identity = await startIdentityProvider({ redirectUri: `${api}/api/kyc/callback` });
-  const config = devConfig({
+  const config = createDevConfig({
     databaseUrl: databaseUrlOf(database),
     host: LOOPBACK,
     urls: { api, app: api },

@@ -4,17 +4,17 @@ export const cloneAsJson = (value) => JSON.parse(JSON.stringify(value));
 
 /**
  * An in-process replacement for Socket.IO, with the client methods that the app calls.
- * `authenticate(token)` returns the account or throws, and `handleEvent(token, event, input)`
+ * `authenticateToken(token)` returns the account or throws, and `handleEvent(token, event, input)`
  * returns an acknowledgement.
  */
-export function createChatEmitter({ authenticate, handleEvent }) {
+export function createChatEmitter({ authenticateToken, handleEvent }) {
   const clients = new Set();
   let isReachable = true;
 
   function completeHandshake(client) {
     if (!isReachable || !clients.has(client) || client.socket.connected) return;
     try {
-      client.account = authenticate(client.token);
+      client.account = authenticateToken(client.token);
     } catch (refusal) {
       clients.delete(client);
       client.events.emit('connect_error', { data: cloneAsJson(refusal) });
@@ -33,7 +33,7 @@ export function createChatEmitter({ authenticate, handleEvent }) {
   function connectChat(token) {
     const events = new EventEmitter();
     const client = { token, events };
-    const chain =
+    const makeChainable =
       (method) =>
       (...args) => {
         method(...args);
@@ -47,15 +47,15 @@ export function createChatEmitter({ authenticate, handleEvent }) {
     client.socket = {
       connected: false,
       emitWithAck,
-      emit: chain(emitWithAck),
-      on: chain(events.on.bind(events)),
-      once: chain(events.once.bind(events)),
-      removeAllListeners: chain(() => events.removeAllListeners()),
-      connect: chain(() => {
+      emit: makeChainable(emitWithAck),
+      on: makeChainable(events.on.bind(events)),
+      once: makeChainable(events.once.bind(events)),
+      removeAllListeners: makeChainable(() => events.removeAllListeners()),
+      connect: makeChainable(() => {
         clients.add(client);
         Promise.resolve(client).then(completeHandshake);
       }),
-      disconnect: chain(() => {
+      disconnect: makeChainable(() => {
         clients.delete(client);
         closeTransport(client, 'io client disconnect');
       }),

@@ -204,11 +204,14 @@ describe.each([
 
   test('answers 409 to a second application', async () => {
     const { data: opening } = await club.post(`/pages/${club.id}/openings`, OPENING);
-    const apply = () =>
+    const submitApplication = () =>
       person.post(`/openings/${opening.id}/applications`, { profileId: person.id });
 
-    expect(await apply()).toMatchObject({ status: 201, data: { status: 'submitted' } });
-    expect(await apply()).toMatchObject({ status: 409, error: { code: 'already_applied' } });
+    expect(await submitApplication()).toMatchObject({ status: 201, data: { status: 'submitted' } });
+    expect(await submitApplication()).toMatchObject({
+      status: 409,
+      error: { code: 'already_applied' },
+    });
   });
 
   test('answers 422 to an application for a closed opening', async () => {
@@ -222,10 +225,10 @@ describe.each([
 
   test('answers 403 to an edit after ten minutes', async () => {
     const { data: post } = await person.post('/posts', { text: 'First' });
-    const edit = () => person.patch(`/posts/${post.id}`, { text: 'Second' });
+    const editPost = () => person.patch(`/posts/${post.id}`, { text: 'Second' });
 
-    expect(await edit()).toMatchObject({ status: 200, data: { text: 'Second' } });
+    expect(await editPost()).toMatchObject({ status: 200, data: { text: 'Second' } });
     server.clock.advance(11 * MINUTE);
-    expect(await edit()).toMatchObject({ status: 403, error: { code: 'edit_window_closed' } });
+    expect(await editPost()).toMatchObject({ status: 403, error: { code: 'edit_window_closed' } });
   });
 });

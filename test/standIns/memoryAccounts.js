@@ -4,7 +4,7 @@ import { accountInput } from '@levelpitch/domain/inputs/account.js';
 import { pageInput } from '@levelpitch/domain/inputs/page.js';
 import { profileInput } from '@levelpitch/domain/inputs/profile.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
-import { visibleProfile } from '@levelpitch/domain/visibility.js';
+import { getVisibleProfile } from '@levelpitch/domain/visibility.js';
 
 const PLAYER = { category: 'player', role: 'player', country: 'ES', alias: 'Alias' };
 const CLUB = { type: 'club', country: 'ES', level: 'pro', name: 'Club' };
@@ -15,7 +15,7 @@ export function createMemoryAccounts({ actors, now, onSignOut }) {
   const profiles = new Map();
   const viewContext = { now, mediaUrl: () => null };
 
-  function authenticate(token) {
+  function authenticateToken(token) {
     if (!accountsByToken.has(token)) throw new Refusal('signed_out');
     return accountsByToken.get(token);
   }
@@ -27,7 +27,7 @@ export function createMemoryAccounts({ actors, now, onSignOut }) {
   }
 
   function addActor({ card, revealedIdentity }, token = createAccount()) {
-    const account = authenticate(token);
+    const account = authenticateToken(token);
     const { id, kind, name, photoUrl, verified } = card;
     const party = { id, kind, name, photoUrl, verified };
     actors.set(id, { id, account, card, party, revealedIdentity });
@@ -48,7 +48,7 @@ export function createMemoryAccounts({ actors, now, onSignOut }) {
       confirmed: false,
     };
     profiles.set(stored.id, stored);
-    const { bio, experience, highlights, expectations, lockedFields, ...card } = visibleProfile(
+    const { bio, experience, highlights, expectations, lockedFields, ...card } = getVisibleProfile(
       stored,
       'anyone',
       viewContext,
@@ -90,7 +90,7 @@ export function createMemoryAccounts({ actors, now, onSignOut }) {
     }),
     'GET /profiles/{id}'({ account, id }) {
       const audience = account.actorIds.includes(id) ? 'owner' : 'anyone';
-      return { data: visibleProfile(found(profiles.get(id)), audience, viewContext) };
+      return { data: getVisibleProfile(found(profiles.get(id)), audience, viewContext) };
     },
     'POST /auth/logout'({ token }) {
       accountsByToken.delete(token);
@@ -98,6 +98,6 @@ export function createMemoryAccounts({ actors, now, onSignOut }) {
       return { data: null };
     },
   };
-  const getSession = (token) => ({ token, account: formatAccount(authenticate(token)) });
-  return { routes, authenticate, addPerson, addClub, getSession };
+  const getSession = (token) => ({ token, account: formatAccount(authenticateToken(token)) });
+  return { routes, authenticateToken, addPerson, addClub, getSession };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getRemainingEditMs } from '@levelpitch/domain/editWindow.js';
 import { applicationInput } from '@levelpitch/domain/inputs/hiring.js';
-import { openingInput } from '@levelpitch/domain/inputs/opening.js';
+import { createOpeningInput } from '@levelpitch/domain/inputs/opening.js';
 import { postInput } from '@levelpitch/domain/inputs/post.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 
@@ -19,7 +19,7 @@ export function createMemoryPublishing({ actors, now }) {
   const routes = {
     'POST /pages/{id}/openings'({ account, id: pageId, body }) {
       requireOwner(account, pageId);
-      const opening = createRow({ ...accept(openingInput(now()), body), pageId });
+      const opening = createRow({ ...accept(createOpeningInput(now()), body), pageId });
       openings.set(opening.id, opening);
       return { status: 201, data: opening };
     },
@@ -27,7 +27,9 @@ export function createMemoryPublishing({ actors, now }) {
     'PATCH /openings/{id}'({ account, id, body }) {
       const opening = found(openings.get(id));
       requireOwner(account, opening.pageId);
-      return { data: Object.assign(opening, accept(openingInput(now()), { ...opening, ...body })) };
+      return {
+        data: Object.assign(opening, accept(createOpeningInput(now()), { ...opening, ...body })),
+      };
     },
 
     'POST /openings/{id}/applications'({ account, id: openingId, body }) {

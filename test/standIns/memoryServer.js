@@ -30,10 +30,10 @@ export function createMemoryServer() {
   let isReachable = true;
 
   const emitter = createChatEmitter({
-    authenticate: (token) => accounts.authenticate(token),
+    authenticateToken: (token) => accounts.authenticateToken(token),
     handleEvent: (token, event, input) =>
       catchRefusal(() => ({
-        data: found(chat.events[event])(accounts.authenticate(token), input),
+        data: found(chat.events[event])(accounts.authenticateToken(token), input),
       })),
   });
 
@@ -58,7 +58,7 @@ export function createMemoryServer() {
 
   function callRoute({ method = 'get', url, params = {}, data, headers }) {
     const token = headers.Authorization?.replace('Bearer ', '');
-    const account = accounts.authenticate(token);
+    const account = accounts.authenticateToken(token);
     const actorId = headers['X-Acting-As'] ?? account.activeProfileId;
     if (!account.actorIds.includes(actorId)) throw new Refusal('unknown_actor');
     const route = found(routes[`${method.toUpperCase()} ${url.replace(UUID, '{id}')}`]);

@@ -13,7 +13,7 @@ let asking;
 const dialog = () => document.querySelector('dialog');
 
 /** Sends a decision. Refused or not, the view is read again: a colleague may have been quicker. */
-async function decide(path, body, done) {
+async function sendDecision(path, body, done) {
   try {
     await post(path, body);
     dialog()?.close();
@@ -30,7 +30,7 @@ function ask(decision) {
   const say = (part) => t(`decisions.${name}.${part}`, { subject });
   const form = createForm(async (values) => {
     const chosen = option && { [option]: option in values };
-    await decide(path, { ...body, ...chosen, note: values.note }, say('done'));
+    await sendDecision(path, { ...body, ...chosen, note: values.note }, say('done'));
     drafts.delete(draftKey);
   });
   asking = { ...decision, draftKey, say, form };
@@ -53,7 +53,9 @@ export function renderReviewButton(path) {
   function handleClick({ detail: clickCount }) {
     // The second click of a double click would hit the next item's button.
     if (clickCount > 1) return;
-    decide(path, {}, t('common.reviewed')).catch((error) => toast(errorText(error), 'danger'));
+    sendDecision(path, {}, t('common.reviewed')).catch((error) =>
+      toast(errorText(error), 'danger'),
+    );
   }
   return html`<button class="button good" @click=${handleClick}>
     ${icon('checkmark')}${t('common.review')}

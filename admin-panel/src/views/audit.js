@@ -25,7 +25,7 @@ function subjectOf({ party, accountEmail }) {
 const getDeciderName = ({ moderatorEmail, action }) =>
   moderatorEmail ?? t(action.startsWith('moderator_') ? 'audit.operator' : 'audit.formerModerator');
 
-function entryRow(entry) {
+function renderEntry(entry) {
   const [symbol, tone] = MARKS[entry.action.split('_').at(-1)] ?? ['checkmark'];
   return html`
     <div class="subject entry">
@@ -43,7 +43,7 @@ function entryRow(entry) {
 
 export const auditList = (resource) =>
   pagedList(resource, {
-    item: entryRow,
+    item: renderEntry,
     look: 'card rows',
     empty: emptyState('receipt-outline', 'audit.empty'),
   });

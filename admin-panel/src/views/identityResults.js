@@ -14,7 +14,7 @@ import { resourceAt } from '../resources.js';
 
 const STATUSES = ['open', 'shared', 'resolved'];
 
-const resultCard = ({ id, outcome, status, account, createdAt }) => html`
+const renderResultCard = ({ id, outcome, status, account, createdAt }) => html`
   <article class="card stack">
     ${accountHeader(account, age(createdAt))} ${sameIdentityWarning(account)}
     <footer class="actions">
@@ -35,7 +35,7 @@ export const identityResultsView = {
   content: () => html`
     ${statusTabs('identityResults', STATUSES)}
     ${pagedList(resourceAt('/identity-results', { status: chosenStatus(STATUSES) }), {
-      item: resultCard,
+      item: renderResultCard,
       empty: emptyState('checkmark-done', 'identityResults.empty', addressOf('')),
     })}
   `,

@@ -4,7 +4,7 @@ import helmet from 'helmet';
 // A file is held as a blob or data address between being picked and being uploaded.
 const OWN_AND_PICKED = ["'self'", 'blob:', 'data:'];
 
-export const securityHeaders = ({ publicUrl }) =>
+export const setSecurityHeaders = ({ publicUrl }) =>
   helmet({
     crossOriginResourcePolicy: { policy: 'same-site' },
     contentSecurityPolicy: {

@@ -5,7 +5,7 @@ import { resetPassword, signIn, signInWithCode, signUp } from '../services/accou
 import { created, ok } from './answers.js';
 
 // ipKeyGenerator maps an IPv6 address to its subnet, because one client owns a whole subnet.
-export const createAuthRoutes = (ctx) =>
+export const createAuthRouter = (ctx) =>
   Router()
     .post(
       '/auth/signup',

@@ -4,7 +4,7 @@ import { listMessages } from '../services/chat/history.js';
 import { countUnreadMessages, getConversation, listConversations } from '../services/chat/inbox.js';
 import { created, ok, paged } from './answers.js';
 
-export const createChatRoutes = (ctx) =>
+export const createChatRouter = (ctx) =>
   Router()
     .post(
       '/conversations',

@@ -24,7 +24,7 @@ export const createSearchRules = ({ filters, sorts }) => [
   ...filters.map(createFilterRule),
 ];
 
-export const findingRoutes = (ctx) =>
+export const createFindingRouter = (ctx) =>
   Router()
     .get(
       '/people',

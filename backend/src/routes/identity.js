@@ -15,7 +15,7 @@ export const identityRoutes = (ctx) =>
     );
 
 /** A browser arrives here with no session, and is led back to the app whatever happens. */
-export const createIdentityCallbackRoutes = (ctx) =>
+export const createIdentityCallbackRouter = (ctx) =>
   Router().get('/kyc/callback', async (req, res) => {
     const { searchParams } = new URL(req.originalUrl, ctx.config.publicUrl);
     await finishCheck(ctx, searchParams).catch((error) => reportError(ctx.log, error, req.id));

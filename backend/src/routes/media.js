@@ -6,7 +6,7 @@ import { created, optionalQuery, readRequest } from './answers.js';
 
 const SIGNED = [optionalQuery('expires').toInt(), optionalQuery('signature')];
 
-export const uploadRoutes = (ctx) =>
+export const createUploadRouter = (ctx) =>
   Router().post(
     '/media',
     createFileReceiver(ctx.mediaFiles.temporaryDirectory),

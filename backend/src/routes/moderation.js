@@ -30,7 +30,7 @@ function moderatorsOnly(req, _res, next) {
   next();
 }
 
-function adminRoutes(ctx) {
+function createAdminRouter(ctx) {
   const listing = (list, rules) => paged(({ query }) => list(ctx, query), rules);
   const deciding = (decide) =>
     ok(({ viewer, params, body }) => decide(ctx, viewer, params.id, body));
@@ -67,4 +67,4 @@ export const moderationRoutes = (ctx) =>
       '/reports',
       created(({ viewer, body }) => fileReport(ctx, viewer, body)),
     )
-    .use('/admin', moderatorsOnly, adminRoutes(ctx));
+    .use('/admin', moderatorsOnly, createAdminRouter(ctx));

@@ -6,7 +6,7 @@ import {
 } from '../services/notifications/settings.js';
 import { ok, paged } from './answers.js';
 
-export const notificationRoutes = (ctx) =>
+export const createNotificationRouter = (ctx) =>
   Router()
     .get(
       '/notifications',

@@ -7,7 +7,7 @@ import { listPageOpenings } from '../services/openings/reading.js';
 import { listSavedOpenings, saveOpening, unsaveOpening } from '../services/openings/saved.js';
 import { created, listQuery, ok, paged } from './answers.js';
 
-export const openingRoutes = (ctx) =>
+export const createOpeningRouter = (ctx) =>
   Router()
     .post(
       '/pages/:id/openings',

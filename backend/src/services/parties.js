@@ -1,13 +1,13 @@
 import { newestFirst } from '../db/paging.js';
 import { sql } from '../db/sql.js';
 import { pageCards, reachPage } from './pages/reading.js';
-import { profileCards, reachProfile } from './profiles/reading.js';
+import { getProfileCards, requireVisibleProfile } from './profiles/reading.js';
 
 /** Refuses unless the viewer may know that this profile or page exists. Returns its kind. */
 export async function reachParty(ctx, viewer, id) {
   const { kind = 'profile' } =
     (await ctx.db.one(sql`SELECT kind FROM actors WHERE id = ${id}`)) ?? {};
-  await (kind === 'page' ? reachPage : reachProfile)(ctx, viewer, id);
+  await (kind === 'page' ? reachPage : requireVisibleProfile)(ctx, viewer, id);
   return kind;
 }
 
@@ -17,7 +17,7 @@ export async function reachParty(ctx, viewer, id) {
  */
 export async function partiesOf(ctx, viewer, ids) {
   const [profiles, pages] = await Promise.all([
-    profileCards(ctx, viewer, ids),
+    getProfileCards(ctx, viewer, ids),
     pageCards(ctx, ids),
   ]);
   return new Map(

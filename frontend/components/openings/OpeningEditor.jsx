@@ -1,4 +1,4 @@
-import { openingInput } from '@levelpitch/domain/inputs/opening.js';
+import { createOpeningInput } from '@levelpitch/domain/inputs/opening.js';
 import { createPatch, patched } from '@levelpitch/domain/inputs/patch.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +49,7 @@ function EditorForm({ page, opening, draftKey, restoredPatch = {}, notice, onSub
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const form = useForm({
-    schema: openingInput(new Date()),
+    schema: createOpeningInput(new Date()),
     values: patched(opening, restoredPatch),
     onSubmit,
     successMessage: t('openings:saved'),

@@ -14,18 +14,18 @@ export async function eraseNotes(ctx, { email, checkedName }, pageIds) {
 
   const containsAny = (text, values) => sql`
     EXISTS (SELECT FROM unnest(${values}::text[]) AS value WHERE strpos(lower(${text}), lower(value)) > 0)`;
-  const namesAccount = (text, actorId) => sql`
+  const mentionsAccount = (text, actorId) => sql`
     ${text} IS NOT NULL
     AND (${containsAny(text, identifiers)} OR (${actorId} = ANY(${pageIds}) AND ${containsAny(text, nameWords)}))`;
 
   await ctx.db.run(sql`
-    UPDATE audit_log SET note = NULL WHERE ${namesAccount(sql`note`, sql`actor_id`)}`);
+    UPDATE audit_log SET note = NULL WHERE ${mentionsAccount(sql`note`, sql`actor_id`)}`);
   await ctx.db.run(sql`
     UPDATE notifications SET details = details - 'note'
-    WHERE ${namesAccount(sql`details ->> 'note'`, sql`actor_id`)}`);
+    WHERE ${mentionsAccount(sql`details ->> 'note'`, sql`actor_id`)}`);
   await ctx.db.run(sql`
-    UPDATE reports SET details = NULL WHERE ${namesAccount(sql`details`, sql`author_id`)}`);
+    UPDATE reports SET details = NULL WHERE ${mentionsAccount(sql`details`, sql`author_id`)}`);
   await ctx.db.run(sql`
-    UPDATE reports SET reason = 'other' WHERE ${namesAccount(sql`reason`, sql`author_id`)}
+    UPDATE reports SET reason = 'other' WHERE ${mentionsAccount(sql`reason`, sql`author_id`)}
       AND reason <> ALL(${REPORT_REASONS})`);
 }

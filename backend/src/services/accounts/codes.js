@@ -7,13 +7,13 @@ import { sql } from '../../db/sql.js';
 import { digest } from '../../digest.js';
 import { enqueue } from '../../jobs/queue.js';
 import { sendMail } from '../mail.js';
-import { allowance } from './rates.js';
+import { createRateLimiter } from './rates.js';
 import { findAccount, findAccountByEmail } from './store.js';
 
 /** Does the same work whether or not the address has an account, so the answer tells nothing. */
 export async function askForCode(ctx, purpose, input) {
   const { email } = accept(emailInput, input);
-  await allowance(ctx, 'codesSent', email).spend();
+  await createRateLimiter(ctx, 'codesSent', email).consumeQuota();
   const account = await findAccountByEmail(ctx, email);
   await enqueue(ctx, 'mailCode', { accountId: account?.id ?? null, purpose });
 }

@@ -6,7 +6,7 @@ import { enqueue } from '../../jobs/queue.js';
 import { getAccount } from './account.js';
 import { redeemCode } from './codes.js';
 import { runWithPassword } from './password.js';
-import { allowance } from './rates.js';
+import { createRateLimiter } from './rates.js';
 import { changeStanding } from './standing.js';
 import { findAccountByEmail } from './store.js';
 
@@ -16,8 +16,8 @@ export async function requestEmailChange(ctx, viewer, input) {
   if (email === viewer.email) throw invalidField('email', 'unchanged');
 
   await runWithPassword(ctx, viewer, password, async (ctx, { id }) => {
-    await allowance(ctx, 'codesSent', id).spend();
-    await allowance(ctx, 'codesSent', email).spend();
+    await createRateLimiter(ctx, 'codesSent', id).consumeQuota();
+    await createRateLimiter(ctx, 'codesSent', email).consumeQuota();
     const isTaken = await findAccountByEmail(ctx, email);
     await ctx.db.run(update('accounts', id, { pendingEmail: email }));
     await enqueue(ctx, 'mailCode', { accountId: isTaken ? null : id, purpose: 'change_email' });

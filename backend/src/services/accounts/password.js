@@ -4,7 +4,7 @@ import { transaction } from '../../db/database.js';
 import { update } from '../../db/sql.js';
 import { enqueue } from '../../jobs/queue.js';
 import { endOtherSessions } from './devices.js';
-import { allowance } from './rates.js';
+import { createRateLimiter } from './rates.js';
 import { findAccount, lockAccount } from './store.js';
 
 const createWrongPasswordRefusal = () =>
@@ -15,15 +15,15 @@ const createWrongPasswordRefusal = () =>
  * lock. Failures are rate-limited, so that a stolen session cannot be used to guess the password.
  */
 export async function runWithPassword(ctx, { accountId }, password, change) {
-  const failures = allowance(ctx, 'wrongPasswords', accountId);
-  await failures.requireSomeLeft();
+  const failures = createRateLimiter(ctx, 'wrongPasswords', accountId);
+  await failures.requireQuota();
   const passwordHash = (await findAccount(ctx, accountId))?.passwordHash;
   if (!(await ctx.passwords.matches(password, passwordHash))) {
-    await failures.spend();
+    await failures.consumeQuota();
     throw createWrongPasswordRefusal();
   }
   // Concurrent guesses all pass the first check.
-  await failures.requireSomeLeft();
+  await failures.requireQuota();
 
   return transaction(ctx, async (ctx) => {
     const account = await lockAccount(ctx, accountId);

@@ -29,7 +29,7 @@ export function incrementCounter(ctx, key, amount, expiresAt) {
 }
 
 /** One of `RATES`, for whoever `subject` names. It is counted in PostgreSQL, for all processes. */
-export function allowance(ctx, rate, ...subject) {
+export function createRateLimiter(ctx, rate, ...subject) {
   const { limit, window } = RATES[rate];
   const key = digest(ctx, rate, ...subject);
 
@@ -40,14 +40,14 @@ export function allowance(ctx, rate, ...subject) {
     });
 
   return {
-    async requireSomeLeft() {
+    async requireQuota() {
       const spent = await ctx.db.one(sql`
         SELECT expires_at FROM rate_counters
         WHERE digest = ${key} AND count >= ${limit} AND expires_at > ${ctx.now()}`);
       if (spent) throw refusal(spent);
     },
 
-    async spend() {
+    async consumeQuota() {
       const counter = await incrementCounter(ctx, key, 1, later(ctx.now(), window));
       if (counter.count > limit) throw refusal(counter);
     },

@@ -9,7 +9,7 @@ import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { getAccount } from './account.js';
 import { askForCode, redeemCode } from './codes.js';
-import { allowance } from './rates.js';
+import { createRateLimiter } from './rates.js';
 import { endAllSessions, startSession } from './sessions.js';
 import { changeStanding } from './standing.js';
 import { findAccountByEmail, lockAccount } from './store.js';
@@ -35,7 +35,7 @@ async function resetCredentials(ctx, id, passwordHash, userAgent) {
 
 export async function signUp(ctx, input, networkAddress, userAgent) {
   const { email, password, language } = accept(signUpInput, input);
-  await allowance(ctx, 'signUps', networkAddress).spend();
+  await createRateLimiter(ctx, 'signUps', networkAddress).consumeQuota();
   const passwordHash = await ctx.passwords.hash(password);
 
   const { accountId, token } = await transaction(ctx, async (ctx) => {
@@ -52,16 +52,16 @@ export async function signUp(ctx, input, networkAddress, userAgent) {
 
 export async function signIn(ctx, input, networkAddress, userAgent) {
   const { email, password } = accept(signInInput, input);
-  const failures = allowance(ctx, 'failedSignIns', email, networkAddress);
-  await failures.requireSomeLeft();
+  const failures = createRateLimiter(ctx, 'failedSignIns', email, networkAddress);
+  await failures.requireQuota();
 
   const account = await findAccountByEmail(ctx, email);
   if (!(await ctx.passwords.matches(password, account?.passwordHash))) {
-    await failures.spend();
+    await failures.consumeQuota();
     throw new Refusal('wrong_credentials');
   }
   // Guesses that are sent all at once pass the first check together.
-  await failures.requireSomeLeft();
+  await failures.requireQuota();
   return completeSignIn(ctx, account, userAgent);
 }
 

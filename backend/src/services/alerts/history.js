@@ -15,7 +15,7 @@ function statesOf({ id, ownerId, entry, changes }) {
  * the lists also decides alerts. Gives a function from a saved search to the ids that have
  * `entered` and `left` its results.
  */
-export function historyOf(list, listings, now) {
+export function createMatchDetector(list, listings, now) {
   const states = listings.flatMap(statesOf);
   const table = new Table(SHAPES[list]);
   states.forEach((state, index) => table.upsertListing({ ...state, slot: index + 1, version: 1 }));

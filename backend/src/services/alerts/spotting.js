@@ -1,6 +1,6 @@
 import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
-import { historyOf } from './history.js';
+import { createMatchDetector } from './history.js';
 
 const CHANGES_AT_ONCE = 2000;
 const SEARCHES_AT_ONCE = 500;
@@ -48,7 +48,7 @@ async function matchChanges(ctx) {
   const changed = await ctx.db.many(CHANGED_LISTINGS);
   for (const list of new Set(changed.map((listing) => listing.list))) {
     const listings = changed.filter((listing) => listing.list === list);
-    const compare = historyOf(list, listings, ctx.now());
+    const compare = createMatchDetector(list, listings, ctx.now());
     for await (const searches of searchesOf(ctx, list)) await recordMatches(ctx, searches, compare);
   }
   return changed.flatMap(({ changes }) => changes.map(({ until }) => until));

@@ -3,11 +3,11 @@ import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { newestFirst } from '../../db/paging.js';
 import { insert, sql } from '../../db/sql.js';
-import { allowance } from '../accounts/rates.js';
+import { createRateLimiter } from '../accounts/rates.js';
 import { notify } from '../notifications/notify.js';
 import { openingCards, openingsShownTo, requireOwnOpening } from '../openings/reading.js';
 import { actAsPage, requireMember } from '../pages/reading.js';
-import { reachProfile } from '../profiles/reading.js';
+import { requireVisibleProfile } from '../profiles/reading.js';
 import { emitHiringChange } from './events.js';
 
 const hasApplied = (profileId, openingId) => sql`
@@ -19,7 +19,11 @@ const hasApplied = (profileId, openingId) => sql`
 export async function inviteToApply(ctx, viewer, openingId, input) {
   const { pageId, status, title } = await requireOwnOpening(ctx, viewer, openingId);
   const { profileId } = accept(openingInvitationInput, input);
-  await reachProfile(ctx, actAsPage(viewer, await requireMember(ctx, viewer, pageId)), profileId);
+  await requireVisibleProfile(
+    ctx,
+    actAsPage(viewer, await requireMember(ctx, viewer, pageId)),
+    profileId,
+  );
   if (status !== 'open') throw new Refusal('opening_closed');
   const { exists } = await ctx.db.one(sql`SELECT ${hasApplied(profileId, openingId)}`);
   if (exists) throw new Refusal('already_applied');
@@ -30,7 +34,7 @@ export async function inviteToApply(ctx, viewer, openingId, input) {
       sql`${insert('opening_invitations', row)} ON CONFLICT DO NOTHING RETURNING id`,
     );
     if (!invitation) throw new Refusal('already_invited');
-    await allowance(ctx, 'openingInvitations', viewer.accountId).spend();
+    await createRateLimiter(ctx, 'openingInvitations', viewer.accountId).consumeQuota();
 
     await notify(ctx, {
       kind: 'opening_invited',
@@ -47,7 +51,7 @@ export async function inviteToApply(ctx, viewer, openingId, input) {
 export async function listInvitationOptions(ctx, viewer, pageId, { cursor, limit, ...input }) {
   const page = await requireMember(ctx, viewer, pageId);
   const { profileId } = accept(openingInvitationInput, input);
-  await reachProfile(ctx, actAsPage(viewer, page), profileId);
+  await requireVisibleProfile(ctx, actAsPage(viewer, page), profileId);
 
   const query = sql`
     SELECT id, title, created_at AS sort_at, ${hasApplied(profileId, sql`opening.id`)} AS applied,

@@ -2,7 +2,7 @@ import { conversationInput } from '@levelpitch/domain/inputs/chat.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
-import { allowance } from '../accounts/rates.js';
+import { createRateLimiter } from '../accounts/rates.js';
 import { requireActor, requireConfirmedEmail } from '../accounts/viewer.js';
 import { reachParty } from '../parties.js';
 import { requireNotHiding } from '../privacy/hidden.js';
@@ -59,7 +59,7 @@ export async function openConversation(ctx, viewer, input) {
 
   const conversationId = await transaction(ctx, async (ctx) => {
     const { id, isNew } = await findOrCreateConversation(ctx, actorId, recipientId);
-    if (isNew) await allowance(ctx, 'newConversations', viewer.accountId).spend();
+    if (isNew) await createRateLimiter(ctx, 'newConversations', viewer.accountId).consumeQuota();
     await addToInboxes(ctx, id, [actorId]);
     return id;
   });

@@ -2,7 +2,7 @@ import { fitFrom, GATES } from '@levelpitch/domain/finding/fit.js';
 import { STANDINGS } from '@levelpitch/domain/finding/listings.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
 import { requireOwnOpening } from '../openings/reading.js';
-import { profileCards } from '../profiles/reading.js';
+import { getProfileCards } from '../profiles/reading.js';
 import { pageOf, pagingOf } from './cursors.js';
 import { Ranking } from './engine/ranking.js';
 import { scoreByFit } from './fitRanking.js';
@@ -49,7 +49,7 @@ export async function findPeople(ctx, viewer, { openingId, ...query }) {
     };
   });
 
-  const cards = await profileCards(
+  const cards = await getProfileCards(
     ctx,
     viewer,
     found.map(({ id }) => id),

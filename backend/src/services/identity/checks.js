@@ -8,7 +8,7 @@ import { changeStanding } from '../accounts/standing.js';
 import { lockAccount } from '../accounts/store.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
 import { notify } from '../notifications/notify.js';
-import { verdictOn } from './verdict.js';
+import { getVerdict } from './verdict.js';
 
 const LIFETIME = HOUR;
 const STATE_BYTES = 32;
@@ -56,7 +56,7 @@ export async function startCheck(ctx, viewer) {
 async function keepResult(ctx, accountId, answer) {
   const now = ctx.now();
   const { assuranceLevels } = ctx.config.identity;
-  const { outcome, checkedName = null } = verdictOn(answer, assuranceLevels, now);
+  const { outcome, checkedName = null } = getVerdict(answer, assuranceLevels, now);
   const passed = outcome === 'passed';
   const kycStatus = passed ? 'verified' : 'rejected';
   const subjectDigest = passed ? digest(ctx, 'identity subject', answer.subject) : null;

@@ -21,7 +21,7 @@ const nameIn = (claims) =>
   [claims.given_name, claims.middle_name, claims.family_name].map(textOf).filter(Boolean).join(' ');
 
 /** What a provider's answer proves: an `outcome` and, for a pass, the `checkedName`. */
-export function verdictOn({ declined, verifiedClaims }, acceptedLevels, now) {
+export function getVerdict({ declined, verifiedClaims }, acceptedLevels, now) {
   if (declined) return { outcome: 'declined' };
 
   const sets = [verifiedClaims].flat().filter((set) => set?.claims);

@@ -7,7 +7,7 @@ import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { enqueue } from '../../jobs/queue.js';
 import { activateFirstActor, requireActorCapacity } from '../accounts/actors.js';
-import { allowance } from '../accounts/rates.js';
+import { createRateLimiter } from '../accounts/rates.js';
 import { findAccountByEmail } from '../accounts/store.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
 import { emitHiringChange } from '../applications/events.js';
@@ -31,7 +31,7 @@ export function inviteMember(ctx, viewer, pageId, input) {
     const limit = MAX_COUNT.members;
     if (members.length + otherInvitations.length >= limit)
       throw new Refusal('limit_reached', { limit });
-    await allowance(ctx, 'memberInvitations', viewer.accountId).spend();
+    await createRateLimiter(ctx, 'memberInvitations', viewer.accountId).consumeQuota();
 
     const expiresAt = later(ctx.now(), MEMBER_INVITATION_LIFETIME);
     const { id } = await ctx.db.one(sql`

@@ -3,7 +3,7 @@ import { accept } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { listOldestFirst, newestFirst } from '../../db/paging.js';
 import { insert, sql } from '../../db/sql.js';
-import { allowance } from '../accounts/rates.js';
+import { createRateLimiter } from '../accounts/rates.js';
 import { lockAccount } from '../accounts/store.js';
 import { publicParties } from './audit.js';
 import { findCurrentContent, saveSnapshot, serializeContent } from './content.js';
@@ -23,7 +23,7 @@ export async function fileReport(ctx, viewer, input) {
         AND reason = ${report.reason} AND details IS NOT DISTINCT FROM ${report.details}`);
     if (filed) return filed;
 
-    await allowance(ctx, 'reports', reporterId).spend();
+    await createRateLimiter(ctx, 'reports', reporterId).consumeQuota();
     const row = { ...report, authorId, reporterId, createdAt: ctx.now() };
     const inserted = await ctx.db.one(sql`${insert('reports', row)} RETURNING id, status`);
     await saveSnapshot(ctx, { ...report, id: inserted.id });

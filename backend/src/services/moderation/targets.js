@@ -1,4 +1,4 @@
-import { visibleProfile } from '@levelpitch/domain/visibility.js';
+import { getVisibleProfile } from '@levelpitch/domain/visibility.js';
 import { sql } from '../../db/sql.js';
 import {
   removeMessageBody,
@@ -10,7 +10,7 @@ import { purgePost } from '../feed/editing.js';
 import { requireVisiblePost } from '../feed/reading.js';
 import { reachOpening } from '../openings/reading.js';
 import { reachPage } from '../pages/reading.js';
-import { reachProfile } from '../profiles/reading.js';
+import { requireVisibleProfile } from '../profiles/reading.js';
 import { WHOLE_PROFILE } from '../profiles/store.js';
 import { CONTACT_REQUEST_TARGET } from '../youth/moderation.js';
 import { wholePage } from './pages.js';
@@ -28,11 +28,11 @@ const oneLine = (...parts) => parts.filter(Boolean).join(' · ');
  */
 export const TARGETS = {
   profile: {
-    reach: reachProfile,
+    reach: requireVisibleProfile,
     author: 'id',
     rows: sql`SELECT ${WHOLE_PROFILE} FROM profiles`,
     show(ctx, stored) {
-      const view = visibleProfile(stored, 'verified_page', ctx);
+      const view = getVisibleProfile(stored, 'verified_page', ctx);
       return {
         title: oneLine(view.alias, view.realName),
         photoUrl: view.photoUrl,

@@ -2,7 +2,7 @@ import { pageVerificationInput } from '@levelpitch/domain/inputs/page.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
-import { allowance } from '../accounts/rates.js';
+import { createRateLimiter } from '../accounts/rates.js';
 import { alertModerators } from '../moderation/mailing.js';
 import { setVerificationStatus } from './badge.js';
 import { requireAdmin, requireMember } from './reading.js';
@@ -51,7 +51,7 @@ export async function requestVerification(ctx, viewer, pageId, input) {
 
   return transaction(ctx, async (ctx) => {
     requireReadyToAsk(await lockPage(ctx, pageId));
-    await allowance(ctx, 'pageRequests', viewer.accountId).spend();
+    await createRateLimiter(ctx, 'pageRequests', viewer.accountId).consumeQuota();
 
     const request = { pageId, requesterId: viewer.accountId, evidence, createdAt: ctx.now() };
     await ctx.db.run(sql`DELETE FROM page_requests WHERE page_id = ${pageId}`);

@@ -3,11 +3,11 @@ import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { notify } from '../notifications/notify.js';
 import { listParties } from '../parties.js';
-import { getProfile, reachProfile, requireOwnProfile } from '../profiles/reading.js';
+import { getProfile, requireVisibleProfile, requireOwnProfile } from '../profiles/reading.js';
 
 /** Unlocks a profile for the acting page, tells the person, and returns it as the page now sees it. */
 export async function unlock(ctx, viewer, profileId) {
-  const profile = await reachProfile(ctx, viewer, profileId);
+  const profile = await requireVisibleProfile(ctx, viewer, profileId);
   if (!viewer.isVerifiedPage) throw new Refusal('verified_pages_only');
   const pageId = viewer.actorId;
 

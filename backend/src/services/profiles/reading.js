@@ -1,6 +1,6 @@
 import { completionOf } from '@levelpitch/domain/completion.js';
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
-import { SHAREABLE_FIELDS, visibleProfile } from '@levelpitch/domain/visibility.js';
+import { SHAREABLE_FIELDS, getVisibleProfile } from '@levelpitch/domain/visibility.js';
 import { sql } from '../../db/sql.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
@@ -61,7 +61,7 @@ const CARD_COLUMNS = sql`
   country, area, licences, anonymous, field_visibility, verified, confirmed`;
 
 const buildCard = (ctx, stored, audience) =>
-  toProfileCard(visibleProfile({ ...stored, experience: [], expectations: {} }, audience, ctx));
+  toProfileCard(getVisibleProfile({ ...stored, experience: [], expectations: {} }, audience, ctx));
 
 /** Stored profiles by id, for `serializeProfile`. The caller has checked that the viewer may reach them. */
 export async function findProfilesForViewer(ctx, viewer, ids) {
@@ -69,15 +69,15 @@ export async function findProfilesForViewer(ctx, viewer, ids) {
   return new Map(rows.map((stored) => [stored.id, stored]));
 }
 
-/** What the viewer may see of a profile from `findProfilesForViewer` or `reachProfile`. */
+/** What the viewer may see of a profile from `findProfilesForViewer` or `requireVisibleProfile`. */
 export function serializeProfile(ctx, viewer, stored) {
   const sharedFields = stored.sharesDetails ? SHAREABLE_FIELDS : [];
-  return visibleProfile(stored, audienceOf(viewer, stored), ctx, sharedFields);
+  return getVisibleProfile(stored, audienceOf(viewer, stored), ctx, sharedFields);
 }
 
 /** A profile as its owner sees it: everything, with its settings and its completion. */
 export function ownProfile(ctx, viewer, stored) {
-  const view = visibleProfile(stored, 'owner', ctx);
+  const view = getVisibleProfile(stored, 'owner', ctx);
   const { percent, missing } = completionOf(view, viewer);
   return {
     ...view,
@@ -93,7 +93,7 @@ export function ownProfile(ctx, viewer, stored) {
 }
 
 /** The stored profile, if it is the viewer's own or they may know that it exists. */
-export async function reachProfile(ctx, viewer, id) {
+export async function requireVisibleProfile(ctx, viewer, id) {
   const stored = await ctx.db.one(sql`
     ${selectProfilesForViewer(viewer)}
     WHERE id = ${id} AND (account_id = ${viewer.accountId} OR ${reachableBy(viewer)})`);
@@ -102,13 +102,13 @@ export async function reachProfile(ctx, viewer, id) {
 }
 
 export async function requireOwnProfile(ctx, viewer, id) {
-  const stored = await reachProfile(ctx, viewer, id);
+  const stored = await requireVisibleProfile(ctx, viewer, id);
   if (stored.accountId !== viewer.accountId) throw new Refusal('not_yours');
   return stored;
 }
 
 export async function getProfile(ctx, viewer, id) {
-  const stored = await reachProfile(ctx, viewer, id);
+  const stored = await requireVisibleProfile(ctx, viewer, id);
   if (stored.accountId === viewer.accountId) return ownProfile(ctx, viewer, stored);
   return serializeProfile(ctx, viewer, stored);
 }
@@ -117,7 +117,7 @@ export async function getProfile(ctx, viewer, id) {
  * Cards by id, for profiles that the caller has already found the viewer may reach. The viewer's
  * own look as they do to others, so a list never suggests that more is public than is.
  */
-export async function profileCards(ctx, viewer, ids) {
+export async function getProfileCards(ctx, viewer, ids) {
   if (ids.length === 0) return new Map();
   const rows = await ctx.db.many(sql`
     SELECT ${CARD_COLUMNS}, ${unlockedBy(viewer)} AS unlocked FROM profiles WHERE id = ANY(${ids})`);
@@ -135,4 +135,4 @@ export async function listOwnProfileCards(ctx, accountId) {
 
 /** The viewer's own profile as one of `AUDIENCES` sees it. */
 export const previewProfile = async (ctx, viewer, id, audience = 'anyone') =>
-  visibleProfile(await requireOwnProfile(ctx, viewer, id), audience, ctx);
+  getVisibleProfile(await requireOwnProfile(ctx, viewer, id), audience, ctx);

@@ -7,8 +7,8 @@ import { insert, sql } from '../../db/sql.js';
 import { emitHiringChange } from '../applications/events.js';
 import {
   findProfilesForViewer,
-  profileCards,
-  reachProfile,
+  getProfileCards,
+  requireVisibleProfile,
   serializeProfile,
 } from '../profiles/reading.js';
 import { requireShortlistMember, selectVisibleEntries } from './shortlists.js';
@@ -19,7 +19,7 @@ export async function listEntries(ctx, viewer, shortlistId, paging) {
   const { rows, meta } = await newestFirst(ctx, query, paging);
   const profileIds = rows.map(({ id }) => id);
   // Fields follow `viewer`, because an unlock holds only while the page is the acting actor.
-  const cards = await profileCards(ctx, viewer, profileIds);
+  const cards = await getProfileCards(ctx, viewer, profileIds);
   return { data: rows.map(({ id, note }) => ({ id, note, profile: cards.get(id) })), meta };
 }
 
@@ -41,7 +41,7 @@ export async function compareEntries(ctx, viewer, shortlistId, input) {
 
 export async function addEntry(ctx, viewer, { id: shortlistId, profileId }) {
   const pageViewer = await requireShortlistMember(ctx, viewer, shortlistId);
-  await reachProfile(ctx, pageViewer, profileId);
+  await requireVisibleProfile(ctx, pageViewer, profileId);
 
   await transaction(ctx, async (ctx) => {
     found(
@@ -62,7 +62,7 @@ export async function addEntry(ctx, viewer, { id: shortlistId, profileId }) {
 
 export async function setEntryNote(ctx, viewer, { id: shortlistId, profileId }, input) {
   const pageViewer = await requireShortlistMember(ctx, viewer, shortlistId);
-  await reachProfile(ctx, pageViewer, profileId);
+  await requireVisibleProfile(ctx, pageViewer, profileId);
   const { note } = accept(shortlistNoteInput, input);
   found(
     await ctx.db.one(sql`

@@ -3,7 +3,7 @@ import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 import { getContactRefusal } from '@levelpitch/domain/youth.js';
 import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
-import { allowance } from '../accounts/rates.js';
+import { createRateLimiter } from '../accounts/rates.js';
 import { alertModerators } from '../moderation/mailing.js';
 import { notify } from '../notifications/notify.js';
 import { reachPage } from '../pages/reading.js';
@@ -29,7 +29,7 @@ export async function requestContact(ctx, viewer, youthProfileId, input) {
     if (youth.accountId === viewer.accountId) throw new Refusal('not_oneself');
     const refusalCode = getContactRefusal(card.request, ctx.now());
     if (refusalCode) throw new Refusal(refusalCode);
-    await allowance(ctx, 'contactRequests', page.id).spend();
+    await createRateLimiter(ctx, 'contactRequests', page.id).consumeQuota();
 
     const row = {
       youthProfileId,
