@@ -3,6 +3,11 @@ parameters:
   cursor: { name: cursor, in: query, schema: { type: string } }
   limit:
     { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 100, default: 20 } }
+  skipView:
+    name: skipView
+    in: query
+    description: Reads without counting a view.
+    schema: { type: boolean, default: false }
 
 responses:
   done:

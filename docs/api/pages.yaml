@@ -22,6 +22,7 @@ paths:
     parameters: [{ $ref: 'common.yaml#/parameters/id' }]
     get:
       summary: A page
+      parameters: [{ $ref: 'common.yaml#/parameters/skipView' }]
       responses:
         '200':
           description: OK

@@ -27,6 +27,7 @@ paths:
     parameters: [{ $ref: 'common.yaml#/parameters/id' }]
     get:
       summary: A profile, as the viewer may see it
+      parameters: [{ $ref: 'common.yaml#/parameters/skipView' }]
       responses:
         '200':
           description: OK

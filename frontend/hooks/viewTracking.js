@@ -1,7 +1,7 @@
 import { SECOND } from '@levelpitch/domain/time.js';
-import { onlineManager, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useApi } from './useApi';
 
 const MIN_VIEW_DURATION = SECOND;
@@ -27,14 +27,18 @@ export function useImpressions(postIds) {
   }, [api, isFocused, joinedIds, sendInBackground]);
 }
 
-/** Fetching a profile records its view, so one that is opened from the cache is fetched later. */
-export function useOfflineProfileView(profileId) {
+/**
+ * Records one view when the profile or page `id` is opened. A refetch records none. Nor does
+ * switching the actor, because two views seconds apart would link the account's actors.
+ */
+export function useRecordView(kind, id) {
   const api = useApi();
-  const isFocused = useIsFocused();
   const sendInBackground = useBackgroundRequest();
+  const recordView = useEffectEvent(() =>
+    sendInBackground(() => api.analytics.recordView(kind, id)),
+  );
 
   useEffect(() => {
-    if (!isFocused || !profileId || onlineManager.isOnline()) return;
-    sendInBackground(() => api.profiles.get(profileId));
-  }, [api, isFocused, profileId, sendInBackground]);
+    recordView();
+  }, [id]);
 }

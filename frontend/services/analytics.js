@@ -1,4 +1,5 @@
 import { getCalendars } from 'expo-localization';
+import { encodePath } from './client';
 
 export const createAnalyticsService = (client) => ({
   /** Returns the viewers as a list, with the totals and the series in its `meta`. */
@@ -14,5 +15,7 @@ export const createAnalyticsService = (client) => ({
   },
   listPosts: (query) => client.list('/analytics/posts', query),
   listOpenings: (query) => client.list('/analytics/openings', query),
+  recordView: (kind, id) =>
+    client.get(kind === 'page' ? encodePath`/pages/${id}` : encodePath`/profiles/${id}`),
   recordImpressions: (postIds) => client.post('/impressions', { postIds }),
 });

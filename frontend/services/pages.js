@@ -3,7 +3,7 @@ import { encodePath } from './client';
 export const createPageService = (client) => ({
   create: (input) => client.post('/pages', input),
   find: (query) => client.list('/pages', query),
-  get: (id) => client.get(encodePath`/pages/${id}`),
+  get: (id) => client.get(encodePath`/pages/${id}`, { skipView: true }),
   update: (id, changes) => client.patch(encodePath`/pages/${id}`, changes),
   getVerification: (id) => client.get(encodePath`/pages/${id}/verification`),
   requestVerification: (id, input) => client.post(encodePath`/pages/${id}/verification`, input),

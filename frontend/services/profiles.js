@@ -4,7 +4,7 @@ const buildEntryPath = (id, entryId) => encodePath`/profiles/${id}/experience/${
 
 export const createProfileService = (client) => ({
   create: (input) => client.post('/profiles', input),
-  get: (id) => client.get(encodePath`/profiles/${id}`),
+  get: (id) => client.get(encodePath`/profiles/${id}`, { skipView: true }),
   update: (id, changes) => client.patch(encodePath`/profiles/${id}`, changes),
   addEntry: (id, entry) => client.post(encodePath`/profiles/${id}/experience`, entry),
   updateEntry: (id, entryId, entry) => client.patch(buildEntryPath(id, entryId), entry),

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { MINUTE } from '@levelpitch/domain/time.js';
 import { getButton, getDialog, getVisibleText, signIn } from '../support/app.js';
-import { expect, test } from '../support/browser.js';
+import { DESK, expect, test } from '../support/browser.js';
 import { dataOf } from '../support/client.js';
 import { followActor, publishPost } from '../support/posts.js';
 
@@ -70,6 +70,45 @@ test('a profile that is opened offline counts on reconnecting', async ({ world, 
   await openAndCloseProfile();
   await page.context().setOffline(false);
   await expect.poll(async () => (await getSummary(player)).total).toBe(2);
+});
+
+test('refetching an open profile counts no second view', async ({ world, page }) => {
+  const player = await world.person({ alias: 'Overlap 3' });
+  await signIn(page, await world.club(), `/profiles/${player.id}`);
+  await expect.poll(async () => (await getSummary(player)).total).toBe(1);
+
+  world.clock.advance(MINUTE);
+  await dataOf(player.patch(`/profiles/${player.id}`, { alias: 'Overlap 4' }));
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, 'Offline.')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByRole('heading', { name: 'Overlap 4' })).toBeVisible();
+  expect((await getSummary(player)).total).toBe(1);
+});
+
+test('switching the actor on an open profile counts no view by the second actor', async ({
+  world,
+  newDevice,
+}) => {
+  const [player, club] = [await world.person({ alias: 'Overlap 3' }), await world.club()];
+  await dataOf(
+    club.post('/profiles', {
+      category: 'player',
+      role: 'player',
+      alias: 'Carril 17',
+      country: 'ES',
+    }),
+  );
+  await dataOf(club.patch('/account', { activeProfileId: club.id }));
+  const page = await newDevice({ viewport: DESK });
+  await signIn(page, club, `/profiles/${player.id}`);
+  await expect.poll(async () => (await getSummary(player)).total).toBe(1);
+
+  await dataOf(player.patch(`/profiles/${player.id}`, { alias: 'Overlap 4' }));
+  await page.getByRole('button', { name: 'switch profile' }).click();
+  await page.getByRole('radio', { name: 'Carril 17' }).click();
+  await expect(page.getByRole('heading', { name: 'Overlap 4' })).toBeVisible();
+  expect((await getSummary(player)).total).toBe(1);
 });
 
 test("a page's admin turns on anonymous browsing", async ({ world, page }) => {

@@ -6,7 +6,7 @@ import { expect, test } from '../support/browser.js';
 import { dataOf } from '../support/client.js';
 import { getVideoPath, readVideo } from '../support/media.js';
 import { photo } from '../support/photos.js';
-import { followActor, getFeedTexts, publishPost } from '../support/posts.js';
+import { addComment, followActor, getFeedTexts, publishPost } from '../support/posts.js';
 
 const YOUTUBE_LINK = 'https://youtu.be/aqz-KE-bpKQ?t=80';
 
@@ -193,6 +193,18 @@ for (const [name, leavePost] of [
     await expect(page.locator('video')).toHaveCount(0);
   });
 }
+
+test('a post loses its player when its comments scroll it out of view', async ({ page, world }) => {
+  const author = await world.person();
+  const post = await publishVideo(author, '180-seconds.mp4');
+  await Promise.all(Array.from({ length: 18 }, () => addComment(author, post)));
+  await signIn(page, author, `/posts/${post.id}`);
+  await getButton(page, 'Play video').click();
+  await expectPlayback(page);
+
+  await page.mouse.wheel(0, 900);
+  await expect(page.locator('video')).toHaveCount(0);
+});
 
 test('a clip that the browser cannot decode shows a message', async ({ page, world }) => {
   const author = await world.person();

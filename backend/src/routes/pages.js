@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { viewPage } from '../services/analytics/recording.js';
 import { createPage, updatePage } from '../services/pages/editing.js';
-import { created, ok } from './answers.js';
+import { created, ok, optionalQuery } from './answers.js';
 
 export const pageRoutes = (ctx) =>
   Router()
@@ -11,7 +11,10 @@ export const pageRoutes = (ctx) =>
     )
     .get(
       '/pages/:id',
-      ok(({ viewer, params }) => viewPage(ctx, viewer, params.id)),
+      ok(
+        ({ viewer, params, query }) => viewPage(ctx, viewer, params.id, query),
+        [optionalQuery('skipView').isBoolean().toBoolean()],
+      ),
     )
     .patch(
       '/pages/:id',

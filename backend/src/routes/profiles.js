@@ -6,7 +6,7 @@ import {
   removeExperience,
   updateExperience,
 } from '../services/profiles/experience.js';
-import { created, ok } from './answers.js';
+import { created, ok, optionalQuery } from './answers.js';
 
 export const profileRoutes = (ctx) =>
   Router()
@@ -16,7 +16,10 @@ export const profileRoutes = (ctx) =>
     )
     .get(
       '/profiles/:id',
-      ok(({ viewer, params }) => viewProfile(ctx, viewer, params.id)),
+      ok(
+        ({ viewer, params, query }) => viewProfile(ctx, viewer, params.id, query),
+        [optionalQuery('skipView').isBoolean().toBoolean()],
+      ),
     )
     .patch(
       '/profiles/:id',

@@ -1,4 +1,6 @@
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useComments } from '../../hooks/posts';
 import { useImpressions } from '../../hooks/viewTracking';
 import { useAccount } from '../../store/session';
@@ -10,17 +12,30 @@ import { PostCard } from './PostCard';
 export function PostDetail({ post }) {
   const { t } = useTranslation();
   const { emailVerified } = useAccount();
+  // The post is the list's header, for which the list reports no viewability.
+  const postHeight = useRef(Infinity);
+  const [isPostVisible, setIsPostVisible] = useState(true);
   useImpressions([post.id]);
+
+  function handlePostLayout({ nativeEvent }) {
+    postHeight.current = nativeEvent.layout.height;
+  }
+  const handleScroll = ({ nativeEvent }) =>
+    setIsPostVisible(nativeEvent.contentOffset.y < postHeight.current);
+
   return (
     <>
       <PagedList
         list={useComments(post.id)}
         header={
           <>
-            <PostCard isDetail post={post} />
+            <View onLayout={handlePostLayout}>
+              <PostCard isDetail post={post} isVisible={isPostVisible} />
+            </View>
             <SectionLabel title={t('feed:comments.title', { total: post.commentCount })} />
           </>
         }
+        onScroll={handleScroll}
         renderItem={(comment) => <Comment comment={comment} />}
         empty={<Hint>{t('feed:comments.none')}</Hint>}
       />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { usePageOpenings } from '../../hooks/openings';
 import { usePage } from '../../hooks/pages';
 import { useI18n } from '../../hooks/useI18n';
+import { useRecordView } from '../../hooks/viewTracking';
 import { MessageButton } from '../chat/MessageButton';
 import { FollowBar } from '../feed/FollowBar';
 import { RecentPosts } from '../feed/RecentPosts';
@@ -59,6 +60,7 @@ function PageView({ page, menu }) {
 /** The public view of a page, as a screen or, with `inPane`, in the detail pane. */
 export function PageDetail({ id, inPane }) {
   const query = usePage(id);
+  useRecordView('page', id);
   const actions = query.data && (
     <>
       <ShareButton url={query.data.shareUrl} />

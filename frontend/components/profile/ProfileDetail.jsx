@@ -1,5 +1,5 @@
 import { useProfile } from '../../hooks/profiles';
-import { useOfflineProfileView } from '../../hooks/viewTracking';
+import { useRecordView } from '../../hooks/viewTracking';
 import { useActor } from '../../store/session';
 import { MessageButton } from '../chat/MessageButton';
 import { FollowBar } from '../feed/FollowBar';
@@ -16,7 +16,6 @@ import { ProfileHeader, ProfileSections } from './ProfileView';
 
 function OtherProfile({ profile, menu }) {
   const mayUnlock = useActor().kind === 'page' && !profile.unlocked;
-  useOfflineProfileView(profile.id);
   return (
     <>
       <Body>
@@ -40,6 +39,7 @@ function OtherProfile({ profile, menu }) {
 /** Rendered as a screen or, with `inPane`, in the detail pane, which has no header bar. */
 export function ProfileDetail({ id, inPane }) {
   const query = useProfile(id);
+  useRecordView('profile', id);
   const actions = query.data && (
     <>
       <ShortlistButton profile={query.data} />

@@ -37,6 +37,16 @@ describe('counting', () => {
     });
   });
 
+  test('reading a profile with skipView counts no view', async () => {
+    await dataOf(club.get(`/profiles/${person.id}?skipView=true`));
+    expect((await getSummary()).total).toBe(0);
+  });
+
+  test('reading a page with skipView counts no view', async () => {
+    await dataOf(person.get(`/pages/${club.id}?skipView=true`));
+    expect((await getSummary(club)).total).toBe(0);
+  });
+
   test('concurrent requests count once', async () => {
     await Promise.all(Array.from({ length: 5 }, () => viewPerson(club)));
     expect((await getSummary()).total).toBe(1);

@@ -59,17 +59,23 @@ describe.each([
     expect(await dataOf(club.get(`/posts/${post.id}/comments`))).toEqual([]);
     expect((await club.get(`/posts/${post.id}`)).data.commentCount).toBe(0);
   });
-});
 
-test("a hidden profile is not among a page's likes or followers", async () => {
-  const [person, club] = [await world.person(), await world.club()];
-  const post = await publishPost(club);
-  await followActor(person, club);
-  await dataOf(person.put(`/posts/${post.id}/reaction`));
-  await person.put(`/profiles/${person.id}/hidden-from/${club.id}`);
+  test('is not in its like counts', async () => {
+    const [author, club] = [await world.person(), await world.club()];
+    const post = await publishPost(club);
+    await dataOf(author.put(`/posts/${post.id}/reaction`));
+    await conceal(author, club);
 
-  expect((await club.get(`/posts/${post.id}`)).data.reactionCount).toBe(0);
-  expect((await club.get(`/actors/${club.id}/stats`)).data.followerCount).toBe(0);
+    expect((await club.get(`/posts/${post.id}`)).data.reactionCount).toBe(0);
+  });
+
+  test('is not in its follower count', async () => {
+    const [author, club] = [await world.person(), await world.club()];
+    await followActor(author, club);
+    await conceal(author, club);
+
+    expect((await club.get(`/actors/${club.id}/stats`)).data.followerCount).toBe(0);
+  });
 });
 
 test('commenting on a page that one hides from is refused', async () => {

@@ -28,6 +28,7 @@ const PHRASES = {
     ['free agent keeper Holland', { readiness: ['open'], position: ['GK'], country: ['NL'] }],
     ['u21 striker on loan', { ageBand: ['18_21'], position: ['ST'], contractType: ['loan'] }],
     ['women’s football trials USA', { game: ['women'], contractType: ['trial'], country: ['US'] }],
+    ['futsal coach', { category: ['coaching'] }],
     ['brazilian futsal players', { country: ['BR'], role: ['futsal_player'] }],
     ['I am looking for a goalkeeper', { position: ['GK'] }],
     [
@@ -151,6 +152,7 @@ const PHRASES = {
     ['delantero por Portugal', { position: ['ST'], country: ['PT'] }],
     ['porteros a prueba', { position: ['GK'], contractType: ['trial'] }],
     ['jugadores sin equipo', { category: ['player'], readiness: ['open'] }],
+    ['entrenador de fútbol sala', { category: ['coaching'] }],
     ['jugadora de fútbol sala', { role: ['futsal_player'] }],
     ['pivote dispuesto a mudarse a EE. UU.', { position: ['DM'], movesTo: ['US'] }],
     ['left back profesional', { position: ['LB'], level: ['pro'] }],

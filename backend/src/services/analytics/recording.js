@@ -75,8 +75,9 @@ async function notifyOncePerDay(ctx, viewer, profileId, { viewerId, viewerKind }
   await notify(ctx, { kind, actorId: profileId, sourceId: viewerId });
 }
 
-export async function viewProfile(ctx, viewer, id) {
+export async function viewProfile(ctx, viewer, id, { skipView } = {}) {
   const profile = await getProfile(ctx, viewer, id);
+  if (skipView) return profile;
   const [view] = await insertViews(ctx, viewer, {
     subject: 'actor',
     targets: [{ id, ownerId: id }],
@@ -87,8 +88,9 @@ export async function viewProfile(ctx, viewer, id) {
 }
 
 /** A person is never named to a page, because their visit suggests that they are looking for work. */
-export async function viewPage(ctx, viewer, id) {
+export async function viewPage(ctx, viewer, id, { skipView } = {}) {
   const page = await getPage(ctx, viewer, id);
+  if (skipView) return page;
   await insertViews(ctx, viewer, {
     subject: 'actor',
     targets: [{ id, ownerId: id }],

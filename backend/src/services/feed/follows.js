@@ -3,7 +3,6 @@ import { Refusal } from '@levelpitch/domain/refusals.js';
 import { insert, sql } from '../../db/sql.js';
 import { requireActor, requireConfirmedEmail } from '../accounts/viewer.js';
 import { listParties, reachParty } from '../parties.js';
-import { notHiddenFrom } from '../privacy/hidden.js';
 import { reachableBy } from '../profiles/reading.js';
 import { isActorVisible } from './authors.js';
 
@@ -55,6 +54,6 @@ export async function getActorStats(ctx, viewer, actorId) {
       (SELECT count(*) FROM posts WHERE author_id = ${actorId}) AS post_count,
       (
         SELECT count(*) FROM follows
-        WHERE followee_id = ${actorId} AND ${notHiddenFrom(viewer, sql`follower_id`)}
+        WHERE followee_id = ${actorId} AND ${isActorVisible(viewer, sql`follows.follower_id`)}
       ) AS follower_count`);
 }
