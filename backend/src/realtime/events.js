@@ -1,14 +1,23 @@
 export const getAccountRoom = (accountId) => `account:${accountId}`;
 export const getSessionRoom = (sessionId) => `session:${sessionId}`;
 
+export const RELAY_EVENT = 'relay';
+
+export const emitToLocalSockets = (io, accountIds, event, payload) =>
+  io.local.to(accountIds.map(getAccountRoom)).emit(event, payload);
+
 /**
  * Emits `event` to every socket of `accountIds`, on every process, after the current transaction
  * commits. `ctx.io` is undefined outside a server, as in a command-line script.
  */
 export function emitToAccounts(ctx, accountIds, event, payload) {
   // Socket.IO broadcasts to every socket when the list of rooms is empty.
-  if (accountIds.length === 0) return;
-  ctx.db.afterCommit(() => ctx.io?.to(accountIds.map(getAccountRoom)).emit(event, payload));
+  if (!ctx.io || accountIds.length === 0) return;
+  // A cluster-wide broadcast would make this process's sockets wait for the NOTIFY.
+  ctx.db.afterCommit(() => {
+    emitToLocalSockets(ctx.io, accountIds, event, payload);
+    ctx.io.serverSideEmit(RELAY_EVENT, accountIds, event, payload);
+  });
 }
 
 /**

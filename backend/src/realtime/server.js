@@ -2,6 +2,7 @@ import { MAX_JSON_BYTES } from '@levelpitch/domain/limits.js';
 import { Server } from 'socket.io';
 import { attachClusterAdapter } from './clusterAdapter.js';
 import { authenticateSocket, handleConnection } from './connection.js';
+import { emitToLocalSockets, RELAY_EVENT } from './events.js';
 
 /** Serves Socket.IO on `httpServer`. `close` also closes `httpServer`. */
 export function startSocketServer(ctx, httpServer) {
@@ -12,6 +13,7 @@ export function startSocketServer(ctx, httpServer) {
   });
   const clusterAdapter = attachClusterAdapter(ctx, io);
   io.use((socket, next) => authenticateSocket(ctx, socket, next));
+  io.on(RELAY_EVENT, (...args) => emitToLocalSockets(io, ...args));
   io.on('connection', (socket) => handleConnection(ctx, socket));
 
   async function close() {

@@ -35,6 +35,8 @@ describe('live events', () => {
   test('a member of a page that the sender hides from gets no event of any kind', async () => {
     const [club, member, person] = [await world.club(), await world.person(), await world.person()];
     await addMember(club, member);
+    // The invitation's own notification is emitted by a job.
+    await world.jobsDone();
     await dataOf(person.put(`/profiles/${person.id}/hidden-from/${club.id}`));
     const conversationId = await openConversation(person, member);
     const memberSocket = await connectSocket(world.origin, member);
