@@ -23,6 +23,20 @@
       * {
         scrollbar-width: thin;
       }
+      /* The outline straddles the edge, so that a scrolling parent cannot clip all of it. */
+      :focus-visible,
+      input[type='date']:focus-within {
+        outline: 3px solid CanvasText;
+        outline-offset: -1px;
+      }
+      /* Scroll areas fill their parent. */
+      div:not([role]):focus-visible {
+        outline-offset: -3px;
+      }
+      /* Titles take the focus for screen readers, and are not controls. */
+      [tabindex='-1']:focus-visible {
+        outline: none;
+      }
       @media (prefers-reduced-motion: reduce) {
         * {
           animation: none !important;

@@ -6,7 +6,7 @@ import { colors, radius, size, space, type } from '../../constants/theme';
 import { setMessageDraft, useMessageDrafts } from '../../store/messageDrafts';
 import { enqueueMessage } from '../../store/outbox';
 import { useAccount } from '../../store/session';
-import { Column, controlStyles, Hint, Icon, Row, Text, Touchable } from '../ui';
+import { Column, controlStyles, ErrorText, Icon, Row, Text, Touchable } from '../ui';
 import { useInputAlignment } from '../ui/Input';
 import { getComposerInputProps } from './composerInput';
 import { RevealButton } from './RevealButton';
@@ -72,9 +72,7 @@ export function Composer({ conversation }) {
         </Touchable>
       </Row>
       {isTooLong && (
-        <Hint role="alert" tone="danger">
-          {t('errors:field.too_long', { limit: fields.body.limit })}
-        </Hint>
+        <ErrorText>{t('errors:field.too_long', { limit: fields.body.limit })}</ErrorText>
       )}
     </>
   );

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useErrorFormatter } from '../../hooks/useErrorFormatter';
 import { removeQueuedMessage, setQueuedMessageError } from '../../store/outbox';
-import { Hint, Row, TextButton } from '../ui';
+import { ErrorText, Row, TextButton } from '../ui';
 import { useStopHidingAction } from './useStopHidingAction';
 
 function StopHidingButton({ profileId, page, onStopped }) {
@@ -28,9 +28,9 @@ export function FailedMessageActions({ message, party }) {
   });
   return (
     <>
-      <Hint role="alert">
+      <ErrorText tone="soft">
         {code === 'not_found' ? t('chat:unavailable') : formatError({ code, details })}
-      </Hint>
+      </ErrorText>
       <Row wrap gap="lg" style={styles.actions}>
         <TextButton tone="ink" label={t('common:discard.action')} onPress={discard.run} />
         {code === 'hidden_from_page' && party ? (

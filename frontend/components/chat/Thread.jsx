@@ -5,7 +5,16 @@ import { useQueuedMessages, useReadReceipt, useThread } from '../../hooks/useThr
 import { useToggle } from '../../hooks/useToggle';
 import { BackHeader, Body, Footer } from '../layout';
 import { ReportSheet } from '../privacy/ReportSheet';
-import { Button, CardsSkeleton, EmptyState, Hint, QueryResult, Row, TextButton } from '../ui';
+import {
+  Button,
+  CardsSkeleton,
+  EmptyState,
+  Hint,
+  LiveText,
+  QueryResult,
+  Row,
+  TextButton,
+} from '../ui';
 import { Composer } from './Composer';
 import { MessageBubble } from './MessageBubble';
 import { MessageList } from './MessageList';
@@ -16,7 +25,9 @@ function ThreadFooter({ conversation, reportMode }) {
   if (reportMode.isOpen) {
     return (
       <Row spread>
-        <Hint role="status">{t('chat:chooseMessage')}</Hint>
+        <LiveText role="status" variant="small" tone="soft">
+          {t('chat:chooseMessage')}
+        </LiveText>
         <TextButton label={t('common:cancel')} onPress={reportMode.close} />
       </Row>
     );

@@ -34,7 +34,8 @@ export function FilterButton({ finder }) {
           title={t('finding:filters')}
           aside={<ClearFilters finder={finder} />}
           onClose={sheet.close}
-          footer={<Button label={submitLabel} onPress={sheet.close} />}
+          // A modal silences the live region of the screen behind it.
+          footer={<Button aria-live="polite" label={submitLabel} onPress={sheet.close} />}
         >
           <FilterPanel finder={finder} />
         </Sheet>

@@ -19,7 +19,7 @@ import {
 } from '../ui';
 import { LevelGuideButton } from '../vocabulary/LevelGuide';
 
-/** The result count, as a live region for screen readers, beside `sortControl`. */
+/** The result count, announced to screen readers, beside `sortControl`. */
 export function ResultCount({ finder, title, sortControl }) {
   const { isDesktop } = useLayout();
   const aside = (
@@ -30,7 +30,7 @@ export function ResultCount({ finder, title, sortControl }) {
   );
   return (
     <Column style={styles.count}>
-      <SectionLabel title={title} aside={aside} aria-live="polite" />
+      <SectionLabel live title={title} aside={aside} />
     </Column>
   );
 }

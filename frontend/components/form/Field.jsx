@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
-import { Column, Hint, Row, Text, useScrollToView } from '../ui';
+import { Column, ErrorText, Hint, Row, Text, useScrollToView } from '../ui';
 
 /**
  * Wraps a control with its label and its hint or `errorMessage`. `registerInput` lets a failed
@@ -27,13 +27,7 @@ export function Field({ label, aside, hint, errorMessage, registerInput, inputRe
         </Row>
       )}
       {children}
-      {errorMessage ? (
-        <Hint tone="danger" role="alert">
-          {errorMessage}
-        </Hint>
-      ) : (
-        hint && <Hint>{hint}</Hint>
-      )}
+      {errorMessage ? <ErrorText>{errorMessage}</ErrorText> : hint && <Hint>{hint}</Hint>}
     </Column>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, space } from '../../constants/theme';
 import { useConnection } from '../../store/connection';
-import { Hint, Icon, Row } from '../ui';
+import { Icon, LiveText, Row } from '../ui';
 
 const subscribe = (listener) => onlineManager.subscribe(listener);
 
@@ -14,9 +14,11 @@ export function OfflineBanner() {
   const isApiReachable = useConnection((connection) => connection.isApiReachable);
   if (isOnline && isApiReachable) return null;
   return (
-    <Row role="status" style={styles.banner}>
+    <Row style={styles.banner}>
       <Icon name="cloud-offline-outline" size="sm" tone="soft" />
-      <Hint>{t('common:offlineBanner')}</Hint>
+      <LiveText role="status" variant="small" tone="soft">
+        {t('common:offlineBanner')}
+      </LiveText>
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space, width } from '../../constants/theme';
+import { useScreenFocus } from '../../hooks/focus';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDocumentTitle } from '../../hooks/useDocumentTitle';
 import { useLayout } from '../../hooks/useLayout';
@@ -21,6 +22,7 @@ export function Screen({
   children,
 }) {
   const { top, left, right } = useSafeAreaInsets();
+  const focusProps = useScreenFocus();
   useDocumentTitle(title);
   return (
     <KeyboardAvoidingView
@@ -29,7 +31,7 @@ export function Screen({
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <OfflineBanner />
-      <Column fill style={!full && styles.column}>
+      <Column fill style={!full && styles.column} {...focusProps}>
         {header}
         {children}
       </Column>

@@ -2,7 +2,7 @@ import { useSearchResults } from '../../hooks/finding';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { useAccount } from '../../store/session';
 import { useValue } from '../form';
-import { Hint, Text } from '../ui';
+import { Hint, LiveText } from '../ui';
 
 function SearchTotal({ search, country }) {
   const { t, getLabel } = useI18n();
@@ -10,13 +10,13 @@ function SearchTotal({ search, country }) {
   if (!meta) return null;
   const localCount = meta.facets.country[country];
   return (
-    <Text variant="action" tone={meta.total > 0 ? 'good' : 'soft'} aria-live="polite">
+    <LiveText variant="action" tone={meta.total > 0 ? 'good' : 'soft'}>
       {joinDetails(
         t('openings:matches.total', { count: meta.total }),
         localCount > 0 &&
           t('openings:matches.local', { total: localCount, country: getLabel('country', country) }),
       )}
-    </Text>
+    </LiveText>
   );
 }
 

@@ -78,9 +78,14 @@ export const controlStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  // The container's border indicates focus instead of the browser's outline.
+  // The container has the focus outline, so that it surrounds the icon too.
   input: { flex: 1, minWidth: 0, minHeight: size.target, outlineStyle: 'solid', outlineWidth: 0 },
-  focused: { borderColor: colors.brand },
+  focused: {
+    borderColor: colors.brand,
+    outlineColor: colors.brand,
+    outlineStyle: 'solid',
+    outlineWidth: size.border,
+  },
   multiline: {
     minHeight: size.textArea,
     paddingVertical: space.md,

@@ -8,6 +8,7 @@ import { space } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { Column } from './Box';
 import { TextButton } from './Button';
+import { ListCell } from './ListCell';
 import { CardsSkeleton } from './Skeleton';
 import { QueryResult } from './States';
 import { DimmableView } from './Transitions';
@@ -40,6 +41,7 @@ export function PagedList({ list, renderItem, header, footer, empty, ...props })
         renderItem={({ item }) => renderItem(item)}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Separator}
         ListHeaderComponent={
           header && (

@@ -1,18 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../constants/theme';
 import { Column, Row } from './Box';
+import { LiveText } from './LiveText';
 import { Hint, Text } from './Text';
 
 const BAR = { width: 3, height: 14 };
 
-/** An upper-case label after an accent bar, with a trailing `aside`. */
-export function SectionLabel({ title, aside, ...props }) {
+/** An upper-case label after an accent bar, with a trailing `aside`. `live` announces it. */
+export function SectionLabel({ title, aside, live, ...props }) {
+  const Title = live ? LiveText : Text;
   return (
     <Row spread>
       <View style={styles.bar} />
-      <Text variant="overline" role="heading" aria-level={2} style={styles.title} {...props}>
+      <Title variant="overline" role="heading" aria-level={2} style={styles.title} {...props}>
         {title}
-      </Text>
+      </Title>
       {aside && <View style={styles.aside}>{aside}</View>}
     </Row>
   );

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import BottomSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space, width } from '../../constants/theme';
+import { useSheetFocus } from '../../hooks/focus';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLayout } from '../../hooks/useLayout';
 import { Column, Row } from './Box';
@@ -23,6 +24,7 @@ export function Sheet({ title, aside, onClose, header, footer, tall, hasForm, ch
   const { isWide } = useLayout();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const focusProps = useSheetFocus();
   const sheet = useRef(null);
   useEffect(() => {
     // The sheet avoids only a keyboard that opens after it.
@@ -52,7 +54,10 @@ export function Sheet({ title, aside, onClose, header, footer, tall, hasForm, ch
     >
       <EnteringView
         from="bottom"
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
         style={[styles.content, { paddingBottom: isWide ? 0 : bottomInset }]}
+        {...focusProps}
       >
         <Row style={styles.head}>
           <Text variant="title" role="heading" style={styles.title}>

@@ -10,6 +10,7 @@ export { Icon } from './Icon';
 export { controlStyles, Input } from './Input';
 export { LevelMeter } from './LevelMeter';
 export { LinkedText } from './LinkedText';
+export { ErrorText, LiveText } from './LiveText';
 export { Notice } from './Notice';
 export { Overlays } from './Overlays';
 export { InlineList, PagedList } from './PagedList';
