@@ -6,3 +6,12 @@ export const CATEGORY_ICONS = {
   academy_youth: 'school-outline',
   media_commercial: 'megaphone-outline',
 };
+
+export const NOTIFICATION_TOPIC_ICONS = {
+  messages: 'chatbubble-outline',
+  applications: 'paper-plane-outline',
+  views: 'eye-outline',
+  alerts: 'search-outline',
+  feed: 'newspaper-outline',
+  contact_requests: 'shirt-outline',
+};

@@ -16,7 +16,7 @@ async function confirmEmail(world, page, email) {
 }
 
 async function createClub(page) {
-  await page.getByRole('radio', { name: /Organisation/ }).click();
+  await page.getByRole('radio', { name: /Organization/ }).click();
   await fillField(page, 'Name', 'Atlético Ribamar');
   await selectOption(page, 'Country', 'Spain');
   await selectOption(page, 'Level', 'Semi-pro');

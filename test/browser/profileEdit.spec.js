@@ -73,7 +73,7 @@ test('creates one experience entry on a double tap', async ({ world, page }) => 
   await fillField(page, 'Bio', 'Typed before the entry was added.');
   await getButton(page, 'Add experience').click();
   await fillField(page, 'Job or position', 'Left-back');
-  await fillField(page, 'Club or organisation', 'CD Faro');
+  await fillField(page, 'Club or organization', 'CD Faro');
   await fillField(page, 'From', '2023-07-01');
   await getButton(getDialog(page), 'Save').dblclick();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -20,7 +20,7 @@ test('a club is verified and then unlocks a player', async ({ world, page, newDe
     await signIn(page, club, '/people');
     await getButton(page, 'Unlock').click();
     await getButton(page, 'Get verified').click();
-    await page.getByRole('link', { name: 'Identity check' }).click();
+    await page.getByRole('link', { name: 'Verify your identity' }).click();
     await getButton(page, 'Start identity check').click();
     await submitIdentityCheck(page, 'Pass');
     await expect(getVisibleText(page, 'You were checked as Nuria Valcarce.')).toBeVisible();

@@ -82,7 +82,7 @@ test('a parent goes from onboarding to a listed player', async ({ world, page })
   await selectOption(page, 'Country', 'Spain');
   await getButton(page, 'Create profile').click();
 
-  await page.getByRole('link', { name: 'Prove who you are' }).click();
+  await page.getByRole('link', { name: 'Verify your identity' }).click();
   await page.getByRole('radio', { name: /Keep my name and photo hidden/ }).click();
   await getButton(page, 'Start identity check').click();
   await page.getByLabel('Full name').fill(GUARDIAN.realName);

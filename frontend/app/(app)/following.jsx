@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { FollowSuggestions } from '../../components/feed/AtYourLevel';
 import { FollowCard } from '../../components/feed/FollowCard';
 import { Body, Screen } from '../../components/layout';
-import { Hint, InlineList } from '../../components/ui';
+import { Button, EmptyState, InlineList, Notice } from '../../components/ui';
 import { useFollowees } from '../../hooks/follows';
 
 export default function Following() {
@@ -10,11 +10,19 @@ export default function Following() {
   return (
     <Screen title={t('feed:follow.following')}>
       <Body>
-        <Hint>{t('feed:follow.hint')}</Hint>
+        <Notice icon="eye-off-outline" message={t('feed:follow.hint')} />
         <InlineList
           list={useFollowees()}
           renderItem={(party) => <FollowCard party={party} />}
-          empty={<Hint>{t('feed:empty.message')}</Hint>}
+          empty={
+            <EmptyState
+              icon="person-add-outline"
+              title={t('feed:follow.none')}
+              message={t('feed:empty.message')}
+            >
+              <Button label={t('chat:findPeople')} href="/people" />
+            </EmptyState>
+          }
         />
         <FollowSuggestions />
       </Body>

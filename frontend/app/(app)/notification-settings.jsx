@@ -2,7 +2,7 @@ import { NOTIFICATION_TOPICS } from '@levelpitch/domain/notificationSettings.js'
 import { useTranslation } from 'react-i18next';
 import { Body, QueryBody, Screen } from '../../components/layout';
 import { TopicSetting } from '../../components/notifications/TopicSetting';
-import { FormSkeleton, Notice } from '../../components/ui';
+import { FormSkeleton, Notice, RowGroup } from '../../components/ui';
 import { useNotificationSettings } from '../../hooks/notifications';
 
 export default function NotificationSettings() {
@@ -12,9 +12,11 @@ export default function NotificationSettings() {
       <QueryBody query={useNotificationSettings()} skeleton={<FormSkeleton />}>
         {(settings) => (
           <Body>
-            {NOTIFICATION_TOPICS.map((topic) => (
-              <TopicSetting key={topic} topic={topic} mode={settings[topic]} />
-            ))}
+            <RowGroup>
+              {NOTIFICATION_TOPICS.map((topic) => (
+                <TopicSetting key={topic} topic={topic} mode={settings[topic]} />
+              ))}
+            </RowGroup>
             <Notice message={t('notifications:always')} />
           </Body>
         )}

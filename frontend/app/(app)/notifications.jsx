@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { BrowseButton } from '../../components/finding/BrowseButton';
 import { Screen } from '../../components/layout';
 import { groupNotifications } from '../../components/notifications/groupNotifications';
 import { NotificationGroup } from '../../components/notifications/NotificationGroup';
-import { Button, EmptyState, IconButton, PagedList } from '../../components/ui';
+import { EmptyState, IconButton, PagedList } from '../../components/ui';
 import { useMarkAllRead, useNotifications } from '../../hooks/notifications';
 import { useAction } from '../../hooks/useAction';
 
@@ -32,6 +33,7 @@ export default function Notifications() {
     >
       <PagedList
         list={{ ...list, data: list.data && groupNotifications(list.data) }}
+        ItemSeparatorComponent={null}
         renderItem={(group) => <NotificationGroup group={group} />}
         empty={
           <EmptyState
@@ -39,7 +41,7 @@ export default function Notifications() {
             title={t('account:notifications.none')}
             message={t('account:notifications.noneHint')}
           >
-            <Button label={t('common:browseOpenings')} href="/openings" />
+            <BrowseButton />
           </EmptyState>
         }
       />

@@ -2,16 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useConversations } from '../../hooks/chat';
 import { useOutbox } from '../../store/outbox';
 import { useActor } from '../../store/session';
-import {
-  Button,
-  EmptyState,
-  LinkRow,
-  Notice,
-  PagedList,
-  RowGroup,
-  SectionLabel,
-  TextButton,
-} from '../ui';
+import { BrowseButton } from '../finding/BrowseButton';
+import { EmptyState, LinkRow, Notice, PagedList, RowGroup, SectionLabel, TextButton } from '../ui';
 import { ConversationRow } from './ConversationRow';
 
 /** Leads to a refused message even if its conversation is no longer listed. */
@@ -31,9 +23,6 @@ export function ConversationList({ selectedId, onSelect }) {
   const { t } = useTranslation();
   const actor = useActor();
   const isPage = actor.kind === 'page';
-  const emptyAction = isPage
-    ? { label: t('chat:findPeople'), href: '/people' }
-    : { label: t('common:browseOpenings'), href: '/openings' };
 
   const header = (
     <>
@@ -67,7 +56,7 @@ export function ConversationList({ selectedId, onSelect }) {
           title={t('chat:noMessages')}
           message={t('chat:emptyInbox')}
         >
-          <Button {...emptyAction} />
+          <BrowseButton />
         </EmptyState>
       }
     />

@@ -43,5 +43,5 @@ export function MessageButton({ party, compact, outlined }) {
     busy: open.isBusy,
   };
   if (compact) return <TextButton tone="ink" {...props} />;
-  return <Button outlined={outlined} grow={!outlined} {...props} />;
+  return <Button grow outlined={outlined} {...props} />;
 }

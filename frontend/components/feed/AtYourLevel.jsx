@@ -4,7 +4,7 @@ import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { buildSearchHref, getDefaultSearch } from '../../services/searchParams';
 import { useAccount, useActor } from '../../store/session';
 import { ResultCard } from '../finding/Result';
-import { CardsSkeleton, Hint, QueryResult, Section, TextButton } from '../ui';
+import { CardsSkeleton, QueryResult, Section, TextButton } from '../ui';
 import { FollowCard } from './FollowCard';
 
 const SUGGESTION_COUNT = 3;
@@ -20,6 +20,8 @@ function SuggestionList({ title, list, search, ItemCard = ResultCard }) {
   const { t } = useTranslation();
   const { id } = useActor();
   const results = useSearchResults(list, search, SUGGESTION_COUNT);
+  const suggestions = results.data?.filter((item) => item.id !== id);
+  if (suggestions?.length === 0) return null;
   return (
     <Section
       title={title}
@@ -32,14 +34,7 @@ function SuggestionList({ title, list, search, ItemCard = ResultCard }) {
       }
     >
       <QueryResult query={results} skeleton={<CardsSkeleton count={1} />}>
-        {(items) => {
-          const others = items.filter((item) => item.id !== id);
-          return others.length === 0 ? (
-            <Hint>{t('feed:noneYet')}</Hint>
-          ) : (
-            others.map((item) => <ItemCard key={item.id} item={item} />)
-          );
-        }}
+        {() => suggestions.map((item) => <ItemCard key={item.id} item={item} />)}
       </QueryResult>
     </Section>
   );

@@ -1,14 +1,15 @@
 import { commentInput } from '@levelpitch/domain/inputs/post.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { size, space } from '../../constants/theme';
+import { colors, radius, space } from '../../constants/theme';
 import { useDeleteComment, useUpdateComment } from '../../hooks/posts';
 import { useForm } from '../../hooks/useForm';
+import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { useToggle } from '../../hooks/useToggle';
+import { getPartyHref } from '../../services/navigation';
 import { FormSheet, TextField } from '../form';
 import { SafetyMenu } from '../privacy/SafetyMenu';
-import { Column, LinkedText } from '../ui';
-import { AuthorLine } from './AuthorLine';
+import { Avatar, Column, Hint, LinkedText, PartyName, Row, Touchable } from '../ui';
 import { OwnerActions } from './OwnerActions';
 
 function EditCommentSheet({ comment, onClose }) {
@@ -32,35 +33,57 @@ function EditCommentSheet({ comment, onClose }) {
 }
 
 export function Comment({ comment }) {
-  const { t } = useTranslation();
+  const { t, formatTimeAgo } = useI18n();
+  const { id, author, text, createdAt, editedAt, canDelete } = comment;
   const editor = useToggle();
-  const deleteComment = useDeleteComment(comment.id);
+  const deleteComment = useDeleteComment(id);
   return (
-    <Column role="article" gap="xs" style={styles.comment}>
-      <AuthorLine item={comment}>
-        <SafetyMenu
-          key={comment.id}
-          target={{ kind: 'comment', id: comment.id }}
-          party={comment.author}
-        />
-      </AuthorLine>
-      <Column style={styles.body}>
-        <LinkedText text={comment.text} />
-        {comment.canDelete && (
-          <OwnerActions
-            item={comment}
-            deleteQuestion={t('feed:comments.delete')}
-            onEdit={editor.open}
-            onDelete={deleteComment}
-          />
-        )}
+    <Row top role="article">
+      <Avatar party={author} size="sm" />
+      <Column fill>
+        <Column style={styles.bubble}>
+          <Row gap={null}>
+            <Touchable href={getPartyHref(author)} style={styles.authorLink}>
+              <PartyName party={author} variant="action" numberOfLines={2} />
+            </Touchable>
+            <SafetyMenu key={id} target={{ kind: 'comment', id }} party={author} />
+          </Row>
+          <Column style={styles.text}>
+            <LinkedText text={text} />
+          </Column>
+        </Column>
+        <Row spread wrap style={styles.footer}>
+          <Hint style={styles.time}>
+            {joinDetails(formatTimeAgo(createdAt), editedAt && t('feed:edited'))}
+          </Hint>
+          {canDelete && (
+            <OwnerActions
+              item={comment}
+              deleteQuestion={t('feed:comments.delete')}
+              onEdit={editor.open}
+              onDelete={deleteComment}
+              style={styles.actions}
+            />
+          )}
+        </Row>
       </Column>
       {editor.isOpen && <EditCommentSheet comment={comment} onClose={editor.close} />}
-    </Column>
+    </Row>
   );
 }
 
+// The negative margins keep the minimum touch height from adding space around one line of text.
 const styles = StyleSheet.create({
-  comment: { paddingHorizontal: space.lg - size.border },
-  body: { paddingStart: size.avatar.md + space.md },
+  bubble: {
+    paddingStart: space.md,
+    paddingBottom: space.md,
+    borderRadius: radius.card,
+    borderTopStartRadius: radius.tag,
+    backgroundColor: colors.panel,
+  },
+  authorLink: { flex: 1 },
+  text: { marginTop: -space.sm, paddingEnd: space.md },
+  footer: { paddingHorizontal: space.md },
+  time: { paddingVertical: space.xs },
+  actions: { marginVertical: -space.sm },
 });

@@ -4,7 +4,7 @@ import { useIsEditable } from '../../hooks/useIsEditable';
 import { Row, TextButton } from '../ui';
 
 /** Edit, while the edit window of the post or comment `item` is open, and Delete. */
-export function OwnerActions({ item, deleteQuestion, onEdit, onDelete }) {
+export function OwnerActions({ item, deleteQuestion, onEdit, onDelete, style }) {
   const { t } = useTranslation();
   const isEditable = useIsEditable(item);
   const deleteAction = useAction(onDelete, {
@@ -16,7 +16,7 @@ export function OwnerActions({ item, deleteQuestion, onEdit, onDelete }) {
     },
   });
   return (
-    <Row gap="md">
+    <Row gap="md" style={style}>
       {isEditable && <TextButton label={t('common:edit')} onPress={onEdit} />}
       <TextButton
         tone="soft"

@@ -1,18 +1,8 @@
 import { filterValues, LISTS } from '@levelpitch/domain/finding/filters.js';
 import { getBirthYearRange, listYears } from '@levelpitch/domain/youth.js';
-import { StyleSheet } from 'react-native';
-import { CATEGORY_ICONS } from '../../constants/icons';
 import { useI18n } from '../../hooks/useI18n';
-import {
-  ChipGroup,
-  CountTile,
-  CountTileGroup,
-  Icon,
-  Row,
-  Section,
-  TextButton,
-  toggleItem,
-} from '../ui';
+import { ChipGroup, Row, Section, TextButton, toggleItem } from '../ui';
+import { CategoryTiles } from '../vocabulary/CategoryTiles';
 import { LevelGuideButton } from '../vocabulary/LevelGuide';
 import { LevelLadder } from '../vocabulary/LevelLadder';
 import { MultiSelect } from '../vocabulary/MultiSelect';
@@ -30,7 +20,6 @@ const CHIP_FILTERS = [
   'foot',
   'licence',
 ];
-const MIN_CATEGORY_TILE_WIDTH = 108;
 const RANGE_FILTERS = ['height', 'sprint'];
 const BADGE_FILTERS = ['verified', 'confirmed'];
 
@@ -68,22 +57,10 @@ export function LevelFilter({ finder }) {
 }
 
 function CategoryFilter({ finder, aside }) {
-  const { label, options, value, onChange } = useFilter(finder, 'category');
+  const control = useFilter(finder, 'category');
   return (
-    <Section title={label} aside={aside}>
-      <CountTileGroup label={label}>
-        {options.map((option) => (
-          <CountTile
-            key={option.value}
-            label={option.label}
-            mark={<Icon name={CATEGORY_ICONS[option.value]} tone="brand" />}
-            count={option.count}
-            selected={value.includes(option.value)}
-            onPress={() => onChange(toggleItem(value, option.value))}
-            style={styles.categoryTile}
-          />
-        ))}
-      </CountTileGroup>
+    <Section title={control.label} aside={aside}>
+      <CategoryTiles multiple {...control} />
     </Section>
   );
 }
@@ -184,5 +161,3 @@ export function FilterPanel({ finder, aside }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ categoryTile: { flexBasis: MIN_CATEGORY_TILE_WIDTH } });

@@ -1,8 +1,9 @@
 import { getDeliveryModes } from '@levelpitch/domain/notificationSettings.js';
 import { useTranslation } from 'react-i18next';
+import { NOTIFICATION_TOPIC_ICONS } from '../../constants/icons';
 import { useUpdateNotificationSettings } from '../../hooks/notifications';
 import { useAction } from '../../hooks/useAction';
-import { Section, SegmentedControl } from '../ui';
+import { ChipGroup, Icon, Row, RowBody, Text } from '../ui';
 
 export function TopicSetting({ topic, mode }) {
   const { t } = useTranslation();
@@ -13,13 +14,17 @@ export function TopicSetting({ topic, mode }) {
     label: t(`notifications:mode.${value}`),
   }));
   return (
-    <Section title={title}>
-      <SegmentedControl
+    <RowBody gap="xs">
+      <Row gap="md">
+        <Icon name={NOTIFICATION_TOPIC_ICONS[topic]} tone="soft" />
+        <Text>{title}</Text>
+      </Row>
+      <ChipGroup
         label={title}
         options={options}
         value={mode}
         onChange={(value) => save.run({ [topic]: value })}
       />
-    </Section>
+    </RowBody>
   );
 }

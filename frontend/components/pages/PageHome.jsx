@@ -154,7 +154,6 @@ export function PageHome({ id }) {
               />
               {isVerifiedClub(page) && <ConfirmationsRow pageId={id} />}
               {page.memberRole === 'admin' && <AnonymousBrowsingRow page={page} />}
-              <LinkRow icon="settings-outline" title={t('common:nav.settings')} href="/settings" />
             </RowGroup>
             <ActivePageLinks page={page} />
           </Section>

@@ -1,24 +1,50 @@
 import { pageVerificationInput } from '@levelpitch/domain/inputs/page.js';
 import { useTranslation } from 'react-i18next';
-import { STATUS_TONES } from '../../constants/tones';
 import { useRequestVerification, usePageVerification } from '../../hooks/pages';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useAccount } from '../../store/session';
 import { FormBody, TextField } from '../form';
-import { Body, QueryBody } from '../layout';
-import { Button, FormSkeleton, Hint, Notice, Panel, Status, Text } from '../ui';
+import { Body, Footer, QueryBody } from '../layout';
+import { Button, Hint, InfoRow, RowGroup, Section } from '../ui';
+import { PageHeader } from './PageHeader';
+import { PageVerificationSteps } from './PageVerificationSteps';
 
-function StatusPanel({ request: { status, note } }) {
+const BENEFIT_ICONS = { unlock: 'lock-open-outline', rank: 'trending-up', youth: 'shirt-outline' };
+const CLUB_BENEFIT_ICONS = { ...BENEFIT_ICONS, listing: 'briefcase-outline' };
+
+function getCurrentStep(page, request, kycStatus) {
+  if (['pending', 'verified'].includes(request.status)) return 'decision';
+  if (page.memberRole !== 'admin' || kycStatus !== 'verified') return 'identity';
+  return page.type === 'club' && !page.level ? 'level' : 'request';
+}
+
+function Benefits({ page }) {
   const { t } = useTranslation();
+  const icons = page.type === 'club' ? CLUB_BENEFIT_ICONS : BENEFIT_ICONS;
   return (
-    <Panel>
-      <Status tone={STATUS_TONES[status]} label={t(`pages:verification.status.${status}`)} />
-      <Text>{t(`pages:verification.about.${status}`)}</Text>
-      {note && <Notice icon="chatbox-outline" tone="warning" message={note} />}
-    </Panel>
+    <Section title={t('pages:verification.benefits.title')}>
+      <RowGroup>
+        {Object.entries(icons).map(([name, icon]) => (
+          <InfoRow
+            key={name}
+            icon={icon}
+            iconTone="brand"
+            title={t(`pages:verification.benefits.${name}`)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }
+
+const Overview = ({ page, ...stepProps }) => (
+  <>
+    <PageHeader page={page} />
+    <PageVerificationSteps page={page} {...stepProps} />
+    <Benefits page={page} />
+  </>
+);
 
 function RequestForm({ page, request }) {
   const { t } = useTranslation();
@@ -30,50 +56,44 @@ function RequestForm({ page, request }) {
   useLeaveGuard(form);
   return (
     <FormBody form={form} submitLabel={t('pages:verification.send')}>
-      <StatusPanel request={request} />
-      <TextField
-        multiline
-        name="evidence"
-        label={t('pages:verification.evidence')}
-        hint={t(`pages:verification.hint.${page.type}`)}
-      />
+      <Overview page={page} request={request} currentStep="request">
+        <TextField
+          multiline
+          name="evidence"
+          label={t('pages:verification.evidence')}
+          hint={t(`pages:verification.hint.${page.type}`)}
+        />
+      </Overview>
     </FormBody>
   );
 }
 
-/** Returns the first unmet prerequisite of a verification request, or `{}`. */
-function usePrerequisite(page) {
+function PrerequisiteAction({ page, currentStep }) {
   const { t } = useTranslation();
-  const { kycStatus } = useAccount();
-  if (page.memberRole !== 'admin') return { reason: t('errors:admins_only') };
-  if (kycStatus !== 'verified')
-    return {
-      reason: t('errors:identity_unchecked'),
-      label: t('account:identity.title'),
-      href: '/verification',
-    };
-  if (page.type === 'club' && !page.level)
-    return {
-      reason: t('errors:level_needed'),
-      label: t('pages:edit'),
-      href: `/pages/${page.id}/edit`,
-    };
-  return {};
+  if (page.memberRole !== 'admin') return <Hint centered>{t('errors:admins_only')}</Hint>;
+  if (currentStep === 'level')
+    return <Button label={t('pages:edit')} href={`/pages/${page.id}/edit`} />;
+  return <Button icon="finger-print" label={t('account:identity.verify')} href="/verification" />;
 }
 
 export function PageVerification({ page }) {
-  const { reason, ...recoveryAction } = usePrerequisite(page);
+  const { kycStatus } = useAccount();
   return (
-    <QueryBody query={usePageVerification(page.id)} skeleton={<FormSkeleton count={2} />}>
+    <QueryBody query={usePageVerification(page.id)}>
       {(request) => {
-        const canRequest = ['none', 'rejected'].includes(request.status);
-        if (canRequest && !reason) return <RequestForm page={page} request={request} />;
+        const currentStep = getCurrentStep(page, request, kycStatus);
+        if (currentStep === 'request') return <RequestForm page={page} request={request} />;
         return (
-          <Body>
-            <StatusPanel request={request} />
-            {canRequest && <Hint>{reason}</Hint>}
-            {canRequest && recoveryAction.href && <Button {...recoveryAction} />}
-          </Body>
+          <>
+            <Body>
+              <Overview page={page} request={request} currentStep={currentStep} />
+            </Body>
+            {currentStep !== 'decision' && (
+              <Footer>
+                <PrerequisiteAction page={page} currentStep={currentStep} />
+              </Footer>
+            )}
+          </>
         );
       }}
     </QueryBody>

@@ -66,7 +66,6 @@ export function OwnProfile({ profile }) {
           value={t(verified ? 'vocabulary:verified.true' : 'pages:unverified')}
           href="/verification"
         />
-        <LinkRow icon="settings-outline" title={t('common:nav.settings')} href="/settings" />
       </RowGroup>
       <YourPages />
       <ProfileSections profile={profile} />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useShortlists } from '../../hooks/shortlists';
 import { useToggle } from '../../hooks/useToggle';
 import { Body, Footer } from '../layout';
-import { Button, EmptyState, FormSkeleton, LinkRow, QueryResult, RowGroup } from '../ui';
+import { Button, EmptyState, FormSkeleton, LinkRow, Notice, QueryResult, RowGroup } from '../ui';
 import { NewShortlistSheet } from './ShortlistNameSheet';
 
 function ShortlistRows({ shortlists }) {
@@ -40,6 +40,7 @@ export function ShortlistIndex({ pageId }) {
         <QueryResult query={useShortlists(pageId)} skeleton={<FormSkeleton />}>
           {(shortlists) => <ShortlistRows shortlists={shortlists} />}
         </QueryResult>
+        <Notice icon="eye-off-outline" message={t('shortlists:notTold')} />
       </Body>
       <Footer>
         <Button icon="add" label={t('shortlists:new')} onPress={newSheet.open} />

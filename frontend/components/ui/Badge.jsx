@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
+const MAX_TITLE_FONT_LENGTH = 24;
 const NO_BREAK_SPACE = '\u00A0';
 
 /** Renders nothing if `count` is zero or undefined. */
@@ -40,8 +41,9 @@ export function PartyName({ party, variant = 'strong', ...props }) {
 export function PartyTitle({ party }) {
   const { t } = useTranslation();
   const label = joinDetails(party.name, party.verified && t('vocabulary:verified.true'));
+  const variant = party.name.length > MAX_TITLE_FONT_LENGTH ? 'heading' : 'title';
   return (
-    <Text variant="title" role="heading" aria-label={label}>
+    <Text variant={variant} role="heading" aria-label={label}>
       {party.name}
       {party.verified && (
         <>

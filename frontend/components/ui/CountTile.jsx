@@ -9,12 +9,12 @@ export const CountTileGroup = ({ label, ...props }) => (
   <Row wrap role="group" aria-label={label} style={styles.group} {...props} />
 );
 
-/** A checkbox tile with a leading `mark` and an optional result `count` above its `label`. */
-export function CountTile({ label, mark, count, selected, onPress, style }) {
+/** A selectable tile with a leading `mark` and an optional result `count` above its `label`. */
+export function CountTile({ label, mark, count, selected, onPress, role = 'checkbox', style }) {
   const { formatNumber } = useI18n();
   return (
     <Touchable
-      role="checkbox"
+      role={role}
       aria-checked={selected}
       onPress={onPress}
       style={[styles.tile, selected && styles.selected, style]}

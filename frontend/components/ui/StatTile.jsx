@@ -20,5 +20,5 @@ export function StatTile({ value, caption, mark }) {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: space.md },
+  tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: space.md, paddingEnd: space.xs },
 });

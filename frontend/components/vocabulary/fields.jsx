@@ -4,10 +4,10 @@ import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { POSITIONS_BY_CATEGORY } from '@levelpitch/domain/vocabulary/positions.js';
 import { CATEGORIES, ROLES_BY_CATEGORY } from '@levelpitch/domain/vocabulary/roles.js';
 import { useMemo } from 'react';
-import { CATEGORY_ICONS } from '../../constants/icons';
 import { useI18n } from '../../hooks/useI18n';
 import { ChoiceField, ControlField, SelectField, useSetValues, useValue } from '../form';
 import { ChipGroup } from '../ui';
+import { CategoryTiles } from './CategoryTiles';
 import { LevelGuideButton } from './LevelGuide';
 import { Pitch } from './Pitch';
 
@@ -18,20 +18,17 @@ export function CategoryAndRoleFields({ dependentDefaults }) {
   const { t, getOptions } = useI18n();
   const category = useValue('category');
   const setValues = useSetValues();
-  const categories = getOptions('category', CATEGORIES).map((option) => ({
-    ...option,
-    icon: CATEGORY_ICONS[option.value],
-  }));
 
   function resetDependentFields(newValue) {
     setValues({ ...dependentDefaults, role: newValue === 'player' ? newValue : null });
   }
   return (
     <>
-      <ChoiceField
+      <ControlField
+        Control={CategoryTiles}
         name="category"
         label={t('finding:filter.category')}
-        options={categories}
+        options={getOptions('category', CATEGORIES)}
         onChanged={resetDependentFields}
       />
       {category && (

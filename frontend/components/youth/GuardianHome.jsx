@@ -33,7 +33,6 @@ export function GuardianHome({ profile }) {
           value={t(`account:identity.status.${kycStatus}`)}
           href="/verification"
         />
-        <LinkRow icon="settings-outline" title={t('common:nav.settings')} href="/settings" />
       </RowGroup>
     </Body>
   );

@@ -27,7 +27,7 @@ export function NextStep() {
     return (
       <Footer>
         <Hint>{t('youth:own.checkFirst')}</Hint>
-        <Button icon="finger-print" label={t('youth:own.checkAction')} href="/verification" />
+        <Button icon="finger-print" label={t('account:identity.verify')} href="/verification" />
       </Footer>
     );
   }

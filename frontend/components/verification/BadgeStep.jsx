@@ -3,7 +3,8 @@ import { useUpdateProfile } from '../../hooks/profiles';
 import { useAction } from '../../hooks/useAction';
 import { useAccount } from '../../store/session';
 import { ActorLine } from '../account/Switcher';
-import { Button, Hint, Panel, Section } from '../ui';
+import { Button, Column, Hint } from '../ui';
+import { TaskStep } from '../ui/Steps';
 
 function CheckedNamePrompt({ profile }) {
   const { t } = useTranslation();
@@ -25,26 +26,37 @@ function CheckedNamePrompt({ profile }) {
   );
 }
 
-function BadgeStatus({ actor }) {
+function BadgeAction({ actor }) {
   const { t } = useTranslation();
-  if (actor.verified) return <Hint tone="good">{t('account:badges.has')}</Hint>;
   if (actor.kind === 'profile') return <CheckedNamePrompt profile={actor} />;
   return (
     <Button outlined label={t('pages:verification.get')} href={`/pages/${actor.id}/verification`} />
   );
 }
 
-/** Lists the account's profiles and pages with their badge status and next step. */
-export function ActorBadges() {
+/** After the identity check, lists the account's actors and what each needs for its badge. */
+export function BadgeStep() {
   const { t } = useTranslation();
+  const { actors, kycStatus } = useAccount();
+  const isIdentityChecked = kycStatus === 'verified';
   return (
-    <Section title={t('account:badges.title')}>
-      {useAccount().actors.map((actor) => (
-        <Panel key={actor.id}>
-          <ActorLine actor={actor} />
-          <BadgeStatus actor={actor} />
-        </Panel>
-      ))}
-    </Section>
+    <TaskStep
+      isLast
+      icon="shield-checkmark-outline"
+      title={t('account:badges.title')}
+      isDone={isIdentityChecked && actors.every(({ verified }) => verified)}
+      isCurrent={isIdentityChecked}
+    >
+      <Column gap="md">
+        <Hint>{t('account:badges.about')}</Hint>
+        {isIdentityChecked &&
+          actors.map((actor) => (
+            <Column key={actor.id} gap="sm">
+              <ActorLine actor={actor} />
+              {!actor.verified && <BadgeAction actor={actor} />}
+            </Column>
+          ))}
+      </Column>
+    </TaskStep>
   );
 }

@@ -4,7 +4,8 @@ import { STATUS_TONES } from '../../constants/tones';
 import { useAction } from '../../hooks/useAction';
 import { useIdentityCheck, useStartIdentityCheck } from '../../hooks/verification';
 import { useAccount } from '../../store/session';
-import { Button, Column, Hint, OptionRow, Panel, RowGroup, Section, Status, Text } from '../ui';
+import { Button, Column, Divider, Hint, OptionRow, Status, Text } from '../ui';
+import { TaskStep } from '../ui/Steps';
 import { ProviderFlow } from './ProviderFlow';
 
 const CHOICES = ['unlocked', 'hidden'];
@@ -23,18 +24,20 @@ function StartForm({ isRetry, onStarted }) {
   return (
     <Column gap="md">
       {mustChoose && (
-        <Section
-          title={t('account:identity.before.title')}
-          hint={t('account:identity.before.hint')}
-        >
-          <RowGroup>
-            {CHOICES.map((name) => (
-              <OptionRow key={name} selected={name === choice} onPress={() => setChoice(name)}>
-                <Text>{t(`account:identity.before.${name}`)}</Text>
-              </OptionRow>
-            ))}
-          </RowGroup>
-        </Section>
+        <>
+          <Divider />
+          <Column gap="xs">
+            <Text variant="strong">{t('account:identity.before.title')}</Text>
+            <Hint>{t('account:identity.before.hint')}</Hint>
+            <Column role="radiogroup" aria-label={t('account:identity.before.title')}>
+              {CHOICES.map((name) => (
+                <OptionRow key={name} selected={name === choice} onPress={() => setChoice(name)}>
+                  <Text variant="label">{t(`account:identity.before.${name}`)}</Text>
+                </OptionRow>
+              ))}
+            </Column>
+          </Column>
+        </>
       )}
       <Button
         icon="finger-print"
@@ -47,7 +50,7 @@ function StartForm({ isRetry, onStarted }) {
   );
 }
 
-export function IdentityCheck() {
+export function IdentityCheckStep({ isLast }) {
   const { t } = useTranslation();
   const { emailVerified, checkedName } = useAccount();
   const { status, refetch } = useIdentityCheck();
@@ -57,17 +60,26 @@ export function IdentityCheck() {
     setUrl(null);
     refetch();
   }
+  const canStart = emailVerified && status !== 'verified';
   return (
-    <Section title={t('account:identity.title')}>
-      <Panel>
-        <Status tone={STATUS_TONES[status]} label={t(`account:identity.status.${status}`)} />
-        <Text>{t(`account:identity.about.${status}`, { name: checkedName ?? '' })}</Text>
-        <Hint>{t(emailVerified ? 'account:identity.kept' : 'account:identity.afterEmail')}</Hint>
-      </Panel>
-      {emailVerified && status !== 'verified' && (
-        <StartForm isRetry={status !== 'none'} onStarted={setUrl} />
-      )}
+    <TaskStep
+      icon="finger-print"
+      title={t('account:identity.title')}
+      aside={<Status tone={STATUS_TONES[status]} label={t(`account:identity.status.${status}`)} />}
+      isDone={status === 'verified'}
+      isCurrent={canStart}
+      isLast={isLast}
+    >
+      <Column gap="md">
+        <Column gap="xs">
+          <Hint tone={canStart ? 'ink' : 'soft'}>
+            {t(`account:identity.about.${status}`, { name: checkedName ?? '' })}
+          </Hint>
+          <Hint>{t(emailVerified ? 'account:identity.kept' : 'account:identity.afterEmail')}</Hint>
+        </Column>
+        {canStart && <StartForm isRetry={status !== 'none'} onStarted={setUrl} />}
+      </Column>
       {url && <ProviderFlow url={url} onEnd={handleEnd} />}
-    </Section>
+    </TaskStep>
   );
 }

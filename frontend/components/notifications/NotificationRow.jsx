@@ -1,17 +1,19 @@
 import { notificationPath, notificationText } from '@levelpitch/domain/notifications.js';
+import { StyleSheet } from 'react-native';
+import { space } from '../../constants/theme';
 import { useMarkRead } from '../../hooks/notifications';
 import { useAction } from '../../hooks/useAction';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { navigateTo } from '../../services/navigation';
-import { useAccount, useActor } from '../../store/session';
-import { Avatar, Card, Column, Hint, Row, Status, Text } from '../ui';
+import { useAccount } from '../../store/session';
+import { Column, Hint, Row, Status, Text, Touchable } from '../ui';
+import { NotificationAvatar } from './NotificationAvatar';
 
-export function NotificationCard({ notification, footer }) {
+export function NotificationRow({ notification }) {
   const { t, formatTimeAgo } = useI18n();
   const { actors } = useAccount();
-  const activeActor = useActor();
   const markRead = useAction(useMarkRead(), { onError: ({ code }) => code === 'offline' });
-  const { id, source, actorId, details, readAt, createdAt } = notification;
+  const { id, actorId, details, readAt, createdAt } = notification;
   const recipient = actors.find((actor) => actor.id === actorId);
   const href = notificationPath(notification);
 
@@ -20,11 +22,11 @@ export function NotificationCard({ notification, footer }) {
     navigateTo(href);
   }
   return (
-    <Card href={href} onPress={openNotification} highlighted={!readAt} footer={footer}>
-      <Row top gap="md">
-        <Avatar party={source ?? recipient ?? activeActor} />
-        <Column fill gap="xs">
-          <Text>{notificationText(t, notification)}</Text>
+    <Touchable href={href} onPress={openNotification} style={styles.row}>
+      <Row top gap="lg">
+        <NotificationAvatar notification={notification} />
+        <Column fill gap="xxs">
+          <Text tone={readAt ? 'soft' : 'ink'}>{notificationText(t, notification)}</Text>
           {Boolean(details.note) && <Text tone="soft">{details.note}</Text>}
           <Row spread>
             <Hint>
@@ -34,6 +36,8 @@ export function NotificationCard({ notification, footer }) {
           </Row>
         </Column>
       </Row>
-    </Card>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: space.md } });
