@@ -1,5 +1,6 @@
 import log from 'node:console';
 import { SECOND } from '@levelpitch/domain/time.js';
+import { preloadLexicons } from '@levelpitch/domain/words/query.js';
 import dotenv from 'dotenv';
 import { readConfig } from './config.js';
 import { startServer } from './server.js';
@@ -18,6 +19,7 @@ function exitWithError(message) {
 async function startFromEnvironment() {
   dotenv.config({ quiet: true });
   const config = readConfig(process.env);
+  preloadLexicons();
   const server = await startServer(config, { log });
   log.info(`Levelpitch is listening on ${config.host}:${config.port}`);
   return server;

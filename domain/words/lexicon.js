@@ -6,21 +6,40 @@ const ALL_FILTERS = new Set(Object.values(LISTS).flatMap(({ filters }) => filter
 
 export const FILTERS = [...ALL_FILTERS].filter((filter) => !NUMERIC_FILTERS.includes(filter));
 
-const CHOICE = /\{([^{}]*)\}/;
+const PATTERN_TOKEN = /[{},]|[^{},]+/g;
 const ACRONYM = /[(（].*/;
 
 export const keyOf = (words) => words.join(' ');
 
-function spellingsOf(pattern) {
-  const choices = pattern.match(CHOICE)?.[1].split(',');
-  return choices?.flatMap((choice) => spellingsOf(pattern.replace(CHOICE, choice))) ?? [pattern];
+/** Expands the braces of `pattern`, which may nest, as a shell does. */
+function expandBraces(pattern) {
+  const openGroups = [];
+  let spellings = [''];
+  for (const token of pattern.match(PATTERN_TOKEN) ?? []) {
+    const group = openGroups.at(-1);
+    if (token === '{') {
+      openGroups.push({ prefixes: spellings, alternatives: [] });
+    } else if (token === ',' && group) {
+      group.alternatives.push(...spellings);
+      spellings = group.prefixes;
+    } else if (token === '}' && group) {
+      spellings = openGroups.pop().alternatives.concat(spellings);
+    } else {
+      spellings = spellings.map((prefix) => prefix + token);
+    }
+  }
+  return spellings;
 }
 
 /** "wing-back{,s}" stands for "wing back", "wingback" and their plurals. */
-const keysOf = (patterns = []) =>
-  patterns
-    .flatMap((pattern) => spellingsOf(pattern.replaceAll('-', '{ ,}')))
-    .map((spelling) => keyOf(wordsOf(spelling)));
+function expandKeys(patterns = []) {
+  const keys = new Set();
+  for (const pattern of patterns) {
+    const spellings = expandBraces(pattern.replaceAll('-', '{ ,}'));
+    for (const spelling of spellings) keys.add(keyOf(wordsOf(spelling)));
+  }
+  return keys;
+}
 
 const senseOf = (filter, values) => ({
   filter,
@@ -28,13 +47,13 @@ const senseOf = (filter, values) => ({
 });
 
 /** From `[filter, { values: patterns }]` pairs to each phrase's senses, in the order given. */
-function sensesByKey(groups) {
+function groupSensesByKey(groups) {
   const senses = new Map();
   for (const [filter, group = {}] of groups) {
     for (const [values, patterns] of Object.entries(group)) {
-      const sense = senseOf(filter, values);
-      for (const key of new Set(keysOf([patterns].flat()))) {
-        senses.set(key, [...(senses.get(key) ?? []), sense]);
+      const ownSenses = [senseOf(filter, values)];
+      for (const key of expandKeys([patterns].flat())) {
+        senses.set(key, senses.get(key)?.concat(ownSenses) ?? ownSenses);
       }
     }
   }
@@ -53,51 +72,63 @@ function labelGroups({ vocabulary, countries }) {
   ];
 }
 
-function phrasesOf(locale) {
+/** The phrases of `locale`, which is `{ vocabulary, countries, synonyms }`. */
+function listPhrases(locale) {
   const { filters, filler, movesTo, ambiguous, onlySuggested } = locale.synonyms;
-  const labels = sensesByKey(labelGroups(locale));
-  const synonyms = sensesByKey(Object.entries(filters));
-  const marked = Object.entries({
-    isFiller: [...filler, ...movesTo.before, ...movesTo.after],
-    precedesDestination: movesTo.before,
-    followsDestination: movesTo.after,
-    isAmbiguous: ambiguous,
-    isOnlySuggested: onlySuggested,
-  }).map(([mark, patterns]) => ({ mark, keys: new Set(keysOf(patterns)) }));
+  const labels = groupSensesByKey(labelGroups(locale));
+  const synonyms = groupSensesByKey(Object.entries(filters));
+  const precedingKeys = expandKeys(movesTo.before);
+  const followingKeys = expandKeys(movesTo.after);
+  const fillerKeys = new Set([...expandKeys(filler), ...precedingKeys, ...followingKeys]);
+  const ambiguousKeys = expandKeys(ambiguous);
+  const suggestedKeys = expandKeys(onlySuggested);
 
-  const all = [...labels.keys(), ...synonyms.keys(), ...marked.flatMap(({ keys }) => [...keys])];
-  return [...new Set(all)].map((key) => ({
+  const keys = [
+    ...labels.keys(),
+    ...synonyms.keys(),
+    ...fillerKeys,
+    ...ambiguousKeys,
+    ...suggestedKeys,
+  ];
+  return [...new Set(keys)].map((key) => ({
     key,
     senses: synonyms.get(key) ?? labels.get(key) ?? [],
     isLabel: labels.has(key),
-    ...Object.fromEntries(marked.map(({ mark, keys }) => [mark, keys.has(key)])),
+    isFiller: fillerKeys.has(key),
+    precedesDestination: precedingKeys.has(key),
+    followsDestination: followingKeys.has(key),
+    isAmbiguous: ambiguousKeys.has(key),
+    isOnlySuggested: suggestedKeys.has(key),
   }));
 }
 
-/** A phrase is completed from its first word, and a label also from each later one. */
-function completionsOf(phrase) {
-  const words = phrase.key.split(' ');
-  return (phrase.isLabel ? words : [phrase.key]).map((_word, at) => ({
-    phrase,
-    ending: keyOf(words.slice(at)),
-  }));
+/** The index of one locale's phrases. */
+export function buildLexicon(locale) {
+  const lexicon = { phrases: new Map(), phrasesByInitial: {}, maxWordCount: 0 };
+  for (const phrase of listPhrases(locale)) {
+    const words = phrase.key.split(' ');
+    const initials = phrase.isLabel ? new Set(words.map((word) => word[0])) : [phrase.key[0]];
+    for (const initial of initials) (lexicon.phrasesByInitial[initial] ??= []).push(phrase);
+    lexicon.phrases.set(phrase.key, phrase);
+    lexicon.maxWordCount = Math.max(lexicon.maxWordCount, words.length);
+  }
+  return lexicon;
 }
 
-/**
- * The phrases of some locales, each `{ vocabulary, countries, synonyms }`. Where two locales share
- * a phrase, the earlier one's meaning wins.
- */
-export function buildLexicon(locales) {
-  const phrases = new Map();
-  for (const phrase of locales.flatMap(phrasesOf)) {
-    if (!phrases.has(phrase.key)) phrases.set(phrase.key, phrase);
+/** Searches `lexicons` as one. Where two have the same phrase, the earlier one's meaning wins. */
+export function combineLexicons(lexicons) {
+  const getPhrase = (key) => lexicons.find(({ phrases }) => phrases.has(key))?.phrases.get(key);
+
+  /** A phrase is completed from its first word, and a label also from each later one. */
+  function findCompletions(prefix) {
+    const innerPrefix = ` ${prefix}`;
+    const isCompletion = ({ key, isLabel }) =>
+      key.startsWith(prefix) || (isLabel && key.includes(innerPrefix));
+    return lexicons
+      .flatMap(({ phrasesByInitial }) => phrasesByInitial[prefix[0]]?.filter(isCompletion) ?? [])
+      .filter((phrase) => getPhrase(phrase.key) === phrase);
   }
 
-  const completionsByInitial = {};
-  for (const completion of [...phrases.values()].flatMap(completionsOf)) {
-    (completionsByInitial[completion.ending[0]] ??= []).push(completion);
-  }
-
-  const mostWords = Math.max(...new Set([...phrases.keys()].map((key) => key.split(' ').length)));
-  return { phrases, completionsByInitial, mostWords };
+  const maxWordCount = Math.max(...lexicons.map((lexicon) => lexicon.maxWordCount));
+  return { getPhrase, findCompletions, maxWordCount };
 }

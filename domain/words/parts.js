@@ -17,9 +17,9 @@ function locatedWords(text) {
   });
 }
 
-function longestPhrase({ phrases, mostWords }, words) {
-  for (let length = Math.min(mostWords, words.length); length > 0; length--) {
-    const phrase = phrases.get(keyOf(words.slice(0, length)));
+function findLongestPhrase({ getPhrase, maxWordCount }, words) {
+  for (let length = Math.min(maxWordCount, words.length); length > 0; length--) {
+    const phrase = getPhrase(keyOf(words.slice(0, length)));
     if (phrase) return { phrase, length };
   }
   return { phrase: null, length: 1 };
@@ -34,7 +34,7 @@ export function partsOf(lexicon, text) {
   const words = located.map(({ word }) => word);
   const parts = [];
   for (let at = 0; at < words.length;) {
-    const { phrase, length } = longestPhrase(lexicon, words.slice(at));
+    const { phrase, length } = findLongestPhrase(lexicon, words.slice(at));
     const { start } = located[at];
     const { end } = located[at + length - 1];
     parts.push({ words: words.slice(at, at + length), start, end, phrase });

@@ -1,13 +1,15 @@
-import { DEFAULT_LANGUAGE } from '../languages.js';
-import { buildLexicon } from './lexicon.js';
+import { DEFAULT_LANGUAGE, LANGUAGES } from '../languages.js';
+import { buildLexicon, combineLexicons } from './lexicon.js';
 import { LOCALES } from './locales.js';
 import { readWith } from './reader.js';
 
 const lexicons = {};
 
-function lexiconOf(language) {
-  const languages = [...new Set([language, DEFAULT_LANGUAGE])];
-  return (lexicons[language] ??= buildLexicon(languages.map((code) => LOCALES[code])));
+const getLexicon = (language) => (lexicons[language] ??= buildLexicon(LOCALES[language]));
+
+/** Call at startup, or a language's first query blocks the event loop while it builds the lexicon. */
+export function preloadLexicons() {
+  for (const language of LANGUAGES) getLexicon(language);
 }
 
 /**
@@ -20,5 +22,7 @@ function lexiconOf(language) {
  * `isName(words)` says whether folded words follow one another in a listed name, the last of them
  * perhaps unfinished.
  */
-export const readQuery = (text, { language = DEFAULT_LANGUAGE, list, isName }) =>
-  readWith(lexiconOf(language), text, { list, isName });
+export function readQuery(text, { language = DEFAULT_LANGUAGE, list, isName }) {
+  const languages = [...new Set([language, DEFAULT_LANGUAGE])];
+  return readWith(combineLexicons(languages.map(getLexicon)), text, { list, isName });
+}

@@ -17,15 +17,14 @@ const byPromise = (a, b) =>
   a.length - b.length;
 
 /** The senses of the phrases that `typed` could become, best first. */
-function sensesCompleting(typed, { lexicon, before, filters }) {
-  const completions = lexicon.completionsByInitial[typed[0]] ?? [];
-  const matching = completions.filter(({ ending }) => ending.startsWith(typed));
+function findCompletingSenses(typed, { lexicon, before, filters }) {
+  const matching = lexicon.findCompletions(typed);
   if (!matching.length) return [];
 
   const understood = understand(before);
   return matching
-    .flatMap(({ phrase, ending }) => {
-      const startsPhrase = ending === phrase.key;
+    .flatMap((phrase) => {
+      const startsPhrase = phrase.key.startsWith(typed);
       // After "marketing", "manager" ends that title and does not hint at "academy manager".
       if (!startsPhrase && understood.role) return [];
       const sense = suitableSense(inContext(phrase, { before, after: [], filters }), understood);
@@ -57,9 +56,9 @@ function textBefore(text, parts, at) {
 export function suggestionsFor(text, { lexicon, parts, filters, understood }) {
   const gap = ENDS_IN_SPACE.test(text) ? ' ' : '';
 
-  for (let at = Math.max(0, parts.length - lexicon.mostWords); at < parts.length; at++) {
+  for (let at = Math.max(0, parts.length - lexicon.maxWordCount); at < parts.length; at++) {
     const typed = keyOf(parts.slice(at).flatMap(({ words }) => words)) + gap;
-    const senses = sensesCompleting(typed, { lexicon, before: parts.slice(0, at), filters });
+    const senses = findCompletingSenses(typed, { lexicon, before: parts.slice(0, at), filters });
     if (!senses.length) continue;
     return chipsOf(senses)
       .filter(({ filter, value }) => !understood[filter]?.includes(value))

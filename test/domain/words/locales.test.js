@@ -49,7 +49,7 @@ describe.each(Object.entries(LOCALES))('%s', (language, locale) => {
   test('has no empty phrase, and none that points at an unknown value', () => {
     const known = objectWith(FILTERS, (filter) => filterValues(filter));
     const isKnown = ({ filter, values }) => values.every((value) => known[filter]?.includes(value));
-    const phrases = [...buildLexicon([locale]).phrases.values()];
+    const phrases = [...buildLexicon(locale).phrases.values()];
     const faulty = phrases.filter(
       ({ key, senses, isFiller }) => !key || !senses.every(isKnown) || !(senses.length || isFiller),
     );

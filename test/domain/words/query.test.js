@@ -5,7 +5,7 @@ import { LANGUAGES } from '../../../domain/languages.js';
 import { countriesIn } from '../../../domain/vocabulary/countries.js';
 import { CATEGORIES } from '../../../domain/vocabulary/roles.js';
 import { wordsOf } from '../../../domain/words/fold.js';
-import { buildLexicon } from '../../../domain/words/lexicon.js';
+import { buildLexicon, combineLexicons } from '../../../domain/words/lexicon.js';
 import { LOCALES } from '../../../domain/words/locales.js';
 import { readQuery } from '../../../domain/words/query.js';
 import { readWith } from '../../../domain/words/reader.js';
@@ -147,7 +147,7 @@ describe('a language without spaces', () => {
       filler: ['の', '求人'],
     },
   };
-  const lexicon = buildLexicon([japanese, LOCALES.en]);
+  const lexicon = combineLexicons([japanese, LOCALES.en].map(buildLexicon));
   const readJapanese = (query) =>
     readWith(lexicon, query, { list: 'people', isName: listing(['青葉タイタンズ', 'のぞみ']) });
 
@@ -180,7 +180,9 @@ describe('a language without spaces', () => {
 });
 
 test('any string gives values that its list knows and that one person could hold', () => {
-  const phrases = [...buildLexicon(Object.values(LOCALES)).phrases.keys()];
+  const phrases = Object.values(LOCALES).flatMap((locale) => [
+    ...buildLexicon(locale).phrases.keys(),
+  ]);
   const piece = fc.oneof(
     { weight: 4, arbitrary: fc.nat(phrases.length - 1).map((at) => ` ${phrases[at]} `) },
     ...['binary', 'grapheme', 'grapheme-ascii'].map((unit) => fc.string({ unit })),
