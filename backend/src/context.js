@@ -35,6 +35,7 @@ export async function openContext(config, dependencies) {
     ...dependencies,
   };
   ctx.requestCounts = createRequestCounts(ctx);
+  ctx.catalogue.buildCommonBitmaps(ctx.now());
   return ctx;
 }
 

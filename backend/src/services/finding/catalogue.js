@@ -41,6 +41,10 @@ export async function openCatalogue(db) {
   for (const list of Object.keys(SHAPES)) tables[list] = await loadTable(db, list);
 
   return {
+    buildCommonBitmaps(now) {
+      for (const table of Object.values(tables)) table.buildCommonBitmaps(now);
+    },
+
     /**
      * Applies all committed changes, then calls `callback(table, visibleRows)` for `list` and
      * `viewer`. `callback` must be synchronous, because the next call modifies the table.

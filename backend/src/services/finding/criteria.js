@@ -3,7 +3,7 @@ import { readQuery } from '@levelpitch/domain/words/query.js';
 
 /** `readQuery` on a search's `q`, with `filters`: those that it chose and those understood. */
 export function readSearch({ table, scope, list, language }, { q = '', literal, ...chosen }) {
-  const isName = (phrase) => !table.findPhrase(scope, table.shape.names, { phrase }).isEmpty();
+  const isName = (phrase) => !table.findPhrases(scope, table.shape.names, [{ phrase }]).isEmpty();
   const reading =
     literal || !q
       ? { understood: {}, text: q.trim(), suggestions: [] }

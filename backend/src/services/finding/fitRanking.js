@@ -5,6 +5,10 @@ const NOT_COMPUTED = -1;
 // A row's verdicts are encoded as one number, with a digit for each of `CHECKS`.
 const DIGIT_WEIGHTS = CHECKS.map((_check, index) => VERDICTS.length ** index);
 const rankCache = new Int8Array(VERDICTS.length ** CHECKS.length).fill(NOT_COMPUTED);
+const MATCH_DIGIT = VERDICTS.indexOf('match');
+
+// Their checks are slow or rule out few rows, so the upper bound of a fit assumes that they match.
+const DEFERRED_TRAITS = ['category', 'game', 'licences', 'country', 'regions'];
 
 function computeRank(verdictCode) {
   const decodeVerdict = (_check, index) =>
@@ -17,14 +21,52 @@ function getRank(verdictCode) {
   return rankCache[verdictCode];
 }
 
+/** Returns `getDigit(row)`, which calls `getVerdict` at most once for each value of `column`. */
+function createDigitReader({ codes, values }, getVerdict) {
+  const digitByCode = new Int8Array(values.length).fill(NOT_COMPUTED);
+  return function getDigit(row) {
+    const code = codes[row];
+    if (digitByCode[code] === NOT_COMPUTED) {
+      digitByCode[code] = VERDICTS.indexOf(getVerdict(values[code]));
+    }
+    return digitByCode[code];
+  };
+}
+
 /**
  * Scores a new `ranking` by fit, multiplied by `weight`. `bindCheck(check)` returns the `field` that
- * the check reads from a row, and `verdictOn(value)` for a value of that field.
+ * the check reads from a row, and `verdictOn(value)` for a value of that field. Every row gets an
+ * upper bound, and only the rows that could reach the page get their exact fit.
  */
 export function scoreByFit(ranking, bindCheck, weight = 1) {
-  for (const [index, check] of CHECKS.entries()) {
+  const checks = CHECKS.map((check, index) => {
     const { field, verdictOn } = bindCheck(check);
-    ranking.add(field, (value) => VERDICTS.indexOf(verdictOn(value)) * DIGIT_WEIGHTS[index]);
+    return {
+      field,
+      verdictOn,
+      digitWeight: DIGIT_WEIGHTS[index],
+      isDeferred: DEFERRED_TRAITS.includes(check.trait),
+      getDigit: createDigitReader(ranking.table.columns[field], verdictOn),
+    };
+  });
+
+  function getOverestimate(row) {
+    let exactCode = 0;
+    let upperBoundCode = 0;
+    for (const { getDigit, digitWeight, isDeferred } of checks) {
+      const digit = getDigit(row);
+      exactCode += digit * digitWeight;
+      upperBoundCode += (isDeferred ? MATCH_DIGIT : digit) * digitWeight;
+    }
+    return (getRank(upperBoundCode) - getRank(exactCode)) * weight;
   }
-  return ranking.mapScores((verdictCode) => getRank(verdictCode) * weight);
+
+  let deferredCode = 0;
+  for (const { field, verdictOn, digitWeight, isDeferred } of checks) {
+    if (isDeferred) deferredCode += MATCH_DIGIT * digitWeight;
+    else ranking.add(field, (value) => VERDICTS.indexOf(verdictOn(value)) * digitWeight);
+  }
+  return ranking
+    .mapScores((verdictCode) => getRank(verdictCode + deferredCode) * weight)
+    .setPenalty(getOverestimate);
 }

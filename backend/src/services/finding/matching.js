@@ -6,10 +6,9 @@ export function matchText(table, scope, { text, forgiving }, texts = table.shape
   if (!text) return scope;
   // The longest phrase is usually the rarest, which leaves few rows to check for the others.
   const phrases = runsOf(text).sort((a, b) => b.join('').length - a.join('').length);
-  let rows = phrases.length > 0 ? scope : new RowSet();
-  for (const phrase of phrases)
-    rows = table.findPhrase(rows, texts, { phrase, allowsTypo: forgiving });
-  return rows;
+  if (phrases.length === 0) return new RowSet();
+  const queries = phrases.map((phrase) => ({ phrase, allowsTypo: forgiving }));
+  return table.findPhrases(scope, texts, queries);
 }
 
 /** Tolerates typos only if `text` has no exact match, so that "Marta" does not also match "Maria". */

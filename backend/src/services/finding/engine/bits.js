@@ -1,5 +1,8 @@
 export const BITS_PER_BLOCK = 32;
 
+/** The index of the lowest set bit of `block`, which must not be 0. */
+export const findLowestBit = (block) => BITS_PER_BLOCK - 1 - Math.clz32(block & -block);
+
 /** The standard SWAR population count: JavaScript has no built-in for it. */
 export function countBits(block) {
   const pairs = (block - ((block >>> 1) & 0x55555555)) | 0;

@@ -4,6 +4,8 @@ import { RowSet } from './rowSet.js';
 
 // In a table of at least `minTableSize` rows, a rare option is stored as a `RowList`.
 const RARE_OPTION = { minTableSize: 250_000, maxFraction: 0.005 };
+// As many as fit in one 32-bit mask.
+const COMMON_OPTION_COUNT = 32;
 
 // Reused by every count, because allocating them per search costs more than the counting.
 let codeCountBuffer = new Int32Array();
@@ -50,29 +52,39 @@ export class Facet {
     }
   }
 
-  #buildBitmap(optionId) {
+  /** Builds the bitmaps of at most 32 `optionIds` in one pass over the column. */
+  #buildBitmaps(optionIds) {
     const { codes, values } = this.#column;
     const [offsets, optionIdList] = [this.#offsets, this.#optionIdList];
-    const isMatchByCode = new Uint8Array(values.length);
+    const bitByOptionId = new Int32Array(this.#optionIds.size);
+    optionIds.forEach((optionId, index) => (bitByOptionId[optionId] = 1 << index));
+    const maskByCode = new Int32Array(values.length);
     for (let code = 0; code < values.length; code++) {
       for (let offset = offsets[code]; offset < offsets[code + 1]; offset++) {
-        if (optionIdList[offset] === optionId) isMatchByCode[code] = 1;
+        maskByCode[code] |= bitByOptionId[optionIdList[offset]];
       }
     }
-    return RowSet.fromCodes(codes, isMatchByCode);
+
+    RowSet.fromMasks(codes, maskByCode, optionIds.length).forEach((bitmap, index) => {
+      const isRare =
+        codes.length >= RARE_OPTION.minTableSize &&
+        !bitmap.hasMoreRowsThan(codes.length * RARE_OPTION.maxFraction);
+      this.#rowsByOptionId.set(optionIds[index], isRare ? new RowList(bitmap.toArray()) : bitmap);
+    });
   }
 
   #getBitmap(optionId) {
-    const tableSize = this.#column.codes.length;
-    if (!this.#rowsByOptionId.has(optionId)) {
-      const bitmap = this.#buildBitmap(optionId);
-      const isRare =
-        tableSize >= RARE_OPTION.minTableSize &&
-        !bitmap.hasMoreRowsThan(tableSize * RARE_OPTION.maxFraction);
-      this.#rowsByOptionId.set(optionId, isRare ? new RowList(bitmap.toArray()) : bitmap);
-    }
+    if (!this.#rowsByOptionId.has(optionId)) this.#buildBitmaps([optionId]);
     const rows = this.#rowsByOptionId.get(optionId);
-    return rows instanceof RowList ? rows.toRowSet(tableSize) : rows;
+    return rows instanceof RowList ? rows.toRowSet() : rows;
+  }
+
+  /** Builds the bitmaps of the options that match the most `rows`. */
+  buildCommonBitmaps(rows) {
+    this.#indexNewValues();
+    const optionCounts = this.#countByScan(rows);
+    const optionIds = [...optionCounts.keys()].sort((a, b) => optionCounts[b] - optionCounts[a]);
+    this.#buildBitmaps(optionIds.slice(0, COMMON_OPTION_COUNT));
   }
 
   /** The rows that match any of `options`. */

@@ -1,29 +1,41 @@
-const UNSCORED = -1;
 const TOP = { score: Infinity };
-const BOTTOM = { score: -Infinity };
+const BOTTOM = { score: -1 };
+
+function addScores(scores, rows, codes, scoreByCode) {
+  for (let index = 0; index < rows.length; index++)
+    scores[index] += scoreByCode[codes[rows[index]]];
+}
 
 /** Orders rows of a table: by score, then time, then id, highest first. Scores are whole, from 0. */
 export class Ranking {
-  #table;
   #rows;
   #scores;
+  #getPenalty = () => 0;
 
   constructor(table, rows) {
-    this.#table = table;
+    this.table = table;
     this.#rows = rows;
     this.#scores = new Int32Array(rows.length);
   }
 
-  /** Adds `scoreOf(value, code)` to each row, asking once for each distinct value of the field. */
-  add(field, scoreOf) {
-    const { codes, values } = this.#table.columns[field];
-    const [rows, scores] = [this.#rows, this.#scores];
-    const known = new Int32Array(values.length).fill(UNSCORED);
-    for (let at = 0; at < rows.length; at++) {
-      const code = codes[rows[at]];
-      if (known[code] === UNSCORED) known[code] = scoreOf(values[code], code);
-      scores[at] += known[code];
-    }
+  /** Adds `getScore(value, code)` to each row. It is called at most once for each value of `field`. */
+  add(field, getScore) {
+    const { codes, values } = this.table.columns[field];
+    const rows = this.#rows;
+    const scoredCodes =
+      values.length <= rows.length ? values.keys() : new Set(rows.map((row) => codes[row]));
+    const scoreByCode = new Int32Array(values.length);
+    for (const code of scoredCodes) scoreByCode[code] = getScore(values[code], code);
+    addScores(this.#scores, rows, codes, scoreByCode);
+    return this;
+  }
+
+  /**
+   * Subtracts `getPenalty(row)`, which must not be negative, from each final score. It may be slow:
+   * it is called only for the rows that would otherwise be among the best.
+   */
+  setPenalty(getPenalty) {
+    this.#getPenalty = getPenalty;
     return this;
   }
 
@@ -34,28 +46,37 @@ export class Ranking {
     return this;
   }
 
-  /** Positive if the row comes before the place, negative if after it. */
-  #compare(row, score, place) {
-    const lead = score - place.score || this.#table.times[row] - place.time;
-    if (lead !== 0) return lead;
-    const id = this.#table.idAt(row);
-    return (id > place.id) - (id < place.id);
+  /** Positive if `row` sorts before `sortKey`, negative if after it. */
+  #compareRow(row, score, sortKey) {
+    const difference = score - sortKey.score || this.table.times[row] - sortKey.time;
+    if (difference !== 0) return difference;
+    const id = this.table.idAt(row);
+    return (id > sortKey.id) - (id < sortKey.id);
   }
 
-  /** The first `count` rows behind the place `after`, each as its place `{ score, time, id, row }`. */
+  /** The first `count` rows after the sort key `after`, each as `{ score, time, id, row }`. */
   first(count, after = TOP) {
-    const [table, rows, scores] = [this.#table, this.#rows, this.#scores];
+    const [table, rows, scores] = [this.table, this.#rows, this.#scores];
     const best = [];
     let last = BOTTOM;
-    // Later rows tend to be newer, so from the end few displace those already held.
-    for (let at = rows.length - 1; at >= 0; at--) {
-      const row = rows[at];
-      const score = scores[at];
-      if (this.#compare(row, score, last) < 0 || this.#compare(row, score, after) >= 0) continue;
-      const behind = best.findLastIndex((place) => this.#compare(row, score, place) < 0);
-      best.splice(behind + 1, 0, { score, time: table.times[row], id: table.idAt(row), row });
+    let minScore = 0;
+    // Later rows tend to be newer, so from the end few displace those already in `best`.
+    for (let index = rows.length - 1; index >= 0; index--) {
+      if (scores[index] < minScore) continue;
+      const row = rows[index];
+      const score = scores[index] - this.#getPenalty(row);
+      if (this.#compareRow(row, score, last) < 0) continue;
+      if (this.#compareRow(row, score, after) >= 0) continue;
+      const previousIndex = best.findLastIndex((key) => this.#compareRow(row, score, key) < 0);
+      best.splice(previousIndex + 1, 0, {
+        score,
+        time: table.times[row],
+        id: table.idAt(row),
+        row,
+      });
       if (best.length > count) best.pop();
       if (best.length === count) last = best.at(-1);
+      minScore = last.score;
     }
     return best;
   }

@@ -18,9 +18,7 @@ export class RowList {
     if (index >= 0) this.#rows.splice(index, 1);
   }
 
-  toRowSet(capacity) {
-    const set = RowSet.withCapacity(capacity);
-    for (const row of this.#rows) set.add(row);
-    return set;
+  toRowSet() {
+    return RowSet.fromRows(this.#rows);
   }
 }

@@ -1,5 +1,5 @@
 import { ensureCapacity } from './arrays.js';
-import { BITS_PER_BLOCK, countBits } from './bits.js';
+import { BITS_PER_BLOCK, countBits, findLowestBit } from './bits.js';
 import { Selection } from './selection.js';
 
 const getBlockIndex = (row) => row >>> 5;
@@ -19,17 +19,21 @@ export class RowSet {
     return new RowSet(new Int32Array(Math.ceil(rowCount / BITS_PER_BLOCK)));
   }
 
-  /** The rows for which `isMatchByCode[codes[row]]` is 1. */
-  static fromCodes(codes, isMatchByCode) {
-    const { blocks } = RowSet.withCapacity(codes.length);
-    for (let index = 0; index < blocks.length; index++) {
-      const firstRow = index * BITS_PER_BLOCK;
-      const bitCount = Math.min(BITS_PER_BLOCK, codes.length - firstRow);
-      let bits = 0;
-      for (let bit = 0; bit < bitCount; bit++) bits |= isMatchByCode[codes[firstRow + bit]] << bit;
-      blocks[index] = bits;
+  static fromRows(rows) {
+    const set = RowSet.withCapacity(rows.reduce((capacity, row) => Math.max(capacity, row + 1), 0));
+    for (const row of rows) set.add(row);
+    return set;
+  }
+
+  /** Returns `setCount` sets. Set `n` has the rows for which bit `n` of `maskByCode[codes[row]]` is 1. */
+  static fromMasks(codes, maskByCode, setCount) {
+    const sets = Array.from({ length: setCount }, () => RowSet.withCapacity(codes.length));
+    for (let row = 0; row < codes.length; row++) {
+      for (let mask = maskByCode[codes[row]]; mask !== 0; mask &= mask - 1) {
+        sets[findLowestBit(mask)].add(row);
+      }
     }
-    return new RowSet(blocks);
+    return sets;
   }
 
   static union(sets) {

@@ -1,5 +1,5 @@
 import { ensureCapacity } from './arrays.js';
-import { BITS_PER_BLOCK, countBits } from './bits.js';
+import { BITS_PER_BLOCK, countBits, findLowestBit } from './bits.js';
 
 /**
  * The intersection of some `RowSet`s, stored as its non-empty blocks only. It reuses its memory, so
@@ -30,15 +30,17 @@ export class Selection {
     let blockCount = 0;
     for (let offset = 0; offset < oldCount && indexes[offset] < other.length; offset++) {
       const bits = blocks[offset] & other[indexes[offset]];
-      if (bits === 0) continue;
       indexes[blockCount] = indexes[offset];
-      blocks[blockCount++] = bits;
+      blocks[blockCount] = bits;
+      // An `if` here would often be mispredicted.
+      blockCount += Number(bits !== 0);
     }
     this.blockCount = blockCount;
   }
 
   /** Selects the rows that are in all `sets`. It is fastest with the smallest set first. */
-  selectRows([first, ...others]) {
+  selectRows(sets) {
+    const [first, ...others] = new Set(sets);
     this.#copyBlocks(first.blocks);
     for (const set of others) this.#intersectBlocks(set.blocks);
     this.rowCount = this.countIntersection(first);
@@ -60,9 +62,9 @@ export class Selection {
     const rows = (this.#rowBuffer = ensureCapacity(this.#rowBuffer, this.rowCount));
     let rowCount = 0;
     for (let offset = 0; offset < this.blockCount; offset++) {
-      const lastRowOfBlock = (indexes[offset] + 1) * BITS_PER_BLOCK - 1;
+      const firstRow = indexes[offset] * BITS_PER_BLOCK;
       for (let bits = blocks[offset]; bits !== 0; bits &= bits - 1) {
-        rows[rowCount++] = lastRowOfBlock - Math.clz32(bits & -bits);
+        rows[rowCount++] = firstRow + findLowestBit(bits);
       }
     }
     return rows.subarray(0, rowCount);

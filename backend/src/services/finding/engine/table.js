@@ -4,12 +4,11 @@ import { findCellEnds } from './entry.js';
 import { Facet } from './facet.js';
 import { RowAllocator } from './rowAllocator.js';
 import { RowSet } from './rowSet.js';
+import { UuidColumn } from './uuidColumn.js';
 import { WordIndex } from './wordIndex.js';
 
 // Within both limits, reading the rows' own words is cheaper than reading the inverted index.
 const MAX_SCAN = { rowCount: 500, tableFraction: 0.1 };
-const ID_BYTES = 16;
-const ID_GROUPS = /(.{8})(.{4})(.{4})(.{4})/;
 
 const createByKey = (keys, createValue) =>
   Object.fromEntries(keys.map((key) => [key, createValue()]));
@@ -31,7 +30,7 @@ export class Table {
     this.times = new Float64Array(capacity);
     this.columns = createByKey(shape.fields, () => new Column(capacity));
     this.#allocator = new RowAllocator({ capacity, rowsPerChunk });
-    this.#ids = new Uint8Array(capacity * ID_BYTES);
+    this.#ids = new UuidColumn(capacity);
     this.#versionBySlot = new Int32Array(capacity);
     this.#texts = createByKey(shape.texts, () => new WordIndex(capacity));
     this.#cellStores = [...Object.values(this.columns), ...Object.values(this.#texts)];
@@ -56,16 +55,14 @@ export class Table {
     this.listed.add(row);
     this.times = ensureCapacity(this.times, row);
     this.times[row] = Number(entry.slice(0, cellEnds[0]));
-    this.#ids = ensureCapacity(this.#ids, (row + 1) * ID_BYTES);
-    this.#ids.set(Buffer.from(id.replaceAll('-', ''), 'hex'), row * ID_BYTES);
+    this.#ids.setUuid(row, id);
     this.#cellStores.forEach((store, index) =>
       store.setCell(row, entry, cellEnds[index] + 1, cellEnds[index + 1]),
     );
   }
 
   idAt(row) {
-    const bytes = Buffer.from(this.#ids.buffer, row * ID_BYTES, ID_BYTES);
-    return bytes.toString('hex').replace(ID_GROUPS, '$1-$2-$3-$4-');
+    return this.#ids.getUuid(row);
   }
 
   valueAt(row, field) {
@@ -91,25 +88,45 @@ export class Table {
     return this.#facet(filter, field, (value) => optionsOf(value, now));
   }
 
+  /** Builds the bitmaps of every filter's common options, so that searches need not. */
+  buildCommonBitmaps(now) {
+    const rows = this.listed.toArray();
+    for (const filter of Object.keys(this.shape.facets)) {
+      this.getFacet(filter, now).buildCommonBitmaps(rows);
+    }
+  }
+
   /** The rows whose value passes `test`. For a field with few distinct values. */
   where(field, test) {
     const column = this.columns[field];
     return this.#facet(column, field, (value) => [value]).findRows(column.values.filter(test));
   }
 
-  /** The rows of `scope` in which any of `texts` matches `query`, which is `{ phrase, allowsTypo }`. */
-  findPhrase(scope, texts, query) {
+  /**
+   * The rows of `scope` in which each of `queries`, a `{ phrase, allowsTypo }`, matches one of
+   * `texts`. It is fastest with the rarest phrase first.
+   */
+  findPhrases(scope, texts, [firstQuery, ...otherQueries]) {
     const indexes = texts.map((text) => this.#texts[text]);
     const scanLimit = Math.min(
       MAX_SCAN.rowCount,
       this.#allocator.rowCount * MAX_SCAN.tableFraction,
     );
-    if (!scope.hasMoreRowsThan(scanLimit)) {
-      const lacksPhrase = (row) => !indexes.some((index) => index.hasPhrase(row, query));
-      return scope.without(scope.toArray().filter(lacksPhrase));
+    const scanRows = (rows, query) =>
+      rows.filter((row) => indexes.some((index) => index.hasPhrase(row, query)));
+    function lookUpRows(candidates, query) {
+      const rows = [];
+      for (const index of indexes) index.collectRows(query, candidates, rows);
+      return rows;
     }
-    const matches = RowSet.withCapacity(this.times.length);
-    for (const index of indexes) index.collectRows(query, matches);
-    return matches.and(scope);
+
+    let rows = scope.hasMoreRowsThan(scanLimit)
+      ? lookUpRows(scope, firstQuery)
+      : scanRows(scope.toArray(), firstQuery);
+    for (const query of otherQueries) {
+      rows =
+        rows.length > scanLimit ? lookUpRows(RowSet.fromRows(rows), query) : scanRows(rows, query);
+    }
+    return RowSet.fromRows(rows);
   }
 }

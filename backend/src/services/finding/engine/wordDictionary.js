@@ -1,6 +1,6 @@
 import { isNearlyStartOf, isStartOf } from '@levelpitch/domain/words/match.js';
 import { ensureCapacity } from './arrays.js';
-import { BITS_PER_BLOCK, countBits } from './bits.js';
+import { BITS_PER_BLOCK } from './bits.js';
 import { StringPool } from './stringPool.js';
 
 /** Two words that differ by one typo share two of their first three letters, in the same order. */
@@ -15,10 +15,33 @@ function getCharacterMask(word) {
   return mask;
 }
 
+/** A list of word codes. Each is stored with its character mask, so a search reads in sequence. */
+class CodeList {
+  #length = 0;
+  #masksAndCodes = new Int32Array();
+
+  appendCode(code, mask) {
+    this.#masksAndCodes = ensureCapacity(this.#masksAndCodes, this.#length + 1);
+    this.#masksAndCodes[this.#length++] = mask;
+    this.#masksAndCodes[this.#length++] = code;
+  }
+
+  /** The codes whose mask has every bit of `requiredMask`, or all but one if `allowsTypo`. */
+  findCandidates(requiredMask, allowsTypo) {
+    const [masksAndCodes, length] = [this.#masksAndCodes, this.#length];
+    const codes = [];
+    for (let index = 0; index < length; index += 2) {
+      let missingBits = requiredMask & ~masksAndCodes[index];
+      if (allowsTypo) missingBits &= missingBits - 1;
+      if (missingBits === 0) codes.push(masksAndCodes[index + 1]);
+    }
+    return codes;
+  }
+}
+
 /** The distinct words of a text field, each with a numeric code, searchable by prefix. */
 export class WordDictionary {
   #words = new StringPool();
-  #characterMasks = new Int32Array();
   #codeListsByLetters = new Map();
 
   getWord(code) {
@@ -33,21 +56,19 @@ export class WordDictionary {
     return code;
   }
 
-  #appendCode(letters, code) {
-    if (!this.#codeListsByLetters.has(letters)) {
-      this.#codeListsByLetters.set(letters, { codes: new Int32Array(), length: 0 });
+  #indexWord(code, word) {
+    const mask = getCharacterMask(word);
+    const [initial] = word;
+    for (const letters of [initial, ...getLetterPairs(word)]) {
+      const list = this.#codeListsByLetters.get(letters) ?? this.#addCodeList(letters);
+      list.appendCode(code, mask);
     }
-    const list = this.#codeListsByLetters.get(letters);
-    list.codes = ensureCapacity(list.codes, list.length);
-    list.codes[list.length++] = code;
   }
 
-  #indexWord(code, word) {
-    this.#characterMasks = ensureCapacity(this.#characterMasks, code);
-    this.#characterMasks[code] = getCharacterMask(word);
-    const [initial] = word;
-    this.#appendCode(initial, code);
-    for (const pair of getLetterPairs(word)) this.#appendCode(pair, code);
+  #addCodeList(letters) {
+    const list = new CodeList();
+    this.#codeListsByLetters.set(letters, list);
+    return list;
   }
 
   findCodesByWord(word) {
@@ -57,16 +78,12 @@ export class WordDictionary {
 
   findCodesByPrefix(prefix, allowsTypo) {
     const isPrefixMatch = allowsTypo ? isNearlyStartOf : isStartOf;
-    const maxMissingCharacters = allowsTypo ? 1 : 0;
     const prefixMask = getCharacterMask(prefix);
     const pairs = getLetterPairs(prefix);
     const matches = new Set();
     for (const pair of allowsTypo ? pairs : pairs.slice(0, 1)) {
-      const { codes, length = 0 } = this.#codeListsByLetters.get(pair) ?? {};
-      for (let index = 0; index < length; index++) {
-        const code = codes[index];
-        // The mask rules out most words without reading their characters.
-        if (countBits(prefixMask & ~this.#characterMasks[code]) > maxMissingCharacters) continue;
+      const list = this.#codeListsByLetters.get(pair);
+      for (const code of list?.findCandidates(prefixMask, allowsTypo) ?? []) {
         if (isPrefixMatch(prefix, this.getWord(code))) matches.add(code);
       }
     }

@@ -91,8 +91,8 @@ export class WordIndex {
     return this.#getPositions(row).some((position) => this.#hasPhraseAt(position, row, query));
   }
 
-  /** Adds to the set `output` every row whose text matches `query`. */
-  collectRows(query, output) {
+  /** Appends to `output` each row in the set `candidates`, once for every match of `query`. */
+  collectRows(query, candidates, output) {
     const [firstTerm] = query.phrase;
     const isSingleTerm = query.phrase.length === 1;
     const codes = isSingleTerm
@@ -103,8 +103,8 @@ export class WordIndex {
       let position = this.#lastPositionByCode[code];
       for (; position > 0; position = this.#previousByPosition[position]) {
         const row = this.#rowByPosition[position];
-        if (row === DELETED_ROW) continue;
-        if (isSingleTerm || this.#hasPhraseAt(position, row, query)) output.add(row);
+        if (row === DELETED_ROW || !candidates.has(row)) continue;
+        if (isSingleTerm || this.#hasPhraseAt(position, row, query)) output.push(row);
       }
     }
   }
