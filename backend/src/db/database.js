@@ -11,7 +11,7 @@ const propertyOf = remembered((column) => camelCase(column));
 const statementName = remembered((_text, index) => `s${index}`);
 
 function createQueryMethods(connection) {
-  async function many({ text, values }) {
+  async function queryRows({ text, values }) {
     const query = { name: statementName(text), text, values, rowMode: 'array' };
     const { fields, rows } = await connection.query(query).catch(throwDatabaseError);
     const properties = fields.map(({ name }) => propertyOf(name));
@@ -21,16 +21,40 @@ function createQueryMethods(connection) {
       return row;
     });
   }
-  return { many, one: async (query) => (await many(query))[0], run: many };
+  return { many: queryRows, one: async (query) => (await queryRows(query))[0], run: queryRows };
+}
+
+/**
+ * Queues the statements of one transaction, because a pg client takes one at a time. After `end`
+ * the client goes back to the pool, so a later statement could run in another transaction.
+ */
+function createStatementQueue(client) {
+  let lastStatement = Promise.resolve();
+  let hasEnded = false;
+
+  async function runStatement(query) {
+    if (hasEnded) throw new Error('Cannot run a statement after its transaction has ended');
+    const result = lastStatement.then(() => client.query(query));
+    lastStatement = Promise.allSettled([result]);
+    return result;
+  }
+
+  function endTransaction(command) {
+    hasEnded = true;
+    return lastStatement.then(() => client.query(command));
+  }
+
+  return { query: runStatement, end: endTransaction };
 }
 
 /** Runs `sql` templates on a pool, and gives rows with camelCase keys. */
 export function createDatabase(pool) {
-  async function begin(work) {
+  async function runTransaction(work) {
     const client = await pool.connect().catch(throwDatabaseError);
+    const statements = createStatementQueue(client);
     const commitCallbacks = [];
     const db = {
-      ...createQueryMethods(client),
+      ...createQueryMethods(statements),
       begin: (inner) => inner(db),
       afterCommit: (callback) => commitCallbacks.push(callback),
     };
@@ -38,18 +62,22 @@ export function createDatabase(pool) {
     try {
       await client.query('BEGIN').catch(throwDatabaseError);
       result = await work(db);
-      await client.query('COMMIT').catch(throwDatabaseError);
+      await statements.end('COMMIT').catch(throwDatabaseError);
       client.release();
     } catch (error) {
       // Releasing a client with an error closes its connection, which also rolls back.
       if (error instanceof DatabaseUnavailableError) client.release(error);
-      else await client.query('ROLLBACK').then(() => client.release(), client.release);
+      else await statements.end('ROLLBACK').then(() => client.release(), client.release);
       throw error;
     }
     for (const callback of commitCallbacks) callback();
     return result;
   }
-  return { ...createQueryMethods(pool), begin, afterCommit: (callback) => callback() };
+  return {
+    ...createQueryMethods(pool),
+    begin: runTransaction,
+    afterCommit: (callback) => callback(),
+  };
 }
 
 /** Hands `work` a context whose queries share one transaction. Inside one, it joins it. */
