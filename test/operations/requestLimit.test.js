@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from '@jest/globals';
 import {
   createRequestCounts,
@@ -10,13 +11,13 @@ const { limit, window } = RATES.requests;
 
 const world = useWorld();
 
-async function countRequests(requestCounts, { accountId }, requestCount) {
-  for (let index = 0; index < requestCount; index += 1) await requestCounts.increment(accountId);
+async function countRequests(requestCounts, key, requestCount) {
+  for (let index = 0; index < requestCount; index += 1) await requestCounts.increment(key);
 }
 
 async function createAccountAtLimit() {
   const account = await world.account();
-  await countRequests(world.ctx.requestCounts, account, limit);
+  await countRequests(world.ctx.requestCounts, account.accountId, limit);
   return account;
 }
 
@@ -24,7 +25,7 @@ beforeEach(() => world.clock.freeze());
 
 test('the request after the limit is the first to be refused, and the refusal names the limit', async () => {
   const account = await world.account();
-  await countRequests(world.ctx.requestCounts, account, limit - 1);
+  await countRequests(world.ctx.requestCounts, account.accountId, limit - 1);
 
   expect((await account.get('/account')).status).toBe(200);
   expect(await account.get('/account')).toMatchObject({
@@ -35,9 +36,9 @@ test('the request after the limit is the first to be refused, and the refusal na
 
 test('requests that another process served count after at most one batch', async () => {
   const account = await world.account();
-  await countRequests(createRequestCounts(world.ctx), account, limit);
+  await countRequests(createRequestCounts(world.ctx), account.accountId, limit);
 
-  await countRequests(world.ctx.requestCounts, account, REQUEST_BATCH_SIZE - 1);
+  await countRequests(world.ctx.requestCounts, account.accountId, REQUEST_BATCH_SIZE - 1);
 
   expect((await account.get('/account')).status).toBe(429);
 });
@@ -46,7 +47,7 @@ test('the count restarts in the next window', async () => {
   const account = await createAccountAtLimit();
 
   world.clock.advance(window);
-  await countRequests(world.ctx.requestCounts, account, REQUEST_BATCH_SIZE);
+  await countRequests(world.ctx.requestCounts, account.accountId, REQUEST_BATCH_SIZE);
 
   expect((await account.get('/account')).status).toBe(200);
 });
@@ -56,4 +57,19 @@ test("one account's requests do not count for another", async () => {
   const other = await world.account();
 
   expect((await other.get('/account')).status).toBe(200);
+});
+
+test.each([
+  '/api/public/openings/ID',
+  '/api/public/pages/ID',
+  '/api/public/pages/ID/openings',
+  '/openings/ID',
+  '/pages/ID',
+  '/pages/ID/logo',
+])('%s is limited for each network address', async (path) => {
+  await countRequests(world.ctx.requestCounts, '127.0.0.1', limit);
+
+  const { status } = await fetch(world.origin + path.replace('ID', randomUUID()));
+
+  expect(status).toBe(429);
 });

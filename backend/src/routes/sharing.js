@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { Router } from 'express';
+import { createAddressLimiter } from '../middleware/requestLimits.js';
 import { renderClubHead, renderOpeningHead } from '../services/sharing/linkPreview.js';
 import {
   getPublicClub,
@@ -15,6 +16,7 @@ const TITLE_ELEMENT = /<title>[^<]*<\/title>/;
 /** The API routes that need no session. */
 export const createPublicRouter = (ctx) =>
   Router()
+    .use('/public', createAddressLimiter(ctx))
     .get(
       '/public/openings/:id',
       ok(({ params }) => getPublicOpening(ctx, params.id)),
@@ -43,12 +45,14 @@ const createPreviewHandler = (ctx, renderHead) => async (req, res, next) => {
   }
 };
 
-export const createLinkPreviewRouter = (ctx) =>
-  Router()
-    .get('{/public}/openings/:id', createPreviewHandler(ctx, renderOpeningHead))
-    .get('{/public}/pages/:id', createPreviewHandler(ctx, renderClubHead))
-    .get('/pages/:id/logo', async (req, res) => {
+export function createLinkPreviewRouter(ctx) {
+  const limiter = createAddressLimiter(ctx);
+  return Router()
+    .get('{/public}/openings/:id', limiter, createPreviewHandler(ctx, renderOpeningHead))
+    .get('{/public}/pages/:id', limiter, createPreviewHandler(ctx, renderClubHead))
+    .get('/pages/:id/logo', limiter, async (req, res) => {
       const { params } = await readRequest(req);
       const club = await getPublicClub(ctx, params.id);
       res.redirect(found(club.photoUrl));
     });
+}
