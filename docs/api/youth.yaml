@@ -270,7 +270,9 @@ ContactRequest:
     youthProfileId: { $ref: 'common.yaml#/Id' }
     youthAlias: { type: string }
     pageId: { $ref: 'common.yaml#/Id' }
-    message: { type: [string, 'null'], description: Null for the representative once stopped. }
+    message:
+      type: [string, 'null']
+      description: Null once its author's account is deleted, and for the representative once stopped.
     flags: { type: array, items: { enum: [agency, abroad] } }
     status: { $ref: '#/Status' }
     stopped: { type: boolean, description: Declined by a moderator. }

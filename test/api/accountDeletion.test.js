@@ -2,12 +2,20 @@ import { once } from 'node:events';
 import { describe, expect, test } from '@jest/globals';
 import { PASSWORD } from '../support/cast.js';
 import { dataOf } from '../support/client.js';
+import { requestConfirmation } from '../support/confirmations.js';
 import { addMember, submitApplication } from '../support/hiring.js';
 import { moderatorIn } from '../support/moderator.js';
 import { connectSocket } from '../support/sockets.js';
 import { tablesHolding } from '../support/tables.js';
 import { useWorld } from '../support/useWorld.js';
-import { createGuardian, createYouthProfile } from '../support/youth.js';
+import {
+  createGuardian,
+  createYouthProfile,
+  REQUEST_MESSAGE,
+  sendContactRequest,
+} from '../support/youth.js';
+
+const SUSPENSION = { remove: false, suspend: true, note: 'Unsafe.' };
 
 const world = useWorld();
 
@@ -44,6 +52,83 @@ test('a representative’s players leave the youth space', async () => {
   expect((await club.get('/youth')).meta.total).toBe(0);
 });
 
+describe('a report that the account filed', () => {
+  async function fileReport(input) {
+    const [reporter, club] = [await world.person(), await world.club()];
+    const moderator = await moderatorIn(world);
+    const report = { targetType: 'page', targetId: club.id, reason: 'child_safety', ...input };
+    const { id } = await dataOf(reporter.post('/reports', report));
+    return { reporter, moderator, id };
+  }
+
+  test('stays in the moderators’ queue', async () => {
+    const { reporter, moderator, id } = await fileReport();
+    await deleteAccount(reporter);
+
+    expect(await dataOf(moderator.get('/admin/reports'))).toContainEqual(
+      expect.objectContaining({ id, reason: 'child_safety' }),
+    );
+  });
+
+  test('keeps no text that the reporter wrote', async () => {
+    const text = 'He wrote to my son Breixo.';
+    const { reporter } = await fileReport({ reason: text, details: text });
+    await deleteAccount(reporter);
+
+    expect(await tablesHolding(world, 'Breixo')).toEqual([]);
+  });
+
+  test('can still be decided', async () => {
+    const { reporter, moderator, id } = await fileReport();
+    await deleteAccount(reporter);
+
+    expect((await moderator.post(`/admin/reports/${id}/decision`, SUSPENSION)).status).toBe(200);
+  });
+
+  test('can still have its suspension undone', async () => {
+    const { reporter, moderator, id } = await fileReport();
+    await dataOf(moderator.post(`/admin/reports/${id}/decision`, SUSPENSION));
+    await deleteAccount(reporter);
+
+    expect((await moderator.post(`/admin/reports/${id}/restoration`, {})).status).toBe(200);
+  });
+});
+
+describe('a youth contact request that the account wrote for a page', () => {
+  async function sendRequestAsMember() {
+    const [club, member] = [await world.club({ verified: true }), await world.account()];
+    const youth = await createYouthProfile(await createGuardian(world));
+    await addMember(club, member);
+    const { id } = await dataOf(sendContactRequest(member, youth));
+    return { club, member, youth, id, moderator: await moderatorIn(world) };
+  }
+
+  test('loses its message', async () => {
+    const { member } = await sendRequestAsMember();
+    await deleteAccount(member);
+
+    expect(await tablesHolding(world, REQUEST_MESSAGE)).toEqual([]);
+  });
+
+  test('can still be stopped', async () => {
+    const { member, moderator, id } = await sendRequestAsMember();
+    await deleteAccount(member);
+
+    const { status } = await moderator.post(`/admin/contact-requests/${id}/stop`, {
+      note: 'Unsafe.',
+    });
+    expect(status).toBe(200);
+  });
+
+  test('still prevents another request if it was stopped', async () => {
+    const { club, member, moderator, youth, id } = await sendRequestAsMember();
+    await dataOf(moderator.post(`/admin/contact-requests/${id}/stop`, { note: 'Unsafe.' }));
+    await deleteAccount(member);
+
+    expect((await sendContactRequest(club, youth)).error?.code).toBe('contact_stopped');
+  });
+});
+
 describe('a page with other members', () => {
   const getRole = async (user, club) => (await user.get(`/pages/${club.id}`)).data.memberRole;
 
@@ -61,6 +146,16 @@ describe('a page with other members', () => {
     await deleteAccount(club);
     expect(await getRole(member, club)).toBe('admin');
     expect((await getLatestNotification(member)).kind).toBe('page_inherited');
+  });
+
+  test('promotes nobody when a member leaves while its admin is suspended', async () => {
+    const [club, leaver, member] = [await world.club(), await world.person(), await world.person()];
+    const moderator = await moderatorIn(world);
+    await addMember(club, leaver);
+    await addMember(club, member);
+    await dataOf(moderator.post(`/admin/accounts/${club.accountId}/suspension`, { note: 'Spam.' }));
+    await deleteAccount(leaver);
+    expect(await getRole(member, club)).toBe('member');
   });
 
   test('loses its badge if the new admin has no identity check', async () => {
@@ -109,16 +204,7 @@ describe('a page with no other member', () => {
     const club = await world.club({ verified: true });
     const person = await world.person({ verified: true, realName: 'Iria Couto', level: 'pro' });
     const path = `/profiles/${person.id}`;
-    const entry = {
-      title: 'Left-back',
-      organization: 'Ribamar',
-      level: 'pro',
-      fromDate: '2020-07-01',
-    };
-    const { experience } = await dataOf(person.post(`${path}/experience`, entry));
-    await dataOf(
-      person.post(`${path}/experience/${experience[0].id}/confirmation`, { pageId: club.id }),
-    );
+    await requestConfirmation(person, club);
     const [request] = await dataOf(club.get(`/pages/${club.id}/confirmations`));
     await dataOf(
       club.patch(`/pages/${club.id}/confirmations/${request.id}`, { status: 'confirmed' }),

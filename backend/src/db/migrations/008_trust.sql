@@ -34,7 +34,7 @@ CREATE INDEX ON pages (id) WHERE verification_status = 'pending';
 
 CREATE TABLE reports (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  reporter_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  reporter_id uuid REFERENCES accounts ON DELETE SET NULL,
   target_type text NOT NULL,
   -- No foreign key: a report outlives the content that it had removed.
   target_id uuid NOT NULL,

@@ -36,9 +36,9 @@ CREATE TABLE contact_requests (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   youth_profile_id uuid NOT NULL REFERENCES youth_profiles ON DELETE CASCADE,
   page_id uuid NOT NULL REFERENCES pages ON DELETE CASCADE,
-  -- The message can name the member who wrote it, so it is deleted with their account.
-  author_account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
-  message text NOT NULL CHECK (char_length(message) BETWEEN 1 AND 2000),
+  -- Both are null once the member who wrote the message has deleted their account.
+  author_account_id uuid REFERENCES accounts ON DELETE SET NULL,
+  message text CHECK (char_length(message) BETWEEN 1 AND 2000),
   flags text[] NOT NULL CHECK (flags <@ '{agency,abroad}'),
   status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'accepted', 'declined')),
   -- Declined by a moderator.

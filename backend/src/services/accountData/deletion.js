@@ -3,7 +3,7 @@ import { accept } from '@levelpitch/domain/refusals.js';
 import { sql } from '../../db/sql.js';
 import { runWithPassword } from '../accounts/password.js';
 import { endAllSessions } from '../accounts/sessions.js';
-import { eraseNotes } from './notes.js';
+import { eraseAuthoredTexts, eraseNotes } from './notes.js';
 import { leavePage } from './pages.js';
 
 /** One transaction. Foreign keys cascade to every table that is not named here. */
@@ -17,6 +17,7 @@ export async function deleteAccount(ctx, viewer, input) {
     const pageIds = memberships.map(({ pageId }) => pageId);
 
     await eraseNotes(ctx, account, pageIds);
+    await eraseAuthoredTexts(ctx, id);
     await ctx.db.run(sql`
       DELETE FROM actors WHERE id IN (SELECT id FROM profiles WHERE account_id = ${id})`);
     for (const pageId of pageIds) await leavePage(ctx, id, pageId);

@@ -29,3 +29,16 @@ export async function eraseNotes(ctx, { email, checkedName }, pageIds) {
     UPDATE reports SET reason = 'other' WHERE ${mentionsAccount(sql`reason`, sql`author_id`)}
       AND reason <> ALL(${REPORT_REASONS})`);
 }
+
+/**
+ * Erases the free text of the account's reports and youth contact requests. The rows stay, because
+ * moderators must still decide them, and their decisions must still hold.
+ */
+export async function eraseAuthoredTexts(ctx, accountId) {
+  await ctx.db.run(sql`
+    UPDATE reports SET details = NULL, reason = CASE WHEN reason = ANY(${REPORT_REASONS}) THEN reason ELSE 'other' END
+    WHERE reporter_id = ${accountId}`);
+  await ctx.db.run(
+    sql`UPDATE contact_requests SET message = NULL WHERE author_account_id = ${accountId}`,
+  );
+}

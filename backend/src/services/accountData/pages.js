@@ -42,8 +42,10 @@ export async function leavePage(ctx, accountId, pageId) {
   if (!successor) return deletePage(ctx, pageId);
 
   await revisePage(ctx, pageId, async (ctx) => {
-    await ctx.db.run(sql`
-      DELETE FROM page_members WHERE page_id = ${pageId} AND account_id = ${accountId}`);
+    const membership = await ctx.db.one(sql`
+      DELETE FROM page_members WHERE page_id = ${pageId} AND account_id = ${accountId} RETURNING role`);
+    if (membership.role !== 'admin') return;
+
     await ctx.db.run(update('pages', pageId, { ownerAccountId: successor.accountId }));
     if (successor.role === 'admin') return;
 
