@@ -140,6 +140,16 @@ describe('concurrent requests', () => {
   });
 });
 
+test('a message is sent again when its decision is made again', async () => {
+  const path = await createApplication();
+  const rejection = { status: 'rejected', message: 'The post is filled.' };
+  await dataOf(club.patch(path, rejection));
+  await dataOf(club.patch(path, { status: 'shortlisted' }));
+  await dataOf(club.patch(path, rejection));
+
+  expect((await getEventKinds(path)).slice(-2)).toEqual(['rejected', 'replied']);
+});
+
 describe('a decision on many applicants', () => {
   let ids;
   beforeEach(async () => {

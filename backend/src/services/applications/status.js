@@ -11,7 +11,7 @@ import { getSide, requireApplication, selectApplications } from './access.js';
 import { emitHiringChange } from './events.js';
 import { getApplication } from './reading.js';
 import { markAnswered, sendReply } from './replies.js';
-import { addTimelineEvents } from './timeline.js';
+import { addTimelineEvents, countTimelineEvents } from './timeline.js';
 
 /** Locks the page, then those of `ids` that the viewer may see, and returns their current rows. */
 async function lockApplications(ctx, viewer, { pageId, openingId }, ids) {
@@ -52,9 +52,12 @@ async function writeStatus(ctx, applications, status) {
 }
 
 async function sendStatusMessages(ctx, viewer, applications, { status, message }) {
+  const ids = applications.map(({ id }) => id);
+  const decisionCounts = await countTimelineEvents(ctx, ids, status);
   for (const application of applications) {
-    // Derived from the request, so that a retry does not send the message twice.
-    const clientId = digest(ctx, 'status_message', application.id, status, message);
+    const { id } = application;
+    // The same for a retry, but not for a decision that was reversed and then made again.
+    const clientId = digest(ctx, 'status_message', id, status, decisionCounts.get(id), message);
     await sendReply(ctx, viewer, application, { body: message, clientId });
   }
 }
