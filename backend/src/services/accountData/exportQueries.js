@@ -98,9 +98,13 @@ export function buildExportQueries(ctx, { accountId, emailVerified, email }) {
       SELECT conversation_id, actor_id, revealed, ${selectParty(sql`own.peer_id`, sql`own.actor_id`)}
       FROM participants AS own
       WHERE actor_id IN ${ownActors} AND listed_at IS NOT NULL AND ${isNotHidden(sql`own.peer_id`, sql`own.actor_id`)}`,
+    // A page's message may be another member's, to someone who hides from this account.
     messages: sql`
-      SELECT conversation_id, sender_id, body, created_at FROM messages
-      WHERE sender_id IN ${ownActors} ORDER BY conversation_id, sequence`,
+      SELECT conversation_id, sender_id, body, created_at
+      FROM participants AS own JOIN messages USING (conversation_id)
+      WHERE actor_id IN ${ownActors} AND sender_id = actor_id
+        AND (actor_id IN ${ownProfiles} OR ${isNotHidden(sql`own.peer_id`, sql`own.actor_id`)})
+      ORDER BY conversation_id, sequence`,
     notifications: sql`
       SELECT kind, actor_id, source_id AS party_id, details, read_at, created_at
       FROM (${SHOWN_NOTIFICATIONS} AND account_id = ${accountId}) AS own`,

@@ -7,25 +7,27 @@ const ANSWER_TIME_SAMPLE_SIZE = 50;
 
 /**
  * SQL: rows to sum for the `openings` that match `condition`: the stored counts, and a negative
- * row for each applicant who is hidden from `accountId` acting as `pageId`.
+ * row for each applicant whose id the query `hiddenIds` selects.
  */
-const selectCountTerms = ({ accountId, pageId }, condition) => sql`
+const selectCountTerms = (hiddenIds, condition) => sql`
   SELECT opening_id, counts.status, total_count, answered_count
   FROM openings JOIN application_counts AS counts ON opening_id = openings.id
   WHERE ${condition}
   UNION ALL
   SELECT opening_id, applications.status, -1, -(answered_at IS NOT NULL)::integer
-  FROM (SELECT DISTINCT id FROM hidden_actors(${accountId}, ${pageId})) AS hidden,
+  FROM (${hiddenIds}) AS hidden,
     -- OFFSET 0 makes the planner start from the hidden profiles, not from every applicant.
     LATERAL (SELECT * FROM applications WHERE profile_id = hidden.id OFFSET 0) AS applications
   JOIN openings ON openings.id = opening_id
   WHERE profile_active AND ${condition}`;
 
 /** Returns `{ openingId, status, count }` rows for the member `accountId` of `pageId`. */
-export const countApplications = (ctx, member, condition) =>
-  ctx.db.many(sql`
+export function countApplications(ctx, { accountId, pageId }, condition) {
+  const hiddenIds = sql`SELECT DISTINCT id FROM hidden_actors(${accountId}, ${pageId})`;
+  return ctx.db.many(sql`
     SELECT opening_id, status, sum(total_count) AS count
-    FROM (${selectCountTerms(member, condition)}) AS terms GROUP BY opening_id, status`);
+    FROM (${selectCountTerms(hiddenIds, condition)}) AS terms GROUP BY opening_id, status`);
+}
 
 /** Sums rows of `countApplications` into a count for every status. */
 export function buildFunnel(countRows) {
@@ -39,7 +41,9 @@ export function buildFunnel(countRows) {
  * page could not answer, because they are hidden or were withdrawn first, are not counted.
  */
 export async function getAnswerRate(ctx, pageId) {
-  const owner = { pageId, accountId: sql`pages.owner_account_id` };
+  // The rate is public, so it must not depend on which other pages a member belongs to.
+  const hiddenIds = sql`
+    SELECT id FROM hidden_actors(NULL, ${pageId}) UNION SELECT profile_id FROM hidden_from WHERE page_id = ${pageId}`;
   const { totalCount, answeredCount, medianSeconds } = await ctx.db.one(sql`
     SELECT coalesce(sum(answered_count), 0) AS answered_count,
       coalesce(sum(CASE status WHEN 'withdrawn' THEN answered_count ELSE total_count END), 0) AS total_count,
@@ -50,8 +54,7 @@ export async function getAnswerRate(ctx, pageId) {
           ORDER BY answered_at DESC LIMIT ${ANSWER_TIME_SAMPLE_SIZE}
         ) AS recent
       ) AS median_seconds
-    FROM pages, LATERAL (${selectCountTerms(owner, sql`openings.page_id = ${pageId}`)}) AS terms
-    WHERE pages.id = ${pageId}`);
+    FROM (${selectCountTerms(hiddenIds, sql`openings.page_id = ${pageId}`)}) AS terms`);
   if (totalCount < MIN_APPLICATIONS_FOR_ANSWER_RATE) return null;
 
   const medianDays = Math.max(1, Math.round((medianSeconds * SECOND) / DAY));

@@ -1,17 +1,13 @@
 import { found, invalidField } from '@levelpitch/domain/refusals.js';
 import { sql } from '../../db/sql.js';
-import { notHiddenFrom } from '../privacy/hidden.js';
+import { isActorActive, notHiddenFrom } from '../privacy/hidden.js';
 
 /**
  * SQL: `accountId` may see the row of `participants`: its peer is deleted, or is active and
  * neither hidden from the account nor in a block with the row's actor.
  */
 export const isVisibleTo = (accountId) => sql`
-  coalesce(
-    (SELECT active FROM profiles WHERE id = participants.peer_id),
-    (SELECT active FROM pages WHERE id = participants.peer_id),
-    true
-  )
+  ${isActorActive(sql`participants.peer_id`)} IS NOT FALSE
   AND ${notHiddenFrom({ accountId, actorId: sql`participants.actor_id` }, sql`participants.peer_id`)}`;
 
 // Computed for each event, so a hide, a block or a member's removal applies to the next one.

@@ -4,11 +4,11 @@ import { newestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { notify } from '../notifications/notify.js';
 import { requireMember } from '../pages/reading.js';
-import { notHiddenFrom } from '../privacy/hidden.js';
+import { allowsViewer } from '../privacy/hidden.js';
 import { reviseProfile } from '../profiles/revise.js';
 import { requireMayConfirm } from './asking.js';
 
-const requestsTo = (pageId, { accountId }) => sql`
+const selectRequestsToPage = (pageId, { accountId }) => sql`
   SELECT confirmations.id, status, confirmations.created_at AS sort_at, checked_name, profile_id,
     account_id, title, organization, experiences.level, from_date, to_date
   FROM confirmations
@@ -16,7 +16,7 @@ const requestsTo = (pageId, { accountId }) => sql`
   JOIN profiles ON profiles.id = profile_id
   JOIN accounts ON accounts.id = account_id
   WHERE page_id = ${pageId} AND profiles.active
-    AND ${notHiddenFrom({ accountId, actorId: pageId }, sql`profile_id`)}`;
+    AND ${allowsViewer({ accountId, actorId: pageId }, sql`profile_id`)}`;
 
 /** The checked name and the entry: never the alias, nor anything that leads to the profile. */
 const present = ({
@@ -39,7 +39,7 @@ const present = ({
 
 export async function listConfirmations(ctx, viewer, pageId, paging) {
   await requireMember(ctx, viewer, pageId);
-  const requests = requestsTo(pageId, viewer);
+  const requests = selectRequestsToPage(pageId, viewer);
   const [{ rows, meta }, { pending }] = await Promise.all([
     newestFirst(ctx, requests, paging),
     ctx.db.one(
@@ -53,7 +53,9 @@ export async function answerConfirmation(ctx, viewer, { id: pageId, requestId },
   const page = await requireMember(ctx, viewer, pageId);
   const { status } = accept(confirmationAnswerInput, input);
   const request = found(
-    await ctx.db.one(sql`${requestsTo(pageId, viewer)} AND confirmations.id = ${requestId}`),
+    await ctx.db.one(
+      sql`${selectRequestsToPage(pageId, viewer)} AND confirmations.id = ${requestId}`,
+    ),
   );
   if (request.accountId === viewer.accountId) throw new Refusal('not_oneself');
   if (status === 'confirmed') requireMayConfirm(page, request.level);

@@ -4,13 +4,28 @@ import { levelsAbove } from '@levelpitch/domain/vocabulary/levels.js';
 import { insert, sql } from '../../db/sql.js';
 import { notify } from '../notifications/notify.js';
 import { reachPage } from '../pages/reading.js';
-import { requireNotHiding } from '../privacy/hidden.js';
+import { notHiddenFrom, requireNotHiding } from '../privacy/hidden.js';
 import { editOwnProfile } from '../profiles/editing.js';
 import { entryOf } from '../profiles/experience.js';
 
 export function requireMayConfirm(page, level) {
   if (!page.verified || page.type !== 'club') throw new Refusal('verified_clubs_only');
   if (levelsAbove(level, page.level) > 0) throw new Refusal('above_club_level');
+}
+
+/** A `sourceId` would reveal `profileId`, so the members that it hides from are skipped here. */
+async function notifyMembers(ctx, pageId, profileId) {
+  const member = { accountId: sql`member.account_id`, actorId: pageId };
+  const members = await ctx.db.many(sql`
+    SELECT account_id FROM page_members AS member WHERE page_id = ${pageId} AND ${notHiddenFrom(member, profileId)}`);
+  await notify(
+    ctx,
+    members.map(({ accountId }) => ({
+      kind: 'confirmation_requested',
+      accountId,
+      actorId: pageId,
+    })),
+  );
 }
 
 export const askForConfirmation = (ctx, viewer, { id, entryId }, input) =>
@@ -30,6 +45,5 @@ export const askForConfirmation = (ctx, viewer, { id, entryId }, input) =>
       WHERE confirmations.status <> 'confirmed' AND confirmations.page_id <> excluded.page_id
       RETURNING id`);
     if (!request) throw new Refusal('already_asked');
-    // With no source: the club must not learn which profile is asking.
-    await notify(ctx, { kind: 'confirmation_requested', actorId: pageId });
+    await notifyMembers(ctx, pageId, id);
   });

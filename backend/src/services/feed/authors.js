@@ -2,14 +2,15 @@ import { getRemainingEditMs } from '@levelpitch/domain/editWindow.js';
 import { Refusal } from '@levelpitch/domain/refusals.js';
 import { sql } from '../../db/sql.js';
 import { partiesOf } from '../parties.js';
-import { notHiddenFrom } from '../privacy/hidden.js';
+import { allowsViewer, isActorActive, notHiddenFrom } from '../privacy/hidden.js';
 
 /** SQL: the actor in the table-qualified `column` is not suspended, hidden or blocked. */
-export const isActorVisible = (viewer, column) => sql`
-  coalesce(
-    (SELECT active FROM profiles WHERE profiles.id = ${column}),
-    (SELECT active FROM pages WHERE pages.id = ${column})
-  ) AND ${notHiddenFrom(viewer, column)}`;
+export const isActorVisible = (viewer, column) =>
+  sql`${isActorActive(column)} AND ${notHiddenFrom(viewer, column)}`;
+
+/** SQL: a like or follow by the actor in `column` is in the counts that the viewer sees. */
+export const isActorCounted = (viewer, column) =>
+  sql`${isActorActive(column)} AND ${allowsViewer(viewer, column)}`;
 
 /** SQL: the viewer's account may act as the actor in the table-qualified `column`. */
 export const isOwnActor = ({ accountId }, column) => sql`

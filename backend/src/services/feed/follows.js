@@ -4,7 +4,7 @@ import { insert, sql } from '../../db/sql.js';
 import { requireActor, requireConfirmedEmail } from '../accounts/viewer.js';
 import { listParties, reachParty } from '../parties.js';
 import { reachableBy } from '../profiles/reading.js';
-import { isActorVisible } from './authors.js';
+import { isActorCounted, isActorVisible } from './authors.js';
 
 export async function followActor(ctx, viewer, followeeId) {
   requireConfirmedEmail(viewer);
@@ -54,6 +54,6 @@ export async function getActorStats(ctx, viewer, actorId) {
       (SELECT count(*) FROM posts WHERE author_id = ${actorId}) AS post_count,
       (
         SELECT count(*) FROM follows
-        WHERE followee_id = ${actorId} AND ${isActorVisible(viewer, sql`follows.follower_id`)}
+        WHERE followee_id = ${actorId} AND ${isActorCounted(viewer, sql`follows.follower_id`)}
       ) AS follower_count`);
 }

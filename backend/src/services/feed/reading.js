@@ -4,7 +4,13 @@ import { newestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
 import { reachParty } from '../parties.js';
-import { isActorVisible, isOwnActor, loadAuthors, serializeAuthoredRow } from './authors.js';
+import {
+  isActorCounted,
+  isActorVisible,
+  isOwnActor,
+  loadAuthors,
+  serializeAuthoredRow,
+} from './authors.js';
 
 /** SQL: the rows that `serializePosts` takes. The caller appends the WHERE clause. */
 export const selectPosts = (viewer) => sql`
@@ -19,7 +25,7 @@ export const selectPosts = (viewer) => sql`
     ) AS media,
     (
       SELECT count(*) FROM reactions
-      WHERE post_id = posts.id AND ${isActorVisible(viewer, sql`reactions.actor_id`)}
+      WHERE post_id = posts.id AND ${isActorCounted(viewer, sql`reactions.actor_id`)}
     ) AS reaction_count,
     (
       SELECT count(*) > 0 FROM reactions WHERE post_id = posts.id AND actor_id = ${viewer.actorId}

@@ -3,8 +3,8 @@ import { pageOf, pagingOf } from '../finding/cursors.js';
 import { Ranking } from '../finding/engine/ranking.js';
 import { runSearch } from '../finding/search.js';
 import { withView } from '../finding/views.js';
+import { selectBlockers } from '../privacy/hidden.js';
 import { getYouthCards, requireVerifiedPage } from './reading.js';
-import { selectBlockers } from './store.js';
 
 async function listBlockedSlots(ctx, viewer) {
   const listings = await ctx.db.many(sql`
@@ -15,7 +15,7 @@ async function listBlockedSlots(ctx, viewer) {
 export async function searchYouth(ctx, viewer, query) {
   requireVerifiedPage(viewer);
   const paging = pagingOf(ctx, ['youth'], query);
-  // Blocks apply in one direction only, as in `isVisibleToPage`, so the view gets no `actorId`.
+  // Blocks apply in one direction only, as in `allowsViewer`, so the view gets no `actorId`.
   const blockedSlots = await listBlockedSlots(ctx, viewer);
 
   const { ids, meta } = await withView(ctx, { ...viewer, actorId: null }, 'youth', (view) => {

@@ -1,6 +1,6 @@
 import { getBirthYearRange } from '@levelpitch/domain/youth.js';
 import { sql } from '../../db/sql.js';
-import { notHiddenFrom } from '../privacy/hidden.js';
+import { allowsViewer } from '../privacy/hidden.js';
 
 /**
  * SQL: a table expression named `youth`, with each youth profile, its representative's `account_id`
@@ -22,18 +22,9 @@ export const selectYouth = (ctx) => sql`(
   FROM youth_profiles JOIN profiles ON profiles.id = representative_profile_id
 ) AS youth`;
 
-/** SQL: the ids of the actors that have blocked the viewer's page. */
-export const selectBlockers = ({ actorId }) =>
-  sql`SELECT blocker_id FROM blocks WHERE blocked_id = ${actorId}`;
-
-/**
- * SQL: the viewer's page may see the row of `youth`. The page's own blocks are ignored: otherwise
- * it could identify a representative by blocking a profile and seeing which players disappear.
- */
+/** SQL: the viewer's page may see the row of `youth`. */
 export const isVisibleToPage = (viewer) => sql`
-  youth.state = 'listed'
-  AND ${notHiddenFrom({ ...viewer, actorId: null }, sql`representative_profile_id`)}
-  AND representative_profile_id NOT IN (${selectBlockers(viewer)})`;
+  youth.state = 'listed' AND ${allowsViewer(viewer, sql`representative_profile_id`)}`;
 
 export const findYouth = (ctx, id) =>
   ctx.db.one(sql`SELECT * FROM ${selectYouth(ctx)} WHERE id = ${id}`);
