@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
+import './polyfills';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@levelpitch/domain/languages.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { loadAsync } from 'expo-font';

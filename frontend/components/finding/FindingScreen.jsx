@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation, useScrollToTop } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, size, space, width } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
@@ -20,7 +20,11 @@ import { useListKeys } from './useListKeys';
 function useSelection() {
   const navigation = useNavigation();
   const { selected } = useLocalSearchParams();
-  return [selected, (item) => navigation.setParams({ selected: `${item.kind}:${item.id}` })];
+  const select = useCallback(
+    (item) => navigation.setParams({ selected: `${item.kind}:${item.id}` }),
+    [navigation],
+  );
+  return [selected, select];
 }
 
 /** The search screen shared by the board, people and youth lists. */
@@ -90,7 +94,8 @@ export function FindingScreen({
             renderItem={(item) => (
               <ResultCard
                 item={item}
-                {...(isWide && { selected: item.id === id, onPress: () => select(item) })}
+                selected={item.id === id}
+                onSelect={isWide && select}
               />
             )}
             empty={<NoResults finder={finder} />}

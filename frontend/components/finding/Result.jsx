@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Body } from '../layout';
 import { OpeningCard } from '../openings/OpeningCard';
@@ -10,7 +11,9 @@ import { EmptyState } from '../ui';
 import { YouthCard } from '../youth/YouthCard';
 import { YouthDetail } from '../youth/YouthDetail';
 
-export function ResultCard({ item, ...link }) {
+// Memoized, because the previous results stay on screen while a changed filter loads.
+export const ResultCard = memo(function ResultCard({ item, selected, onSelect }) {
+  const link = onSelect && { selected, onPress: () => onSelect(item) };
   if (item.kind === 'profile') return <PersonCard person={item} {...link} />;
   if (item.kind === 'youth') return <YouthCard youth={item} {...link} />;
   return item.kind === 'club' ? (
@@ -18,7 +21,7 @@ export function ResultCard({ item, ...link }) {
   ) : (
     <OpeningCard opening={item} {...link} />
   );
-}
+});
 
 /** The detail pane of the wide layout. */
 export function ResultDetail({ kind, id }) {
