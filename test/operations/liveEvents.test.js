@@ -3,6 +3,7 @@ import { sql } from '@levelpitch/backend/src/db/sql.js';
 import { MAX_LENGTH } from '@levelpitch/domain/limits.js';
 import { connectSocket, openConversation, sendMessage } from '../support/sockets.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { lockTable } from './tableLock.js';
 import { useDeployment } from './useDeployment.js';
 
 const LONGER_THAN_NOTIFY = '€'.repeat(MAX_LENGTH.message);
@@ -55,6 +56,22 @@ test('a notification reaches a socket on the other process', async () => {
   await person.post(`/openings/${opening.id}/applications`, { profileId: person.id });
 
   await waitUntil(() => socket.getEvents('notification:new').length === 1);
+});
+
+test('a message is not acknowledged if its process dies before publishing it', async () => {
+  const { club, conversationId } = await createChat();
+  const server = await deployment.addServer();
+  const sender = await connectSocket(server.origin, club);
+  // Only the first message waits for a notification, which would delay its acknowledgement.
+  await sendMessage(sender, conversationId, 'Hello');
+  const lock = await lockTable(deployment.ctx, 'socket_io_attachments');
+
+  const acknowledgement = sendMessage(sender, conversationId, LONGER_THAN_NOTIFY).catch(() => null);
+  await lock.waitForBlockedWrite();
+  await server.kill();
+  await lock.release();
+
+  expect(await acknowledgement).toBeNull();
 });
 
 test('an event that cannot be published closes the sockets of the other process', async () => {

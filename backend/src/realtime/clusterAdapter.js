@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { SECOND } from '@levelpitch/domain/time.js';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { createPool } from '../db/pool.js';
@@ -19,6 +20,7 @@ export function attachClusterAdapter({ config, log }, io) {
   const publisherPool = createPool(config.databaseUrl, log, poolOptions);
   let hasLostListener = false;
   let resyncTimer;
+  let lastQuery;
 
   // Unlike `socket.disconnect`, closing the transport makes a client reconnect by itself.
   const closeLocalSockets = () => io.of('/').sockets.forEach((socket) => socket.conn.close());
@@ -50,7 +52,8 @@ export function attachClusterAdapter({ config, log }, io) {
   // The adapter's `errorHandler` is not called for an event that is too long for NOTIFY.
   async function runQuery(text, values) {
     try {
-      return await publisherPool.query(text, values);
+      lastQuery = publisherPool.query(text, values);
+      return await lastQuery;
     } catch (error) {
       log.warn(`Socket.IO adapter query failed: ${error.message}`);
       scheduleResync();
@@ -64,10 +67,18 @@ export function attachClusterAdapter({ config, log }, io) {
   );
   io.on(RESYNC_EVENT, closeLocalSockets);
 
+  /** Resolves when every event emitted so far has been published, or has failed. */
+  async function flushEvents() {
+    await Promise.allSettled([lastQuery]);
+    // An event that is too long for NOTIFY starts a second query when its first has finished.
+    await setImmediate();
+    await Promise.allSettled([lastQuery]);
+  }
+
   async function close() {
-    // `end` discards queued queries, so wait behind the events that are still to be published.
-    await Promise.allSettled([publisherPool.query('SELECT')]);
+    // `end` discards queued queries.
+    await flushEvents();
     await Promise.all([publisherPool.end(), listenerPool.end()]);
   }
-  return { close };
+  return { flushEvents, close };
 }

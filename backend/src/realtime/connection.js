@@ -42,7 +42,7 @@ async function handleEvent(ctx, socket, event, input) {
   }
 }
 
-export function handleConnection(ctx, socket) {
+export function handleConnection(ctx, socket, flushEvents) {
   socket.join([getAccountRoom(socket.data.accountId), getSessionRoom(socket.data.sessionId)]);
   // A session that ended after the handshake's check found no socket in its room to close.
   getViewer(ctx, socket).catch(() => socket.disconnect(true));
@@ -54,6 +54,8 @@ export function handleConnection(ctx, socket) {
     eventQueue = eventQueue.then(async () => {
       if (!socket.connected) return;
       const response = await handleEvent(ctx, socket, event, args[0]);
+      // If this process dies before it publishes, the client gets no acknowledgement and retries.
+      if (!response.error) await flushEvents();
       acknowledge?.(response);
     });
   });

@@ -14,7 +14,7 @@ export function startSocketServer(ctx, httpServer) {
   const clusterAdapter = attachClusterAdapter(ctx, io);
   io.use((socket, next) => authenticateSocket(ctx, socket, next));
   io.on(RELAY_EVENT, (...args) => emitToLocalSockets(io, ...args));
-  io.on('connection', (socket) => handleConnection(ctx, socket));
+  io.on('connection', (socket) => handleConnection(ctx, socket, clusterAdapter.flushEvents));
 
   async function close() {
     await io.close();
