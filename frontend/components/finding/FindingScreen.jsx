@@ -92,11 +92,7 @@ export function FindingScreen({
             extraData={selected}
             header={listHeader}
             renderItem={(item) => (
-              <ResultCard
-                item={item}
-                selected={item.id === id}
-                onSelect={isWide && select}
-              />
+              <ResultCard item={item} selected={item.id === id} onSelect={isWide && select} />
             )}
             empty={<NoResults finder={finder} />}
           />

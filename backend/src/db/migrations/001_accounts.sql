@@ -30,6 +30,9 @@ CREATE TABLE accounts (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON accounts (active_profile_id);
+CREATE INDEX ON accounts (id) WHERE moderator;
+-- For the moderators' search by prefix.
+CREATE INDEX ON accounts (email text_pattern_ops);
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -38,6 +41,7 @@ CREATE TABLE sessions (
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (account_id);
+CREATE INDEX ON sessions (expires_at);
 
 CREATE TABLE codes (
   account_id uuid REFERENCES accounts ON DELETE CASCADE,

@@ -35,6 +35,7 @@ CREATE TABLE profiles (
   CHECK (category = 'player' OR (foot IS NULL AND birth_year IS NULL))
 );
 CREATE INDEX ON profiles (account_id);
+CREATE INDEX ON profiles (readiness_stated_at) WHERE readiness = 'open' AND NOT readiness_in_doubt;
 
 CREATE TABLE experiences (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

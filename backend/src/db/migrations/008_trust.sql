@@ -52,6 +52,7 @@ CREATE TABLE reports (
 CREATE INDEX ON reports (reporter_id);
 CREATE INDEX ON reports (author_id);
 CREATE INDEX ON reports (target_id);
+CREATE INDEX ON reports (status, coalesce(resolved_at, created_at), id);
 
 -- Set on a file that a report's snapshot retains.
 ALTER TABLE media ADD COLUMN report_id uuid REFERENCES reports ON DELETE CASCADE;

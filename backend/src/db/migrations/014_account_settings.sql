@@ -15,3 +15,5 @@ ALTER TABLE codes
 
 -- Account deletion searches moderators' notes for the account's name.
 CREATE INDEX ON notifications (id) WHERE details ->> 'note' IS NOT NULL;
+-- Without these, the planner assumes that nearly every row has a note, and ignores the index.
+CREATE STATISTICS notification_notes ON (details ->> 'note') FROM notifications;

@@ -1,4 +1,4 @@
-import { sql } from '../../db/sql.js';
+import { matchAnyId, sql } from '../../db/sql.js';
 import { emitToAccounts } from '../../realtime/events.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
 
@@ -11,7 +11,7 @@ const RECIPIENT = { accountId: sql`recipient.account_id`, actorId: sql`recipient
 export async function emitHiringChange(ctx, sourceId, recipientIds = []) {
   const recipients = await ctx.db.many(sql`
     SELECT DISTINCT account_id FROM actor_accounts AS recipient
-    WHERE actor_id = ANY(${[sourceId, ...recipientIds]}) AND ${notHiddenFrom(RECIPIENT, sourceId)}`);
+    WHERE actor_id = ${matchAnyId([sourceId, ...recipientIds])} AND ${notHiddenFrom(RECIPIENT, sourceId)}`);
   const accountIds = recipients.map(({ accountId }) => accountId);
   emitToAccounts(ctx, accountIds, 'hiring:changed', {});
 }

@@ -1,7 +1,7 @@
 import { accountSearchInput } from '@levelpitch/domain/inputs/moderation.js';
 import { accept } from '@levelpitch/domain/refusals.js';
 import { newestFirst } from '../../db/paging.js';
-import { sql } from '../../db/sql.js';
+import { matchAnyId, sql } from '../../db/sql.js';
 
 /** SQL: the e-mails of the other accounts whose check the same person passed. */
 export const sameIdentityAs = (accountId) => sql`
@@ -28,7 +28,7 @@ export async function accountCards(ctx, ids, typedAddress = '') {
     SELECT id, email, email_verified, kyc_status, checked_name, moderator,
       suspended AND (email = ${typedAddress} OR NOT ${SUSPENDED_OVER_A_PROFILE}) AS suspended,
       ARRAY(${sameIdentityAs(sql`accounts.id`)}) AS same_identity_as
-    FROM accounts WHERE id = ANY(${ids})`);
+    FROM accounts WHERE id = ${matchAnyId(ids)}`);
   return new Map(cards.map((card) => [card.id, card]));
 }
 

@@ -3,7 +3,7 @@ import { OPENING_STATUSES } from '@levelpitch/domain/statuses.js';
 import { earliestToday } from '@levelpitch/domain/time.js';
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { newestFirst } from '../../db/paging.js';
-import { sql } from '../../db/sql.js';
+import { matchAnyId, sql } from '../../db/sql.js';
 import { buildFunnel, countApplications, getAnswerRate } from '../applications/counts.js';
 import { actingProfile, withFit } from '../finding/ownFit.js';
 import { memberRoleOf, pageCards, pageShownTo, reachPage } from '../pages/reading.js';
@@ -39,7 +39,7 @@ export async function cardsOf(ctx, rows) {
 /** Cards by id, of those among `ids` that the viewer may see. */
 export async function openingCards(ctx, viewer, ids) {
   const rows = await ctx.db.many(
-    sql`${openingsShownTo(ctx, viewer)} AND openings.id = ANY(${ids})`,
+    sql`${openingsShownTo(ctx, viewer)} AND openings.id = ${matchAnyId(ids)}`,
   );
   return new Map((await cardsOf(ctx, rows)).map((card) => [card.id, card]));
 }

@@ -1,7 +1,7 @@
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { toYouthCard } from '@levelpitch/domain/youth.js';
 import { newestFirst } from '../../db/paging.js';
-import { sql } from '../../db/sql.js';
+import { matchAnyId, sql } from '../../db/sql.js';
 import { findYouth, isVisibleToPage, selectYouth } from './store.js';
 
 export function requireVerifiedPage(viewer) {
@@ -22,7 +22,7 @@ export async function getYouthCards(ctx, viewer, ids) {
       SELECT * FROM contact_requests WHERE youth_profile_id = youth.id AND page_id = ${viewer.actorId}
       ORDER BY created_at DESC LIMIT 1
     ) AS request ON true
-    WHERE youth.id = ANY(${ids}) AND ${isVisibleToPage(viewer)}`);
+    WHERE youth.id = ${matchAnyId(ids)} AND ${isVisibleToPage(viewer)}`);
 
   return new Map(
     rows.map(({ requestId, status, stopped, answeredAt, conversationId, ...youth }) => {
