@@ -17,9 +17,9 @@ import { createMemberRouter } from './members.js';
 import { moderationRoutes } from './moderation.js';
 import { createNotificationRouter } from './notifications.js';
 import { createOpeningRouter } from './openings.js';
-import { pageRoutes } from './pages.js';
+import { createPageRouter } from './pages.js';
 import { privacyRoutes } from './privacy.js';
-import { profileRoutes } from './profiles.js';
+import { createProfileRouter } from './profiles.js';
 import { savedSearchRoutes, unsubscribeRoutes } from './savedSearches.js';
 import { createPublicRouter } from './sharing.js';
 import { createShortlistRouter } from './shortlists.js';
@@ -44,10 +44,10 @@ export const createApiRouter = (ctx) =>
     .use(accountRoutes(ctx))
     .use(createSettingsRouter(ctx))
     .use(identityRoutes(ctx))
-    .use(profileRoutes(ctx))
+    .use(createProfileRouter(ctx))
     .use(privacyRoutes(ctx))
     .use(confirmationRoutes(ctx))
-    .use(pageRoutes(ctx))
+    .use(createPageRouter(ctx))
     .use(verificationRoutes(ctx))
     .use(createOpeningRouter(ctx))
     .use(createApplicationRouter(ctx))

@@ -3,7 +3,7 @@ import { viewPage } from '../services/analytics/recording.js';
 import { createPage, updatePage } from '../services/pages/editing.js';
 import { created, ok, optionalQuery } from './answers.js';
 
-export const pageRoutes = (ctx) =>
+export const createPageRouter = (ctx) =>
   Router()
     .post(
       '/pages',

@@ -8,7 +8,7 @@ import {
 } from '../services/profiles/experience.js';
 import { created, ok, optionalQuery } from './answers.js';
 
-export const profileRoutes = (ctx) =>
+export const createProfileRouter = (ctx) =>
   Router()
     .post(
       '/profiles',
