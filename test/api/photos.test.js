@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { sweep } from '@levelpitch/backend/src/jobs/sweep.js';
+import { deleteExpiredData } from '@levelpitch/backend/src/jobs/expiredData.js';
 import { mediaIdIn } from '@levelpitch/backend/src/services/media/links.js';
 import { PHOTO } from '@levelpitch/domain/limits.js';
 import { DAY, MINUTE } from '@levelpitch/domain/time.js';
@@ -48,7 +48,7 @@ test('a replaced photo goes at once, and an unused one after a day', async () =>
   expect(await listMediaFiles(world)).not.toContain(mediaIdIn(first));
 
   world.clock.advance(DAY + MINUTE);
-  await sweep(world.ctx);
+  await deleteExpiredData(world.ctx);
   const files = await listMediaFiles(world);
   expect(files).toContain(mediaIdIn(second));
   expect(files).not.toContain(mediaIdIn(unused));

@@ -1,6 +1,6 @@
 import { beforeAll, expect, test } from '@jest/globals';
 import { sql } from '@levelpitch/backend/src/db/sql.js';
-import { sweep } from '@levelpitch/backend/src/jobs/sweep.js';
+import { deleteExpiredData } from '@levelpitch/backend/src/jobs/expiredData.js';
 import { DAY } from '@levelpitch/domain/time.js';
 import { dataOf } from '../support/client.js';
 import { listMediaFiles } from '../support/media.js';
@@ -59,7 +59,7 @@ test('a reported photo outlives its post and the removal of unused uploads', asy
   const { author, postPath, reportId } = await createReportedPost('Deleted');
   await dataOf(author.delete(postPath));
   world.clock.advance(2 * DAY);
-  await sweep(world.ctx);
+  await deleteExpiredData(world.ctx);
   await world.jobsDone();
 
   const { snapshot } = await findReport(reportId);

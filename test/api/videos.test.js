@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { beforeAll, expect, test } from '@jest/globals';
-import { sweep } from '@levelpitch/backend/src/jobs/sweep.js';
+import { deleteExpiredData } from '@levelpitch/backend/src/jobs/expiredData.js';
 import { VIDEO } from '@levelpitch/domain/limits.js';
 import { DAY, MINUTE } from '@levelpitch/domain/time.js';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
@@ -159,10 +159,10 @@ test('an upload cut off halfway leaves no file', async () => {
 
 test('a temporary file left by a crash is deleted after a day', async () => {
   await writeFile(join(world.ctx.mediaFiles.temporaryDirectory, 'partial'), 'bytes');
-  await sweep(world.ctx);
+  await deleteExpiredData(world.ctx);
   expect(await listMediaFiles(world)).toContain('partial');
   world.clock.advance(DAY + MINUTE);
-  await sweep(world.ctx);
+  await deleteExpiredData(world.ctx);
   expect(await listMediaFiles(world)).not.toContain('partial');
 });
 

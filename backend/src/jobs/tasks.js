@@ -10,12 +10,13 @@ import { mailNotification } from '../services/notifications/mailing.js';
 import { closeExpiredOpenings } from '../services/openings/closing.js';
 import { unlockAbandonedJobs } from './abandonedJobs.js';
 import { mailContactRequest } from '../services/youth/moderation.js';
-import { sweep } from './sweep.js';
+import { deleteExpiredData } from './expiredData.js';
 
 /** Each task is called with the context and its payload, and is retried if it throws. */
 export const TASKS = {
   checkReadiness,
   closeExpiredOpenings,
+  deleteExpiredData,
   lapseConfirmations,
   mailCode,
   mailContactRequest,
@@ -32,7 +33,6 @@ export const TASKS = {
   planUnreadMail,
   removeMediaFile: (ctx, { id }) => ctx.mediaFiles.remove(id),
   sendAlerts,
-  sweep,
   unlockAbandonedJobs,
 };
 
@@ -40,10 +40,10 @@ export const TASKS = {
 export const SCHEDULE = {
   checkReadiness: '10 9 * * *',
   closeExpiredOpenings: '0 * * * *',
+  deleteExpiredData: '30 * * * *',
   lapseConfirmations: '10 0 * * *',
   planAlerts: '* * * * *',
   planDailyMail: '10 7 * * *',
   planUnreadMail: '*/5 * * * *',
-  sweep: '30 * * * *',
   unlockAbandonedJobs: '* * * * *',
 };

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
 import { transaction } from '@levelpitch/backend/src/db/database.js';
-import { sweep } from '@levelpitch/backend/src/jobs/sweep.js';
+import { deleteExpiredData } from '@levelpitch/backend/src/jobs/expiredData.js';
 import { emitToAccounts } from '@levelpitch/backend/src/realtime/events.js';
 import { startServer } from '@levelpitch/backend/src/server.js';
 import { MAX_LENGTH, RATES } from '@levelpitch/domain/limits.js';
@@ -153,12 +153,12 @@ describe('with a second server on the same database', () => {
     expect(await disconnection).toBe('io server disconnect');
   });
 
-  test('the sweep closes the socket of an expired session', async () => {
+  test('deleting expired data closes the socket of an expired session', async () => {
     const person = await connectPerson();
     const disconnection = waitForDisconnect(person);
 
     world.clock.advance(91 * DAY);
-    await sweep(world.ctx);
+    await deleteExpiredData(world.ctx);
 
     expect(await disconnection).toBe('io server disconnect');
   });

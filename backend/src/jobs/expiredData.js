@@ -3,7 +3,7 @@ import { sql } from '../db/sql.js';
 import { disconnectSockets } from '../realtime/events.js';
 
 /** Deletes what has expired, and uploads that were never used. */
-export async function sweep(ctx) {
+export async function deleteExpiredData(ctx) {
   const now = ctx.now();
   const sessions = await ctx.db.many(
     sql`DELETE FROM sessions WHERE expires_at <= ${now} RETURNING id`,
