@@ -2,7 +2,7 @@ import { sql } from '../../db/sql.js';
 import { SHOWN_NOTIFICATIONS } from '../notifications/reading.js';
 import { pageShownTo } from '../pages/reading.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
-import { reachableBy } from '../profiles/reading.js';
+import { isReachableBy } from '../profiles/reading.js';
 import { selectReceivedRequests } from '../youth/requestLists.js';
 
 /**
@@ -17,7 +17,7 @@ export function buildExportQueries(ctx, { accountId, emailVerified, email }) {
   function selectParty(partyColumn, actorColumn) {
     const viewer = { accountId, actorId: actorColumn };
     return sql`coalesce(
-      (SELECT id FROM profiles WHERE id = ${partyColumn} AND ${reachableBy(viewer)}),
+      (SELECT id FROM profiles WHERE id = ${partyColumn} AND ${isReachableBy(viewer)}),
       (SELECT id FROM pages WHERE id = ${partyColumn} AND ${pageShownTo(viewer)})
     ) AS party_id`;
   }

@@ -1,5 +1,5 @@
 import { sql, update } from '../../db/sql.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { lockPage, revisePage } from '../pages/revise.js';
 import { reviseProfile } from '../profiles/revise.js';
 
@@ -13,7 +13,7 @@ async function notifyApplicants(ctx, pageId) {
     actorId: profileId,
     details: { title },
   }));
-  await notify(ctx, notices);
+  await sendNotifications(ctx, notices);
 }
 
 async function deletePage(ctx, pageId) {
@@ -52,7 +52,7 @@ export async function leavePage(ctx, accountId, pageId) {
     await ctx.db.run(sql`
       UPDATE page_members SET role = 'admin'
       WHERE page_id = ${pageId} AND account_id = ${successor.accountId}`);
-    await notify(ctx, {
+    await sendNotifications(ctx, {
       kind: 'page_inherited',
       accountId: successor.accountId,
       actorId: pageId,

@@ -1,7 +1,7 @@
 import { oldestCountingDay } from '@levelpitch/domain/badges.js';
 import { DAY, later } from '@levelpitch/domain/time.js';
 import { sql } from '../../db/sql.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { reviseProfile } from '../profiles/revise.js';
 
 const READINESS_LASTS = 60 * DAY;
@@ -17,7 +17,8 @@ export async function checkReadiness(ctx) {
       // The person may have answered since the list was read.
       const doubted = await ctx.db.one(sql`
         UPDATE profiles SET readiness_in_doubt = true WHERE id = ${id} AND ${isStale} RETURNING id`);
-      if (doubted) await notify(ctx, { kind: 'readiness_check', actorId: id, subjectId: id });
+      if (doubted)
+        await sendNotifications(ctx, { kind: 'readiness_check', actorId: id, subjectId: id });
     });
   }
 }

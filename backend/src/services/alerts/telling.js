@@ -1,7 +1,7 @@
 import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
 import { emitToAccounts } from '../../realtime/events.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { IS_CURRENT, MAY_BE_TOLD, STILL_THEIRS, UNSEEN_MATCHES } from './matches.js';
 import { detectMatches } from './spotting.js';
 
@@ -30,7 +30,7 @@ async function notifySearchers(ctx, searchIds) {
   const updatedAccountIds = notifications
     .filter(({ unreadId }) => unreadId)
     .map(({ accountId }) => accountId);
-  await notify(
+  await sendNotifications(
     ctx,
     added.map((notification) => ({ ...notification, kind: KIND })),
   );

@@ -5,7 +5,7 @@ import { matchAnyId, sql } from '../../db/sql.js';
 import { digest } from '../../digest.js';
 import { incrementCounter } from '../accounts/rates.js';
 import { isActorVisible } from '../feed/authors.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { getOpening } from '../openings/reading.js';
 import { getPage } from '../pages/reading.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
@@ -72,7 +72,7 @@ async function notifyOncePerDay(ctx, viewer, profileId, { viewerId, viewerKind }
   const { count } = await incrementCounter(ctx, key, 1, later(ctx.now(), DAY));
   if (count > 1) return;
   const kind = viewerId ? 'profile_viewed' : `profile_viewed_by_anonymous_${viewerKind}`;
-  await notify(ctx, { kind, actorId: profileId, sourceId: viewerId });
+  await sendNotifications(ctx, { kind, actorId: profileId, sourceId: viewerId });
 }
 
 export async function viewProfile(ctx, viewer, id, { skipView } = {}) {

@@ -5,7 +5,7 @@ import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { lockAccount } from '../accounts/store.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { reachOpening } from '../openings/reading.js';
 import { reachPage } from '../pages/reading.js';
 import { lockPage } from '../pages/revise.js';
@@ -52,7 +52,7 @@ export async function submitApplication(ctx, viewer, openingId, input) {
     const fitRank = rankOfFit(getApplicantFit(ctx, profile, opening, page));
     const id = await upsertApplication(ctx, { openingId, profileId, note, shareDetails, fitRank });
     await addTimelineEvents(ctx, [id], 'submitted');
-    await notify(ctx, {
+    await sendNotifications(ctx, {
       kind: 'application_received',
       actorId: page.id,
       sourceId: profileId,

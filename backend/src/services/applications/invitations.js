@@ -4,7 +4,7 @@ import { transaction } from '../../db/database.js';
 import { newestFirst } from '../../db/paging.js';
 import { insert, sql } from '../../db/sql.js';
 import { createRateLimiter } from '../accounts/rates.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { openingCards, openingsShownTo, requireOwnOpening } from '../openings/reading.js';
 import { actAsPage, requireMember } from '../pages/reading.js';
 import { requireVisibleProfile } from '../profiles/reading.js';
@@ -36,7 +36,7 @@ export async function inviteToApply(ctx, viewer, openingId, input) {
     if (!invitation) throw new Refusal('already_invited');
     await createRateLimiter(ctx, 'openingInvitations', viewer.accountId).consumeQuota();
 
-    await notify(ctx, {
+    await sendNotifications(ctx, {
       kind: 'opening_invited',
       actorId: profileId,
       sourceId: pageId,

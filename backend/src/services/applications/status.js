@@ -4,7 +4,7 @@ import { DECISION_STATUSES, isStatusAllowed } from '@levelpitch/domain/statuses.
 import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
 import { digest } from '../../digest.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { requireOwnOpening } from '../openings/reading.js';
 import { lockPage } from '../pages/revise.js';
 import { getSide, requireApplication, selectApplications } from './access.js';
@@ -46,7 +46,7 @@ async function writeStatus(ctx, applications, status) {
   await addTimelineEvents(ctx, ids, status);
 
   const notifications = changed.map((application) => buildNotification(application, status));
-  await notify(ctx, notifications);
+  await sendNotifications(ctx, notifications);
   const recipientIds = notifications.map(({ actorId }) => actorId);
   await emitHiringChange(ctx, notifications[0].sourceId, recipientIds);
 }

@@ -3,7 +3,7 @@ import { accept } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { empty, sql } from '../../db/sql.js';
 import { emitToAccounts } from '../../realtime/events.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { requireSender } from './participants.js';
 
 const NOTIFICATION_KIND = 'message_received';
@@ -23,7 +23,7 @@ export const notifyRecipient = (ctx, { conversationId, actorId: senderId, peerId
     if (!recipient?.unreadCount) return;
     await ctx.db.run(sql`
       DELETE FROM notifications WHERE ${isNotificationFor(conversationId, recipientId)}`);
-    await notify(ctx, {
+    await sendNotifications(ctx, {
       kind: NOTIFICATION_KIND,
       actorId: recipientId,
       sourceId: senderId,

@@ -2,7 +2,7 @@ import { confirmationAnswerInput } from '@levelpitch/domain/inputs/profile.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 import { newestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { requireMember } from '../pages/reading.js';
 import { allowsViewer } from '../privacy/hidden.js';
 import { reviseProfile } from '../profiles/revise.js';
@@ -66,7 +66,7 @@ export async function answerConfirmation(ctx, viewer, { id: pageId, requestId },
     const answered = await ctx.db.one(sql`
       UPDATE confirmations SET status = ${status} WHERE id = ${requestId} AND status = 'pending' RETURNING id`);
     if (!answered) throw new Refusal('already_answered');
-    await notify(ctx, {
+    await sendNotifications(ctx, {
       kind: `confirmation_${status}`,
       actorId: profileId,
       sourceId: pageId,

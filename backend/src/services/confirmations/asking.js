@@ -2,7 +2,7 @@ import { confirmationRequestInput } from '@levelpitch/domain/inputs/profile.js';
 import { accept, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
 import { levelsAbove } from '@levelpitch/domain/vocabulary/levels.js';
 import { insert, sql } from '../../db/sql.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { reachPage } from '../pages/reading.js';
 import { notHiddenFrom, requireNotHiding } from '../privacy/hidden.js';
 import { editOwnProfile } from '../profiles/editing.js';
@@ -18,7 +18,7 @@ async function notifyMembers(ctx, pageId, profileId) {
   const member = { accountId: sql`member.account_id`, actorId: pageId };
   const members = await ctx.db.many(sql`
     SELECT account_id FROM page_members AS member WHERE page_id = ${pageId} AND ${notHiddenFrom(member, profileId)}`);
-  await notify(
+  await sendNotifications(
     ctx,
     members.map(({ accountId }) => ({
       kind: 'confirmation_requested',

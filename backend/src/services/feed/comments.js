@@ -4,7 +4,7 @@ import { transaction } from '../../db/database.js';
 import { newestFirst } from '../../db/paging.js';
 import { insert, sql, update } from '../../db/sql.js';
 import { requireActor, requireConfirmedEmail } from '../accounts/viewer.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { requireNotHiding } from '../privacy/hidden.js';
 import {
   isActorVisible,
@@ -63,7 +63,7 @@ export async function createComment(ctx, viewer, postId, input) {
     const post = await lockVisiblePost(ctx, viewer, postId);
     await requireNotHiding(ctx, authorId, post.authorId);
     if (!post.isOwn) {
-      await notify(ctx, {
+      await sendNotifications(ctx, {
         kind: 'post_commented',
         actorId: post.authorId,
         sourceId: authorId,

@@ -3,7 +3,7 @@ import { Refusal } from '@levelpitch/domain/refusals.js';
 import { insert, sql } from '../../db/sql.js';
 import { requireActor, requireConfirmedEmail } from '../accounts/viewer.js';
 import { listParties, reachParty } from '../parties.js';
-import { reachableBy } from '../profiles/reading.js';
+import { isReachableBy } from '../profiles/reading.js';
 import { isActorCounted, isActorVisible } from './authors.js';
 
 export async function followActor(ctx, viewer, followeeId) {
@@ -33,7 +33,7 @@ const selectFollowees = (viewer) => sql`
   SELECT followee_id AS id, created_at AS sort_at FROM follows
   WHERE follower_id = ${viewer.actorId} AND coalesce(
     (
-      SELECT account_id = ${viewer.accountId} OR ${reachableBy(viewer)}
+      SELECT account_id = ${viewer.accountId} OR ${isReachableBy(viewer)}
       FROM profiles WHERE profiles.id = followee_id
     ),
     ${isActorVisible(viewer, sql`follows.followee_id`)}

@@ -7,7 +7,7 @@ import { digest } from '../../digest.js';
 import { changeStanding } from '../accounts/standing.js';
 import { lockAccount } from '../accounts/store.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { getVerdict } from './verdict.js';
 
 const LIFETIME = HOUR;
@@ -65,7 +65,7 @@ async function keepResult(ctx, accountId, answer) {
     insert('identity_results', { accountId, outcome, subjectDigest, createdAt: now }),
   );
   await changeStanding(ctx, accountId, { kycStatus, checkedName });
-  await notify(ctx, { kind: `identity_${kycStatus}`, accountId });
+  await sendNotifications(ctx, { kind: `identity_${kycStatus}`, accountId });
 }
 
 /** Takes the provider's callback. Anything but the result of a live check changes nothing. */

@@ -12,7 +12,7 @@ import { findAccountByEmail } from '../accounts/store.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
 import { emitHiringChange } from '../applications/events.js';
 import { sendMail } from '../mail.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { getPage, pageCards, requireAdmin } from '../pages/reading.js';
 import { lockPage, revisePage } from '../pages/revise.js';
 import { listMembers } from './members.js';
@@ -61,7 +61,11 @@ export async function mailMemberInvitation(ctx, { id, language }) {
     ],
   }));
   if (account?.emailVerified)
-    await notify(ctx, { kind: 'member_invited', accountId: account.id, sourceId: pageId });
+    await sendNotifications(ctx, {
+      kind: 'member_invited',
+      accountId: account.id,
+      sourceId: pageId,
+    });
 }
 
 export async function revokeMemberInvitation(ctx, viewer, { id: pageId, invitationId }) {

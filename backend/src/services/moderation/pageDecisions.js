@@ -1,7 +1,7 @@
 import { pageDecisionInput, reasonInput } from '@levelpitch/domain/inputs/moderation.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { setVerificationStatus } from '../pages/badge.js';
 import { lockPage } from '../pages/revise.js';
 import { findPageWithVerification, verificationOf } from '../pages/verification.js';
@@ -27,7 +27,13 @@ const decide = (ctx, viewer, id, kind, { note, requestId }) =>
 
     await setVerificationStatus(ctx, id, MOVES[kind].to);
     await audit(ctx, viewer, kind, { actorId: id, accountId: page.requesterId, note });
-    await notify(ctx, { kind, actorId: id, sourceId: id, subjectId: id, details: { note } });
+    await sendNotifications(ctx, {
+      kind,
+      actorId: id,
+      sourceId: id,
+      subjectId: id,
+      details: { note },
+    });
     return verificationOf(await findPageWithVerification(ctx, id));
   });
 

@@ -1,5 +1,5 @@
 import { sql, update } from '../../db/sql.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { setVerificationStatus } from '../pages/badge.js';
 import { revisePage } from '../pages/revise.js';
 import { reviseProfile } from '../profiles/revise.js';
@@ -38,7 +38,7 @@ export async function deleteOpening(ctx, id) {
     const subjects = [id, ...applications.map((application) => application.id)];
     await ctx.db.run(sql`DELETE FROM notifications WHERE subject_id = ANY(${subjects})`);
     await ctx.db.run(sql`DELETE FROM openings WHERE id = ${id}`);
-    await notify(
+    await sendNotifications(
       ctx,
       applications.map(({ profileId }) => ({
         kind: 'application_removed',

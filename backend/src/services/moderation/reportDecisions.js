@@ -2,7 +2,7 @@ import { noteInput, reportDecisionInput } from '@levelpitch/domain/inputs/modera
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { audit } from './audit.js';
 import { deleteSnapshots, findCurrentContent } from './content.js';
 import { requireImpartial } from './moderators.js';
@@ -46,7 +46,7 @@ async function removeContent(ctx, viewer, report, note) {
   if (!(await findCurrentContent(ctx, [report])).has(targetId)) return;
 
   const details = { ...(await TARGETS[targetType].remove(ctx, targetId)), note };
-  await notify(ctx, { kind, actorId: authorId, subjectId: authorId, details });
+  await sendNotifications(ctx, { kind, actorId: authorId, subjectId: authorId, details });
 }
 
 async function dismissReport(ctx, viewer, { id, authorId }, note) {
@@ -74,7 +74,7 @@ export async function decideReport(ctx, viewer, id, input) {
       RETURNING reporter_id`);
     const kind = upheld ? 'report_upheld' : 'report_dismissed';
     const reporters = new Set(settled.map(({ reporterId }) => reporterId));
-    await notify(
+    await sendNotifications(
       ctx,
       [...reporters].map((accountId) => ({ kind, accountId })),
     );

@@ -11,7 +11,7 @@ const RECIPIENT = { accountId: sql`inserted.account_id`, actorId: sql`inserted.a
  * `accountId`. Name the other party by `sourceId` alone: `details` are shown as stored, whatever
  * that party's privacy becomes. An account's notification settings can drop it or its e-mail.
  */
-export async function notify(ctx, notifications) {
+export async function sendNotifications(ctx, notifications) {
   const rows = [notifications].flat().map((notification) => {
     const { topic, mailed } = NOTIFICATIONS[notification.kind];
     return { ...notification, topic, mailed };

@@ -4,7 +4,7 @@ import { transaction } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
 import { emitOpeningChange } from '../applications/events.js';
 import { addTimelineEvents } from '../applications/timeline.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { lockPage } from '../pages/revise.js';
 import { writeOpening } from './store.js';
 
@@ -17,7 +17,7 @@ export async function notifyWaitingApplicants(ctx, openingId) {
       AND applications.status = ANY(${WAITING_STATUSES})`);
   const applicationIds = waiting.map(({ id }) => id);
   await addTimelineEvents(ctx, applicationIds, 'closed');
-  await notify(
+  await sendNotifications(
     ctx,
     waiting.map(({ id, profileId, pageId, title }) => ({
       kind: 'opening_closed',
@@ -42,7 +42,7 @@ export async function closeExpiredOpenings(ctx) {
       await notifyWaitingApplicants(ctx, id);
       await writeOpening(ctx, pageId, () => update('openings', id, { status: 'closed' }));
       await emitOpeningChange(ctx, pageId, id);
-      await notify(ctx, {
+      await sendNotifications(ctx, {
         kind: 'opening_expired',
         actorId: pageId,
         subjectId: id,

@@ -1,7 +1,7 @@
 import { invalidField, Refusal, found } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { listParties } from '../parties.js';
 import { getProfile, requireVisibleProfile, requireOwnProfile } from '../profiles/reading.js';
 
@@ -23,7 +23,11 @@ export async function unlock(ctx, viewer, profileId) {
       sql`${insert('unlocks', row)} ON CONFLICT DO NOTHING RETURNING id`,
     );
     if (added)
-      await notify(ctx, { kind: 'profile_unlocked', actorId: profileId, sourceId: pageId });
+      await sendNotifications(ctx, {
+        kind: 'profile_unlocked',
+        actorId: profileId,
+        sourceId: pageId,
+      });
   });
   return getProfile(ctx, viewer, profileId);
 }

@@ -40,7 +40,7 @@ const HAS_PUBLISHED = sql`
   ) IS TRUE`;
 
 /** An unsearchable profile is reached only through what it did itself, or an earlier unlock. */
-export const reachableBy = (viewer) => sql`
+export const isReachableBy = (viewer) => sql`
   profiles.active AND ${notHiddenFrom(viewer, sql`profiles.id`)}
   AND (searchable OR ${unlockedBy(viewer)} OR ${appliedTo(viewer)} OR ${HAS_PUBLISHED}
     OR ${hasMessaged(viewer)})`;
@@ -98,7 +98,7 @@ export function ownProfile(ctx, viewer, stored) {
 export async function requireVisibleProfile(ctx, viewer, id) {
   const stored = await ctx.db.one(sql`
     ${selectProfilesForViewer(viewer)}
-    WHERE id = ${id} AND (account_id = ${viewer.accountId} OR ${reachableBy(viewer)})`);
+    WHERE id = ${id} AND (account_id = ${viewer.accountId} OR ${isReachableBy(viewer)})`);
   if (stored?.accountId !== viewer.accountId) requireConfirmedEmail(viewer);
   return found(stored);
 }

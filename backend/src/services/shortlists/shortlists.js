@@ -6,13 +6,13 @@ import { insert, sql, update } from '../../db/sql.js';
 import { emitHiringChange } from '../applications/events.js';
 import { actAsPage, requireMember } from '../pages/reading.js';
 import { lockPage } from '../pages/revise.js';
-import { reachableBy } from '../profiles/reading.js';
+import { isReachableBy } from '../profiles/reading.js';
 
 /** SQL: the entries whose profile the page may see now. `id` is the profile's. Add `AND …`. */
 export const selectVisibleEntries = (pageViewer, shortlistId) => sql`
   SELECT profiles.id, entry.note, entry.created_at AS sort_at
   FROM shortlist_entries AS entry JOIN profiles ON profiles.id = entry.profile_id
-  WHERE entry.shortlist_id = ${shortlistId} AND ${reachableBy(pageViewer)}`;
+  WHERE entry.shortlist_id = ${shortlistId} AND ${isReachableBy(pageViewer)}`;
 
 const selectShortlists = (pageViewer) => sql`
   SELECT id, page_id, name,

@@ -3,7 +3,7 @@ import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
 import { ensureConversation } from '../chat/conversations.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { requireNotHiding } from '../privacy/hidden.js';
 import { selectReceivedRequests, toContactRequest } from './requestLists.js';
 
@@ -35,7 +35,7 @@ export async function answerContactRequest(ctx, viewer, id, input) {
     }
     await ctx.db.run(update('contact_requests', id, changes));
     // No `sourceId`: the page meets the representative only in the conversation.
-    await notify(ctx, {
+    await sendNotifications(ctx, {
       kind: `contact_${status}`,
       actorId: request.pageId,
       subjectId: id,

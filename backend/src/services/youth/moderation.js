@@ -7,7 +7,7 @@ import { findAccount } from '../accounts/store.js';
 import { sendMail } from '../mail.js';
 import { audit } from '../moderation/audit.js';
 import { requireImpartial } from '../moderation/moderators.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { presentWithCards, selectContactRequests, selectReceivedRequests } from './requestLists.js';
 
 export const UNREVIEWED_CONTACT_REQUESTS = sql`
@@ -40,7 +40,7 @@ export const reviewContactRequest = (ctx, viewer, id) =>
 async function markStopped(ctx, { id, pageId, alias, representativeProfileId }) {
   const changes = { status: 'declined', stopped: true, reviewed: true, answeredAt: ctx.now() };
   await ctx.db.run(update('contact_requests', id, changes));
-  await notify(ctx, {
+  await sendNotifications(ctx, {
     kind: 'contact_intercepted',
     actorId: representativeProfileId,
     sourceId: pageId,
@@ -61,7 +61,7 @@ export async function stopContactRequest(ctx, viewer, id, input) {
     await markStopped(ctx, request);
     const subject = { actorId: pageId, accountId: authorAccountId, note };
     await audit(ctx, viewer, 'contact_request_stopped', subject);
-    await notify(ctx, {
+    await sendNotifications(ctx, {
       kind: 'contact_stopped',
       actorId: pageId,
       subjectId: id,

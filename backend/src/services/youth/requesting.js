@@ -5,7 +5,7 @@ import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { createRateLimiter } from '../accounts/rates.js';
 import { alertModerators } from '../moderation/mailing.js';
-import { notify } from '../notifications/notify.js';
+import { sendNotifications } from '../notifications/notify.js';
 import { reachPage } from '../pages/reading.js';
 import { getYouthCards, requireVerifiedPage } from './reading.js';
 import { findContactRequest, toContactRequest } from './requestLists.js';
@@ -40,7 +40,7 @@ export async function requestContact(ctx, viewer, youthProfileId, input) {
       createdAt: ctx.now(),
     };
     const { id } = await ctx.db.one(sql`${insert('contact_requests', row)} RETURNING id`);
-    await notify(ctx, {
+    await sendNotifications(ctx, {
       kind: 'contact_requested',
       actorId: youth.representativeProfileId,
       sourceId: page.id,
