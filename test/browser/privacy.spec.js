@@ -98,3 +98,17 @@ test('sends a report on an opening to the moderators', async ({ world, page }) =
   const reports = await moderator.get('/admin/reports');
   expect(reports.data).toMatchObject([{ targetId: opening.id, reason: 'asked_for_money' }]);
 });
+
+test('becoming anonymous warns that earlier posts link the alias to the name', async ({
+  world,
+  page,
+}) => {
+  const person = await world.person({ anonymous: false, realName: 'Iria Couto' });
+  await signIn(page, person, `/profiles/${person.id}/privacy`);
+  const anonymousSwitch = page.getByRole('switch', { name: 'Stay anonymous' });
+  await anonymousSwitch.click();
+  await expect(getDialog(page)).toContainText('can still tell who you are');
+
+  await getButton(page, 'Use my alias').click();
+  await expect(anonymousSwitch).toBeChecked();
+});

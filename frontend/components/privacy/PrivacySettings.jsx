@@ -37,6 +37,11 @@ function FieldSetting({ profile: { id, anonymous, fieldVisibility }, field }) {
 
 export function PrivacySettings({ profile }) {
   const { t } = useTranslation();
+  const startAnonymityDialog = {
+    title: t('privacy:anonymous.startQuestion'),
+    message: t('privacy:anonymous.startMessage'),
+    confirmLabel: t('privacy:anonymous.start'),
+  };
   const endAnonymityDialog = {
     title: t('privacy:anonymous.endQuestion'),
     message: t('privacy:anonymous.endMessage'),
@@ -50,7 +55,7 @@ export function PrivacySettings({ profile }) {
         <ProfileSwitch
           profile={profile}
           name="anonymous"
-          confirmDialog={profile.anonymous && endAnonymityDialog}
+          confirmDialog={profile.anonymous ? endAnonymityDialog : startAnonymityDialog}
         />
       </RowGroup>
       <RowGroup>

@@ -171,6 +171,13 @@ describe('notifications', () => {
     ]);
   });
 
+  test('do not show the alias of a person who has since become anonymous', async () => {
+    const visitor = await world.person(NAMED);
+    await viewPerson(visitor);
+    await updateProfile(visitor, { anonymous: true });
+    expect(await listNotifications()).toEqual([]);
+  });
+
   test('do not name a person who has since been suspended', async () => {
     const visitor = await world.person(NAMED);
     await viewPerson(visitor);

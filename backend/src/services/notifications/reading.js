@@ -13,7 +13,11 @@ const RECIPIENT = {
 export const SHOWN_NOTIFICATIONS = sql`
   SELECT *, created_at AS sort_at FROM notifications
   WHERE ${notHiddenFrom(RECIPIENT, sql`source_id`)}
-    AND NOT EXISTS (SELECT FROM profiles WHERE profiles.id = source_id AND NOT active)`;
+    AND NOT EXISTS (
+      SELECT FROM profiles WHERE profiles.id = source_id
+        -- A named view must not show the alias of a viewer who has since become anonymous.
+        AND (NOT active OR (notifications.kind = 'profile_viewed' AND (anonymous OR NOT searchable)))
+    )`;
 
 export async function presentNotifications(ctx, viewer, rows) {
   const parties = await partiesOf(
