@@ -35,7 +35,7 @@
 
 .queues {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, var(--tile)), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, var(--form)), 1fr));
   gap: var(--space-md);
 }
 

@@ -3,7 +3,7 @@ import { BrowseButton } from '../../components/finding/BrowseButton';
 import { Screen } from '../../components/layout';
 import { groupNotifications } from '../../components/notifications/groupNotifications';
 import { NotificationGroup } from '../../components/notifications/NotificationGroup';
-import { EmptyState, IconButton, PagedList } from '../../components/ui';
+import { EmptyState, IconButton, PagedList, RowsSkeleton } from '../../components/ui';
 import { useMarkAllRead, useNotifications } from '../../hooks/notifications';
 import { useAction } from '../../hooks/useAction';
 
@@ -33,6 +33,7 @@ export default function Notifications() {
     >
       <PagedList
         list={{ ...list, data: list.data && groupNotifications(list.data) }}
+        skeleton={<RowsSkeleton />}
         ItemSeparatorComponent={null}
         renderItem={(group) => <NotificationGroup group={group} />}
         empty={

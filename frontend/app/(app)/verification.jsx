@@ -1,7 +1,7 @@
 import { isGuardianProfile } from '@levelpitch/domain/youth.js';
 import { useTranslation } from 'react-i18next';
 import { Body, Screen } from '../../components/layout';
-import { Steps } from '../../components/ui/Steps';
+import { Steps } from '../../components/ui';
 import { BadgeStep } from '../../components/verification/BadgeStep';
 import { EmailStep } from '../../components/verification/EmailStep';
 import { IdentityCheckStep } from '../../components/verification/IdentityCheckStep';

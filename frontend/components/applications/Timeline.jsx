@@ -1,7 +1,6 @@
 import { STATUS_TONES } from '../../constants/tones';
 import { useI18n } from '../../hooks/useI18n';
-import { Hint, Row, TextButton } from '../ui';
-import { Step, Steps } from '../ui/Steps';
+import { Hint, Row, Step, Steps, TextButton } from '../ui';
 
 const EVENT_ICONS = {
   submitted: 'paper-plane-outline',

@@ -15,6 +15,7 @@ import {
   TwoToneTitle,
   Wordmark,
 } from '../ui';
+import { LevelArtwork } from './LevelArtwork';
 
 const FADE_GRADIENT = { colors: [colors.clear, colors.canvas], locations: [0.25, 0.55] };
 
@@ -32,26 +33,31 @@ export function AuthScreen({ title, headlineKey, subtitle, isFirst, children }) 
   const { t } = useTranslation();
   const { isWide } = useLayout();
   return (
-    <Screen title={title} header={<Backdrop />} full>
-      <Row spread style={styles.bar}>
-        {isFirst ? (
-          <Wordmark />
-        ) : (
-          <IconButton
-            icon="chevron-back"
-            label={t('common:back')}
-            onPress={() => navigateBack('/welcome')}
-          />
-        )}
-        <LanguageChip />
-      </Row>
-      <Body refreshable={false} style={[styles.body, isWide && styles.centered]}>
-        <Column gap="sm" style={styles.heading}>
-          <TwoToneTitle textKey={headlineKey} variant="hero" />
-          <Text tone="soft">{subtitle}</Text>
+    <Screen title={title} header={isWide ? null : <Backdrop />} full>
+      <Row fill gap={null} style={styles.panes}>
+        <Column fill>
+          <Row spread style={styles.bar}>
+            {isFirst ? (
+              <Wordmark />
+            ) : (
+              <IconButton
+                icon="chevron-back"
+                label={t('common:back')}
+                onPress={() => navigateBack('/welcome')}
+              />
+            )}
+            <LanguageChip />
+          </Row>
+          <Body refreshable={false} style={[styles.body, isWide && styles.centered]}>
+            <Column gap="sm" style={styles.heading}>
+              <TwoToneTitle textKey={headlineKey} variant="hero" />
+              <Text tone="soft">{subtitle}</Text>
+            </Column>
+            {children}
+          </Body>
         </Column>
-        {children}
-      </Body>
+        {isWide && <LevelArtwork />}
+      </Row>
     </Screen>
   );
 }
@@ -59,6 +65,7 @@ export function AuthScreen({ title, headlineKey, subtitle, isFirst, children }) 
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: 0, alignItems: 'center', overflow: 'hidden' },
   pitch: { height: '50%', aspectRatio: PITCH_RATIO, transform: [{ rotate: '-24deg' }] },
+  panes: { alignItems: 'stretch' },
   bar: { padding: space.lg },
   body: {
     flexGrow: 1,

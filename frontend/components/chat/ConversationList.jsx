@@ -3,7 +3,16 @@ import { useConversations } from '../../hooks/chat';
 import { useOutbox } from '../../store/outbox';
 import { useActor } from '../../store/session';
 import { BrowseButton } from '../finding/BrowseButton';
-import { EmptyState, LinkRow, Notice, PagedList, RowGroup, SectionLabel, TextButton } from '../ui';
+import {
+  EmptyState,
+  LinkRow,
+  Notice,
+  PagedList,
+  RowGroup,
+  RowsSkeleton,
+  SectionLabel,
+  TextButton,
+} from '../ui';
 import { ConversationRow } from './ConversationRow';
 
 /** Leads to a refused message even if its conversation is no longer listed. */
@@ -42,6 +51,7 @@ export function ConversationList({ selectedId, onSelect }) {
       list={useConversations(actor.id)}
       extraData={selectedId}
       header={header}
+      skeleton={<RowsSkeleton />}
       ItemSeparatorComponent={null}
       renderItem={(conversation) => (
         <ConversationRow

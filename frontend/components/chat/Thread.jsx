@@ -7,13 +7,13 @@ import { BackHeader, Body, Footer } from '../layout';
 import { ReportSheet } from '../privacy/ReportSheet';
 import {
   Button,
-  CardsSkeleton,
   EmptyState,
   Hint,
   LiveText,
   QueryResult,
   Row,
   TextButton,
+  ThreadSkeleton,
 } from '../ui';
 import { Composer } from './Composer';
 import { MessageBubble } from './MessageBubble';
@@ -99,7 +99,7 @@ export function Thread({ id, hasBackButton }) {
         {query.error?.code === 'not_found' ? (
           <UnavailableThread id={id} />
         ) : (
-          <QueryResult query={query} skeleton={<CardsSkeleton />} />
+          <QueryResult query={query} skeleton={<ThreadSkeleton />} />
         )}
       </Body>
     </>

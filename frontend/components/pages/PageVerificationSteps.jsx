@@ -1,7 +1,6 @@
 import { STATUS_TONES } from '../../constants/tones';
 import { useI18n } from '../../hooks/useI18n';
-import { Hint, LevelTag, Notice, Status } from '../ui';
-import { Steps, TaskStep } from '../ui/Steps';
+import { Hint, LevelTag, Notice, Status, Steps, TaskStep } from '../ui';
 
 /**
  * The progress of a verification `request`. `currentStep` is `identity`, `level`, `request` or

@@ -31,7 +31,15 @@ function LoadMoreButton({ list }) {
 }
 
 /** A virtualized `useApiList` result, with loading, empty and error states. */
-export function PagedList({ list, renderItem, header, footer, empty, ...props }) {
+export function PagedList({
+  list,
+  renderItem,
+  header,
+  footer,
+  empty,
+  skeleton = <CardsSkeleton />,
+  ...props
+}) {
   const { bottom } = useSafeAreaInsets();
   const refreshControl = useRefreshControl();
   return (
@@ -51,7 +59,7 @@ export function PagedList({ list, renderItem, header, footer, empty, ...props })
           )
         }
         ListEmptyComponent={
-          <QueryResult query={list} skeleton={<CardsSkeleton />}>
+          <QueryResult query={list} skeleton={skeleton}>
             {() => empty}
           </QueryResult>
         }

@@ -38,6 +38,25 @@ export const CardsSkeleton = ({ count = 3 }) => (
   </SkeletonContainer>
 );
 
+export const RowsSkeleton = ({ count = 5 }) => (
+  <SkeletonContainer>
+    {Array.from({ length: count }, (_, index) => (
+      <View key={index} style={styles.row}>
+        <HeaderSkeleton avatar="md" />
+      </View>
+    ))}
+  </SkeletonContainer>
+);
+
+export const ThreadSkeleton = () => (
+  <SkeletonContainer>
+    <View style={[styles.placeholder, styles.bubble, styles.long]} />
+    <View style={[styles.placeholder, styles.bubble, styles.short]} />
+    <View style={[styles.placeholder, styles.bubble, styles.long, styles.sent]} />
+    <View style={[styles.placeholder, styles.bubble, styles.long]} />
+  </SkeletonContainer>
+);
+
 export const DetailSkeleton = () => (
   <SkeletonContainer>
     <HeaderSkeleton avatar="lg" />
@@ -78,6 +97,9 @@ const styles = StyleSheet.create({
   placeholder: { height: space.lg, borderRadius: radius.pill, backgroundColor: colors.raised },
   long: { width: '70%' },
   short: { width: '40%' },
+  row: { paddingVertical: space.sm },
+  bubble: { height: size.control, borderRadius: radius.card },
+  sent: { alignSelf: 'flex-end' },
   tile: { height: size.avatar.lg },
   field: { height: size.control },
   chart: { height: size.chart, borderRadius: radius.control },

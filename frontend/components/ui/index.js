@@ -24,9 +24,17 @@ export { ScrollArea, useScrollToView } from './ScrollArea';
 export { Section, SectionLabel } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
-export { CardsSkeleton, ChartSkeleton, DetailSkeleton, FormSkeleton } from './Skeleton';
+export {
+  CardsSkeleton,
+  ChartSkeleton,
+  DetailSkeleton,
+  FormSkeleton,
+  RowsSkeleton,
+  ThreadSkeleton,
+} from './Skeleton';
 export { EmptyState, ErrorState, QueryResult } from './States';
 export { StatTile, StatTiles } from './StatTile';
+export { Step, Steps, TaskStep } from './Steps';
 export { LevelTag, Tag, Tags } from './Tag';
 export { Hint, Text } from './Text';
 export { toggleItem } from './toggleItem';

@@ -3,8 +3,7 @@ import { useUpdateProfile } from '../../hooks/profiles';
 import { useAction } from '../../hooks/useAction';
 import { useAccount } from '../../store/session';
 import { ActorLine } from '../account/Switcher';
-import { Button, Column, Hint } from '../ui';
-import { TaskStep } from '../ui/Steps';
+import { Button, Column, Hint, TaskStep } from '../ui';
 
 function CheckedNamePrompt({ profile }) {
   const { t } = useTranslation();

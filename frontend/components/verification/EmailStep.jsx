@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../store/session';
 import { ConfirmEmailForm } from '../account/ConfirmEmail';
-import { Column, Hint, Status } from '../ui';
-import { TaskStep } from '../ui/Steps';
+import { Column, Hint, Status, TaskStep } from '../ui';
 
 export function EmailStep() {
   const { t } = useTranslation();

@@ -4,8 +4,7 @@ import { STATUS_TONES } from '../../constants/tones';
 import { useAction } from '../../hooks/useAction';
 import { useIdentityCheck, useStartIdentityCheck } from '../../hooks/verification';
 import { useAccount } from '../../store/session';
-import { Button, Column, Divider, Hint, OptionRow, Status, Text } from '../ui';
-import { TaskStep } from '../ui/Steps';
+import { Button, Column, Divider, Hint, OptionRow, Status, TaskStep, Text } from '../ui';
 import { ProviderFlow } from './ProviderFlow';
 
 const CHOICES = ['unlocked', 'hidden'];
