@@ -90,3 +90,8 @@ export function found(value) {
   if (!value) throw new Refusal('not_found');
   return value;
 }
+
+/** Refuses to add an item to a collection that already holds `count` of its `limit`. */
+export function requireBelowLimit(count, limit) {
+  if (count >= limit) throw new Refusal('limit_reached', { limit });
+}

@@ -1,14 +1,11 @@
 import { DAY, later } from '@levelpitch/domain/time.js';
 import { sql } from '../db/sql.js';
-import { disconnectSockets } from '../realtime/events.js';
+import { endExpiredSessions } from '../services/accounts/sessions.js';
 
 /** Deletes what has expired, and uploads that were never used. */
 export async function deleteExpiredData(ctx) {
   const now = ctx.now();
-  const sessions = await ctx.db.many(
-    sql`DELETE FROM sessions WHERE expires_at <= ${now} RETURNING id`,
-  );
-  for (const { id } of sessions) disconnectSockets(ctx, { sessionId: id });
+  await endExpiredSessions(ctx);
   await ctx.db.run(sql`DELETE FROM codes WHERE expires_at <= ${now}`);
   await ctx.db.run(sql`DELETE FROM member_invitations WHERE expires_at <= ${now}`);
   await ctx.db.run(sql`DELETE FROM rate_counters WHERE expires_at <= ${now}`);

@@ -1,9 +1,10 @@
 import { Router } from 'express';
 import { deleteAccount } from '../services/accountData/deletion.js';
 import { exportAccount } from '../services/accountData/export.js';
-import { endOtherSessions, endOwnSession, listSessions } from '../services/accounts/devices.js';
+import { listSessions } from '../services/accounts/devices.js';
 import { confirmEmailChange, requestEmailChange } from '../services/accounts/emailChange.js';
 import { changePassword } from '../services/accounts/password.js';
+import { endOtherSessions, endOwnSession } from '../services/accounts/sessions.js';
 import { ok, paged } from './answers.js';
 
 export const createOperatorRouter = (ctx) =>

@@ -1,5 +1,5 @@
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
-import { Refusal } from '@levelpitch/domain/refusals.js';
+import { requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { sql } from '../../db/sql.js';
 import { lockAccount } from './store.js';
 
@@ -10,7 +10,7 @@ export async function requireActorCapacity(ctx, accountId, kind) {
   await lockAccount(ctx, accountId);
   const { count } = await ctx.db.one(sql`
     SELECT count(*) FROM actor_accounts WHERE account_id = ${accountId} AND kind = ${kind}`);
-  if (count >= LIMIT_OF[kind]) throw new Refusal('limit_reached', { limit: LIMIT_OF[kind] });
+  requireBelowLimit(count, LIMIT_OF[kind]);
 }
 
 export const activateFirstActor = (ctx, accountId, actorId) =>

@@ -1,8 +1,6 @@
-import { found } from '@levelpitch/domain/refusals.js';
 import Bowser from 'bowser';
 import { newestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
-import { disconnectSockets } from '../../realtime/events.js';
 
 const MAX_USER_AGENT_LENGTH = 300;
 // Bowser reports every unrecognized Android client, the app included, as `BROWSER_MAP.android`.
@@ -24,20 +22,4 @@ export async function listSessions(ctx, { accountId, sessionId }, paging) {
     FROM sessions WHERE account_id = ${accountId} AND expires_at > ${ctx.now()}`;
   const { rows, meta } = await newestFirst(ctx, sessions, paging);
   return { data: rows.map(({ sortAt, ...session }) => session), meta };
-}
-
-async function endSessionsWhere(ctx, accountId, condition) {
-  const sessions = await ctx.db.many(sql`
-    DELETE FROM sessions WHERE account_id = ${accountId} AND ${condition} RETURNING id`);
-  for (const { id } of sessions) disconnectSockets(ctx, { sessionId: id });
-  return sessions;
-}
-
-export async function endOwnSession(ctx, { accountId }, id) {
-  const [session] = await endSessionsWhere(ctx, accountId, sql`id = ${id}`);
-  found(session);
-}
-
-export async function endOtherSessions(ctx, { accountId, sessionId }) {
-  await endSessionsWhere(ctx, accountId, sql`id <> ${sessionId}`);
 }

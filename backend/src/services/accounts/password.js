@@ -3,8 +3,8 @@ import { accept, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { update } from '../../db/sql.js';
 import { enqueue } from '../../jobs/queue.js';
-import { endOtherSessions } from './devices.js';
 import { createRateLimiter } from './rates.js';
+import { endOtherSessions } from './sessions.js';
 import { findAccount, lockAccount } from './store.js';
 
 const createWrongPasswordRefusal = () =>

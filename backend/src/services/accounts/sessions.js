@@ -1,5 +1,5 @@
 import { id as uuid } from '@levelpitch/domain/inputs/fields.js';
-import { Refusal } from '@levelpitch/domain/refusals.js';
+import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { DAY, later } from '@levelpitch/domain/time.js';
 import jwt from 'jsonwebtoken';
 import { insert, sql } from '../../db/sql.js';
@@ -43,10 +43,27 @@ export async function viewerOf(ctx, token, actorId) {
   return { ...viewer, sessionId };
 }
 
-export async function endSession(ctx, viewer) {
-  await ctx.db.run(sql`DELETE FROM sessions WHERE id = ${viewer.sessionId}`);
-  disconnectSockets(ctx, { sessionId: viewer.sessionId });
+/** Deletes the sessions that match `condition`, closes their sockets, and returns their rows. */
+async function endSessionsWhere(ctx, condition) {
+  const sessions = await ctx.db.many(sql`DELETE FROM sessions WHERE ${condition} RETURNING id`);
+  for (const { id } of sessions) disconnectSockets(ctx, { sessionId: id });
+  return sessions;
 }
+
+export async function endSession(ctx, { sessionId }) {
+  await endSessionsWhere(ctx, sql`id = ${sessionId}`);
+}
+
+export async function endOwnSession(ctx, { accountId }, id) {
+  const [session] = await endSessionsWhere(ctx, sql`account_id = ${accountId} AND id = ${id}`);
+  found(session);
+}
+
+export async function endOtherSessions(ctx, { accountId, sessionId }) {
+  await endSessionsWhere(ctx, sql`account_id = ${accountId} AND id <> ${sessionId}`);
+}
+
+export const endExpiredSessions = (ctx) => endSessionsWhere(ctx, sql`expires_at <= ${ctx.now()}`);
 
 export async function endAllSessions(ctx, accountId) {
   await ctx.db.run(sql`DELETE FROM sessions WHERE account_id = ${accountId}`);

@@ -15,6 +15,9 @@ export const findViewer = (ctx, accountId, actorId = null) =>
     LEFT JOIN pages ON pages.id = acting.actor_id
     WHERE accounts.id = ${accountId} AND NOT suspended`);
 
+/** The viewer who has no account, and so sees only what anyone may see. */
+export const GUEST = { accountId: null, actorId: null, actorKind: null, isVerifiedPage: false };
+
 export function requireConfirmedEmail(viewer) {
   if (!viewer.emailVerified) throw new Refusal('email_unconfirmed');
 }

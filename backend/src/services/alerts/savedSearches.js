@@ -1,6 +1,6 @@
 import { savedSearchInput, savedSearchPatch } from '@levelpitch/domain/inputs/search.js';
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
-import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
+import { accept, found, requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { newestFirst } from '../../db/paging.js';
 import { insert, sql, update } from '../../db/sql.js';
@@ -55,9 +55,7 @@ export async function saveSearch(ctx, viewer, input) {
   return transaction(ctx, async (ctx) => {
     await lockAccount(ctx, accountId);
     const { count } = await ctx.db.one(sql`SELECT count(*) ${ownedBy(viewer)}`);
-    if (count >= MAX_COUNT.savedSearches) {
-      throw new Refusal('limit_reached', { limit: MAX_COUNT.savedSearches });
-    }
+    requireBelowLimit(count, MAX_COUNT.savedSearches);
     const row = { ...values, accountId, actorId, criteria, createdAt: ctx.now() };
     const { id } = await ctx.db.one(sql`${insert('saved_searches', row)} RETURNING id`);
     return getSavedSearch(ctx, viewer, id);

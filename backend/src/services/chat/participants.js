@@ -1,4 +1,4 @@
-import { found, invalidField } from '@levelpitch/domain/refusals.js';
+import { found, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
 import { sql } from '../../db/sql.js';
 import { isActorActive, notHiddenFrom } from '../privacy/hidden.js';
 
@@ -42,4 +42,10 @@ export async function requireSender(ctx, viewer, { conversationId, senderId }) {
   if (senderId) return found(participants.find(({ actorId }) => actorId === senderId));
   if (participants.length > 1) throw invalidField('senderId', 'required');
   return found(participants[0]);
+}
+
+/** Refuses if the peer of `sender`, a row from `requireSender`, can receive nothing from it. */
+export function requireReachablePeer(sender) {
+  if (!sender.peerId) throw new Refusal('recipient_deleted');
+  if (sender.hidesFromPeer) throw new Refusal('hidden_from_page');
 }

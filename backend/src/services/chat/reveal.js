@@ -2,14 +2,13 @@ import { chatEventInput } from '@levelpitch/domain/inputs/chat.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
 import { sql } from '../../db/sql.js';
 import { emitToAccounts } from '../../realtime/events.js';
-import { requireSender } from './participants.js';
+import { requireReachablePeer, requireSender } from './participants.js';
 
 /** Shows the sender's name and photo in one conversation. The event itself carries only ids. */
 export async function revealIdentity(ctx, viewer, input) {
   const sender = await requireSender(ctx, viewer, accept(chatEventInput, input));
   if (sender.actorKind !== 'profile') throw new Refusal('nothing_to_reveal');
-  if (!sender.peerId) throw new Refusal('recipient_deleted');
-  if (sender.hidesFromPeer) throw new Refusal('hidden_from_page');
+  requireReachablePeer(sender);
 
   const { conversationId, actorId, subscriberIds } = sender;
   await ctx.db.run(sql`

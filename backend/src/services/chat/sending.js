@@ -1,9 +1,9 @@
 import { sendEventInput } from '@levelpitch/domain/inputs/chat.js';
-import { accept, found, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
+import { accept, found, invalidField } from '@levelpitch/domain/refusals.js';
 import { sql } from '../../db/sql.js';
 import { emitToAccounts } from '../../realtime/events.js';
 import { MESSAGE_ROWS } from './history.js';
-import { requireSender } from './participants.js';
+import { requireReachablePeer, requireSender } from './participants.js';
 import { notifyRecipient } from './unread.js';
 
 /** Returns the message that an earlier attempt with `clientId` stored. */
@@ -21,8 +21,7 @@ async function acknowledgeDuplicate(ctx, { conversationId, actorId, subscriberId
 export async function sendMessage(ctx, viewer, input) {
   const { body, clientId, ...target } = accept(sendEventInput, input);
   const sender = await requireSender(ctx, viewer, target);
-  if (!sender.peerId) throw new Refusal('recipient_deleted');
-  if (sender.hidesFromPeer) throw new Refusal('hidden_from_page');
+  requireReachablePeer(sender);
 
   const { conversationId, actorId: senderId } = sender;
   const stored = await ctx.db.one(sql`

@@ -1,5 +1,5 @@
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
-import { Refusal } from '@levelpitch/domain/refusals.js';
+import { Refusal, requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { insert, sql } from '../../db/sql.js';
 import { requireActor, requireConfirmedEmail } from '../accounts/viewer.js';
 import { listParties, reachParty } from '../parties.js';
@@ -15,8 +15,7 @@ export async function followActor(ctx, viewer, followeeId) {
   const { followCount } = await ctx.db.one(sql`
     SELECT count(*) AS follow_count FROM follows
     WHERE follower_id = ${followerId} AND followee_id <> ${followeeId}`);
-  if (followCount >= MAX_COUNT.follows)
-    throw new Refusal('limit_reached', { limit: MAX_COUNT.follows });
+  requireBelowLimit(followCount, MAX_COUNT.follows);
 
   const row = { followerId, followeeId, createdAt: ctx.now() };
   await ctx.db.run(sql`${insert('follows', row)} ON CONFLICT DO NOTHING`);

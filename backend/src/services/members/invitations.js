@@ -1,7 +1,7 @@
 import { MEMBER_INVITATION_DAYS, MEMBER_INVITATION_LIFETIME } from '@levelpitch/domain/hiring.js';
 import { memberInvitationInput } from '@levelpitch/domain/inputs/hiring.js';
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
-import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
+import { accept, found, Refusal, requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { later } from '@levelpitch/domain/time.js';
 import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
@@ -28,9 +28,7 @@ export function inviteMember(ctx, viewer, pageId, input) {
     const { members, invitations } = await listMembers(ctx, viewer, pageId);
     if (members.some((member) => member.email === email)) throw new Refusal('already_member');
     const otherInvitations = invitations.filter((invitation) => invitation.email !== email);
-    const limit = MAX_COUNT.members;
-    if (members.length + otherInvitations.length >= limit)
-      throw new Refusal('limit_reached', { limit });
+    requireBelowLimit(members.length + otherInvitations.length, MAX_COUNT.members);
     await createRateLimiter(ctx, 'memberInvitations', viewer.accountId).consumeQuota();
 
     const expiresAt = later(ctx.now(), MEMBER_INVITATION_LIFETIME);

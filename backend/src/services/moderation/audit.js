@@ -1,11 +1,10 @@
 import { newestFirst } from '../../db/paging.js';
 import { insert, sql } from '../../db/sql.js';
+import { GUEST } from '../accounts/viewer.js';
 import { partiesOf } from '../parties.js';
 
-const ANYONE = { accountId: null, actorId: null, isVerifiedPage: false };
-
 /** Profiles and pages as anyone sees them, whatever the moderator's own page has unlocked. */
-export const publicParties = (ctx, ids) => partiesOf(ctx, ANYONE, ids);
+export const publicParties = (ctx, ids) => partiesOf(ctx, GUEST, ids);
 
 /** Call it in the decision's own transaction. `moderator` is null for the operator's command. */
 export async function audit(ctx, moderator, action, { accountId, actorId, note }) {

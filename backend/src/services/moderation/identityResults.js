@@ -1,9 +1,9 @@
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
-import { listOldestFirst, newestFirst } from '../../db/paging.js';
 import { sql, update } from '../../db/sql.js';
 import { accountCards, sameIdentityAs } from './accounts.js';
 import { audit } from './audit.js';
+import { listQueue } from './queues.js';
 
 const resultsWhere = (condition) => sql`
   SELECT *, created_at AS sort_at FROM identity_results WHERE ${condition}`;
@@ -19,8 +19,7 @@ export const IDENTITY_RESULTS = {
 };
 
 export async function listIdentityResults(ctx, { status = 'open', ...paging }) {
-  const listPage = status === 'resolved' ? newestFirst : listOldestFirst;
-  const { rows, meta } = await listPage(ctx, IDENTITY_RESULTS[status], paging);
+  const { rows, meta } = await listQueue(ctx, IDENTITY_RESULTS[status], status, paging);
   const accounts = await accountCards(
     ctx,
     rows.map(({ accountId }) => accountId),

@@ -11,16 +11,20 @@ export async function alertModerators(ctx, task, payload) {
   for (const { id } of moderators) await enqueue(ctx, task, { ...payload, accountId: id });
 }
 
-export async function mailPageRequest(ctx, { accountId, pageId }) {
+/** Tells the moderator `accountId` that a request of `pageId` waits at `path` of the admin panel. */
+export async function mailModerator(ctx, { accountId, pageId, template, path }) {
   const account = await findAccount(ctx, accountId);
   const page = await ctx.db.one(sql`SELECT name FROM pages WHERE id = ${pageId}`);
   if (!account || !page) return;
 
   await sendMail(ctx, account, (t) => ({
-    subject: t('pageRequest.subject'),
-    paragraphs: [t('pageRequest.lead', page), `${ctx.config.publicUrl}/admin/page-requests`],
+    subject: t(`${template}.subject`),
+    paragraphs: [t(`${template}.lead`, page), `${ctx.config.publicUrl}/admin${path}`],
   }));
 }
+
+export const mailPageRequest = (ctx, { accountId, pageId }) =>
+  mailModerator(ctx, { accountId, pageId, template: 'pageRequest', path: '/page-requests' });
 
 /** A suspended account cannot open its notifications, so it is told by e-mail alone. */
 export async function mailStanding(ctx, { accountId, change, auditId }) {

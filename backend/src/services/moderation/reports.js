@@ -1,12 +1,12 @@
 import { reportInput } from '@levelpitch/domain/inputs/report.js';
 import { accept } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
-import { listOldestFirst, newestFirst } from '../../db/paging.js';
 import { insert, sql } from '../../db/sql.js';
 import { createRateLimiter } from '../accounts/rates.js';
 import { lockAccount } from '../accounts/store.js';
 import { publicParties } from './audit.js';
 import { findCurrentContent, saveSnapshot, serializeContent } from './content.js';
+import { listQueue } from './queues.js';
 import { TARGETS } from './targets.js';
 
 export async function fileReport(ctx, viewer, input) {
@@ -38,8 +38,7 @@ export const reportsThatAre = (status) => sql`
 
 /** Who reported is kept from the desk: the content is judged, not the reporter. */
 export async function listReports(ctx, { status = 'open', ...paging }) {
-  const listPage = status === 'resolved' ? newestFirst : listOldestFirst;
-  const { rows, meta } = await listPage(ctx, reportsThatAre(status), paging);
+  const { rows, meta } = await listQueue(ctx, reportsThatAre(status), status, paging);
   const [content, authors] = await Promise.all([
     findCurrentContent(ctx, rows),
     publicParties(

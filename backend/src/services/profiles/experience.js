@@ -1,7 +1,7 @@
 import { patched } from '@levelpitch/domain/inputs/patch.js';
 import { experienceInput } from '@levelpitch/domain/inputs/profile.js';
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
-import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
+import { accept, found, requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { insert, sql, update } from '../../db/sql.js';
 import { editOwnProfile } from './editing.js';
 
@@ -11,9 +11,7 @@ export const entryOf = (profile, entryId) =>
 export const addExperience = (ctx, viewer, profileId, input) =>
   editOwnProfile(ctx, viewer, profileId, async (ctx, { experience }) => {
     const entry = accept(experienceInput(ctx.now()), input);
-    if (experience.length >= MAX_COUNT.experiences) {
-      throw new Refusal('limit_reached', { limit: MAX_COUNT.experiences });
-    }
+    requireBelowLimit(experience.length, MAX_COUNT.experiences);
     await ctx.db.run(insert('experiences', { profileId, ...entry }));
   });
 

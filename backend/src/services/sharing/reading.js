@@ -1,9 +1,8 @@
 import { isVerifiedClub } from '@levelpitch/domain/pages.js';
 import { Refusal } from '@levelpitch/domain/refusals.js';
+import { GUEST } from '../accounts/viewer.js';
 import { getOpening, listPageOpenings } from '../openings/reading.js';
 import { getPage } from '../pages/reading.js';
-
-const GUEST = { accountId: null, actorId: null, actorKind: null };
 
 /** Without an account, only an open opening exists. */
 export async function getPublicOpening(ctx, id) {

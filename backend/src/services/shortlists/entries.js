@@ -1,6 +1,6 @@
 import { comparisonInput, shortlistNoteInput } from '@levelpitch/domain/inputs/hiring.js';
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
-import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
+import { accept, found, requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { newestFirst } from '../../db/paging.js';
 import { insert, matchAnyId, sql } from '../../db/sql.js';
@@ -51,8 +51,7 @@ export async function addEntry(ctx, viewer, { id: shortlistId, profileId }) {
     const { count } = await ctx.db.one(sql`
       SELECT count(*) FROM (${selectVisibleEntries(pageViewer, shortlistId)}) AS entries
       WHERE id <> ${profileId}`);
-    const limit = MAX_COUNT.shortlistEntries;
-    if (count >= limit) throw new Refusal('limit_reached', { limit });
+    requireBelowLimit(count, MAX_COUNT.shortlistEntries);
 
     const row = { shortlistId, profileId, createdAt: ctx.now() };
     await ctx.db.run(sql`${insert('shortlist_entries', row)} ON CONFLICT DO NOTHING`);

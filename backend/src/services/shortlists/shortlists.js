@@ -1,6 +1,6 @@
 import { shortlistInput } from '@levelpitch/domain/inputs/hiring.js';
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
-import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
+import { accept, found, requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { insert, sql, update } from '../../db/sql.js';
 import { emitHiringChange } from '../applications/events.js';
@@ -47,8 +47,7 @@ export async function createShortlist(ctx, viewer, pageId, input) {
     const { count } = await ctx.db.one(
       sql`SELECT count(*) FROM shortlists WHERE page_id = ${pageId}`,
     );
-    const limit = MAX_COUNT.shortlists;
-    if (count >= limit) throw new Refusal('limit_reached', { limit });
+    requireBelowLimit(count, MAX_COUNT.shortlists);
 
     const { id } = await ctx.db.one(
       sql`${insert('shortlists', { pageId, name, createdAt: ctx.now() })} RETURNING id`,

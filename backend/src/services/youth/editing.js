@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { patched } from '@levelpitch/domain/inputs/patch.js';
 import { createNewYouthInput, createYouthInput } from '@levelpitch/domain/inputs/youth.js';
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
-import { accept, Refusal } from '@levelpitch/domain/refusals.js';
+import { accept, Refusal, requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { insert, sql, update } from '../../db/sql.js';
 import { lockAccount } from '../accounts/store.js';
@@ -53,9 +53,7 @@ async function lockAcademy(ctx, { accountId }, pageId) {
 async function requireCapacity(ctx, { accountId }) {
   const { count } = await ctx.db.one(sql`
     SELECT count(*) FROM ${selectYouth(ctx)} WHERE account_id = ${accountId}`);
-  if (count >= MAX_COUNT.youthProfiles) {
-    throw new Refusal('limit_reached', { limit: MAX_COUNT.youthProfiles });
-  }
+  requireBelowLimit(count, MAX_COUNT.youthProfiles);
 }
 
 export async function createYouth(ctx, viewer, input) {

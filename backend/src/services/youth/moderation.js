@@ -1,12 +1,11 @@
 import { reasonInput } from '@levelpitch/domain/inputs/moderation.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
-import { listOldestFirst, newestFirst } from '../../db/paging.js';
 import { sql, update } from '../../db/sql.js';
-import { findAccount } from '../accounts/store.js';
-import { sendMail } from '../mail.js';
 import { audit } from '../moderation/audit.js';
+import { mailModerator } from '../moderation/mailing.js';
 import { requireImpartial } from '../moderation/moderators.js';
+import { listQueue } from '../moderation/queues.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { presentWithCards, selectContactRequests, selectReceivedRequests } from './requestLists.js';
 
@@ -16,8 +15,7 @@ export const UNREVIEWED_CONTACT_REQUESTS = sql`
 /** Moderators see the page and the youth card, never the representative. */
 export async function listContactRequestQueue(ctx, { status = 'open', ...paging }) {
   const queue = sql`${selectContactRequests(ctx)} WHERE reviewed = ${status === 'resolved'}`;
-  const listPage = status === 'resolved' ? newestFirst : listOldestFirst;
-  const { rows, meta } = await listPage(ctx, queue, paging);
+  const { rows, meta } = await listQueue(ctx, queue, status, paging);
   return { data: await presentWithCards(ctx, rows), meta };
 }
 
@@ -82,14 +80,10 @@ export const CONTACT_REQUEST_TARGET = {
   remove: async (ctx, id) => markStopped(ctx, await lockContactRequest(ctx, id)),
 };
 
-export async function mailContactRequest(ctx, { accountId, requestId }) {
-  const moderator = await findAccount(ctx, accountId);
-  const page = await ctx.db.one(sql`
-    SELECT name FROM pages WHERE id = (SELECT page_id FROM contact_requests WHERE id = ${requestId})`);
-  if (!moderator || !page) return;
-
-  await sendMail(ctx, moderator, (t) => ({
-    subject: t('contactRequest.subject'),
-    paragraphs: [t('contactRequest.lead', page), `${ctx.config.publicUrl}/admin/contact-requests`],
-  }));
-}
+export const mailContactRequest = (ctx, { accountId, requestId }) =>
+  mailModerator(ctx, {
+    accountId,
+    pageId: sql`(SELECT page_id FROM contact_requests WHERE id = ${requestId})`,
+    template: 'contactRequest',
+    path: '/contact-requests',
+  });
