@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
-import { newestFirst } from '@levelpitch/backend/src/db/paging.js';
+import { listNewestFirst } from '@levelpitch/backend/src/db/paging.js';
 import { sql } from '@levelpitch/backend/src/db/sql.js';
 import { pagingOf } from '@levelpitch/backend/src/services/finding/cursors.js';
 import { Refusal } from '@levelpitch/domain/refusals.js';
@@ -22,7 +22,7 @@ describe('a cursor of a list by time', () => {
     const ids = [];
     let cursor;
     do {
-      const { rows, meta } = await newestFirst(world.ctx, query, { cursor, limit });
+      const { rows, meta } = await listNewestFirst(world.ctx, query, { cursor, limit });
       ids.push(...rows.map(({ id }) => id));
       cursor = meta.nextCursor;
     } while (cursor);
@@ -47,7 +47,7 @@ describe('a cursor of a list by time', () => {
     const property = fc.asyncProperty(
       fc.oneof(wellFormed, fc.string({ unit: 'binary' })),
       async (cursor) => {
-        const outcome = await newestFirst(world.ctx, selectRows([]), { cursor }).then(
+        const outcome = await listNewestFirst(world.ctx, selectRows([]), { cursor }).then(
           () => 'accepted',
           (error) => error.code,
         );

@@ -32,7 +32,7 @@ async function queryPage(ctx, query, order, { cursor, limit = PAGE_SIZE.usual } 
  * One page of a query's rows, newest first, by its `sort_at` and `id` columns. The cursor is a
  * key in that order, so no row repeats or goes missing while others are inserted or deleted.
  */
-export const newestFirst = (ctx, query, paging) => queryPage(ctx, query, DESCENDING, paging);
+export const listNewestFirst = (ctx, query, paging) => queryPage(ctx, query, DESCENDING, paging);
 
-/** Like `newestFirst`, in the order of a queue. */
+/** Like `listNewestFirst`, in the order of a queue. */
 export const listOldestFirst = (ctx, query, paging) => queryPage(ctx, query, ASCENDING, paging);

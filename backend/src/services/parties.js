@@ -1,4 +1,4 @@
-import { newestFirst } from '../db/paging.js';
+import { listNewestFirst } from '../db/paging.js';
 import { sql } from '../db/sql.js';
 import { pageCards, reachPage } from './pages/reading.js';
 import { getProfileCards, requireVisibleProfile } from './profiles/reading.js';
@@ -30,7 +30,7 @@ export async function partiesOf(ctx, viewer, ids) {
 
 /** One page of a query whose `id` is a party's and whose `sort_at` is when the row was made. */
 export async function listParties(ctx, viewer, query, paging) {
-  const { rows, meta } = await newestFirst(ctx, query, paging);
+  const { rows, meta } = await listNewestFirst(ctx, query, paging);
   const parties = await partiesOf(
     ctx,
     viewer,

@@ -1,5 +1,5 @@
 import Bowser from 'bowser';
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 
 const MAX_USER_AGENT_LENGTH = 300;
@@ -20,6 +20,6 @@ export async function listSessions(ctx, { accountId, sessionId }, paging) {
   const sessions = sql`
     SELECT id, browser, operating_system, created_at, id = ${sessionId} AS current, created_at AS sort_at
     FROM sessions WHERE account_id = ${accountId} AND expires_at > ${ctx.now()}`;
-  const { rows, meta } = await newestFirst(ctx, sessions, paging);
+  const { rows, meta } = await listNewestFirst(ctx, sessions, paging);
   return { data: rows.map(({ sortAt, ...session }) => session), meta };
 }

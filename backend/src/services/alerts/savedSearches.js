@@ -2,7 +2,7 @@ import { savedSearchInput, savedSearchPatch } from '@levelpitch/domain/inputs/se
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
 import { accept, found, requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { insert, sql, update } from '../../db/sql.js';
 import { lockAccount } from '../accounts/store.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
@@ -42,7 +42,7 @@ export async function listSavedSearches(ctx, viewer, paging) {
   const ofActor = sql`
     SELECT ${SHOWN}, created_at AS sort_at ${ownedBy(viewer)}
       AND (actor_id = ${viewer.actorId} OR actor_id IS NULL)`;
-  const { rows, meta } = await newestFirst(ctx, ofActor, paging);
+  const { rows, meta } = await listNewestFirst(ctx, ofActor, paging);
   return { data: rows.map(({ sortAt, ...saved }) => saved), meta };
 }
 

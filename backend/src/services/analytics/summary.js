@@ -1,5 +1,5 @@
 import { PERIOD_DAYS } from '@levelpitch/domain/analytics.js';
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { requireActor } from '../accounts/viewer.js';
 import { isActorVisible } from '../feed/authors.js';
@@ -46,7 +46,7 @@ async function listViewers(ctx, viewer, views, paging) {
       FROM (${views}) AS views LEFT JOIN profiles ON profiles.id = viewer_id
     ) AS attributed
     GROUP BY named_id, viewer_kind`;
-  const { rows, meta } = await newestFirst(ctx, groups, paging);
+  const { rows, meta } = await listNewestFirst(ctx, groups, paging);
   const namedIds = rows.flatMap(({ namedId }) => namedId ?? []);
   const parties = await partiesOf(ctx, viewer, namedIds);
 

@@ -1,7 +1,7 @@
 import { openingInvitationInput } from '@levelpitch/domain/inputs/hiring.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { insert, sql } from '../../db/sql.js';
 import { createRateLimiter } from '../accounts/rates.js';
 import { sendNotifications } from '../notifications/notify.js';
@@ -59,7 +59,7 @@ export async function listInvitationOptions(ctx, viewer, pageId, { cursor, limit
         SELECT FROM opening_invitations WHERE opening_id = opening.id AND profile_id = ${profileId}
       ) AS invited
     FROM (${openingsShownTo(ctx, viewer)}) AS opening WHERE page_id = ${pageId} AND status = 'open'`;
-  const { rows, meta } = await newestFirst(ctx, query, { cursor, limit });
+  const { rows, meta } = await listNewestFirst(ctx, query, { cursor, limit });
   return { data: rows.map(({ sortAt, ...option }) => option), meta };
 }
 
@@ -76,7 +76,7 @@ export async function listReceivedInvitations(ctx, { accountId }, paging) {
         WHERE profile_id = invitation.profile_id AND opening_id = invitation.opening_id
           AND updated_at >= invitation.created_at
       )`;
-  const { rows, meta } = await newestFirst(ctx, query, paging);
+  const { rows, meta } = await listNewestFirst(ctx, query, paging);
   const openingIds = rows.map(({ openingId }) => openingId);
   const openings = await openingCards(ctx, { accountId, actorId: null }, openingIds);
   const data = rows.map(({ id, profileId, openingId, createdAt }) => ({

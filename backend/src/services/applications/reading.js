@@ -1,6 +1,6 @@
 import { found } from '@levelpitch/domain/refusals.js';
 import { APPLICATION_STATUSES } from '@levelpitch/domain/statuses.js';
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { openingCards } from '../openings/reading.js';
 import { findProfilesForViewer, serializeProfile, toProfileCard } from '../profiles/reading.js';
@@ -66,6 +66,6 @@ export async function listSentApplications(
   const query = sql`
     ${selectApplications(viewer)}
     AND profiles.account_id = ${viewer.accountId} AND applications.status = ANY(${status})`;
-  const { rows, meta } = await newestFirst(ctx, query, paging);
+  const { rows, meta } = await listNewestFirst(ctx, query, paging);
   return { data: await serializeApplications(ctx, viewer, rows), meta };
 }

@@ -1,5 +1,5 @@
 import { getRevealedIdentity } from '@levelpitch/domain/chat/identity.js';
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { partiesOf } from '../parties.js';
 import { findLastMessages } from './history.js';
@@ -65,7 +65,7 @@ export async function listConversations(ctx, viewer, paging) {
       ORDER BY listed_at DESC, conversation_id DESC OFFSET 0
     ) AS participants
     WHERE ${isVisibleTo(viewer.accountId)}`;
-  const { rows, meta } = await newestFirst(ctx, query, paging);
+  const { rows, meta } = await listNewestFirst(ctx, query, paging);
   return { data: await formatConversations(ctx, viewer, rows), meta };
 }
 

@@ -1,6 +1,6 @@
 import { confirmationAnswerInput } from '@levelpitch/domain/inputs/profile.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { requireMember } from '../pages/reading.js';
@@ -41,7 +41,7 @@ export async function listConfirmations(ctx, viewer, pageId, paging) {
   await requireMember(ctx, viewer, pageId);
   const requests = selectRequestsToPage(pageId, viewer);
   const [{ rows, meta }, { pending }] = await Promise.all([
-    newestFirst(ctx, requests, paging),
+    listNewestFirst(ctx, requests, paging),
     ctx.db.one(
       sql`SELECT count(*) AS pending FROM (${requests} AND status = 'pending') AS waiting`,
     ),

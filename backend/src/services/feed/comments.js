@@ -1,7 +1,7 @@
 import { commentInput } from '@levelpitch/domain/inputs/post.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { insert, sql, update } from '../../db/sql.js';
 import { requireActor, requireConfirmedEmail } from '../accounts/viewer.js';
 import { sendNotifications } from '../notifications/notify.js';
@@ -50,7 +50,7 @@ export async function listComments(ctx, viewer, postId, paging) {
   requireConfirmedEmail(viewer);
   await requireVisiblePost(ctx, viewer, postId);
   const query = sql`${selectVisibleComments(viewer)} AND post_id = ${postId}`;
-  const { rows, meta } = await newestFirst(ctx, query, paging);
+  const { rows, meta } = await listNewestFirst(ctx, query, paging);
   return { data: await serializeComments(ctx, viewer, rows), meta };
 }
 

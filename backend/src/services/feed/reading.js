@@ -1,6 +1,6 @@
 import { parseEmbed } from '@levelpitch/domain/embeds.js';
 import { found } from '@levelpitch/domain/refusals.js';
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
 import { reachParty } from '../parties.js';
@@ -84,6 +84,6 @@ export async function getPost(ctx, viewer, id) {
 export async function listAuthorPosts(ctx, viewer, authorId, paging) {
   await reachParty(ctx, viewer, authorId);
   const query = sql`${selectPosts(viewer)} WHERE author_id = ${authorId}`;
-  const { rows, meta } = await newestFirst(ctx, query, paging);
+  const { rows, meta } = await listNewestFirst(ctx, query, paging);
   return { data: await serializePosts(ctx, viewer, rows), meta };
 }

@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '@levelpitch/domain/limits.js';
-import { buildPageQuery, newestFirst } from '../../db/paging.js';
+import { buildPageQuery, listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { isActorVisible } from './authors.js';
 import { selectPosts, serializePosts } from './reading.js';
@@ -36,6 +36,6 @@ function selectFeedPostIds(viewer, cursor, rowCount) {
 export async function listFeed(ctx, viewer, { cursor, limit = PAGE_SIZE.usual } = {}) {
   const postIds = selectFeedPostIds(viewer, cursor, limit + 1);
   const query = sql`${selectPosts(viewer)} WHERE id = ANY(ARRAY(${postIds}))`;
-  const { rows, meta } = await newestFirst(ctx, query, { limit });
+  const { rows, meta } = await listNewestFirst(ctx, query, { limit });
   return { data: await serializePosts(ctx, viewer, rows), meta };
 }

@@ -1,6 +1,6 @@
 import { accountSearchInput } from '@levelpitch/domain/inputs/moderation.js';
 import { accept } from '@levelpitch/domain/refusals.js';
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { matchAnyId, sql } from '../../db/sql.js';
 
 /** SQL: the e-mails of the other accounts whose check the same person passed. */
@@ -36,7 +36,7 @@ export async function accountCards(ctx, ids, typedAddress = '') {
 export async function searchAccounts(ctx, query) {
   const { q } = accept(accountSearchInput, query);
   const matches = sql`SELECT id, created_at AS sort_at FROM accounts WHERE starts_with(email, ${q})`;
-  const { rows, meta } = await newestFirst(ctx, matches, query);
+  const { rows, meta } = await listNewestFirst(ctx, matches, query);
   const ids = rows.map(({ id }) => id);
   const cards = await accountCards(ctx, ids, q);
   return { data: ids.map((id) => cards.get(id)), meta };

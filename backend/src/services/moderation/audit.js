@@ -1,4 +1,4 @@
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { insert, sql } from '../../db/sql.js';
 import { GUEST } from '../accounts/viewer.js';
 import { partiesOf } from '../parties.js';
@@ -20,7 +20,7 @@ export async function listAudit(ctx, paging) {
       (SELECT email FROM accounts WHERE id = moderator_id) AS moderator_email,
       (SELECT email FROM accounts WHERE id = account_id) AS account_email
     FROM audit_log`;
-  const { rows, meta } = await newestFirst(ctx, entries, paging);
+  const { rows, meta } = await listNewestFirst(ctx, entries, paging);
   const parties = await publicParties(
     ctx,
     rows.flatMap(({ actorId }) => actorId ?? []),

@@ -1,6 +1,6 @@
 import { pageSearchInput } from '@levelpitch/domain/inputs/moderation.js';
 import { accept } from '@levelpitch/domain/refusals.js';
-import { listOldestFirst, newestFirst } from '../../db/paging.js';
+import { listOldestFirst, listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { pageCard } from '../pages/reading.js';
 import { PAGES_WITH_VERIFICATION, verificationOf } from '../pages/verification.js';
@@ -50,5 +50,5 @@ export async function searchPages(ctx, query) {
   const { q } = accept(pageSearchInput, query);
   const matches = sql`strpos(${plain(sql`name`)}, ${plain(q)}) > 0 OR pages.id::text = ${q}`;
   const pages = sql`${PAGES_WITH_VERIFICATION} WHERE ${matches}`;
-  return serializePages(ctx, await newestFirst(ctx, pages, query));
+  return serializePages(ctx, await listNewestFirst(ctx, pages, query));
 }

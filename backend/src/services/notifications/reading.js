@@ -1,4 +1,4 @@
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { empty, sql } from '../../db/sql.js';
 import { emitToAccounts } from '../../realtime/events.js';
 import { partiesOf } from '../parties.js';
@@ -41,7 +41,7 @@ export async function presentNotifications(ctx, viewer, rows) {
 export async function listNotifications(ctx, viewer, paging) {
   const own = sql`${SHOWN_NOTIFICATIONS} AND account_id = ${viewer.accountId}`;
   const [{ rows, meta }, { unread }] = await Promise.all([
-    newestFirst(ctx, own, paging),
+    listNewestFirst(ctx, own, paging),
     ctx.db.one(sql`SELECT count(*) AS unread FROM (${own} AND read_at IS NULL) AS own`),
   ]);
   return { data: await presentNotifications(ctx, viewer, rows), meta: { ...meta, unread } };

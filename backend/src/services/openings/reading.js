@@ -2,7 +2,7 @@ import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { OPENING_STATUSES } from '@levelpitch/domain/statuses.js';
 import { earliestToday } from '@levelpitch/domain/time.js';
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { matchAnyId, sql } from '../../db/sql.js';
 import { buildFunnel, countApplications, getAnswerRate } from '../applications/counts.js';
 import { actingProfile, withFit } from '../finding/ownFit.js';
@@ -96,7 +96,7 @@ export async function listPageOpenings(
     WHERE page_id = ${pageId} AND status = ANY(${memberRole ? status : ['open']})`;
 
   const [{ rows, meta }, counts] = await Promise.all([
-    newestFirst(
+    listNewestFirst(
       ctx,
       sql`SELECT *, created_at AS sort_at FROM ${ofPage} AND level = ANY(${level})`,
       paging,

@@ -1,4 +1,4 @@
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { insert, sql } from '../../db/sql.js';
 import { actingProfile, withFit } from '../finding/ownFit.js';
 import { cardsOf, openingsShownTo, reachOpening } from './reading.js';
@@ -20,7 +20,7 @@ export async function listSavedOpenings(ctx, viewer, paging) {
     SELECT shown.*, saved_openings.created_at AS sort_at
     FROM saved_openings JOIN (${openingsShownTo(ctx, viewer)}) AS shown ON shown.id = opening_id
     WHERE account_id = ${viewer.accountId}`;
-  const { rows, meta } = await newestFirst(ctx, saved, paging);
+  const { rows, meta } = await listNewestFirst(ctx, saved, paging);
   const [cards, profile] = await Promise.all([cardsOf(ctx, rows), actingProfile(ctx, viewer)]);
   return { data: cards.map((card) => withFit(card, profile)), meta };
 }

@@ -2,7 +2,7 @@ import { comparisonInput, shortlistNoteInput } from '@levelpitch/domain/inputs/h
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
 import { accept, found, requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { insert, matchAnyId, sql } from '../../db/sql.js';
 import { emitHiringChange } from '../applications/events.js';
 import {
@@ -16,7 +16,7 @@ import { requireShortlistMember, selectVisibleEntries } from './shortlists.js';
 export async function listEntries(ctx, viewer, shortlistId, paging) {
   const pageViewer = await requireShortlistMember(ctx, viewer, shortlistId);
   const query = selectVisibleEntries(pageViewer, shortlistId);
-  const { rows, meta } = await newestFirst(ctx, query, paging);
+  const { rows, meta } = await listNewestFirst(ctx, query, paging);
   const profileIds = rows.map(({ id }) => id);
   // Fields follow `viewer`, because an unlock holds only while the page is the acting actor.
   const cards = await getProfileCards(ctx, viewer, profileIds);

@@ -1,6 +1,6 @@
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { toYouthCard } from '@levelpitch/domain/youth.js';
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { matchAnyId, sql } from '../../db/sql.js';
 import { findYouth, isVisibleToPage, selectYouth } from './store.js';
 
@@ -58,6 +58,6 @@ export async function listOwnYouth(ctx, viewer, paging) {
   const ownYouth = sql`
     SELECT *, created_at AS sort_at, count(*) OVER () AS total
     FROM ${selectYouth(ctx)} WHERE account_id = ${viewer.accountId}`;
-  const { rows, meta } = await newestFirst(ctx, ownYouth, paging);
+  const { rows, meta } = await listNewestFirst(ctx, ownYouth, paging);
   return { data: rows.map(toOwnYouth), meta: { ...meta, total: rows[0]?.total ?? 0 } };
 }

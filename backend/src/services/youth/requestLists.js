@@ -1,5 +1,5 @@
 import { toYouthCard } from '@levelpitch/domain/youth.js';
-import { newestFirst } from '../../db/paging.js';
+import { listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { pageCards } from '../pages/reading.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
@@ -53,7 +53,7 @@ export async function presentWithCards(ctx, requests) {
 export async function listReceivedRequests(ctx, viewer, paging) {
   const received = selectReceivedRequests(ctx, viewer);
   const [{ rows, meta }, { pending }] = await Promise.all([
-    newestFirst(ctx, received, paging),
+    listNewestFirst(ctx, received, paging),
     ctx.db.one(
       sql`SELECT count(*) AS pending FROM (${received} AND status = 'pending') AS received`,
     ),
@@ -73,7 +73,7 @@ export async function listReceivedRequests(ctx, viewer, paging) {
 export async function listSentRequests(ctx, viewer, paging) {
   requireVerifiedPage(viewer);
   const sent = sql`${selectContactRequests(ctx)} WHERE page_id = ${viewer.actorId}`;
-  const { rows, meta } = await newestFirst(ctx, sent, paging);
+  const { rows, meta } = await listNewestFirst(ctx, sent, paging);
   const youthIds = rows.map(({ youthProfileId }) => youthProfileId);
   const cards = await getYouthCards(ctx, viewer, youthIds);
   const data = rows.map((request) => ({
