@@ -1,12 +1,13 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
-import { SECOND } from '@levelpitch/domain/time.js';
+import { MINUTE, SECOND } from '@levelpitch/domain/time.js';
+import { useConnection } from '@levelpitch/frontend/store/connection';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { createLocalPushService } from '../../dev/app/localPushService';
 import { createMemoryServer } from '../standIns/memoryServer';
-import { connectPeer, pressControl, renderApp } from './renderApp';
+import { answerDialog, connectPeer, pressControl, renderApp, setAppState } from './renderApp';
 
 let server, person, club, peer;
 
@@ -17,6 +18,9 @@ beforeEach(async () => {
   club = server.addClub({ name: 'Ribamar' });
   peer = await connectPeer(server, club, person);
 });
+
+const openScreen = (url, { pushService } = {}) =>
+  renderApp({ ...server.connections, pushService }, server.getSession(person.token), url);
 
 const typeMessage = async (text) =>
   fireEvent.changeText(await screen.findByLabelText('Write a message'), text);
@@ -31,12 +35,12 @@ const navigateTo = (href) => act(async () => router.navigate(href));
 
 describe('the inbox', () => {
   test('guides to the openings while it is empty', async () => {
-    await renderApp(server, person, '/inbox');
+    await openScreen('/inbox');
     expect(await screen.findByRole('link', { name: 'Browse openings' })).toBeTruthy();
   });
 
   test('shows a new conversation as its first message arrives', async () => {
-    await renderApp(server, person, '/inbox');
+    await openScreen('/inbox');
     await screen.findByText('No messages yet');
 
     await peer.send('Are you free?');
@@ -48,12 +52,12 @@ describe('the inbox', () => {
 describe('a thread', () => {
   test('marks received messages read', async () => {
     await peer.send('Hello');
-    await renderApp(server, person, peer.path);
+    await openScreen(peer.path);
     await waitFor(async () => expect((await peer.getMessages())[0].readAt).not.toBeNull());
   });
 
   test('moves a message from Sending to Sent to Read', async () => {
-    await renderApp(server, person, peer.path);
+    await openScreen(peer.path);
     await screen.findByText('Speaking as Overlap');
 
     await setReachable(false);
@@ -69,7 +73,7 @@ describe('a thread', () => {
 
   test('fetches what it missed after a reconnect', async () => {
     await peer.send('Before the tunnel');
-    await renderApp(server, person, peer.path);
+    await openScreen(peer.path);
     await screen.findByText('Before the tunnel');
 
     await act(async () => onlineManager.setOnline(false));
@@ -81,22 +85,21 @@ describe('a thread', () => {
   });
 
   test('lets a refused message be discarded', async () => {
-    await renderApp(server, person, peer.path);
+    await openScreen(peer.path);
     await typeMessage('Hello?');
     await peer.block();
     await pressControl('Send');
     await screen.findByText('Not sent');
 
     await pressControl('Discard');
-    await screen.findByText('Discard this message?');
-    await pressControl('Discard');
+    await answerDialog('Discard this message?', 'Discard');
 
     expect(screen.queryByText('Hello?')).toBeNull();
   });
 
   test('keeps a draft after leaving', async () => {
     await peer.send('Hello');
-    await renderApp(server, person, peer.path);
+    await openScreen(peer.path);
     await screen.findByText('Hello');
     await typeMessage('Let me think');
 
@@ -107,7 +110,7 @@ describe('a thread', () => {
 
   test('keeps a message that is too long in the composer', async () => {
     const text = 'a'.repeat(5001);
-    await renderApp(server, person, peer.path);
+    await openScreen(peer.path);
 
     await sendMessage(text);
 
@@ -116,15 +119,48 @@ describe('a thread', () => {
   });
 
   test('reveals the identity only after confirmation', async () => {
-    await renderApp(server, person, peer.path);
+    await openScreen(peer.path);
 
     await pressControl('Reveal identity');
-    await screen.findByText('Reveal your identity to Ribamar?');
     expect((await peer.getConversation()).party.name).toBe('Overlap');
 
-    await pressControl('Reveal identity');
+    await answerDialog('Reveal your identity to Ribamar?', 'Reveal identity');
     await screen.findByText('Identity revealed');
     expect((await peer.getConversation()).party.name).toBe('Ana Ruiz');
+  });
+});
+
+describe('returning from the background', () => {
+  async function countReconnectsAfter(duration) {
+    await openScreen('/inbox');
+    await screen.findByText('No messages yet');
+    const onConnect = jest.fn();
+    useConnection.getState().socket.on('connect', onConnect);
+
+    await setAppState('background');
+    await act(() => jest.advanceTimersByTimeAsync(duration));
+    await setAppState('active');
+    return onConnect.mock.calls.length;
+  }
+
+  test('replaces the socket after a minute', async () => {
+    expect(await countReconnectsAfter(MINUTE)).toBe(1);
+  });
+
+  test('keeps the socket after a second', async () => {
+    expect(await countReconnectsAfter(SECOND)).toBe(0);
+  });
+
+  test('sends a queued message if the network came back without an event', async () => {
+    await openScreen(peer.path);
+    await screen.findByText('Speaking as Overlap');
+    await act(async () => onlineManager.setOnline(false));
+    await sendMessage('In the tunnel');
+
+    await setAppState('background');
+    await setAppState('active');
+
+    expect(await screen.findByText('Sent')).toBeTruthy();
   });
 });
 
@@ -139,7 +175,7 @@ describe('notifications', () => {
 
   test('similar ones collapse into one group', async () => {
     ['Left-back', 'Wing-back'].forEach(notifyApplication);
-    await renderApp(server, person, '/notifications');
+    await openScreen('/notifications');
     await screen.findByText(/Wing-back/);
     expect(screen.queryByText(/Left-back/)).toBeNull();
 
@@ -149,7 +185,7 @@ describe('notifications', () => {
   });
 
   test('a topic can be turned off', async () => {
-    await renderApp(server, person, '/notification-settings');
+    await openScreen('/notification-settings');
     const topic = within(await screen.findByLabelText('Messages'));
 
     await pressControl('Off', 'radio', topic);
@@ -159,7 +195,7 @@ describe('notifications', () => {
 
   test('one leads to its conversation', async () => {
     await peer.send('Hello');
-    await renderApp(server, person, '/notifications');
+    await openScreen('/notifications');
 
     await pressControl(/Ribamar wrote to you/, 'link');
 
@@ -178,7 +214,7 @@ describe('push', () => {
   }
 
   test('with permission, a new notification is raised on any screen', async () => {
-    await renderApp(server, person, '/inbox', { pushService: createPushService(true) });
+    await openScreen('/inbox', { pushService: createPushService(true) });
     await screen.findByText('No messages yet');
 
     await peer.send('Hello');
@@ -189,7 +225,7 @@ describe('push', () => {
 
   test('without permission, the list still updates', async () => {
     const pushService = createPushService(false);
-    await renderApp(server, person, '/notifications', { pushService });
+    await openScreen('/notifications', { pushService });
     await screen.findByText('All quiet');
 
     await peer.send('Hello');

@@ -5,26 +5,35 @@ const TRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'standard-navigation',
   'get-video-id',
+  'gifted-charts-core',
   'uuid',
 ];
 
-export default {
-  preset: 'jest-expo',
-  rootDir: '../..',
-  roots: ['<rootDir>/test/screens'],
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: import.meta.dirname,
   testMatch: ['**/*.test.jsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/screens/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/setup.js'],
+  // React Native's XMLHttpRequest needs a device.
+  moduleNameMapper: { '^axios$': 'axios/dist/node/axios.cjs' },
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
       {
         presets: ['babel-preset-expo'],
         plugins: ['@babel/plugin-transform-dynamic-import'],
-        caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+        caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
       },
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
+});
+
+export default {
+  projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/startServer.mjs',
+  globalTeardown: '<rootDir>/stopServer.mjs',
   testTimeout: 120_000,
 };

@@ -1,34 +1,28 @@
-import { afterEach, jest } from '@jest/globals';
+import { afterEach, expect, jest } from '@jest/globals';
 import { AppProvider } from '@levelpitch/frontend/components/layout/AppProvider';
 import { endSession, startSession } from '@levelpitch/frontend/store/session';
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Alert, AppState, Platform } from 'react-native';
 
-// Only these are loaded, because each route must be transpiled first.
-const ROUTE_NAMES = [
-  '_layout',
-  '(app)/_layout',
-  '(app)/(tabs)/_layout',
-  '(app)/(tabs)/inbox',
-  '(app)/conversations/[id]',
-  '(app)/notifications',
-  '(app)/notification-settings',
-];
-const ROUTES = Object.fromEntries(
-  ROUTE_NAMES.map((name) => [name, jest.requireActual(`@levelpitch/frontend/app/${name}`)]),
-);
+const ROUTES_DIRECTORY = 'frontend/app';
+
+const showAlert = jest.spyOn(Alert, 'alert');
 
 afterEach(async () => {
   cleanup();
   await endSession();
+  jest.clearAllMocks();
 });
 
-/** Renders the iOS app at `initialUrl`, signed in as `user` of the in-memory `server`. */
-export async function renderApp(server, user, initialUrl, { pushService } = {}) {
-  startSession(server.getSession(user.token));
-  const connections = { ...server.connections, pushService };
+/** Renders the app at `initialUrl`, signed in to `session` unless it is null. */
+export async function renderApp(connections, session, initialUrl) {
+  if (session) startSession(session);
   const wrapper = ({ children }) => <AppProvider connections={connections}>{children}</AppProvider>;
-  const app = renderRouter(ROUTES, { initialUrl, wrapper });
+  const app = renderRouter(ROUTES_DIRECTORY, {
+    initialUrl,
+    wrapper,
+  });
   await act(async () => {});
   return app;
 }
@@ -36,6 +30,23 @@ export async function renderApp(server, user, initialUrl, { pushService } = {}) 
 export async function pressControl(name, role = 'button', scope = screen) {
   const controls = await scope.findAllByRole(role, { name });
   await act(async () => void fireEvent.press(controls.at(-1), { preventDefault() {} }));
+}
+
+/** Presses `label` in the dialog `title`, which on iOS is a system alert. */
+export async function answerDialog(title, label) {
+  if (Platform.OS === 'android') {
+    await screen.findByText(title);
+    await pressControl(label);
+    return;
+  }
+  await waitFor(() => expect(showAlert.mock.lastCall?.[0]).toBe(title));
+  const [, , buttons] = showAlert.mock.lastCall;
+  await act(async () => buttons.find(({ text }) => text === label).onPress());
+}
+
+export function setAppState(state) {
+  const [, listener] = AppState.addEventListener.mock.calls.find(([name]) => name === 'change');
+  return act(async () => listener(state));
 }
 
 /** Connects `sender` outside the app, with a conversation to `recipient`. */
