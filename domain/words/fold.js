@@ -39,9 +39,8 @@ const PLAIN = new Map([
 ]);
 const NOT_PLAIN = new RegExp(`[${[...PLAIN.keys()].join('')}]`, 'g');
 
-const UNSPACED = ['Han', 'Hiragana', 'Katakana', 'Hangul', 'Thai', 'Lao', 'Khmer', 'Myanmar']
-  .map((script) => `\\p{scx=${script}}`)
-  .join('');
+// Hermes rejects `scx` for Thai, Lao and Khmer.
+const UNSPACED = String.raw`\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{scx=Myanmar}`;
 const STARTS_UNSPACED = new RegExp(`^[${UNSPACED}]`, 'u');
 
 // In a script without spaces each character is a word. Any part of a name is then a run of whole
