@@ -40,6 +40,7 @@ module.exports = {
     },
     // For the identity provider's page in the web view.
     permissions: ['android.permission.CAMERA', 'android.permission.MODIFY_AUDIO_SETTINGS'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     // A backup would copy the session token and cached profiles off the device.
     allowBackup: false,
   },

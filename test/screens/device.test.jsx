@@ -3,7 +3,7 @@ import { DEFAULT_LANGUAGE, LANGUAGES } from '@levelpitch/domain/languages.js';
 import appConfig from '@levelpitch/frontend/app.config';
 import { ProviderFlow } from '@levelpitch/frontend/components/verification/ProviderFlow';
 import { setLanguage } from '@levelpitch/frontend/services/language';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import moment from 'moment';
 import { getI18n } from 'react-i18next';
 import { Linking, Modal, RefreshControl } from 'react-native';
@@ -59,6 +59,15 @@ test('the report sheet replaces its menu, so that two modals never close at once
   ]);
 });
 
+test('the views chart draws its axis once it is measured', async () => {
+  await openScreen('player', `/actors/${ids.player}/analytics`);
+  const chart = screen.getByRole('img', { name: /chart/i });
+
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+
+  expect(await within(chart).findByText('0')).toBeTruthy();
+});
+
 describe('the identity check’s web view', () => {
   const PROVIDER_ORIGIN = 'https://provider.test';
 
@@ -75,10 +84,17 @@ describe('the identity check’s web view', () => {
   }
 
   test('ends when the server redirects to the app', () => {
-    expect(requestUrl('https://levelpitch.test/verification')).toEqual({ isLoaded: false, hasEnded: true });
+    expect(requestUrl('https://levelpitch.test/verification')).toEqual({
+      isLoaded: false,
+      hasEnded: true,
+    });
   });
 
-  test.each([`${PROVIDER_ORIGIN}/verification`, 'https://levelpitch.test/api/kyc/callback', 'about:srcdoc'])('loads %s', (url) => {
+  test.each([
+    `${PROVIDER_ORIGIN}/verification`,
+    'https://levelpitch.test/api/kyc/callback',
+    'about:srcdoc',
+  ])('loads %s', (url) => {
     expect(requestUrl(url)).toEqual({ isLoaded: true, hasEnded: false });
   });
 
@@ -94,7 +110,7 @@ describe.each(LANGUAGES)('the language %s', (language) => {
   // Moment would `require` any other name at run time, which is fatal in a release bundle.
   test('names a locale that Moment has loaded', async () => {
     await setLanguage(language);
-    expect(moment.locales()).toContain(getI18n().t('common:locale').toLowerCase());
+    expect(moment.locales()).toContain(getI18n().t('common:dates.locale').toLowerCase());
   });
 
   // Expo writes them to InfoPlist.strings without escaping.

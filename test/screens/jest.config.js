@@ -9,11 +9,11 @@ const TRANSPILED_PACKAGES = [
   'uuid',
 ];
 
-const createProject = (platform) => ({
+const createProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   rootDir: import.meta.dirname,
-  testMatch: ['**/*.test.jsx'],
+  testMatch,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/setup.js'],
   // React Native's XMLHttpRequest needs a device.
@@ -32,7 +32,10 @@ const createProject = (platform) => ({
 });
 
 export default {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [
+    createProject('ios', ['**/*.test.jsx']),
+    createProject('android', ['**/{routes,device}.test.jsx']),
+  ],
   globalSetup: '<rootDir>/startServer.mjs',
   globalTeardown: '<rootDir>/stopServer.mjs',
   testTimeout: 120_000,

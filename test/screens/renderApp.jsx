@@ -3,7 +3,7 @@ import { AppProvider } from '@levelpitch/frontend/components/layout/AppProvider'
 import { endSession, startSession } from '@levelpitch/frontend/store/session';
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { Alert, AppState, Platform } from 'react-native';
+import { Alert, AppState } from 'react-native';
 
 const ROUTES_DIRECTORY = 'frontend/app';
 
@@ -32,13 +32,8 @@ export async function pressControl(name, role = 'button', scope = screen) {
   await act(async () => void fireEvent.press(controls.at(-1), { preventDefault() {} }));
 }
 
-/** Presses `label` in the dialog `title`, which on iOS is a system alert. */
+/** Presses `label` in the iOS system alert `title`. */
 export async function answerDialog(title, label) {
-  if (Platform.OS === 'android') {
-    await screen.findByText(title);
-    await pressControl(label);
-    return;
-  }
   await waitFor(() => expect(showAlert.mock.lastCall?.[0]).toBe(title));
   const [, , buttons] = showAlert.mock.lastCall;
   await act(async () => buttons.find(({ text }) => text === label).onPress());

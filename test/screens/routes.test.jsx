@@ -25,7 +25,6 @@ test.each(SCREENS)('$url renders its content for $login', async (route) => {
 
   const app = await openScreen(route.login, url);
 
-  require('fs').appendFileSync('/tmp/phone/texts.txt', `${route.url} ${screen.queryAllByText(/\w/).length} ${screen.queryAllByText(/\w/).map((n) => n.children.filter((c) => typeof c === 'string').join('')).join('|').slice(0, 130)}\n`);
   expect(app.getPathname()).toBe(REDIRECT_PATHS[route.file] ?? url.split('?')[0]);
   expect(getFailedQueryKeys()).toEqual([]);
   expect(screen.queryByText('That didn’t load')).toBeNull();

@@ -1,4 +1,4 @@
-import { expect, jest } from '@jest/globals';
+import { beforeAll, expect, jest } from '@jest/globals';
 import { queryClient } from '@levelpitch/frontend/services/cache';
 import { createConnections } from '@levelpitch/frontend/services/connections';
 import { configure, screen, waitFor } from '@testing-library/react-native';
@@ -11,6 +11,11 @@ export const connections = createConnections(origin);
 connections.http.defaults.proxy = false;
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// A real server's responses arrive outside `act`.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 const waitUntilLoaded = () =>
   waitFor(() => {
