@@ -19,6 +19,7 @@ const countPlaywrightResults = ({ stats }) => ({
 const STEPS = [
   { script: 'lint' },
   { script: 'build' },
+  { script: 'test:bundles' },
   {
     script: `test:node -- --json --outputFile=${JEST_REPORT}`,
     reportPath: JEST_REPORT,
