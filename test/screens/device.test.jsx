@@ -62,6 +62,8 @@ test('the report sheet replaces its menu, so that two modals never close at once
 test('the views chart draws its axis once it is measured', async () => {
   await openScreen('player', `/actors/${ids.player}/analytics`);
   const chart = screen.getByRole('img', { name: /chart/i });
+  // The chart library starts a timer that it never clears.
+  jest.useFakeTimers();
 
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
 
