@@ -38,5 +38,6 @@ export default {
   ],
   globalSetup: '<rootDir>/startServer.mjs',
   globalTeardown: '<rootDir>/stopServer.mjs',
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

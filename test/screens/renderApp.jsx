@@ -1,7 +1,7 @@
 import { afterEach, expect, jest } from '@jest/globals';
 import { AppProvider } from '@levelpitch/frontend/components/layout/AppProvider';
 import { endSession, startSession } from '@levelpitch/frontend/store/session';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Alert, AppState } from 'react-native';
 

@@ -1,8 +1,8 @@
 import { expect, jest, test } from '@jest/globals';
 import { queryClient } from '@levelpitch/frontend/services/cache';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getScreenUrl, SCREENS } from '../support/screens';
-import { ids, openScreen } from './seededApp';
+import { ids, openScreen, waitUntilLoaded } from './seededApp';
 
 const REDIRECT_PATHS = { 'index.jsx': '/feed', '(app)/saved-searches/[id].jsx': '/openings' };
 
@@ -22,10 +22,12 @@ function findStringsOutsideText(node) {
 
 test.each(SCREENS)('$url renders its content for $login', async (route) => {
   const url = getScreenUrl(route, ids);
+  const expectedPath = REDIRECT_PATHS[route.file] ?? url.split('?')[0];
 
   const app = await openScreen(route.login, url);
+  await waitFor(() => expect(app.getPathname()).toBe(expectedPath));
+  await waitUntilLoaded();
 
-  expect(app.getPathname()).toBe(REDIRECT_PATHS[route.file] ?? url.split('?')[0]);
   expect(getFailedQueryKeys()).toEqual([]);
   expect(screen.queryByText('That didn’t load')).toBeNull();
   expect(findStringsOutsideText(screen.toJSON())).toEqual([]);

@@ -10,6 +10,13 @@ export { ids };
 export const connections = createConnections(origin);
 connections.http.defaults.proxy = false;
 
+// A garbage-collection timer would keep Jest running after the last test.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
 configure({ asyncUtilTimeout: 30_000 });
 
 // A real server's responses arrive outside `act`.
@@ -17,7 +24,7 @@ beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-const waitUntilLoaded = () =>
+export const waitUntilLoaded = () =>
   waitFor(() => {
     expect(queryClient.isFetching()).toBe(0);
     expect(screen.queryAllByLabelText('Loading').length).toBe(0);
