@@ -7,6 +7,7 @@ import {
 import { RATES } from '@levelpitch/domain/limits.js';
 import { useWorld } from '../support/useWorld.js';
 
+const CLIENT_ADDRESS = '127.0.0.1';
 const { limit, window } = RATES.requests;
 
 const world = useWorld();
@@ -21,7 +22,10 @@ async function createAccountAtLimit() {
   return account;
 }
 
-beforeEach(() => world.clock.freeze());
+beforeEach(() => {
+  world.clock.freeze();
+  world.ctx.requestCounts.resetKey(CLIENT_ADDRESS);
+});
 
 test('the request after the limit is the first to be refused, and the refusal names the limit', async () => {
   const account = await world.account();
@@ -59,6 +63,17 @@ test("one account's requests do not count for another", async () => {
   expect((await other.get('/account')).status).toBe(200);
 });
 
+test('sign-in attempts with different e-mails are limited for each network address', async () => {
+  await countRequests(world.ctx.requestCounts, CLIENT_ADDRESS, limit);
+
+  const { error } = await world.guest.post('/auth/login', {
+    email: 'a@example.test',
+    password: 'x',
+  });
+
+  expect(error.code).toBe('too_many_requests');
+});
+
 test.each([
   '/api/public/openings/ID',
   '/api/public/pages/ID',
@@ -67,7 +82,7 @@ test.each([
   '/pages/ID',
   '/pages/ID/logo',
 ])('%s is limited for each network address', async (path) => {
-  await countRequests(world.ctx.requestCounts, '127.0.0.1', limit);
+  await countRequests(world.ctx.requestCounts, CLIENT_ADDRESS, limit);
 
   const { status } = await fetch(world.origin + path.replace('ID', randomUUID()));
 

@@ -76,6 +76,7 @@ export async function startSandbox(world) {
         return intercept(() => db.many(query), statements.length - 1);
       });
       ctx.requestCounts.resetKey(viewer.accountId);
+      ctx.requestCounts.resetKey(server.address().address);
       const headers = { Authorization: `Bearer ${viewer.token}`, ...request.headers };
       const response = await sendRequest(guest.withHeaders(headers), request);
       const changedTables = await rollBackRequest(db);

@@ -1,6 +1,7 @@
 import { MAX_JSON_BYTES } from '@levelpitch/domain/limits.js';
 import { json, Router } from 'express';
 import { neverCached } from '../middleware/securityHeaders.js';
+import { createAddressLimiter } from '../middleware/requestLimits.js';
 import { requireSession } from '../middleware/requireSession.js';
 import { accountRoutes } from './account.js';
 import { createAnalyticsRouter } from './analytics.js';
@@ -31,6 +32,7 @@ export const createApiRouter = (ctx) =>
   Router()
     .use(neverCached, json({ limit: MAX_JSON_BYTES }))
     .use(createHealthRouter(ctx))
+    .use(['/auth', '/kyc', '/public', '/unsubscribe'], createAddressLimiter(ctx))
     .use(createAuthRouter(ctx))
     .use(createOperatorRouter(ctx))
     .use(unsubscribeRoutes(ctx))

@@ -16,7 +16,6 @@ const TITLE_ELEMENT = /<title>[^<]*<\/title>/;
 /** The API routes that need no session. */
 export const createPublicRouter = (ctx) =>
   Router()
-    .use('/public', createAddressLimiter(ctx))
     .get(
       '/public/openings/:id',
       ok(({ params }) => getPublicOpening(ctx, params.id)),
