@@ -39,7 +39,7 @@ export function ConversationList({ selectedId, onSelect }) {
       <RowGroup>
         <LinkRow
           icon="paper-plane-outline"
-          title={t(isPage ? 'applications:applicants' : 'applications:mine')}
+          title={t(isPage ? 'applications:undecided.title' : 'applications:mine')}
           href={isPage ? `/pages/${actor.id}/applicants` : '/applications'}
         />
       </RowGroup>

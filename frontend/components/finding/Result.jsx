@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Body } from '../layout';
 import { OpeningCard } from '../openings/OpeningCard';
 import { OpeningDetail } from '../openings/OpeningDetail';
@@ -31,7 +32,7 @@ export function ResultDetail({ kind, id }) {
   if (kind === 'youth') return <YouthDetail id={id} />;
   if (kind === 'club') return <PageDetail inPane id={id} />;
   return (
-    <Body>
+    <Body style={styles.centered}>
       <EmptyState
         icon="reader-outline"
         title={t('finding:pick.title')}
@@ -40,3 +41,5 @@ export function ResultDetail({ kind, id }) {
     </Body>
   );
 }
+
+const styles = StyleSheet.create({ centered: { flexGrow: 1, justifyContent: 'center' } });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NOTIFICATION_TOPIC_ICONS } from '../../constants/icons';
 import { useUpdateNotificationSettings } from '../../hooks/notifications';
 import { useAction } from '../../hooks/useAction';
-import { ChipGroup, Icon, Row, RowBody, Text } from '../ui';
+import { Icon, Row, RowBody, SegmentedControl, Text } from '../ui';
 
 export function TopicSetting({ topic, mode }) {
   const { t } = useTranslation();
@@ -14,12 +14,12 @@ export function TopicSetting({ topic, mode }) {
     label: t(`notifications:mode.${value}`),
   }));
   return (
-    <RowBody gap="xs">
+    <RowBody gap="sm">
       <Row gap="md">
         <Icon name={NOTIFICATION_TOPIC_ICONS[topic]} tone="soft" />
         <Text>{title}</Text>
       </Row>
-      <ChipGroup
+      <SegmentedControl
         label={title}
         options={options}
         value={mode}

@@ -30,7 +30,7 @@ export function PartyHeader({ party, menu, children }) {
         <PartyTitle party={party} />
         {children}
       </Column>
-      {menu}
+      {menu && <Column>{menu}</Column>}
     </Row>
   );
 }
