@@ -82,6 +82,20 @@ export default defineConfig([
     },
   },
   {
+    files: ['frontend/**/*.{js,jsx}'],
+    ignores: ['frontend/**/*.web.{js,jsx}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'window',
+        'document',
+        'navigator',
+        'location',
+        'localStorage',
+      ],
+    },
+  },
+  {
     files: ['**/*.{js,jsx}'],
     rules: {
       eqeqeq: 'error',
