@@ -166,7 +166,7 @@ describe('returning from the background', () => {
 
 describe('notifications', () => {
   const notifyApplication = (title) =>
-    server.notify({
+    server.sendNotification({
       kind: 'application_viewed',
       actorId: person.id,
       sourceId: club.id,

@@ -9,7 +9,7 @@ import { PAGE_SIZE } from '@levelpitch/domain/limits.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 
 /** The chat routes and socket events of the in-memory server. */
-export function createMemoryChat({ actors, now, emitToActors, notify, isBlocked }) {
+export function createMemoryChat({ actors, now, emitToActors, sendNotification, isBlocked }) {
   // The most recently active first.
   let conversations = [];
 
@@ -112,7 +112,7 @@ export function createMemoryChat({ actors, now, emitToActors, notify, isBlocked 
 
       const actorId = getPeerId(conversation, senderId);
       if (getUnread(conversation, actorId).length === 1) {
-        notify({
+        sendNotification({
           kind: 'message_received',
           actorId,
           sourceId: senderId,

@@ -8,9 +8,9 @@ import { accept } from '@levelpitch/domain/refusals.js';
 
 const getSettings = (account) => ({ ...DEFAULT_NOTIFICATION_SETTINGS, ...account.settings });
 
-/** The notification routes of the in-memory server, and its `notify`. */
+/** The notification routes of the in-memory server, and its `sendNotification`. */
 export function createMemoryNotifications({ actors, now, emitToActors }) {
-  function notify({ kind, actorId, sourceId, subjectId = null, details = {} }) {
+  function sendNotification({ kind, actorId, sourceId, subjectId = null, details = {} }) {
     const { account } = actors.get(actorId);
     if (getSettings(account)[NOTIFICATIONS[kind].topic] === 'off') return;
     const source = actors.get(sourceId)?.party ?? null;
@@ -39,5 +39,5 @@ export function createMemoryNotifications({ actors, now, emitToActors }) {
       return { data: getSettings(account) };
     },
   };
-  return { routes, notify };
+  return { routes, sendNotification };
 }

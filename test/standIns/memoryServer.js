@@ -44,7 +44,11 @@ export function createMemoryServer() {
   const context = { actors, now: clock.now, emitToActors };
   const accounts = createMemoryAccounts({ ...context, onSignOut: emitter.disconnectSession });
   const notifications = createMemoryNotifications(context);
-  const chat = createMemoryChat({ ...context, notify: notifications.notify, isBlocked });
+  const chat = createMemoryChat({
+    ...context,
+    sendNotification: notifications.sendNotification,
+    isBlocked,
+  });
   const routes = {
     ...accounts.routes,
     ...notifications.routes,
@@ -80,7 +84,7 @@ export function createMemoryServer() {
     addPerson: accounts.addPerson,
     addClub: accounts.addClub,
     getSession: accounts.getSession,
-    notify: notifications.notify,
+    sendNotification: notifications.sendNotification,
     countSockets: emitter.countSockets,
     setReachable(value) {
       isReachable = value;
