@@ -15,7 +15,8 @@ function createQueryMethods(connection) {
     const query = { name: statementName(text), text, values, rowMode: 'array' };
     const { fields, rows } = await connection.query(query).catch(throwDatabaseError);
     const properties = fields.map(({ name }) => propertyOf(name));
-    return rows.map((cells) => {
+    // With `query_timeout`, pg's result lives until a major garbage collection, so it is emptied.
+    return rows.splice(0).map((cells) => {
       const row = {};
       properties.forEach((property, index) => (row[property] = cells[index]));
       return row;
