@@ -11,16 +11,18 @@ const TYPED = optionalQuery('q')
   .isLength({ max: MAX_LENGTH.query })
   .withMessage({ code: 'too_long', limit: MAX_LENGTH.query });
 
-/** Skips validation if `filter` is absent, as most are: a chain is slow even without a value. */
-function createFilterRule(filter) {
-  const chain = listQuery(filter, acceptedValues(filter));
-  return { run: (req) => (req.query[filter] === undefined ? null : chain.run(req)) };
-}
+/** Skips `chain` if the parameter `name` is absent, as most are: a chain is slow even without a value. */
+const skipIfAbsent = (name, chain) => ({
+  run: (req) => (req.query[name] === undefined ? null : chain.run(req)),
+});
+
+const createFilterRule = (filter) =>
+  skipIfAbsent(filter, listQuery(filter, acceptedValues(filter)));
 
 export const createSearchRules = ({ filters, sorts }) => [
   TYPED,
-  optionalQuery('literal').isBoolean().toBoolean(),
-  optionalQuery('sort').isIn(sorts),
+  skipIfAbsent('literal', optionalQuery('literal').isBoolean().toBoolean()),
+  skipIfAbsent('sort', optionalQuery('sort').isIn(sorts)),
   ...filters.map(createFilterRule),
 ];
 
@@ -30,14 +32,20 @@ export const createFindingRouter = (ctx) =>
       '/people',
       paged(
         ({ viewer, query }) => findPeople(ctx, viewer, query),
-        [...createSearchRules(LISTS.people), optionalQuery('openingId').isUUID()],
+        [
+          ...createSearchRules(LISTS.people),
+          skipIfAbsent('openingId', optionalQuery('openingId').isUUID()),
+        ],
       ),
     )
     .get(
       '/board',
       paged(
         ({ viewer, query }) => findOnBoard(ctx, viewer, query),
-        [...createSearchRules(LISTS.board), optionalQuery('kind').isIn(BOARD_KINDS)],
+        [
+          ...createSearchRules(LISTS.board),
+          skipIfAbsent('kind', optionalQuery('kind').isIn(BOARD_KINDS)),
+        ],
       ),
     )
     .get(

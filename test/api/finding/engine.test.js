@@ -5,6 +5,9 @@ import { RowAllocator } from '@levelpitch/backend/src/services/finding/engine/ro
 import { RowSet } from '@levelpitch/backend/src/services/finding/engine/rowSet.js';
 import { Selection } from '@levelpitch/backend/src/services/finding/engine/selection.js';
 import { StringPool } from '@levelpitch/backend/src/services/finding/engine/stringPool.js';
+import { UuidColumn } from '@levelpitch/backend/src/services/finding/engine/uuidColumn.js';
+import { WordDictionary } from '@levelpitch/backend/src/services/finding/engine/wordDictionary.js';
+import { isNearlyStartOf, isStartOf } from '@levelpitch/domain/words/match.js';
 import fc from 'fast-check';
 
 // These cover sizes that the search property test does not reach.
@@ -36,6 +39,40 @@ test('a rare option in a large table follows changes to its column', () => {
   expect(findRows('TV')).toEqual([2, 1_500_000]);
 });
 
+test('an option past the bitmap memory limit follows changes to its column', () => {
+  const options = Array.from({ length: 100 }, (_, index) => index);
+  const rowCount = 10_000;
+  const column = new Column(1_000_000);
+  const facet = new Facet(column, (matchesAll) => (matchesAll ? options : []));
+  for (let row = 1; row <= rowCount; row++) setValue(column, row, true);
+  facet.findRows(options);
+
+  setValue(column, 1, false);
+
+  expect(facet.findRows([options.at(-1)]).toArray()).toHaveLength(rowCount - 1);
+});
+
+test('bitmaps that are built together each have their own rows', () => {
+  const rows = Array.from({ length: 70 }, (_, index) => index + 1);
+  const column = new Column(250_000);
+  const facet = new Facet(column, (value) => (value ? [value] : []));
+  for (const row of rows) setValue(column, row, row);
+
+  facet.buildCommonBitmaps(rows);
+
+  expect(rows.map((row) => [...facet.findRows([row]).toArray()])).toEqual(rows.map((row) => [row]));
+});
+
+test('a UUID column returns what was stored', () => {
+  const column = new UuidColumn(0);
+  const property = fc.property(fc.nat(500), fc.uuid(), (row, uuid) => {
+    column.setUuid(row, uuid);
+
+    expect(column.getUuid(row)).toBe(uuid);
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
 test('a column keeps every value when its codes outgrow 8 and 16 bits', () => {
   const rows = Array.from({ length: 2 ** 16 + 1 }, (_, row) => row);
   const column = new Column();
@@ -60,6 +97,28 @@ test('a string pool numbers strings in order of first appearance', () => {
     expect(codes.map((code) => pool.getString(code))).toEqual(strings);
   });
   fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('a word dictionary finds the same words as a scan, with and without a typo', () => {
+  // "a" and "q" have the same signature.
+  const wordArbitrary = fc.string({
+    unit: fc.constantFrom('a', 'b', 'q'),
+    minLength: 1,
+    maxLength: 10,
+  });
+  const words = [...new Set(fc.sample(wordArbitrary, { seed: 1, numRuns: 3000 }))];
+  const dictionary = new WordDictionary();
+  for (const word of words) dictionary.internWord(word, 0, word.length);
+  const property = fc.property(wordArbitrary, fc.boolean(), (prefix, allowsTypo) => {
+    const isPrefixMatch = allowsTypo ? isNearlyStartOf : isStartOf;
+
+    const codes = [...dictionary.findCodesByPrefix(prefix, allowsTypo)].sort((a, b) => a - b);
+
+    expect(codes.map((code) => words[code])).toEqual(
+      words.filter((word) => isPrefixMatch(prefix, word)),
+    );
+  });
+  fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 500 });
 });
 
 test('a reused selection equals the intersection of sets of any lengths', () => {

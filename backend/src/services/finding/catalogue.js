@@ -3,15 +3,30 @@ import { SHAPES } from '@levelpitch/domain/finding/listings.js';
 import { sql } from '../../db/sql.js';
 import { Table } from './engine/table.js';
 
-const SLOTS_PER_BATCH = 2000;
+const SLOTS_PER_BATCH = 500;
+// No entry contains it.
+const LINE_END = '\n';
 const ROWS_PER_CHUNK = 1024;
 // Leaves room for partly filled chunks and for new listings.
 const CAPACITY_FACTOR = 1.05;
 
+// One value for each column. With an object for each listing of a batch, V8 sometimes allocates them
+// all in the old generation, which adds about 60 MB at 1,000,000 listings.
 const fetchBatch = (db, list, offset) =>
-  db.many(sql`
-    SELECT slot, version, id, entry FROM listings
-    WHERE list = ${list} AND slot > ${offset} AND slot <= ${offset + SLOTS_PER_BATCH} ORDER BY slot`);
+  db.one(sql`
+    SELECT coalesce(json_agg(slot), '[]') AS slots, json_agg(version) AS versions, json_agg(id) AS ids,
+      string_agg(concat(entry, ${LINE_END}::text), '') AS entry_lines
+    FROM listings WHERE list = ${list} AND slot > ${offset} AND slot <= ${offset + SLOTS_PER_BATCH}`);
+
+function upsertBatch(table, { slots, versions, ids, entryLines }) {
+  let start = 0;
+  slots.forEach((slot, index) => {
+    const end = entryLines.indexOf(LINE_END, start);
+    const entry = start < end ? entryLines : null;
+    table.upsertListing({ slot, version: versions[index], id: ids[index], entry }, start, end);
+    start = end + 1;
+  });
+}
 
 async function loadTable(db, list) {
   const { maxSlot } = await db.one(
@@ -19,13 +34,13 @@ async function loadTable(db, list) {
   );
   const capacity = Math.ceil(maxSlot * CAPACITY_FACTOR);
   const table = new Table(SHAPES[list], { capacity, rowsPerChunk: ROWS_PER_CHUNK });
-  let listings = await fetchBatch(db, list, 0);
+  let batch = await fetchBatch(db, list, 0);
   for (let offset = 0; offset < maxSlot; offset += SLOTS_PER_BATCH) {
     const nextBatch = fetchBatch(db, list, offset + SLOTS_PER_BATCH);
     // Lets the pool send that query, so that PostgreSQL runs it while this batch is parsed.
     await Promise.race([setImmediate(), nextBatch]);
-    for (const listing of listings) table.upsertListing(listing);
-    listings = await nextBatch;
+    upsertBatch(table, batch);
+    batch = await nextBatch;
   }
   return table;
 }

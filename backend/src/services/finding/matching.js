@@ -1,11 +1,17 @@
 import { runsOf } from '@levelpitch/domain/words/match.js';
 import { RowSet } from './engine/rowSet.js';
 
+const RARE_PHRASE_LENGTH = 5;
+
+const estimateRarity = (phrase) => Math.min(phrase.join('').length, RARE_PHRASE_LENGTH);
+
 /** The rows of `scope` with every word of `text`. Text without a word, such as "%", matches none. */
 export function matchText(table, scope, { text, forgiving }, texts = table.shape.texts) {
   if (!text) return scope;
-  // The longest phrase is usually the rarest, which leaves few rows to check for the others.
-  const phrases = runsOf(text).sort((a, b) => b.join('').length - a.join('').length);
+  // Starting with a rare phrase leaves few rows to check. Of the long ones, a surname is usually last.
+  const phrases = runsOf(text)
+    .reverse()
+    .sort((a, b) => estimateRarity(b) - estimateRarity(a));
   if (phrases.length === 0) return new RowSet();
   const queries = phrases.map((phrase) => ({ phrase, allowsTypo: forgiving }));
   return table.findPhrases(scope, texts, queries);

@@ -47,11 +47,22 @@ export class Column {
     return code;
   }
 
-  /** The number of `rows` with each code. */
-  countCodes(rows) {
+  /** Adds the number of `rows` with each code to `counts`, and returns `counts`. */
+  countCodes(rows, counts = new Int32Array(this.values.length)) {
     const { codes } = this;
-    const counts = new Int32Array(this.values.length);
-    for (let index = 0; index < rows.length; index++) counts[codes[rows[index]]]++;
+    let index = 0;
+    // Four reads before any write let the processor overlap them, which halves the time.
+    for (; index + 3 < rows.length; index += 4) {
+      const code0 = codes[rows[index]];
+      const code1 = codes[rows[index + 1]];
+      const code2 = codes[rows[index + 2]];
+      const code3 = codes[rows[index + 3]];
+      counts[code0]++;
+      counts[code1]++;
+      counts[code2]++;
+      counts[code3]++;
+    }
+    for (; index < rows.length; index++) counts[codes[rows[index]]]++;
     return counts;
   }
 }

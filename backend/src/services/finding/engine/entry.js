@@ -17,12 +17,14 @@ export const entryOf = ({ fields, texts }, listing) =>
     ...texts.map((text) => storedWordsOf(listing[text] ?? '').join(' ')),
   ].join(SEPARATOR);
 
-/** The offset in `entry` at which each cell ends. The next cell starts one character later. */
-export function findCellEnds(entry) {
+/** Where each cell of the entry `text.slice(start, end)` ends. The next starts one character later. */
+export function findCellEnds(text, start, end) {
   const cellEnds = [];
-  for (let end = entry.indexOf(SEPARATOR); end >= 0; end = entry.indexOf(SEPARATOR, end + 1)) {
-    cellEnds.push(end);
+  let offset = text.indexOf(SEPARATOR, start);
+  while (offset >= 0 && offset < end) {
+    cellEnds.push(offset);
+    offset = text.indexOf(SEPARATOR, offset + 1);
   }
-  cellEnds.push(entry.length);
+  cellEnds.push(end);
   return cellEnds;
 }

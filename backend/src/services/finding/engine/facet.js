@@ -1,15 +1,16 @@
 import { ensureCapacity } from './arrays.js';
+import { BITS_PER_BLOCK } from './bits.js';
 import { RowList } from './rowList.js';
 import { RowSet } from './rowSet.js';
 
 // In a table of at least `minTableSize` rows, a rare option is stored as a `RowList`.
 const RARE_OPTION = { minTableSize: 250_000, maxFraction: 0.005 };
-// As many as fit in one 32-bit mask.
 const COMMON_OPTION_COUNT = 32;
+// For each facet. Past this limit, an option's bitmap is built again for every search.
+const MAX_BITMAP_BYTES = 8 * 2 ** 20;
 
-// Reused by every count, because allocating them per search costs more than the counting.
+// Reused by every count, because allocating it per search costs more than the counting.
 let codeCountBuffer = new Int32Array();
-let distinctCodeBuffer = new Int32Array();
 
 /** The index of one filter over one column. `getOptions(value)` lists the options that match a value. */
 export class Facet {
@@ -22,6 +23,7 @@ export class Facet {
   #offsets = [0];
   // Keyed by option id. A `RowSet` or `RowList` is built on first use, and updated from then on.
   #rowsByOptionId = new Map();
+  #bitmapBytes = 0;
 
   constructor(column, getOptions) {
     this.#column = column;
@@ -52,6 +54,12 @@ export class Facet {
     }
   }
 
+  /** The largest number of rows that a rare option matches; -1 in a small table, which has none. */
+  #getRareOptionLimit() {
+    const tableSize = this.#column.codes.length;
+    return tableSize >= RARE_OPTION.minTableSize ? tableSize * RARE_OPTION.maxFraction : -1;
+  }
+
   /** Builds the bitmaps of at most 32 `optionIds` in one pass over the column. */
   #buildBitmaps(optionIds) {
     const { codes, values } = this.#column;
@@ -65,26 +73,34 @@ export class Facet {
       }
     }
 
-    RowSet.fromMasks(codes, maskByCode, optionIds.length).forEach((bitmap, index) => {
-      const isRare =
-        codes.length >= RARE_OPTION.minTableSize &&
-        !bitmap.hasMoreRowsThan(codes.length * RARE_OPTION.maxFraction);
-      this.#rowsByOptionId.set(optionIds[index], isRare ? new RowList(bitmap.toArray()) : bitmap);
-    });
+    const bitmaps = RowSet.fromMasks(codes, maskByCode, optionIds.length);
+    bitmaps.forEach((bitmap, index) => this.#cacheBitmap(optionIds[index], bitmap));
+    return bitmaps;
+  }
+
+  #cacheBitmap(optionId, bitmap) {
+    if (!bitmap.hasMoreRowsThan(this.#getRareOptionLimit())) {
+      this.#rowsByOptionId.set(optionId, new RowList(bitmap.toArray()));
+    } else if (this.#bitmapBytes < MAX_BITMAP_BYTES) {
+      this.#rowsByOptionId.set(optionId, bitmap);
+      this.#bitmapBytes += bitmap.blocks.byteLength;
+    }
   }
 
   #getBitmap(optionId) {
-    if (!this.#rowsByOptionId.has(optionId)) this.#buildBitmaps([optionId]);
+    if (!this.#rowsByOptionId.has(optionId)) return this.#buildBitmaps([optionId])[0];
     const rows = this.#rowsByOptionId.get(optionId);
     return rows instanceof RowList ? rows.toRowSet() : rows;
   }
 
-  /** Builds the bitmaps of the options that match the most `rows`. */
+  /** Builds the options that match the most `rows`, and the rare ones, which take little memory. */
   buildCommonBitmaps(rows) {
     this.#indexNewValues();
-    const optionCounts = this.#countByScan(rows);
-    const optionIds = [...optionCounts.keys()].sort((a, b) => optionCounts[b] - optionCounts[a]);
-    this.#buildBitmaps(optionIds.slice(0, COMMON_OPTION_COUNT));
+    const counts = this.#countByScan(rows);
+    const optionIds = [...counts.keys()]
+      .sort((a, b) => counts[b] - counts[a])
+      .filter((id, rank) => rank < COMMON_OPTION_COUNT || counts[id] <= this.#getRareOptionLimit());
+    while (optionIds.length > 0) this.#buildBitmaps(optionIds.splice(0, BITS_PER_BLOCK));
   }
 
   /** The rows that match any of `options`. */
@@ -111,20 +127,20 @@ export class Facet {
   #countByScan(rows) {
     const { codes, values } = this.#column;
     codeCountBuffer = ensureCapacity(codeCountBuffer, values.length);
-    distinctCodeBuffer = ensureCapacity(distinctCodeBuffer, values.length);
-    const [codeCounts, distinctCodes] = [codeCountBuffer, distinctCodeBuffer];
-    let distinctCount = 0;
-    for (let index = 0; index < rows.length; index++) {
-      const code = codes[rows[index]];
-      if (codeCounts[code]++ === 0) distinctCodes[distinctCount++] = code;
-    }
+    const codeCounts = this.#column.countCodes(rows, codeCountBuffer);
 
     const [offsets, optionIdList] = [this.#offsets, this.#optionIdList];
     const optionCounts = new Int32Array(this.#optionIds.size);
-    for (let index = 0; index < distinctCount; index++) {
-      const code = distinctCodes[index];
-      for (let offset = offsets[code]; offset < offsets[code + 1]; offset++) {
-        optionCounts[optionIdList[offset]] += codeCounts[code];
+    // Visits the codes of `rows`, or all codes if there are fewer of those.
+    const hasFewRows = rows.length < values.length;
+    const visitCount = hasFewRows ? rows.length : values.length;
+    for (let index = 0; index < visitCount; index++) {
+      const code = hasFewRows ? codes[rows[index]] : index;
+      const rowCount = codeCounts[code];
+      if (rowCount === 0) continue;
+      const endOffset = offsets[code + 1];
+      for (let offset = offsets[code]; offset < endOffset; offset++) {
+        optionCounts[optionIdList[offset]] += rowCount;
       }
       codeCounts[code] = 0;
     }

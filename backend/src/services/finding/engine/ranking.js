@@ -1,9 +1,20 @@
 const TOP = { score: Infinity };
 const BOTTOM = { score: -1 };
 
+/** The loop is unrolled for the same reason as in `Column.countCodes`. */
 function addScores(scores, rows, codes, scoreByCode) {
-  for (let index = 0; index < rows.length; index++)
-    scores[index] += scoreByCode[codes[rows[index]]];
+  let index = 0;
+  for (; index + 3 < rows.length; index += 4) {
+    const score0 = scoreByCode[codes[rows[index]]];
+    const score1 = scoreByCode[codes[rows[index + 1]]];
+    const score2 = scoreByCode[codes[rows[index + 2]]];
+    const score3 = scoreByCode[codes[rows[index + 3]]];
+    scores[index] += score0;
+    scores[index + 1] += score1;
+    scores[index + 2] += score2;
+    scores[index + 3] += score3;
+  }
+  for (; index < rows.length; index++) scores[index] += scoreByCode[codes[rows[index]]];
 }
 
 /** Orders rows of a table: by score, then time, then id, highest first. Scores are whole, from 0. */
@@ -26,7 +37,7 @@ export class Ranking {
       values.length <= rows.length ? values.keys() : new Set(rows.map((row) => codes[row]));
     const scoreByCode = new Int32Array(values.length);
     for (const code of scoredCodes) scoreByCode[code] = getScore(values[code], code);
-    addScores(this.#scores, rows, codes, scoreByCode);
+    if (scoreByCode.some(Boolean)) addScores(this.#scores, rows, codes, scoreByCode);
     return this;
   }
 
@@ -51,7 +62,8 @@ export class Ranking {
     const difference = score - sortKey.score || this.table.times[row] - sortKey.time;
     if (difference !== 0) return difference;
     const id = this.table.idAt(row);
-    return (id > sortKey.id) - (id < sortKey.id);
+    const otherId = sortKey.id ?? this.table.idAt(sortKey.row);
+    return (id > otherId) - (id < otherId);
   }
 
   /** The first `count` rows after the sort key `after`, each as `{ score, time, id, row }`. */
@@ -68,16 +80,11 @@ export class Ranking {
       if (this.#compareRow(row, score, last) < 0) continue;
       if (this.#compareRow(row, score, after) >= 0) continue;
       const previousIndex = best.findLastIndex((key) => this.#compareRow(row, score, key) < 0);
-      best.splice(previousIndex + 1, 0, {
-        score,
-        time: table.times[row],
-        id: table.idAt(row),
-        row,
-      });
+      best.splice(previousIndex + 1, 0, { score, time: table.times[row], row });
       if (best.length > count) best.pop();
       if (best.length === count) last = best.at(-1);
       minScore = last.score;
     }
-    return best;
+    return best.map((sortKey) => ({ ...sortKey, id: table.idAt(sortKey.row) }));
   }
 }

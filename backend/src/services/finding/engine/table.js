@@ -41,20 +41,23 @@ export class Table {
     return this.#allocator.getRow(slot);
   }
 
-  /** Applies a row of `listings`, unless the table already has that version or a later one. */
-  upsertListing({ slot, version, id, entry }) {
+  /**
+   * Applies a row of `listings`, unless the table already has that version or a later one. `start`
+   * and `end` select part of `entry`, because a sliced string is slower to read.
+   */
+  upsertListing({ slot, version, id, entry }, start = 0, end = entry?.length) {
     this.#versionBySlot = ensureCapacity(this.#versionBySlot, slot);
     if (version <= this.#versionBySlot[slot]) return;
     this.#versionBySlot[slot] = version;
     if (entry === null) return this.listed.delete(this.getRow(slot));
 
-    const cellEnds = findCellEnds(entry);
+    const cellEnds = findCellEnds(entry, start, end);
     // Rows are partitioned by a shape's first two fields, which are its most used filters.
     const partition = entry.slice(cellEnds[0], cellEnds[2]);
     const row = this.getRow(slot) || this.#allocator.allocateRow(slot, partition);
     this.listed.add(row);
     this.times = ensureCapacity(this.times, row);
-    this.times[row] = Number(entry.slice(0, cellEnds[0]));
+    this.times[row] = Number(entry.slice(start, cellEnds[0]));
     this.#ids.setUuid(row, id);
     this.#cellStores.forEach((store, index) =>
       store.setCell(row, entry, cellEnds[index] + 1, cellEnds[index + 1]),

@@ -1,48 +1,14 @@
 import { isNearlyStartOf, isStartOf } from '@levelpitch/domain/words/match.js';
-import { ensureCapacity } from './arrays.js';
-import { BITS_PER_BLOCK } from './bits.js';
+import { CandidateList, computeSignature } from './candidateList.js';
 import { StringPool } from './stringPool.js';
 
 /** Two words that differ by one typo share two of their first three letters, in the same order. */
 const getLetterPairs = ([a = '', b = '', c]) => (c ? [a + b, a + c, b + c] : [a + b]);
 
-/** A 32-bit Bloom filter of the characters of `word`. */
-function getCharacterMask(word) {
-  let mask = 0;
-  for (let index = 0; index < word.length; index++) {
-    mask |= 1 << (word.charCodeAt(index) % BITS_PER_BLOCK);
-  }
-  return mask;
-}
-
-/** A list of word codes. Each is stored with its character mask, so a search reads in sequence. */
-class CodeList {
-  #length = 0;
-  #masksAndCodes = new Int32Array();
-
-  appendCode(code, mask) {
-    this.#masksAndCodes = ensureCapacity(this.#masksAndCodes, this.#length + 1);
-    this.#masksAndCodes[this.#length++] = mask;
-    this.#masksAndCodes[this.#length++] = code;
-  }
-
-  /** The codes whose mask has every bit of `requiredMask`, or all but one if `allowsTypo`. */
-  findCandidates(requiredMask, allowsTypo) {
-    const [masksAndCodes, length] = [this.#masksAndCodes, this.#length];
-    const codes = [];
-    for (let index = 0; index < length; index += 2) {
-      let missingBits = requiredMask & ~masksAndCodes[index];
-      if (allowsTypo) missingBits &= missingBits - 1;
-      if (missingBits === 0) codes.push(masksAndCodes[index + 1]);
-    }
-    return codes;
-  }
-}
-
 /** The distinct words of a text field, each with a numeric code, searchable by prefix. */
 export class WordDictionary {
   #words = new StringPool();
-  #codeListsByLetters = new Map();
+  #listsByLetters = new Map();
 
   getWord(code) {
     return this.#words.getString(code);
@@ -57,17 +23,17 @@ export class WordDictionary {
   }
 
   #indexWord(code, word) {
-    const mask = getCharacterMask(word);
+    const signature = computeSignature(word);
     const [initial] = word;
     for (const letters of [initial, ...getLetterPairs(word)]) {
-      const list = this.#codeListsByLetters.get(letters) ?? this.#addCodeList(letters);
-      list.appendCode(code, mask);
+      const list = this.#listsByLetters.get(letters) ?? this.#addCandidateList(letters);
+      list.appendCode(code, signature);
     }
   }
 
-  #addCodeList(letters) {
-    const list = new CodeList();
-    this.#codeListsByLetters.set(letters, list);
+  #addCandidateList(letters) {
+    const list = new CandidateList();
+    this.#listsByLetters.set(letters, list);
     return list;
   }
 
@@ -78,12 +44,11 @@ export class WordDictionary {
 
   findCodesByPrefix(prefix, allowsTypo) {
     const isPrefixMatch = allowsTypo ? isNearlyStartOf : isStartOf;
-    const prefixMask = getCharacterMask(prefix);
     const pairs = getLetterPairs(prefix);
     const matches = new Set();
     for (const pair of allowsTypo ? pairs : pairs.slice(0, 1)) {
-      const list = this.#codeListsByLetters.get(pair);
-      for (const code of list?.findCandidates(prefixMask, allowsTypo) ?? []) {
+      const list = this.#listsByLetters.get(pair);
+      for (const code of list?.findCandidates(prefix, allowsTypo) ?? []) {
         if (isPrefixMatch(prefix, this.getWord(code))) matches.add(code);
       }
     }
