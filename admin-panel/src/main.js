@@ -1,5 +1,5 @@
 import { decisionDialog } from './components/decision.js';
-import { shell } from './components/shell.js';
+import { renderShell } from './components/shell.js';
 import { toastRegion } from './components/toast.js';
 import { html } from './libraries.js';
 import { followLinks } from './navigation.js';
@@ -11,5 +11,5 @@ import { loadTranslations } from './words.js';
 await loadTranslations();
 followLinks();
 mount(() =>
-  currentSession() ? html`${shell()} ${decisionDialog()} ${toastRegion()}` : signInView(),
+  currentSession() ? html`${renderShell()} ${decisionDialog()} ${toastRegion()}` : signInView(),
 );

@@ -36,7 +36,7 @@ export async function createStage(ctx, scale) {
     scaled: (count) => Math.ceil(count * scale),
 
     /** Signs someone up and has `create(ctx, viewer)` make the profile or page that they act as. */
-    async join({ email, age, checkedName }, create) {
+    async createActor({ email, age, checkedName }, create) {
       const ctx = at(age);
       // Each signs up from a network of their own, so the limit per address is never met.
       const { account } = await signUp(

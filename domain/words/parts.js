@@ -29,7 +29,7 @@ function findLongestPhrase({ getPhrase, maxWordCount }, words) {
  * Cuts a query into `{ words, start, end, phrase }`, longest phrase first. A word that the lexicon
  * lacks is a part of its own, with no phrase.
  */
-export function partsOf(lexicon, text) {
+export function splitQuery(lexicon, text) {
   const located = locatedWords(text);
   const words = located.map(({ word }) => word);
   const parts = [];

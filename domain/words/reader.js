@@ -1,8 +1,8 @@
 import { LISTS } from '../finding/filters.js';
 import { inContext, understand } from './meaning.js';
 import { keepListedNames, settleAmbiguous } from './names.js';
-import { asText, isMeaningful, isText, partsOf } from './parts.js';
-import { suggestionsFor } from './suggestions.js';
+import { asText, isMeaningful, isText, splitQuery } from './parts.js';
+import { getSuggestions } from './suggestions.js';
 
 function readableIn(filters, parts) {
   return parts.map((part, at) => {
@@ -27,12 +27,12 @@ function unreadText(text, parts) {
 /** `readQuery`, with a lexicon in place of a language. */
 export function readWith(lexicon, text, { list, isName = () => false }) {
   const { filters } = LISTS[list];
-  const readable = readableIn(filters, partsOf(lexicon, text));
+  const readable = readableIn(filters, splitQuery(lexicon, text));
   const parts = keepListedNames(settleAmbiguous(readable, text), isName);
   const understood = understand(parts);
   return {
     understood,
     text: unreadText(text, parts),
-    suggestions: suggestionsFor(text, { lexicon, parts, filters, understood }),
+    suggestions: getSuggestions(text, { lexicon, parts, filters, understood }),
   };
 }

@@ -53,7 +53,7 @@ function textBefore(text, parts, at) {
 }
 
 /** The chips that the end of the query could become, from as many of its last words as fit any. */
-export function suggestionsFor(text, { lexicon, parts, filters, understood }) {
+export function getSuggestions(text, { lexicon, parts, filters, understood }) {
   const gap = ENDS_IN_SPACE.test(text) ? ' ' : '';
 
   for (let at = Math.max(0, parts.length - lexicon.maxWordCount); at < parts.length; at++) {

@@ -37,7 +37,7 @@ const group = ([name, views]) => html`
   </div>
 `;
 
-export function shell() {
+export function renderShell() {
   const view =
     Object.values(VIEW_GROUPS)
       .flat()

@@ -43,7 +43,7 @@ export async function seedPages(world) {
   );
 
   const pages = await inLanes(plans, ({ page, crest, verified, ...admin }) =>
-    world.join(admin, async (ctx, viewer) => {
+    world.createActor(admin, async (ctx, viewer) => {
       const photo = crest ? await storePhoto(ctx, viewer, await renderCrest(crest)) : null;
       const made = await createPage(ctx, viewer, { ...page, photoUrl: photo?.url });
       return { ...made, verified };

@@ -35,7 +35,7 @@ export async function seedPeople(world) {
   }));
 
   const people = await inLanes(plans, ({ profile, career, ...holder }) =>
-    world.join(holder, async (ctx, viewer) => {
+    world.createActor(holder, async (ctx, viewer) => {
       let made = await createProfile(ctx, viewer, profile);
       for (const spell of career) made = await addExperience(ctx, viewer, made.id, spell);
       return made;

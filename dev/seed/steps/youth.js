@@ -65,8 +65,9 @@ async function createAcademy(world, { page, manager, email, players }) {
     searchable: false,
     anonymous: false,
   };
-  const representative = await world.join({ email, age: 9, checkedName: manager }, (ctx, viewer) =>
-    createProfile(ctx, viewer, profile),
+  const representative = await world.createActor(
+    { email, age: 9, checkedName: manager },
+    (ctx, viewer) => createProfile(ctx, viewer, profile),
   );
   const { viewer } = representative;
   const invitation = await inviteMember(world.at(9), page.viewer, page.id, { email });
@@ -85,7 +86,9 @@ async function createAcademy(world, { page, manager, email, players }) {
 async function createGuardian(world) {
   const account = { email: LOGINS.guardian.email, age: 8, checkedName: 'Sabela Outeiro' };
   const profile = { ...GUARDIAN_PROFILE, alias: 'Touchline Parent', country: 'ES' };
-  const guardian = await world.join(account, (ctx, viewer) => createProfile(ctx, viewer, profile));
+  const guardian = await world.createActor(account, (ctx, viewer) =>
+    createProfile(ctx, viewer, profile),
+  );
 
   const youthProfiles = [];
   for (const age of [6.9, 6.8]) {

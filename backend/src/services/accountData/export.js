@@ -1,4 +1,4 @@
-import { publicParties } from '../moderation/audit.js';
+import { getPublicParties } from '../moderation/audit.js';
 import { buildExportQueries } from './exportQueries.js';
 
 /** Returns the account's rows by table. Other actors appear as the public sees them. */
@@ -10,7 +10,7 @@ export async function exportAccount(ctx, viewer) {
 
   const allRows = Object.values(rowsByTable).flat();
   const partyIds = new Set(allRows.flatMap(({ partyId }) => partyId ?? []));
-  const parties = await publicParties(ctx, [...partyIds]);
+  const parties = await getPublicParties(ctx, [...partyIds]);
   const resolveParty = ({ partyId, ...row }) =>
     partyId === undefined ? row : { ...row, party: parties.get(partyId) ?? null };
 

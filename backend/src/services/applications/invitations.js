@@ -5,7 +5,7 @@ import { listNewestFirst } from '../../db/paging.js';
 import { insert, sql } from '../../db/sql.js';
 import { createRateLimiter } from '../accounts/rates.js';
 import { sendNotifications } from '../notifications/notify.js';
-import { openingCards, openingsShownTo, requireOwnOpening } from '../openings/reading.js';
+import { getOpeningCards, openingsShownTo, requireOwnOpening } from '../openings/reading.js';
 import { actAsPage, requireMember } from '../pages/reading.js';
 import { requireVisibleProfile } from '../profiles/reading.js';
 import { emitHiringChange } from './events.js';
@@ -78,7 +78,7 @@ export async function listReceivedInvitations(ctx, { accountId }, paging) {
       )`;
   const { rows, meta } = await listNewestFirst(ctx, query, paging);
   const openingIds = rows.map(({ openingId }) => openingId);
-  const openings = await openingCards(ctx, { accountId, actorId: null }, openingIds);
+  const openings = await getOpeningCards(ctx, { accountId, actorId: null }, openingIds);
   const data = rows.map(({ id, profileId, openingId, createdAt }) => ({
     id,
     profileId,

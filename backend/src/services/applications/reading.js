@@ -2,7 +2,7 @@ import { found } from '@levelpitch/domain/refusals.js';
 import { APPLICATION_STATUSES } from '@levelpitch/domain/statuses.js';
 import { listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
-import { openingCards } from '../openings/reading.js';
+import { getOpeningCards } from '../openings/reading.js';
 import { findProfilesForViewer, serializeProfile, toProfileCard } from '../profiles/reading.js';
 import { getSide, requireApplication, selectApplications } from './access.js';
 import { getApplicantFit } from './fit.js';
@@ -13,7 +13,7 @@ async function serializeWithProfiles(ctx, viewer, rows) {
   const openingIds = [...new Set(rows.map(({ openingId }) => openingId))];
   const profileIds = rows.map(({ profileId }) => profileId);
   const [openings, profiles] = await Promise.all([
-    openingCards(ctx, viewer, openingIds),
+    getOpeningCards(ctx, viewer, openingIds),
     findProfilesForViewer(ctx, viewer, profileIds),
   ]);
   // A profile or an opening can be deleted between the two reads.

@@ -1,6 +1,6 @@
 import { traitsOf } from '@levelpitch/domain/finding/fit.js';
 import { DAY } from '@levelpitch/domain/time.js';
-import { openingCards } from '../openings/reading.js';
+import { getOpeningCards } from '../openings/reading.js';
 import { pageCards } from '../pages/reading.js';
 import { pagingOf } from './cursors.js';
 import { Ranking } from './engine/ranking.js';
@@ -102,7 +102,7 @@ export async function findOnBoard(ctx, viewer, query) {
 
   const idsOf = (wanted) => found.filter(({ kind }) => kind === wanted).map(({ id }) => id);
   const [openings, clubs] = await Promise.all([
-    openingCards(ctx, viewer, idsOf('opening')),
+    getOpeningCards(ctx, viewer, idsOf('opening')),
     pageCards(ctx, idsOf('club')),
   ]);
   const data = found.flatMap((item) => {

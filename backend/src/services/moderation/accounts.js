@@ -23,7 +23,7 @@ const SUSPENDED_OVER_A_PROFILE = sql`
  * Accounts by id, as the desk shows them. Nothing here leads to a profile: a suspension over one
  * shows only for the `typedAddress`, since in a list it would point out whose the profile is.
  */
-export async function accountCards(ctx, ids, typedAddress = '') {
+export async function getAccountCards(ctx, ids, typedAddress = '') {
   const cards = await ctx.db.many(sql`
     SELECT id, email, email_verified, kyc_status, checked_name, moderator,
       suspended AND (email = ${typedAddress} OR NOT ${SUSPENDED_OVER_A_PROFILE}) AS suspended,
@@ -38,6 +38,6 @@ export async function searchAccounts(ctx, query) {
   const matches = sql`SELECT id, created_at AS sort_at FROM accounts WHERE starts_with(email, ${q})`;
   const { rows, meta } = await listNewestFirst(ctx, matches, query);
   const ids = rows.map(({ id }) => id);
-  const cards = await accountCards(ctx, ids, q);
+  const cards = await getAccountCards(ctx, ids, q);
   return { data: ids.map((id) => cards.get(id)), meta };
 }

@@ -4,7 +4,7 @@ import { GUEST } from '../accounts/viewer.js';
 import { partiesOf } from '../parties.js';
 
 /** Profiles and pages as anyone sees them, whatever the moderator's own page has unlocked. */
-export const publicParties = (ctx, ids) => partiesOf(ctx, GUEST, ids);
+export const getPublicParties = (ctx, ids) => partiesOf(ctx, GUEST, ids);
 
 /** Call it in the decision's own transaction. `moderator` is null for the operator's command. */
 export async function audit(ctx, moderator, action, { accountId, actorId, note }) {
@@ -21,7 +21,7 @@ export async function listAudit(ctx, paging) {
       (SELECT email FROM accounts WHERE id = account_id) AS account_email
     FROM audit_log`;
   const { rows, meta } = await listNewestFirst(ctx, entries, paging);
-  const parties = await publicParties(
+  const parties = await getPublicParties(
     ctx,
     rows.flatMap(({ actorId }) => actorId ?? []),
   );

@@ -1,7 +1,7 @@
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
-import { accountCards, sameIdentityAs } from './accounts.js';
+import { getAccountCards, sameIdentityAs } from './accounts.js';
 import { audit } from './audit.js';
 import { listQueue } from './queues.js';
 
@@ -20,7 +20,7 @@ export const IDENTITY_RESULTS = {
 
 export async function listIdentityResults(ctx, { status = 'open', ...paging }) {
   const { rows, meta } = await listQueue(ctx, IDENTITY_RESULTS[status], status, paging);
-  const accounts = await accountCards(
+  const accounts = await getAccountCards(
     ctx,
     rows.map(({ accountId }) => accountId),
   );

@@ -4,7 +4,7 @@ import { listOldestFirst, listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { pageCard } from '../pages/reading.js';
 import { PAGES_WITH_VERIFICATION, verificationOf } from '../pages/verification.js';
-import { accountCards } from './accounts.js';
+import { getAccountCards } from './accounts.js';
 
 const ACCENTS = '[\u0300-\u036f]';
 
@@ -22,7 +22,7 @@ async function serializePages(ctx, { rows, meta }) {
   const members = await ctx.db.many(sql`
     SELECT * FROM page_members WHERE page_id = ANY(${rows.map(({ id }) => id)})
     ORDER BY role, account_id`);
-  const accounts = await accountCards(
+  const accounts = await getAccountCards(
     ctx,
     members.map(({ accountId }) => accountId),
   );

@@ -4,7 +4,7 @@ import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { createRateLimiter } from '../accounts/rates.js';
 import { lockAccount } from '../accounts/store.js';
-import { publicParties } from './audit.js';
+import { getPublicParties } from './audit.js';
 import { findCurrentContent, saveSnapshot, serializeContent } from './content.js';
 import { listQueue } from './queues.js';
 import { TARGETS } from './targets.js';
@@ -41,7 +41,7 @@ export async function listReports(ctx, { status = 'open', ...paging }) {
   const { rows, meta } = await listQueue(ctx, reportsThatAre(status), status, paging);
   const [content, authors] = await Promise.all([
     findCurrentContent(ctx, rows),
-    publicParties(
+    getPublicParties(
       ctx,
       rows.map(({ authorId }) => authorId),
     ),

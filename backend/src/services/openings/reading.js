@@ -37,7 +37,7 @@ export async function cardsOf(ctx, rows) {
 }
 
 /** Cards by id, of those among `ids` that the viewer may see. */
-export async function openingCards(ctx, viewer, ids) {
+export async function getOpeningCards(ctx, viewer, ids) {
   const rows = await ctx.db.many(
     sql`${openingsShownTo(ctx, viewer)} AND openings.id = ${matchAnyId(ids)}`,
   );
