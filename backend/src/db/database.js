@@ -29,7 +29,7 @@ function createQueryMethods(connection) {
  * Queues the statements of one transaction, because a pg client takes one at a time. After `end`
  * the client goes back to the pool, so a later statement could run in another transaction.
  */
-function createStatementQueue(client) {
+export function createStatementQueue(client) {
   let lastStatement = Promise.resolve();
   let hasEnded = false;
 
