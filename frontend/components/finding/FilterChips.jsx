@@ -3,6 +3,7 @@ import { CATEGORIES } from '@levelpitch/domain/vocabulary/roles.js';
 import { CATEGORY_ICONS } from '../../constants/icons';
 import { useLayout } from '../../hooks/useLayout';
 import { useI18n } from '../../hooks/useI18n';
+import { useOptimisticValue } from '../../hooks/useOptimisticValue';
 import { canSaveSearch } from '../../services/searchParams';
 import { Chip, ChipRow, toggleItem } from '../ui';
 import { SaveSearch } from './SaveSearch';
@@ -59,7 +60,10 @@ function Suggestions({ finder }) {
 
 function Categories({ finder, values }) {
   const { getLabel } = useI18n();
-  const selectedCategories = finder.search.category;
+  const [selectedCategories, setSelectedCategories] = useOptimisticValue(
+    finder.search.category,
+    (categories) => finder.setFilter('category', categories),
+  );
   return values.map((value) => (
     <Chip
       key={value}
@@ -67,7 +71,7 @@ function Categories({ finder, values }) {
       selected={selectedCategories.includes(value)}
       icon={CATEGORY_ICONS[value]}
       label={getLabel('category', value)}
-      onPress={() => finder.setFilter('category', toggleItem(selectedCategories, value))}
+      onPress={() => setSelectedCategories(toggleItem(selectedCategories, value))}
     />
   ));
 }

@@ -1,6 +1,7 @@
 import { filterValues, LISTS } from '@levelpitch/domain/finding/filters.js';
 import { getBirthYearRange, listYears } from '@levelpitch/domain/youth.js';
 import { useI18n } from '../../hooks/useI18n';
+import { useOptimisticValue } from '../../hooks/useOptimisticValue';
 import { ChipGroup, Row, Section, TextButton, toggleItem } from '../ui';
 import { CategoryTiles } from '../vocabulary/CategoryTiles';
 import { LevelGuideButton } from '../vocabulary/LevelGuide';
@@ -31,11 +32,14 @@ function useFilter(
 ) {
   const { t } = useI18n();
   const getFilterLabel = useFilterLabel(list);
+  const [selectedValues, setSelectedValues] = useOptimisticValue(search[filter], (newValues) =>
+    setFilter(filter, newValues),
+  );
   const counts = meta?.facets[filter];
   return {
     label: t(`finding:filter.${filter}`),
-    value: search[filter],
-    onChange: (newValues) => setFilter(filter, newValues),
+    value: selectedValues,
+    onChange: setSelectedValues,
     options: values.map((value) => ({
       value,
       label: getFilterLabel(filter, value),
