@@ -18,7 +18,7 @@ module.exports = {
   slug: 'levelpitch',
   scheme: 'levelpitch',
   version,
-  orientation: 'portrait',
+  orientation: 'default',
   userInterfaceStyle: 'dark',
   backgroundColor: canvas,
   icon: './assets/icon.png',

@@ -25,6 +25,9 @@ export const width = { form: 440, sheet: 520, column: 680, sidebar: 216, filters
 /** From `wide` the tabs become a sidebar; from `desktop` the filters get their own pane. */
 export const breakpoint = { wide: 1024, desktop: 1360 };
 
+/** Limits of the system's text size, for text that is already large or sits in a fixed bar. */
+export const maxFontScale = { title: 1.5, bar: 1.3 };
+
 export const duration = { quick: 160, pulse: 900, toast: 4500 };
 
 export const opacity = { hovered: 0.88, pressed: 0.65, disabled: 0.45 };

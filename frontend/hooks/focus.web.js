@@ -29,6 +29,8 @@ export function useScreenFocus() {
   function handleFocus({ target, currentTarget }) {
     // React also bubbles the events of sheets, which are outside the screen's element.
     if (currentTarget.contains(target)) lastFocusedRef.current = target;
+    // On Tab, a browser does not scroll to a control that is already partly visible.
+    if (target.matches('[role]:focus-visible')) target.scrollIntoView({ block: 'nearest' });
   }
   return { ref: screenRef, onFocus: handleFocus };
 }

@@ -29,6 +29,10 @@
         outline: 3px solid CanvasText;
         outline-offset: -1px;
       }
+      /* Keeps the focused control clear of a floating button. */
+      [role]:focus-visible {
+        scroll-margin: 4px 16px 80px;
+      }
       /* Scroll areas fill their parent. */
       div:not([role]):focus-visible {
         outline-offset: -3px;

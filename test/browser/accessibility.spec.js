@@ -1,6 +1,7 @@
 import { pressControl, tabToControl } from './accessibility/keyboard.js';
 import { getButton, getDialog, signIn } from '../support/app.js';
 import { expect, test } from '../support/browser.js';
+import { connectSocket, openConversation, sendMessage } from '../support/sockets.js';
 
 const ROW_COUNT = 30;
 
@@ -110,4 +111,27 @@ test('Tab follows the visual order of a list whose rows are recycled', async ({ 
   expect(await getOpeningLinks(page).count()).toBeLessThan(ROW_COUNT);
   for (let number = ROW_COUNT - 1; number >= 1; number -= 1)
     await expectNextRow('Shift+Tab', number);
+});
+
+test('a row that is added to the top of a list is read first', async ({ world, page }) => {
+  const person = await world.person();
+  await signIn(page, person, '/inbox');
+  const rows = page.getByRole('link', { name: /Hello/ });
+
+  for (const name of ['Ribamar', 'Valdeolmar', 'Nordhavn']) {
+    const club = await world.club({ name });
+    const socket = await connectSocket(world.origin, club);
+    await sendMessage(socket, await openConversation(club, person), 'Hello');
+    socket.close();
+    await rows.filter({ hasText: name }).waitFor();
+  }
+  await expect(rows).toHaveText([/Nordhavn/, /Valdeolmar/, /Ribamar/]);
+});
+
+test('at 200% zoom, the level filter scrolls away with the results', async ({ world, page }) => {
+  await page.setViewportSize({ width: 640, height: 360 });
+  await openBoard(world, page, 2);
+
+  await tabToControl(page, 'link', /Opening 2\./);
+  await expect(page.getByRole('checkbox', { name: 'Semi-pro 2' })).not.toBeInViewport();
 });

@@ -27,7 +27,7 @@ function ApplicantView({ application, menu }) {
   const cardFooter = (
     <>
       <ApplicationStatus application={application} />
-      <Row gap="lg">
+      <Row wrap gap="lg">
         <ReplyButton application={application} />
         <UnlockButton profile={profile} />
       </Row>

@@ -36,7 +36,7 @@ export function AuthScreen({ title, headlineKey, subtitle, isFirst, children }) 
     <Screen title={title} header={isWide ? null : <Backdrop />} full>
       <Row fill gap={null} style={styles.panes}>
         <Column fill>
-          <Row spread style={styles.bar}>
+          <Row spread wrap style={styles.bar}>
             {isFirst ? (
               <Wordmark />
             ) : (

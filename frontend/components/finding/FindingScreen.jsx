@@ -36,7 +36,7 @@ export function FindingScreen({
   placeholder,
   summary,
 }) {
-  const { isWide, isDesktop } = useLayout();
+  const { isWide, isDesktop, isShort } = useLayout();
   const [selected, select] = useSelection();
   const [kind, id] = String(selected ?? '').split(':');
   const recentSearches = useToggle();
@@ -54,11 +54,14 @@ export function FindingScreen({
   const searchHref = buildSearchHref(finder.list, finder.search);
   useEffect(() => listRef.current.scrollToOffset({ offset: 0, animated: false }), [searchHref]);
 
+  // In a short window the level filter scrolls with the list, to leave room for the results.
+  const levelFilter = !isDesktop && <LevelFilter finder={finder} />;
   const listHeader = (
     <>
       {recentSearches.isOpen && !finder.text && (
         <RecentSearches finder={finder} onClose={recentSearches.close} />
       )}
+      {isShort && levelFilter}
       {summary}
     </>
   );
@@ -84,7 +87,7 @@ export function FindingScreen({
               {!isDesktop && <FilterButton finder={finder} />}
             </SearchField>
             <FilterChips finder={finder} />
-            {!isDesktop && <LevelFilter finder={finder} />}
+            {!isShort && levelFilter}
           </Column>
           <PagedList
             ref={listRef}

@@ -24,7 +24,7 @@ export function ResultCount({ finder, title, sortControl }) {
   const { isDesktop } = useLayout();
   const aside = (
     <Row gap={null} style={!isDesktop && styles.toEdge}>
-      {sortControl}
+      <Column style={styles.sortControl}>{sortControl}</Column>
       {!isDesktop && <LevelGuideButton asIcon subject={finder.search.category[0]} />}
     </Row>
   );
@@ -131,5 +131,6 @@ export function PeopleSummary({ finder }) {
 
 const styles = StyleSheet.create({
   count: { paddingTop: space.xs },
+  sortControl: { flexShrink: 1 },
   toEdge: { marginEnd: -space.sm },
 });

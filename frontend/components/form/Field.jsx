@@ -22,7 +22,9 @@ export function Field({ label, aside, hint, errorMessage, registerInput, inputRe
     <Column ref={containerRef} tabIndex={-1} gap="xs" style={styles.field}>
       {label && (
         <Row spread>
-          <Text variant="label">{label}</Text>
+          <Text variant="label" style={styles.label}>
+            {label}
+          </Text>
           {aside && <Column style={styles.aside}>{aside}</Column>}
         </Row>
       )}
@@ -44,6 +46,7 @@ const MIN_FIELD_WIDTH = 150;
 
 const styles = StyleSheet.create({
   field: { outlineStyle: 'solid', outlineWidth: 0 },
-  aside: { marginVertical: -space.md },
+  label: { minWidth: 0 },
+  aside: { marginVertical: -space.md, maxWidth: '60%' },
   half: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, size, space } from '../../constants/theme';
+import { colors, maxFontScale, size, space } from '../../constants/theme';
 import { CountBadge, Icon, Row, Text, Touchable } from '../ui';
 import { useTabs } from './useTabs';
 
@@ -11,11 +11,14 @@ function Tab({ name, icon, label, count, isCurrent, onPress }) {
       aria-current={isCurrent && 'page'}
       // iOS and Android have no `aria-current`.
       accessibilityState={{ selected: isCurrent }}
+      // With large text on iOS, a long press shows the label enlarged.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.tab}
     >
       <Icon name={isCurrent ? icon : `${icon}-outline`} size="lg" tone={tone} />
-      <Text variant="micro" tone={tone} numberOfLines={1}>
+      <Text variant="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={maxFontScale.bar}>
         {label}
       </Text>
       <CountBadge count={count} style={styles.count} />

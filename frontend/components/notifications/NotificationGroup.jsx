@@ -23,7 +23,7 @@ export function NotificationGroup({ group: { id, newest, similar, startsDay } })
           <NotificationRow key={notification.id} notification={notification} />
         ))}
       {!isExpanded && similar.length > 0 && (
-        <Row style={[styles.indented, styles.expandRow]}>
+        <Row wrap style={[styles.indented, styles.expandRow]}>
           <TextButton
             label={t('notifications:similar', { count: similar.length })}
             onPress={() => setExpanded(true)}

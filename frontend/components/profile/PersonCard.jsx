@@ -65,7 +65,7 @@ export function PersonCard({ person, ...link }) {
   const footer = (
     <>
       <Readiness value={person.readiness} />
-      <Row gap="lg">
+      <Row wrap gap="lg">
         <MessageButton compact party={person} />
         <UnlockButton profile={person} />
       </Row>

@@ -21,7 +21,7 @@ export function PublicScreen({ title, query, signedInHref, children }) {
   if (query.error?.code === 'not_found') return <Redirect href="/welcome" />;
 
   const header = (
-    <Row spread style={styles.header}>
+    <Row spread wrap style={styles.header}>
       <Wordmark />
       {query.data && (
         <TextButton

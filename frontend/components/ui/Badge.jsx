@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, size, space } from '../../constants/theme';
+import { colors, maxFontScale, radius, size, space } from '../../constants/theme';
 import { joinDetails } from '../../hooks/useI18n';
 import { Row } from './Box';
 import { Icon } from './Icon';
@@ -15,7 +15,7 @@ export function CountBadge({ count, style }) {
   if (!count) return null;
   return (
     <View style={[styles.count, style]}>
-      <Text variant="micro" tone="canvas">
+      <Text variant="micro" tone="canvas" maxFontSizeMultiplier={maxFontScale.bar}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

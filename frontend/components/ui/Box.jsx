@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   centered: { alignItems: 'center' },
   row: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
   spread: { justifyContent: 'space-between' },
   top: { alignItems: 'flex-start' },
   divider: { height: size.border, backgroundColor: colors.line },

@@ -1,6 +1,6 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet } from 'react-native';
-import { size, space, textAlign } from '../../constants/theme';
+import { size, space } from '../../constants/theme';
 import { CountBadge } from './Badge';
 import { Column, Divider, Row } from './Box';
 import { Panel } from './Card';
@@ -41,11 +41,13 @@ export function InfoRow({
     <RowBody>
       <Row gap="md">
         {icon && <Icon name={icon} tone={iconTone} label={iconLabel} />}
-        <Column style={value ? styles.beforeValue : styles.fill}>
-          <Text tone={tone}>{title}</Text>
-          {Boolean(hint) && <Hint>{hint}</Hint>}
-        </Column>
-        {Boolean(value) && <Hint style={styles.value}>{value}</Hint>}
+        <Row fill wrap spread gap="md" style={styles.texts}>
+          <Column style={styles.title}>
+            <Text tone={tone}>{title}</Text>
+            {Boolean(hint) && <Hint>{hint}</Hint>}
+          </Column>
+          {Boolean(value) && <Hint>{value}</Hint>}
+        </Row>
         {children}
       </Row>
     </RowBody>
@@ -94,7 +96,7 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
 const styles = StyleSheet.create({
   group: { paddingVertical: space.xxs },
   body: { minHeight: size.target, paddingVertical: space.md - space.xxs, justifyContent: 'center' },
-  fill: { flex: 1 },
-  beforeValue: { maxWidth: '55%' },
-  value: { flex: 1, textAlign: textAlign.end },
+  // A `value` that does not fit beside the title wraps below it.
+  texts: { rowGap: 0 },
+  title: { maxWidth: '100%' },
 });

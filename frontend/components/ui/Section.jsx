@@ -33,7 +33,7 @@ export function Section({ title, aside, hint, gap = 'sm', children }) {
 const styles = StyleSheet.create({
   section: { paddingTop: space.xs },
   bar: { ...BAR, borderRadius: radius.pill, backgroundColor: colors.brand },
-  title: { flex: 1, paddingVertical: space.xxs },
+  title: { flex: 1, minWidth: 0, paddingVertical: space.xxs },
   // A button's minimum touch height must not increase the row height.
   aside: { marginVertical: -space.md, maxWidth: '60%' },
 });

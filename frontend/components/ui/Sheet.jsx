@@ -22,7 +22,7 @@ import { EnteringView } from './Transitions';
 export function Sheet({ title, aside, onClose, header, footer, tall, hasForm, children }) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const focusProps = useSheetFocus();
   const sheet = useRef(null);
@@ -43,11 +43,12 @@ export function Sheet({ title, aside, onClose, header, footer, tall, hasForm, ch
       customModalProps={{
         onRequestClose: onClose,
         statusBarTranslucent: true,
+        supportedOrientations: ['portrait', 'landscape'],
         'aria-label': title,
       }}
       customAvoidingViewProps={{ behavior: 'padding' }}
       customStyles={{
-        wrapper: [styles.scrim, { paddingTop: top }],
+        wrapper: [styles.scrim, { paddingTop: top, paddingLeft: left, paddingRight: right }],
         container: [styles.sheet, tall && styles.tall, isWide && styles.dialog],
         draggableIcon: styles.handle,
       }}

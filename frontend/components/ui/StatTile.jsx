@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { Row } from './Box';
 import { Panel } from './Card';
 import { Hint, Text } from './Text';
@@ -7,8 +8,9 @@ import { Hint, Text } from './Text';
 export const StatTiles = (props) => <Row wrap style={styles.tiles} {...props} />;
 
 export function StatTile({ value, caption, mark }) {
+  const { hasLargeText } = useLayout();
   return (
-    <Panel gap="xxs" style={styles.tile}>
+    <Panel gap="xxs" style={[styles.tile, hasLargeText && styles.fullWidth]}>
       <Row>
         {mark}
         <Text variant="heading">{value}</Text>
@@ -21,4 +23,5 @@ export function StatTile({ value, caption, mark }) {
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: space.md, paddingEnd: space.xs },
+  fullWidth: { flexBasis: '100%' },
 });

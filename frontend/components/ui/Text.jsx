@@ -1,7 +1,9 @@
 import { Text as NativeText, Platform, StyleSheet } from 'react-native';
-import { colors, textAlign } from '../../constants/theme';
+import { colors, maxFontScale, textAlign } from '../../constants/theme';
 import { TYPOGRAPHY_BY_SCRIPT } from '../../constants/typography';
 import { useLocale } from '../../store/locale';
+
+const TITLE_VARIANTS = ['hero', 'headline', 'title', 'figure'];
 
 /** `variant` is a text style of `typography.js`, and `tone` a key of the theme's `colors`. */
 export function Text({ variant = 'body', tone = 'ink', centered, style, ...props }) {
@@ -9,6 +11,7 @@ export function Text({ variant = 'body', tone = 'ink', centered, style, ...props
   const variantStyle = variantsByScript[script][variant];
   return (
     <NativeText
+      maxFontSizeMultiplier={TITLE_VARIANTS.includes(variant) ? maxFontScale.title : undefined}
       style={[styles.text, variantStyle, tones[tone], centered && styles.centered, style]}
       {...props}
     />

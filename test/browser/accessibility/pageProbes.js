@@ -65,17 +65,25 @@ export function findSmallTargets(root) {
     });
 }
 
-/** Doubles the font size and line height inside `root`, as a phone's 200% text setting does. */
+/** Doubles the size of the text inside `root`, as a phone's 200% setting does. Icons stay as is. */
 export function doubleTextSize(root) {
-  const textStyles = [...root.querySelectorAll('[dir=auto]:not([aria-hidden], [role=img])')].map(
-    (element) => {
+  const textStyles = [...root.querySelectorAll('[dir=auto], span')]
+    .filter((element) => !element.closest('[aria-hidden=true], [role=img]'))
+    .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontSize, lineHeight };
-    },
-  );
+    });
   for (const { element, fontSize, lineHeight } of textStyles) {
+    element.dataset.originalStyle = element.style.cssText;
     element.style.fontSize = `calc(2 * ${fontSize})`;
     element.style.lineHeight = `calc(2 * ${lineHeight})`;
+  }
+}
+
+export function restoreTextSize(root) {
+  for (const element of root.querySelectorAll('[data-original-style]')) {
+    element.style.cssText = element.dataset.originalStyle;
+    delete element.dataset.originalStyle;
   }
 }
 

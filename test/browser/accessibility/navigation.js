@@ -1,0 +1,38 @@
+import { expect } from '@playwright/test';
+
+/** Stores `session` as a previous sign-in would have. It applies from the next page load. */
+export const storeSession = (page, { token, account }) =>
+  page.addInitScript(
+    (state) => (localStorage['levelpitch.store.session'] ??= JSON.stringify({ state, version: 0 })),
+    { token, account, actorId: account.activeProfileId },
+  );
+
+/** Returns a function that waits until `page` has no pending API request and no skeleton. */
+export function trackLoading(page) {
+  const pendingRequests = new Set();
+  page.on('request', (request) => {
+    if (['xhr', 'fetch', 'script'].includes(request.resourceType())) pendingRequests.add(request);
+  });
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
+  page.on('domcontentloaded', () => pendingRequests.clear());
+
+  async function isLoaded() {
+    const wasIdle = pendingRequests.size === 0;
+    const hasContent = await page.evaluate(async () => {
+      await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
+      const isShown = (selector) =>
+        [...document.querySelectorAll(selector)].some((element) => element.checkVisibility());
+      return isShown('main') && !isShown('[role=progressbar]:not([aria-valuenow])');
+    });
+    return wasIdle && hasContent && pendingRequests.size === 0;
+  }
+  return () => expect.poll(isLoaded, { intervals: [25] }).toBe(true);
+}
+
+/** Navigates as the browser's Forward button does, without reloading the app. */
+export const navigateInApp = (page, url) =>
+  page.evaluate((href) => {
+    history.pushState(null, '', href);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, url);
