@@ -1,4 +1,4 @@
-/** Each language under its own name, as the picker lists it. */
+/** The native name of each language, in the picker's order. */
 export const LANGUAGE_NAMES = { en: 'English', es: 'Español' };
 
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES);

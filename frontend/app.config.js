@@ -5,7 +5,7 @@ const { version } = require('./package.json');
 
 /** The texts of iOS's permission prompts. Android writes its own. */
 function getPermissionTexts(language) {
-  const permissions = require(`./locales/${language}/permissions.json`);
+  const { permissions } = require(`./locales/${language}.json`);
   return {
     NSPhotoLibraryUsageDescription: permissions.photos,
     NSCameraUsageDescription: permissions.camera,

@@ -1,5 +1,5 @@
 /** Dynamic imports, so that the web app downloads only the current language. */
 export const LOCALES = {
-  en: () => import('./en'),
-  es: () => import('./es'),
+  en: () => import('./bundles/en'),
+  es: () => import('./bundles/es'),
 };

@@ -27,12 +27,12 @@ i18n.services.formatter.add('lowercase', (text, language) => text.toLocaleLowerC
 
 async function loadLanguage(language) {
   const script = getScript(language);
-  const [{ words, ...screens }] = await Promise.all([
+  const [{ domain, notices, app }] = await Promise.all([
     LOCALES[language](),
     // If a font cannot be downloaded, text falls back to the system font.
     loadAsync(TYPOGRAPHY_BY_SCRIPT[script].files).catch(() => {}),
   ]);
-  for (const [namespace, resources] of Object.entries({ ...words, ...screens })) {
+  for (const [namespace, resources] of Object.entries({ ...domain, notices, ...app })) {
     i18n.addResourceBundle(language, namespace, resources);
   }
   useLocale.setState({ script, direction: i18n.dir(language) });

@@ -8,7 +8,7 @@ import { useFollowees } from '../../hooks/follows';
 export default function Following() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('feed:follow.following')}>
+    <Screen title={t('feed:follow.title')}>
       <Body>
         <Notice icon="eye-off-outline" message={t('feed:follow.hint')} />
         <InlineList

@@ -15,7 +15,7 @@ import {
   Text,
 } from '../ui';
 
-/** `counts` maps a key of `analytics:figures` to its number. */
+/** `counts` maps the name of each figure to its value. */
 function Figures({ counts }) {
   const { t, formatNumber } = useI18n();
   return (

@@ -22,7 +22,7 @@ export function FailedMessageActions({ message, party }) {
     confirmDialog: {
       title: t('chat:discard.question'),
       message: t('chat:discard.message'),
-      confirmLabel: t('common:discard.action'),
+      confirmLabel: t('chat:discard.action'),
       destructive: true,
     },
   });
@@ -32,7 +32,7 @@ export function FailedMessageActions({ message, party }) {
         {code === 'not_found' ? t('chat:unavailable') : formatError({ code, details })}
       </ErrorText>
       <Row wrap gap="lg" style={styles.actions}>
-        <TextButton tone="ink" label={t('common:discard.action')} onPress={discard.run} />
+        <TextButton tone="ink" label={t('chat:discard.action')} onPress={discard.run} />
         {code === 'hidden_from_page' && party ? (
           <StopHidingButton profileId={message.senderId} page={party} onStopped={retry} />
         ) : (

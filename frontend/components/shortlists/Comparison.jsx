@@ -31,7 +31,7 @@ function useComparisonRows() {
     joinDetails(title, organization, getLabel('level', level));
   const formatHighlight = ({ title }) => title ?? t('profile:clip');
   return [
-    [t('applications:note'), (_profile, note) => note],
+    [t('shortlists:privateNote'), (_profile, note) => note],
     [t('finding:filter.role'), ({ role }) => getLabel('role', role)],
     [t('profile:positions'), ({ positions }) => formatList('position', positions)],
     [

@@ -20,7 +20,7 @@ function NoteSheet({ shortlistId, entry: { profile, note }, onClose }) {
     onSubmit: useSetEntryNote(shortlistId, profile.id),
     onSuccess: onClose,
   });
-  const title = t('applications:note');
+  const title = t('shortlists:privateNote');
   return (
     <FormSheet form={form} title={title} submitLabel={t('common:save')} onClose={onClose}>
       <PartyLine party={profile} />
@@ -46,7 +46,7 @@ export function EntryCard({ shortlistId, entry, selection }) {
         <TextButton
           tone="ink"
           icon="create-outline"
-          label={t('applications:note')}
+          label={t('shortlists:privateNote')}
           onPress={noteSheet.open}
         />
         <InviteButton profile={profile} />

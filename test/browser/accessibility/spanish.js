@@ -28,7 +28,7 @@ const readNamespaces = (directory) =>
     .map((name) => [basename(name, '.json'), readJson(`${directory}/${name}`)]);
 
 const RESOURCES = Object.fromEntries([
-  ...readNamespaces('frontend/locales/es'),
+  ...Object.entries(readJson('frontend/locales/es.json')),
   ...readNamespaces('domain/locales/es'),
   ['countries', domainWords.countries],
   ['desk', readJson('admin-panel/locales/es.json')],

@@ -10,7 +10,7 @@ export default function Feed() {
   const { isWide } = useLayout();
   const header = (
     <TabHeader titleKey="feed:title">
-      <IconButton icon="person-add-outline" label={t('feed:follow.following')} href="/following" />
+      <IconButton icon="person-add-outline" label={t('feed:follow.title')} href="/following" />
       {isWide && <Button icon="add" label={t('feed:composer.title')} href="/posts/new" />}
     </TabHeader>
   );
