@@ -17,14 +17,8 @@ export const entryOf = ({ fields, texts }, listing) =>
     ...texts.map((text) => storedWordsOf(listing[text] ?? '').join(' ')),
   ].join(SEPARATOR);
 
-/** Where each cell of the entry `text.slice(start, end)` ends. The next starts one character later. */
-export function findCellEnds(text, start, end) {
-  const cellEnds = [];
-  let offset = text.indexOf(SEPARATOR, start);
-  while (offset >= 0 && offset < end) {
-    cellEnds.push(offset);
-    offset = text.indexOf(SEPARATOR, offset + 1);
-  }
-  cellEnds.push(end);
-  return cellEnds;
+/** The offset in `text` at which a cell ends. The next cell starts one character later. */
+export function findCellEnd(text, cellStart, entryEnd) {
+  const offset = text.indexOf(SEPARATOR, cellStart);
+  return offset >= 0 && offset < entryEnd ? offset : entryEnd;
 }

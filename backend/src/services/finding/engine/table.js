@@ -1,6 +1,6 @@
 import { ensureCapacity } from './arrays.js';
 import { Column } from './column.js';
-import { findCellEnds } from './entry.js';
+import { findCellEnd } from './entry.js';
 import { Facet } from './facet.js';
 import { RowAllocator } from './rowAllocator.js';
 import { RowSet } from './rowSet.js';
@@ -12,6 +12,12 @@ const MAX_SCAN = { rowCount: 500, tableFraction: 0.1 };
 
 const createByKey = (keys, createValue) =>
   Object.fromEntries(keys.map((key) => [key, createValue()]));
+
+/** Rows are partitioned by a shape's first two fields, which are its most used filters. */
+function getPartition(entry, firstFieldStart, entryEnd) {
+  const secondFieldStart = findCellEnd(entry, firstFieldStart, entryEnd) + 1;
+  return entry.slice(firstFieldStart, findCellEnd(entry, secondFieldStart, entryEnd));
+}
 
 /** The listings of one list, in memory. Sets from it may hold unlisted rows: `and` them with a scope. */
 export class Table {
@@ -51,17 +57,19 @@ export class Table {
     this.#versionBySlot[slot] = version;
     if (entry === null) return this.listed.delete(this.getRow(slot));
 
-    const cellEnds = findCellEnds(entry, start, end);
-    // Rows are partitioned by a shape's first two fields, which are its most used filters.
-    const partition = entry.slice(cellEnds[0], cellEnds[2]);
-    const row = this.getRow(slot) || this.#allocator.allocateRow(slot, partition);
+    // No array of offsets: V8 sometimes allocates every such array in the old generation.
+    let cellEnd = findCellEnd(entry, start, end);
+    const row =
+      this.getRow(slot) || this.#allocator.allocateRow(slot, getPartition(entry, cellEnd + 1, end));
     this.listed.add(row);
     this.times = ensureCapacity(this.times, row);
-    this.times[row] = Number(entry.slice(start, cellEnds[0]));
+    this.times[row] = Number(entry.slice(start, cellEnd));
     this.#ids.setUuid(row, id);
-    this.#cellStores.forEach((store, index) =>
-      store.setCell(row, entry, cellEnds[index] + 1, cellEnds[index + 1]),
-    );
+    for (const store of this.#cellStores) {
+      const cellStart = cellEnd + 1;
+      cellEnd = findCellEnd(entry, cellStart, end);
+      store.setCell(row, entry, cellStart, cellEnd);
+    }
   }
 
   idAt(row) {

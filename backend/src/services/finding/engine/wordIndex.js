@@ -60,8 +60,8 @@ export class WordIndex {
 
   /** Sets `row` to `entry.slice(start, end)`: folded words separated by spaces. */
   setCell(row, entry, start, end) {
-    const oldPositions = this.#getPositions(row);
-    if (oldPositions.length > 0) {
+    if (this.#firstPositionByRow[row] > 0) {
+      const oldPositions = this.#getPositions(row);
       const oldText = oldPositions.map((position) => this.#getWord(position, row)).join(' ');
       if (oldText === entry.slice(start, end)) return;
       for (const position of oldPositions) this.#rowByPosition[position] = DELETED_ROW;
