@@ -9,7 +9,8 @@ export function createPasswordHasher(cost = USUAL_COST) {
   const workers = new Piscina({
     filename: new URL('passwordWorker.js', import.meta.url).href,
     minThreads: 0,
-    maxThreads: Math.max(1, availableParallelism() - 1),
+    // The other half of the cores keeps serving requests during a burst of sign-ins.
+    maxThreads: Math.ceil(availableParallelism() / 2),
     idleTimeout: MINUTE,
   });
   const hash = (password) => workers.run({ password, cost }, { name: 'hash' });
