@@ -88,7 +88,7 @@ test('the level meter and the pitch are read as text', async ({ world, page }) =
   await openBoard(world, page, 1);
   await expect(getOpeningLinks(page)).toHaveAccessibleName(/Semi-pro/);
 
-  await getButton(page, 'Filters').click();
+  await getButton(page, /^Filters/).click();
   await getDialog(page)
     .getByRole('checkbox', { name: /^Players/ })
     .click();

@@ -53,7 +53,7 @@ test('offers a recent search when the empty field is focused', async ({ world, p
 
 test('keeps filters from the pitch across a reload', async ({ world, page }) => {
   await openPeople(world, page);
-  await getButton(page, 'Filters').click();
+  await getButton(page, /^Filters/).click();
   await page.getByRole('checkbox', { name: 'Left-back 1' }).click();
   await getButton(page, 'Show 1 person').click();
 

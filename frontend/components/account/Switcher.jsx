@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSwitchActor } from '../../hooks/account';
 import { useUnreadMessageCounts } from '../../hooks/chat';
 import { useAction } from '../../hooks/useAction';
@@ -62,12 +62,11 @@ export function SwitcherButton({ children, ...props }) {
   const sheet = useToggle();
   return (
     <>
-      <Touchable
-        label={t('account:switcher.open', { name: actor.name })}
-        onPress={sheet.open}
-        {...props}
-      >
-        {children}
+      <Touchable onPress={sheet.open} {...props}>
+        {/* A label on the button itself would hide the unread count from screen readers. */}
+        <View role="img" aria-label={t('account:switcher.open', { name: actor.name })}>
+          {children}
+        </View>
         <CountBadge count={otherUnreadCount} style={styles.badge} />
       </Touchable>
       {sheet.isOpen && <SwitcherSheet onClose={sheet.close} />}

@@ -1,5 +1,6 @@
 import { LISTS } from '@levelpitch/domain/finding/filters.js';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../hooks/useI18n';
 import { useToggle } from '../../hooks/useToggle';
 import { Button, controlStyles, Icon, Row, Sheet, Text, Touchable } from '../ui';
 import { ClearFilters, FilterPanel } from './FilterPanel';
@@ -18,7 +19,14 @@ export function FilterButton({ finder }) {
 
   return (
     <>
-      <Touchable label={t('finding:filters')} onPress={sheet.open} style={controlStyles.box}>
+      <Touchable
+        label={joinDetails(
+          t('finding:filters'),
+          activeFilterCount > 0 && String(activeFilterCount),
+        )}
+        onPress={sheet.open}
+        style={controlStyles.box}
+      >
         <Row>
           <Icon name="options-outline" size="lg" />
           {activeFilterCount > 0 && (

@@ -18,6 +18,7 @@ export const DurationBadge = ({ durationMs }) => (
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
+    pointerEvents: 'none',
     bottom: space.sm,
     end: space.sm,
     paddingHorizontal: space.sm,

@@ -49,9 +49,9 @@ export function InlineVideo({ id, media, fetchUrl, onPosterError, isVisible }) {
             style={[StyleSheet.absoluteFill, styles.button]}
           >
             <PlayBadge busy={playAction.isBusy} />
-            <DurationBadge durationMs={media.durationMs} />
           </Touchable>
         )}
+        {!activeUrl && <DurationBadge durationMs={media.durationMs} />}
       </MediaFrame>
       {errorKey && <Notice icon="videocam-off-outline" tone="danger" message={t(errorKey)} />}
     </>
