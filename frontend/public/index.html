@@ -41,6 +41,11 @@
       [tabindex='-1']:focus-visible {
         outline: none;
       }
+      input:placeholder-shown,
+      textarea:placeholder-shown {
+        direction: inherit;
+        text-overflow: ellipsis;
+      }
       @media (prefers-reduced-motion: reduce) {
         * {
           animation: none !important;

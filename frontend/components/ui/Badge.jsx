@@ -58,7 +58,7 @@ export function PartyTitle({ party }) {
 /** A status `label` after a dot, both coloured by `tone`. */
 export function Status({ label, tone = 'soft' }) {
   return (
-    <Row style={styles.shrink}>
+    <Row style={[styles.shrink, styles.status]}>
       <View style={[styles.dot, { backgroundColor: colors[tone] }]} />
       <Text variant="small" tone={tone}>
         {label}
@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   dot: { width: space.sm, height: space.sm, borderRadius: radius.pill },
+  status: { paddingVertical: space.xxs },
   shrink: { flexShrink: 1 },
 });

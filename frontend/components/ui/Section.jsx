@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
   bar: { ...BAR, borderRadius: radius.pill, backgroundColor: colors.brand },
   title: { flex: 1, minWidth: 0, paddingVertical: space.xxs },
   // A button's minimum touch height must not increase the row height.
-  aside: { marginVertical: -space.md, maxWidth: '60%' },
+  aside: { marginVertical: -space.md, maxWidth: '70%' },
 });

@@ -11,7 +11,7 @@ export function StatTile({ value, caption, mark }) {
   const { hasLargeText } = useLayout();
   return (
     <Panel gap="xxs" style={[styles.tile, hasLargeText && styles.fullWidth]}>
-      <Row>
+      <Row wrap style={styles.valueRow}>
         {mark}
         <Text variant="heading">{value}</Text>
       </Row>
@@ -23,5 +23,6 @@ export function StatTile({ value, caption, mark }) {
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: space.md, paddingEnd: space.xs },
+  valueRow: { rowGap: 0 },
   fullWidth: { flexBasis: '100%' },
 });

@@ -1,27 +1,41 @@
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { StyleSheet } from 'react-native';
+import { space } from '../../constants/theme';
 import { useI18n } from '../../hooks/useI18n';
-import { CountTile, CountTileGroup, LevelMeter } from '../ui';
+import { CountTile, CountTileGroup, LevelMeter, Row } from '../ui';
+
+// With long labels the ladder wraps into two rows of two, never three and one.
+const LEVEL_PAIRS = [LEVELS.slice(0, 2), LEVELS.slice(2)];
 
 /** The four levels as toggle tiles, with optional `counts`. */
 export function LevelLadder({ selected, onToggle, counts }) {
   const { t, getLabel } = useI18n();
   return (
     <CountTileGroup label={t('finding:filter.level')}>
-      {LEVELS.map((level) => (
-        <CountTile
-          key={level}
-          label={getLabel('level', level)}
-          mark={<LevelMeter level={level} />}
-          count={counts && (counts[level] ?? 0)}
-          selected={selected.includes(level)}
-          onPress={() => onToggle(level)}
-          style={styles.tile}
-        />
+      {LEVEL_PAIRS.map((pair) => (
+        <Row key={pair[0]} style={styles.pair}>
+          {pair.map((level) => (
+            <CountTile
+              key={level}
+              label={getLabel('level', level)}
+              mark={<LevelMeter level={level} />}
+              count={counts && (counts[level] ?? 0)}
+              selected={selected.includes(level)}
+              onPress={() => onToggle(level)}
+            />
+          ))}
+        </Row>
       ))}
     </CountTileGroup>
   );
 }
 
-// A minimum rather than a fixed width, so that a long label widens its tile instead of breaking.
-const styles = StyleSheet.create({ tile: { minWidth: '19%' } });
+const styles = StyleSheet.create({
+  pair: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexWrap: 'wrap',
+    alignItems: 'stretch',
+    gap: space.xs + space.xxs,
+  },
+});
