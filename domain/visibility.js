@@ -15,6 +15,8 @@ export const DEFAULT_FIELD_VISIBILITY = {
   salary: 'unlocked',
 };
 
+export const HIDDEN_NAME_AND_PHOTO = { realName: 'hidden', photo: 'hidden' };
+
 export const GUARDED_FIELDS = Object.keys(DEFAULT_FIELD_VISIBILITY);
 export const IDENTIFYING_FIELDS = ['realName', 'photo', 'bio', 'experience', 'highlights'];
 

@@ -1,3 +1,4 @@
+import { HIDDEN_NAME_AND_PHOTO } from '@levelpitch/domain/visibility.js';
 import { useEffect } from 'react';
 import { queryClient } from '../services/cache';
 import { useAccount } from '../store/session';
@@ -26,7 +27,7 @@ export function useIdentityCheck() {
 /** Hides the name and photo of `profilesToHide`, then starts an identity check. */
 export const useStartIdentityCheck = () =>
   useApiMutation(async (api, profilesToHide) => {
-    const fieldVisibility = { realName: 'hidden', photo: 'hidden' };
+    const fieldVisibility = HIDDEN_NAME_AND_PHOTO;
     await Promise.all(profilesToHide.map(({ id }) => api.profiles.update(id, { fieldVisibility })));
     return api.account.startIdentityCheck();
   });

@@ -1,4 +1,11 @@
-import { fillField, getButton, getDialog, getVisibleText, signIn } from '../support/app.js';
+import {
+  fillField,
+  getButton,
+  getDialog,
+  getVisibleText,
+  selectOption,
+  signIn,
+} from '../support/app.js';
 import { DESK, expect, test } from '../support/browser.js';
 import { PASSWORD } from '../support/cast.js';
 import { moderatorIn } from '../support/moderator.js';
@@ -78,6 +85,23 @@ test('hides name and photo before the check if the user chooses to', async ({ wo
 
   const { data } = await user.get(`/profiles/${user.id}`);
   expect(data.fieldVisibility).toMatchObject({ realName: 'hidden', photo: 'hidden' });
+});
+
+test('hides name and photo on an anonymous profile created after the check', async ({
+  world,
+  page,
+}) => {
+  const user = await world.club({ verified: true });
+  await signIn(page, user, '/new');
+  await page.getByRole('radio', { name: 'Players' }).click();
+  await fillField(page, 'Alias', 'Overlap 3');
+  await selectOption(page, 'Country', 'Spain');
+  await getButton(page, 'Create profile').click();
+  await expect(page).toHaveURL(/\/edit$/);
+
+  const account = await user.get('/account');
+  const profile = await user.get(`/profiles/${account.data.activeProfileId}`);
+  expect(profile.data.fieldVisibility).toMatchObject({ realName: 'hidden', photo: 'hidden' });
 });
 
 test('shows the badge once a club confirms an experience entry', async ({
