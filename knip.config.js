@@ -1,7 +1,7 @@
 export default {
   workspaces: {
     '.': {
-      entry: ['bench/suites/*.js', 'test/leaks/areas/*.js'],
+      entry: ['bench/suites/*.js', 'bench/routes/scenarios/*.js', 'test/leaks/areas/*.js'],
       // Named in the `transform` options of `test/screens/jest.config.js`.
       ignoreDependencies: ['@babel/plugin-transform-dynamic-import'],
     },
@@ -12,7 +12,7 @@ export default {
       ignoreDependencies: ['@levelpitch/admin-panel'],
     },
     frontend: {
-      entry: ['app/**/*.jsx', '**/*.{web,ios,android}.{js,jsx}'],
+      entry: ['app/**/*.jsx', 'plugins/*.js', '**/*.{web,ios,android}.{js,jsx}'],
       // knip assumes that every Expo app uses over-the-air updates.
       ignoreDependencies: ['expo-updates'],
     },

@@ -9,7 +9,7 @@ const SECTION_COUNT = 2;
 const BAR_WIDTH_RATIO = 0.66;
 
 /** A bar for each of `values`, in a box of `width` by `size.chart` that includes the y axis. */
-export default function BarPlot({ values, width, axisWidth }) {
+export function BarPlot({ values, width, axisWidth }) {
   const { formatNumber } = useI18n();
   const columnWidth = (width - axisWidth) / values.length;
   const barWidth = columnWidth * BAR_WIDTH_RATIO;

@@ -10,7 +10,14 @@ const DAYS_PER_WEEK = 7;
 const PlotUnavailable = () => <Hint centered>{useI18n().t('common:failed')}</Hint>;
 
 // The chart library is large. On the web it is a separate download, which fails while offline.
-const BarPlot = lazy(() => import('./BarPlot').catch(() => ({ default: PlotUnavailable })));
+const BarPlot = lazy(async () => {
+  try {
+    const { BarPlot: Plot } = await import('./BarPlot');
+    return { default: Plot };
+  } catch {
+    return { default: PlotUnavailable };
+  }
+});
 
 function DayLabels({ series }) {
   const { formatDay, formatWeekday } = useI18n();

@@ -9,7 +9,7 @@ import { actingProfile, withFit } from '../finding/ownFit.js';
 import { memberRoleOf, pageCards, pageShownTo, reachPage } from '../pages/reading.js';
 
 /** SQL: an opening is closed once its closing date has passed, before any job has marked it so. */
-export const currentStatus = (ctx) => sql`
+const currentStatus = (ctx) => sql`
   CASE WHEN openings.status = 'open' AND closes_on < ${earliestToday(ctx.now())}
     THEN 'closed' ELSE openings.status END`;
 
