@@ -200,3 +200,17 @@ test('a removed member loses the open screen of the page', async ({ world, page,
 
   await expect(memberPage).toHaveURL(`/pages/${club.id}`);
 });
+
+test('the list of all applicants omits withdrawals, as the count does', async ({ world, page }) => {
+  const club = await world.club(CLUB);
+  const opening = await club.publish();
+  await submitApplication(await world.person({ alias: 'Overlap 3' }), opening);
+  const formerApplicant = await world.person({ alias: 'Sweeper 5' });
+  const { id } = await submitApplication(formerApplicant, opening);
+  await dataOf(formerApplicant.patch(`/applications/${id}`, { status: 'withdrawn' }));
+
+  await signIn(page, club, `/openings/${opening.id}/applicants`);
+  await expect(page.getByRole('radio', { name: /^All/ })).toContainText('1');
+  await expect(getVisibleText(page, 'Overlap 3')).toBeVisible();
+  await expect(getVisibleText(page, 'Sweeper 5')).toHaveCount(0);
+});

@@ -11,7 +11,8 @@ import { getListedStatuses } from './Funnel';
 import { SelectionCheckbox } from './SelectionCheckbox';
 import { SortControl, useApplicantSort } from './SortControl';
 
-const MIN_COLUMN_WIDTH = 224;
+// Six columns fit beside the sidebar in a 1,440 px window.
+const MIN_COLUMN_WIDTH = 184;
 
 function StatusColumn({ opening, status, selection }) {
   const { t, formatNumber } = useI18n();

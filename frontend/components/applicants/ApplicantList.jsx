@@ -4,15 +4,15 @@ import { useApplicants } from '../../hooks/applications';
 import { getStatusLabel } from '../applications/ApplicationStatus';
 import { Chip, ChipRow, Hint, PagedList, Row, Text, TextButton } from '../ui';
 import { ApplicantCard } from './ApplicantCard';
-import { countStatuses, getListedStatuses } from './Funnel';
+import { countStatuses, FUNNEL_STATUSES, getListedStatuses } from './Funnel';
 import { SortControl, useApplicantSort } from './SortControl';
 
 function StatusChips({ funnel, selectedStatus }) {
   const { t } = useTranslation();
-  const statuses = getListedStatuses(funnel);
+  const applicantCount = countStatuses(funnel, FUNNEL_STATUSES);
   const options = [
-    { status: undefined, label: t('applications:all'), count: countStatuses(funnel, statuses) },
-    ...statuses.map((status) => ({
+    { status: undefined, label: t('applications:all'), count: applicantCount },
+    ...getListedStatuses(funnel).map((status) => ({
       status,
       label: getStatusLabel(t, status),
       count: funnel[status],
@@ -34,12 +34,15 @@ function StatusChips({ funnel, selectedStatus }) {
   );
 }
 
-/** The phone layout: one list, filtered by the `status` URL param. */
+/** The phone layout: one list, filtered by the `status` URL param. "All" omits withdrawals. */
 export function ApplicantList({ opening: { id, title, funnel }, selection }) {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
   const status = getListedStatuses(funnel).find((value) => value === params.status);
-  const applicants = useApplicants(id, { status, sort: useApplicantSort() });
+  const applicants = useApplicants(id, {
+    status: status ?? FUNNEL_STATUSES,
+    sort: useApplicantSort(),
+  });
   const selectableIds = (applicants.data ?? [])
     .filter((application) => application.status !== 'withdrawn')
     .map((application) => application.id);

@@ -5,7 +5,8 @@ import { useI18n } from '../../hooks/useI18n';
 import { getStatusLabel, getStatusTone } from '../applications/ApplicationStatus';
 import { Column, Row, Text } from '../ui';
 
-const FUNNEL_STATUSES = [...UNDECIDED_STATUSES, ...DECISION_STATUSES];
+/** The statuses that count towards an opening's `applicantCount`. */
+export const FUNNEL_STATUSES = [...UNDECIDED_STATUSES, ...DECISION_STATUSES];
 
 /** The statuses in display order. `withdrawn` is listed only if someone has withdrawn. */
 export const getListedStatuses = (funnel) =>
