@@ -17,7 +17,9 @@ export const GUARDIAN_PROFILE = {
   anonymous: true,
 };
 
+/** A profile with a `level` is an unlisted professional's, who keeps the job search screens. */
 export const isGuardianProfile = (profile) =>
+  !profile.level &&
   Object.entries(GUARDIAN_PROFILE).every(([field, value]) => profile[field] === value);
 
 const MIN_AGE = 6;

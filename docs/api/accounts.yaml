@@ -242,4 +242,9 @@ Account:
     createdAt: { $ref: 'common.yaml#/Time' }
     actors:
       type: array
-      items: { oneOf: [{ $ref: 'profiles.yaml#/ProfileCard' }, { $ref: 'pages.yaml#/PageCard' }] }
+      items:
+        oneOf:
+          - allOf: [{ $ref: 'profiles.yaml#/ProfileCard' }]
+            properties:
+              searchable: { type: boolean }
+          - $ref: 'pages.yaml#/PageCard'

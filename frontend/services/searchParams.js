@@ -4,6 +4,7 @@ import {
   filterValues,
   LISTS,
 } from '@levelpitch/domain/finding/filters.js';
+import { isGuardianProfile } from '@levelpitch/domain/youth.js';
 
 const LIST_PATHS = { board: '/openings', people: '/people', youth: '/youth' };
 const FIXED_FILTERS = { youth: { category: ['player'] } };
@@ -65,6 +66,12 @@ export function restrictToCategories(list, search, category) {
   return { ...search, ...Object.fromEntries(applicableFilters), category };
 }
 
-/** The default board search: a profile's category and level, or everything for a page. */
-export const getDefaultSearch = ({ kind, category, level }) =>
-  kind === 'profile' ? { sort: 'fit', category, level } : { sort: 'newest' };
+/**
+ * The default board search: everything for a page, clubs for a guardian, and otherwise the
+ * profile's category and level.
+ */
+export function getDefaultSearch(actor) {
+  if (actor.kind === 'page') return { sort: 'newest' };
+  if (isGuardianProfile(actor)) return { sort: 'newest', kind: 'club' };
+  return { sort: 'fit', category: actor.category, level: actor.level };
+}

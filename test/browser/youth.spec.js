@@ -166,3 +166,15 @@ test('a moderator stops a flagged request', async ({ world, page }) => {
   await expect(page.getByText('No requests here')).toBeVisible();
   expect((await club.get('/contact-requests/sent')).data).toMatchObject([{ stopped: true }]);
 });
+
+test('a guardian’s inbox has no link to applications', async ({ world, page }) => {
+  await signIn(page, await createGuardian(world), '/inbox');
+  await expect(getVisibleText(page, 'No messages yet')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'My applications' })).toHaveCount(0);
+});
+
+test('a guardian’s default search lists clubs', async ({ world, page }) => {
+  await signIn(page, await createGuardian(world), '/openings');
+  await expect(page).toHaveURL(/kind=club/);
+  await expect(page).not.toHaveURL(/category=/);
+});

@@ -17,7 +17,7 @@ export const YOUTH_INPUT = {
 };
 
 export const createGuardian = (world, profile) =>
-  world.person({ ...GUARDIAN_PROFILE, ...GUARDIAN, verified: true, ...profile });
+  world.person({ ...GUARDIAN_PROFILE, ...GUARDIAN, level: null, verified: true, ...profile });
 
 export const createYouthProfile = (representative, input) =>
   dataOf(representative.post('/youth', { ...YOUTH_INPUT, ...input }));

@@ -1,3 +1,4 @@
+import { isGuardianProfile } from '@levelpitch/domain/youth.js';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSwitchActor } from '../../hooks/account';
@@ -8,11 +9,16 @@ import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { useAccount, useActor } from '../../store/session';
 import { Button, CountBadge, OptionRow, PartyLine, RowGroup, Sheet, Touchable } from '../ui';
 
+function useActorTypeLabel(actor) {
+  const { t, getLabel } = useI18n();
+  if (actor.kind === 'page') return getLabel('pageType', actor.type);
+  return isGuardianProfile(actor) ? t('youth:form.guardian') : getLabel('role', actor.role);
+}
+
 /** One of the account's own profiles or pages, captioned with its role or type. */
 export function ActorLine({ actor, children }) {
   const { getLabel } = useI18n();
-  const typeLabel =
-    actor.kind === 'page' ? getLabel('pageType', actor.type) : getLabel('role', actor.role);
+  const typeLabel = useActorTypeLabel(actor);
   return (
     <PartyLine party={actor} caption={joinDetails(typeLabel, getLabel('level', actor.level))}>
       {children}

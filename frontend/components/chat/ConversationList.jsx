@@ -1,3 +1,4 @@
+import { isGuardianProfile } from '@levelpitch/domain/youth.js';
 import { useTranslation } from 'react-i18next';
 import { useConversations } from '../../hooks/chat';
 import { useOutbox } from '../../store/outbox';
@@ -36,13 +37,15 @@ export function ConversationList({ selectedId, onSelect }) {
   const header = (
     <>
       <FailedMessageNotice />
-      <RowGroup>
-        <LinkRow
-          icon="paper-plane-outline"
-          title={t(isPage ? 'applications:undecided.title' : 'applications:mine')}
-          href={isPage ? `/pages/${actor.id}/applicants` : '/applications'}
-        />
-      </RowGroup>
+      {!isGuardianProfile(actor) && (
+        <RowGroup>
+          <LinkRow
+            icon="paper-plane-outline"
+            title={t(isPage ? 'applications:undecided.title' : 'applications:mine')}
+            href={isPage ? `/pages/${actor.id}/applicants` : '/applications'}
+          />
+        </RowGroup>
+      )}
       <SectionLabel title={t('chat:messages')} />
     </>
   );

@@ -1,3 +1,4 @@
+import { isGuardianProfile } from '@levelpitch/domain/youth.js';
 import { useTranslation } from 'react-i18next';
 import { useSearchResults } from '../../hooks/finding';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
@@ -60,14 +61,14 @@ export function FollowSuggestions() {
   );
 }
 
-/** Whom to follow and, for a profile, the openings that fit it. */
+/** Whom to follow and, for a professional's profile, the openings that fit it. */
 export function AtYourLevel() {
   const { t } = useTranslation();
   const actor = useActor();
   return (
     <>
       <FollowSuggestions />
-      {actor.kind === 'profile' && (
+      {actor.kind === 'profile' && !isGuardianProfile(actor) && (
         <SuggestionList
           title={t('feed:openings')}
           list="board"

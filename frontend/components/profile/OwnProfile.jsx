@@ -1,3 +1,4 @@
+import { isGuardianProfile } from '@levelpitch/domain/youth.js';
 import { useTranslation } from 'react-i18next';
 import { useUpdateProfile } from '../../hooks/profiles';
 import { useAction } from '../../hooks/useAction';
@@ -8,6 +9,7 @@ import { RecentPosts } from '../feed/RecentPosts';
 import { Body } from '../layout';
 import { YourPages } from '../pages/YourPages';
 import { Button, LinkRow, Notice, RowGroup, TextButton } from '../ui';
+import { GuardianHome } from '../youth/GuardianHome';
 import { OwnYouthRow } from '../youth/OwnYouthRow';
 import { Completion } from './Completion';
 import { ProfileHeader, ProfileSections } from './ProfileView';
@@ -37,7 +39,7 @@ function useVisibilitySummary({ searchable, anonymous, alias }) {
   return anonymous ? t('privacy:exposure.anonymous', { alias }) : t('privacy:exposure.named');
 }
 
-export function OwnProfile({ profile }) {
+function ProfessionalHome({ profile }) {
   const { t } = useTranslation();
   const { id, completionPct, missing, readinessInDoubt, verified } = profile;
   return (
@@ -72,4 +74,9 @@ export function OwnProfile({ profile }) {
       <RecentPosts actorId={profile.id} />
     </Body>
   );
+}
+
+export function OwnProfile({ profile }) {
+  const Home = isGuardianProfile(profile) ? GuardianHome : ProfessionalHome;
+  return <Home profile={profile} />;
 }

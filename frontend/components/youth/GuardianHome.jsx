@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../store/session';
 import { ConfirmEmailNotice } from '../account/ConfirmEmail';
+import { RecentPosts } from '../feed/RecentPosts';
 import { Body } from '../layout';
 import { Hint, LinkRow, PartyHeader, RowGroup } from '../ui';
 import { OwnYouthRow } from './OwnYouthRow';
 import { YouthBanner } from './YouthBanner';
 
-/** The Profile tab of a parent, without the rows that serve a job search. */
+/** A guardian's own profile, without the rows that serve a job search. */
 export function GuardianHome({ profile }) {
   const { t } = useTranslation();
   const { kycStatus } = useAccount();
   return (
     <Body>
       <PartyHeader party={profile}>
+        <Hint>{t('youth:form.guardian')}</Hint>
         <Hint>{t('privacy:exposure.unlisted')}</Hint>
       </PartyHeader>
       <ConfirmEmailNotice />
@@ -24,8 +26,14 @@ export function GuardianHome({ profile }) {
       <RowGroup>
         <LinkRow
           icon="person-outline"
-          title={t('common:nav.profile')}
-          href={`/profiles/${profile.id}`}
+          title={t('profile:edit')}
+          href={`/profiles/${profile.id}/edit`}
+        />
+        <LinkRow icon="bookmark-outline" title={t('finding:saved.title')} href="/saved" />
+        <LinkRow
+          icon="eye-off-outline"
+          title={t('privacy:title')}
+          href={`/profiles/${profile.id}/privacy`}
         />
         <LinkRow
           icon="finger-print"
@@ -34,6 +42,7 @@ export function GuardianHome({ profile }) {
           href="/verification"
         />
       </RowGroup>
+      <RecentPosts actorId={profile.id} />
     </Body>
   );
 }

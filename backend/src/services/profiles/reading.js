@@ -132,7 +132,10 @@ export async function getProfileCards(ctx, viewer, ids) {
 export async function listOwnProfileCards(ctx, accountId) {
   const rows = await ctx.db.many(sql`
     SELECT * FROM profiles WHERE account_id = ${accountId} ORDER BY created_at, id`);
-  return rows.map((stored) => buildCard(ctx, stored, 'anyone'));
+  return rows.map((stored) => ({
+    ...buildCard(ctx, stored, 'anyone'),
+    searchable: stored.searchable,
+  }));
 }
 
 /** The viewer's own profile as one of `AUDIENCES` sees it. */

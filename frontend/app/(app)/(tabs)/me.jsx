@@ -1,24 +1,14 @@
-import { isGuardianProfile } from '@levelpitch/domain/youth.js';
 import { useTranslation } from 'react-i18next';
 import { QueryBody, Screen, TabHeader } from '../../../components/layout';
 import { PageHome } from '../../../components/pages/PageHome';
 import { OwnProfile } from '../../../components/profile/OwnProfile';
 import { IconButton } from '../../../components/ui';
-import { GuardianHome } from '../../../components/youth/GuardianHome';
 import { useOwnProfile } from '../../../hooks/profiles';
 import { useLayout } from '../../../hooks/useLayout';
 import { useActor } from '../../../store/session';
 
 const ProfileHome = () => (
-  <QueryBody query={useOwnProfile()}>
-    {(profile) =>
-      isGuardianProfile(profile) ? (
-        <GuardianHome profile={profile} />
-      ) : (
-        <OwnProfile profile={profile} />
-      )
-    }
-  </QueryBody>
+  <QueryBody query={useOwnProfile()}>{(profile) => <OwnProfile profile={profile} />}</QueryBody>
 );
 
 export default function Me() {
