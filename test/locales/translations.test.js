@@ -1,5 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
 import { LANGUAGES } from '@levelpitch/domain/languages.js';
+import { readQuery } from '@levelpitch/domain/words/query.js';
 import { ENGLISH_CATALOG, isPluralKey, loadCatalog, removePluralSuffix } from './catalogs.js';
 
 const PLACEHOLDER_OR_TAG = /{{.*?}}|<\/?\w+>/g;
@@ -67,3 +68,10 @@ test.each(LANGUAGES.filter((language) => language !== 'en'))(
     expect(untranslated).toEqual([]);
   },
 );
+
+test.each(LANGUAGES)('%s suggests an example query that is fully understood', (language) => {
+  const placeholder = loadCatalog(language).get('finding:placeholder.people');
+  const query = placeholder.match(/[\p{Pi}\p{Pf}\p{Ps}:：](.+)/u)[1];
+
+  expect(readQuery(query, { language, list: 'people' }).text).toBe('');
+});
