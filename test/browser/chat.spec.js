@@ -13,7 +13,6 @@ import { startChat } from '../support/sockets.js';
 
 const getComposer = (page) => page.getByRole('textbox', { name: 'Write a message' });
 
-/** The thread is an inverted list, so its elements are in the order newest first. */
 const getBubbles = (page) => page.getByTestId('message-body').filter({ visible: true });
 
 async function sendFromComposer(page, text) {
@@ -51,7 +50,7 @@ test('Acceptance check 9: Offline messaging', async ({ world, page, newDevice })
 
   await page.context().setOffline(false);
   await personPage.getByRole('link', { name: /Ribamar.*Second/ }).click();
-  await expect(getBubbles(personPage)).toHaveText([/^Second/, /^First/]);
+  await expect(getBubbles(personPage)).toHaveText([/^First/, /^Second/]);
   await expect(getVisibleText(page, 'Read', { exact: true })).toBeVisible();
 });
 
@@ -72,7 +71,7 @@ test('a restart with the API unreachable keeps the session, the thread and the q
   await getComposer(page).fill('A draft');
   await page.reload();
 
-  const expectedBodies = ['Two', 'One', 'Latest question', 'Cached question'];
+  const expectedBodies = ['Cached question', 'Latest question', 'One', 'Two'];
   await expect(getBubbles(page)).toHaveText(expectedBodies);
   await expect(getVisibleText(page, 'Offline. Showing what was saved.')).toBeVisible();
   await expect(getVisibleText(page, 'Sending')).toBeVisible();
@@ -82,7 +81,7 @@ test('a restart with the API unreachable keeps the session, the thread and the q
   unblockSockets();
   await expect(getVisibleText(page, 'Sending')).toBeHidden();
   const messages = await getStoredMessages(club, conversationId);
-  expect(messages.map(({ body }) => body)).toEqual(expectedBodies);
+  expect(messages.map(({ body }) => body)).toEqual(expectedBodies.toReversed());
 });
 
 test('another write says that it is offline and keeps its form', async ({ world, page }) => {
@@ -177,6 +176,7 @@ test('scrolling up loads older messages back to the first', async ({ world, page
   const { club, person, conversationId } = await startChat(world);
   for (let number = 1; number <= 60; number++) await club.send(`Message ${number}`);
   await signIn(page, person, `/conversations/${conversationId}`);
+  await expect(getVisibleText(page, 'Message 60')).toBeInViewport();
   await getVisibleText(page, 'Message 60').hover();
 
   await expect(async () => {

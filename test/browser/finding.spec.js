@@ -147,7 +147,7 @@ test.describe('desktop layout', () => {
     await openPeople(world, page);
     await expect(page.getByRole('heading', { name: '2 people' })).toBeVisible();
 
-    await page.keyboard.press('/');
+    await page.keyboard.press('Control+k');
     await page.keyboard.type('striker');
     await expect(page.getByRole('heading', { name: '1 person' })).toBeVisible();
     await page.keyboard.press('ArrowDown');

@@ -1,18 +1,16 @@
 import { MINUTE } from '@levelpitch/domain/time.js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { KEYBOARD_SCROLL_PROPS } from '../../constants/keyboard';
 import { colors, space } from '../../constants/theme';
 import { isSameDay, useTimeLabels } from '../../hooks/useTimeLabels';
 import { Avatar, Column, Divider, Hint, Notice, Row, Text, TextButton } from '../ui';
 import { getDeliveryStatus } from './DeliveryStatus';
+import { InvertedList } from './InvertedList';
 import { MessageBubble } from './MessageBubble';
 
 const MAX_GROUP_INTERVAL = 5 * MINUTE;
-const INITIAL_ROW_COUNT = 20;
-// A new message scrolls into view only if the reader is already near the end.
-const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
 const isSameGroup = (message, next) =>
   next?.senderId === message.senderId &&
@@ -97,21 +95,16 @@ export function MessageList({ conversation, thread, onReport }) {
     </Column>
   );
   return (
-    <FlatList
+    <InvertedList
       ref={listRef}
-      inverted
       role="log"
       aria-label={t('chat:messages')}
       tabIndex={0}
       data={buildRows(thread.messages)}
       keyExtractor={getRowKey}
       renderItem={renderRow}
-      initialNumToRender={INITIAL_ROW_COUNT}
       ListFooterComponent={<ThreadStart party={conversation.party} thread={thread} />}
       onEndReached={thread.loadError ? undefined : thread.loadOlder}
-      maintainVisibleContentPosition={SCROLL_ANCHOR}
-      // Android's default detaches rows, after which their text cannot be selected.
-      removeClippedSubviews={false}
       contentContainerStyle={styles.content}
       {...KEYBOARD_SCROLL_PROPS}
     />

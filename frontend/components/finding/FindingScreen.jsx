@@ -54,14 +54,19 @@ export function FindingScreen({
   const searchHref = buildSearchHref(finder.list, finder.search);
   useEffect(() => listRef.current.scrollToOffset({ offset: 0, animated: false }), [searchHref]);
 
-  // In a short window the level filter scrolls with the list, to leave room for the results.
-  const levelFilter = !isDesktop && <LevelFilter finder={finder} />;
+  // In a short window the filters scroll with the list, to leave room for the results.
+  const quickFilters = (
+    <Column gap="xs">
+      <FilterChips finder={finder} />
+      {!isDesktop && <LevelFilter finder={finder} />}
+    </Column>
+  );
   const listHeader = (
     <>
       {recentSearches.isOpen && !finder.text && (
         <RecentSearches finder={finder} onClose={recentSearches.close} />
       )}
-      {isShort && levelFilter}
+      {isShort && quickFilters}
       {summary}
     </>
   );
@@ -86,8 +91,7 @@ export function FindingScreen({
             >
               {!isDesktop && <FilterButton finder={finder} />}
             </SearchField>
-            <FilterChips finder={finder} />
-            {!isShort && levelFilter}
+            {!isShort && quickFilters}
           </Column>
           <PagedList
             ref={listRef}

@@ -3,7 +3,7 @@ import { useWindowEvent } from '../../hooks/useWindowEvent';
 
 const INDEX_OFFSETS = { ArrowDown: 1, ArrowUp: -1 };
 
-/** Keyboard shortcuts: "/" focuses the search field, and the arrow keys move the selection. */
+/** Ctrl+K or Cmd+K focuses the search field, and the arrow keys move the selection. */
 export function useListKeys({ fieldRef, listRef, items = [], selectedId, select }) {
   const isFocused = useIsFocused();
 
@@ -13,7 +13,7 @@ export function useListKeys({ fieldRef, listRef, items = [], selectedId, select 
     if (!isFocused || (!isSearchFocused && target.closest('input, textarea, select, [aria-modal]')))
       return;
 
-    if (key === '/' && !isSearchFocused) {
+    if (key === 'k' && (event.ctrlKey || event.metaKey)) {
       event.preventDefault();
       fieldRef.current.focus();
     }
