@@ -1,5 +1,7 @@
 import { once } from 'node:events';
 import { describe, expect, test } from '@jest/globals';
+import { sql } from '@levelpitch/backend/src/db/sql.js';
+import { sendNotifications } from '@levelpitch/backend/src/services/notifications/notify.js';
 import { PASSWORD } from '../support/cast.js';
 import { dataOf } from '../support/client.js';
 import { requestConfirmation } from '../support/confirmations.js';
@@ -8,6 +10,7 @@ import { moderatorIn } from '../support/moderator.js';
 import { connectSocket } from '../support/sockets.js';
 import { tablesHolding } from '../support/tables.js';
 import { useWorld } from '../support/useWorld.js';
+import { waitUntil } from '../support/waitUntil.js';
 import {
   createGuardian,
   createYouthProfile,
@@ -214,4 +217,22 @@ describe('a page with no other member', () => {
     await deleteAccount(club);
     expect((await person.get(path)).data.confirmed).toBe(false);
   });
+});
+
+test('a notification to an account that is being deleted is dropped', async () => {
+  const { ctx } = world;
+  const { accountId } = await world.account();
+  const deletion = await ctx.pool.connect();
+  await deletion.query('BEGIN');
+  await deletion.query('DELETE FROM accounts WHERE id = $1', [accountId]);
+
+  const delivery = sendNotifications(ctx, { kind: 'member_invited', accountId });
+  await waitUntil(() =>
+    ctx.db.one(sql`
+      SELECT pid FROM pg_stat_activity WHERE ${deletion.processID} = ANY(pg_blocking_pids(pid))`),
+  );
+  await deletion.query('COMMIT');
+  deletion.release();
+
+  await expect(delivery).resolves.toBeUndefined();
 });

@@ -26,6 +26,7 @@ export async function sendNotifications(ctx, notifications) {
       )
       LEFT JOIN actor_accounts ON actor_id = "actorId" AND "accountId" IS NULL
       JOIN accounts ON accounts.id = coalesce("accountId", account_id)
+      FOR KEY SHARE OF accounts
     ), inserted AS (
       INSERT INTO notifications (id, account_id, actor_id, source_id, kind, subject_id, details, created_at)
       SELECT id, account_id, "actorId", "sourceId", kind, "subjectId", coalesce(details, '{}'), ${ctx.now()}
