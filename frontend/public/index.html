@@ -23,8 +23,11 @@
       * {
         scrollbar-width: thin;
       }
-      /* The outline straddles the edge, so that a scrolling parent cannot clip all of it. */
-      :focus-visible,
+      /*
+       * The outline straddles the edge, so that a scrolling parent cannot clip all of it.
+       * :where() has no specificity, so a text input can move the outline to its container.
+       */
+      :where(:focus-visible),
       input[type='date']:focus-within {
         outline: 3px solid CanvasText;
         outline-offset: -1px;
