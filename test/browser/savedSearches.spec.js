@@ -42,3 +42,9 @@ test('unsubscribes from the daily e-mail while signed out', async ({ world, page
   await expect(getVisibleText(page, 'The daily e-mail is off')).toBeVisible();
   expect((await club.get('/saved-searches')).data).toMatchObject([{ dailyEmail: false }]);
 });
+
+test('a truncated unsubscribe link leads to the saved searches', async ({ page }) => {
+  await page.goto('/unsubscribe?token=truncated');
+  await getButton(page, 'Unsubscribe').click();
+  await expect(page.getByRole('link', { name: 'Saved searches' })).toBeVisible();
+});

@@ -40,19 +40,20 @@ export function ApplicantCard({ application, selection }) {
 export function CompactApplicantCard({ application, selection, ...link }) {
   const { getLabel, formatTimeAgo } = useI18n();
   const { id, profile, fit, createdAt } = application;
+  const footer = (
+    <>
+      <Column fill>
+        <Text variant="caption" tone="soft">
+          {formatTimeAgo(createdAt)}
+        </Text>
+      </Column>
+      <ApplicantCheckbox application={application} selection={selection} />
+    </>
+  );
   return (
-    <Card
-      href={`/applications/${id}`}
-      corner={<ApplicantCheckbox application={application} selection={selection} />}
-      {...link}
-    >
+    <Card href={`/applications/${id}`} footer={footer} {...link}>
       <Column gap="xxs">
-        <Row gap={null}>
-          <Column fill>
-            <PartyName party={profile} numberOfLines={2} />
-          </Column>
-          <CornerGap />
-        </Row>
+        <PartyName party={profile} numberOfLines={2} />
         <Hint>
           {joinDetails(useOccupationLabel(profile), getLabel('country', profile.country))}
         </Hint>
@@ -61,9 +62,6 @@ export function CompactApplicantCard({ application, selection, ...link }) {
         <LevelTag level={profile.level} />
         <FitLabel fit={fit} />
       </Row>
-      <Text variant="caption" tone="soft">
-        {formatTimeAgo(createdAt)}
-      </Text>
     </Card>
   );
 }

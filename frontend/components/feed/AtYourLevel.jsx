@@ -22,7 +22,9 @@ function SuggestionList({ title, list, search, ItemCard = ResultCard }) {
   const { id } = useActor();
   const results = useSearchResults(list, search, SUGGESTION_COUNT);
   const suggestions = results.data?.filter((item) => item.id !== id);
-  if (suggestions?.length === 0) return null;
+  // Suggestions are optional, so only the screen's main list reports a failed request.
+  const hasFailed = !suggestions && results.error;
+  if (hasFailed || suggestions?.length === 0) return null;
   return (
     <Section
       title={title}

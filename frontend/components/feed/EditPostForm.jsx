@@ -32,7 +32,9 @@ export function EditPostForm({ post }) {
   );
   return (
     <FormBody form={form} buttons={buttons}>
-      <PostFields>{post.media && <PostMedia post={post} />}</PostFields>
+      <PostFields tall readOnly={!isEditable}>
+        {post.media && <PostMedia post={post} />}
+      </PostFields>
     </FormBody>
   );
 }

@@ -3,8 +3,8 @@ import { useI18n } from '../../hooks/useI18n';
 import { Row, Text, TextButton } from '../ui';
 import { FollowButton } from './FollowButton';
 
-/** The follower and post counts of `party`, with its Follow button. */
-export function FollowBar({ party }) {
+/** The follower and post counts of `party`, with its Follow button and `children`. */
+export function FollowBar({ party, children }) {
   const { t } = useI18n();
   const { data: stats } = useActorStats(party.id);
   return (
@@ -23,6 +23,7 @@ export function FollowBar({ party }) {
         )}
       </Row>
       <FollowButton party={party} />
+      {children}
     </Row>
   );
 }

@@ -6,7 +6,7 @@ import { TextField, useValue } from '../form';
 import { LinkPreview } from '../media/LinkPreview';
 
 /** The fields that creating and editing a post share. `children` show its file. */
-export function PostFields({ readOnly, children }) {
+export function PostFields({ readOnly, tall, children }) {
   const { t } = useTranslation();
   const { data: validDraft } = check(postDraftInput, useValue());
   const linkUrl = validDraft && getPostLink(validDraft);
@@ -15,6 +15,7 @@ export function PostFields({ readOnly, children }) {
       <TextField
         readOnly={readOnly}
         multiline
+        tall={tall}
         name="text"
         label={t('feed:composer.text')}
         placeholder={t('feed:composer.placeholder')}

@@ -118,8 +118,10 @@ export function PageHome({ id }) {
     <QueryBody query={usePage(id)}>
       {(page) => (
         <Body>
-          <PageHeader page={page} menu={<ShareButton url={page.shareUrl} />} />
-          <FollowBar party={page} />
+          <PageHeader page={page} />
+          <FollowBar party={page}>
+            <ShareButton url={page.shareUrl} />
+          </FollowBar>
           <ConfirmEmailNotice />
           <VerificationNotice page={page} />
           <Row wrap>

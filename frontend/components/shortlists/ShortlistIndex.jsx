@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useShortlists } from '../../hooks/shortlists';
 import { useToggle } from '../../hooks/useToggle';
 import { Body, Footer } from '../layout';
-import { Button, EmptyState, FormSkeleton, LinkRow, Notice, QueryResult, RowGroup } from '../ui';
+import { Button, EmptyState, LinkRow, Notice, QueryResult, RowGroup, RowsSkeleton } from '../ui';
 import { NewShortlistSheet } from './ShortlistNameSheet';
 
 function ShortlistRows({ shortlists }) {
@@ -37,7 +37,7 @@ export function ShortlistIndex({ pageId }) {
   return (
     <>
       <Body>
-        <QueryResult query={useShortlists(pageId)} skeleton={<FormSkeleton />}>
+        <QueryResult query={useShortlists(pageId)} skeleton={<RowsSkeleton />}>
           {(shortlists) => <ShortlistRows shortlists={shortlists} />}
         </QueryResult>
         <Notice icon="eye-off-outline" message={t('shortlists:notTold')} />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ApplicantCard } from '../../../../components/applicants/ApplicantCard';
 import { navigateBack } from '../../../../components/layout';
 import { OwnPageScreen } from '../../../../components/pages/OwnPageScreen';
-import { Button, EmptyState, PagedList } from '../../../../components/ui';
+import { Button, CardsSkeleton, EmptyState, PagedList } from '../../../../components/ui';
 import { useUndecidedApplications } from '../../../../hooks/applications';
 
 function UndecidedList() {
@@ -27,7 +27,7 @@ function UndecidedList() {
 export default function UndecidedApplicants() {
   const { t } = useTranslation();
   return (
-    <OwnPageScreen title={t('applications:undecided.title')}>
+    <OwnPageScreen title={t('applications:undecided.title')} skeleton={<CardsSkeleton />}>
       {() => <UndecidedList />}
     </OwnPageScreen>
   );

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { MemberList } from '../../../../components/members/MemberList';
 import { OwnPageScreen } from '../../../../components/pages/OwnPageScreen';
+import { RowsSkeleton } from '../../../../components/ui';
 
 export default function Members() {
   const { t } = useTranslation();
   return (
-    <OwnPageScreen title={t('members:title')}>{(page) => <MemberList page={page} />}</OwnPageScreen>
+    <OwnPageScreen title={t('members:title')} skeleton={<RowsSkeleton />}>
+      {(page) => <MemberList page={page} />}
+    </OwnPageScreen>
   );
 }
