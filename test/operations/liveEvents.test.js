@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, test } from '@jest/globals';
 import { sql } from '@levelpitch/backend/src/db/sql.js';
 import { MAX_LENGTH } from '@levelpitch/domain/limits.js';
+import { dataOf } from '../support/client.js';
 import { connectSocket, openConversation, sendMessage } from '../support/sockets.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { lockTable } from './tableLock.js';
@@ -72,6 +73,26 @@ test('a message is not acknowledged if its process dies before publishing it', a
   await lock.release();
 
   expect(await acknowledgement).toBeNull();
+});
+
+test('a reply to an applicant gets no response if its process dies before publishing it', async () => {
+  const { club, person } = await createChat();
+  const opening = await club.publish();
+  const application = await dataOf(
+    person.post(`/openings/${opening.id}/applications`, { profileId: person.id }),
+  );
+  const server = await deployment.addServer();
+  const sender = server.guest.withHeaders({ Authorization: `Bearer ${club.token}` });
+  const lock = await lockTable(deployment.ctx, 'socket_io_attachments');
+
+  const response = sender
+    .post(`/applications/${application.id}/replies`, { body: LONGER_THAN_NOTIFY, clientId: '1' })
+    .catch(() => null);
+  await lock.waitForBlockedWrite();
+  await server.kill();
+  await lock.release();
+
+  expect(await response).toBeNull();
 });
 
 test('an event that cannot be published closes the sockets of the other process', async () => {

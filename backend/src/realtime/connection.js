@@ -42,7 +42,7 @@ async function handleEvent(ctx, socket, event, input) {
   }
 }
 
-export function handleConnection(ctx, socket, flushEvents) {
+export function handleConnection(ctx, socket) {
   socket.join([getAccountRoom(socket.data.accountId), getSessionRoom(socket.data.sessionId)]);
   // A session that ended after the handshake's check found no socket in its room to close.
   getViewer(ctx, socket).catch(() => socket.disconnect(true));
@@ -55,7 +55,7 @@ export function handleConnection(ctx, socket, flushEvents) {
       if (!socket.connected) return;
       const response = await handleEvent(ctx, socket, event, args[0]);
       // If this process dies before it publishes, the client gets no acknowledgement and retries.
-      if (!response.error) await flushEvents();
+      if (!response.error) await ctx.flushEvents();
       acknowledge?.(response);
     });
   });

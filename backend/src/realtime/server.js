@@ -11,14 +11,16 @@ export function startSocketServer(ctx, httpServer) {
     cors: { origin: ctx.config.appUrl },
     maxHttpBufferSize: MAX_JSON_BYTES,
   });
+  // Otherwise each socket retains the HTTP request of its handshake.
+  io.engine.on('connection', (connection) => (connection.request = null));
   const clusterAdapter = attachClusterAdapter(ctx, io);
   io.use((socket, next) => authenticateSocket(ctx, socket, next));
   io.on(RELAY_EVENT, (...args) => emitToLocalSockets(io, ...args));
-  io.on('connection', (socket) => handleConnection(ctx, socket, clusterAdapter.flushEvents));
+  io.on('connection', (socket) => handleConnection(ctx, socket));
 
   async function close() {
     await io.close();
     await clusterAdapter.close();
   }
-  return { io, close };
+  return { io, flushEvents: clusterAdapter.flushEvents, close };
 }
