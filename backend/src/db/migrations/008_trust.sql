@@ -32,6 +32,11 @@ CREATE TABLE page_requests (
 CREATE INDEX ON page_requests (requester_id);
 CREATE INDEX ON pages (id) WHERE verification_status = 'pending';
 
+-- For the totals of the moderators' overview.
+CREATE INDEX ON pages (verified) WHERE verified;
+CREATE INDEX ON accounts (kyc_status);
+CREATE INDEX ON accounts (suspended) WHERE suspended;
+
 CREATE TABLE reports (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   reporter_id uuid REFERENCES accounts ON DELETE SET NULL,

@@ -15,7 +15,7 @@ CREATE TABLE views (
   viewer_id uuid REFERENCES actors ON DELETE CASCADE CHECK (viewer_id IS NULL OR subject = 'actor'),
   created_at timestamptz NOT NULL
 );
-CREATE INDEX ON views (owner_id, subject, created_at);
+CREATE INDEX ON views (owner_id, subject, created_at) INCLUDE (viewer_kind, viewer_id);
 CREATE INDEX ON views (post_id) WHERE post_id IS NOT NULL;
 CREATE INDEX ON views (opening_id) WHERE opening_id IS NOT NULL;
 CREATE INDEX ON views (viewer_id) WHERE viewer_id IS NOT NULL;

@@ -20,10 +20,12 @@ async function findOrCreateConversation(ctx, actorId, peerId) {
   const existing = await findParticipant(ctx, actorId, peerId);
   if (existing) return { id: existing.conversationId, isNew: false };
 
-  const { id } = await ctx.db.one(sql`INSERT INTO conversations DEFAULT VALUES RETURNING id`);
-  await ctx.db.run(sql`
+  const { id } = await ctx.db.one(sql`
+    WITH conversation AS (INSERT INTO conversations DEFAULT VALUES RETURNING id)
     INSERT INTO participants (conversation_id, actor_id, peer_id)
-    VALUES (${id}, ${actorId}, ${peerId}), (${id}, ${peerId}, ${actorId})`);
+    VALUES ((SELECT id FROM conversation), ${actorId}, ${peerId}),
+      ((SELECT id FROM conversation), ${peerId}, ${actorId})
+    RETURNING conversation_id AS id`);
   return { id, isNew: true };
 }
 

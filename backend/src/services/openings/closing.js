@@ -15,6 +15,8 @@ export async function notifyWaitingApplicants(ctx, openingId) {
     FROM applications JOIN openings ON openings.id = opening_id
     WHERE opening_id = ${openingId} AND openings.status = 'open'
       AND applications.status = ANY(${WAITING_STATUSES})`);
+  if (waiting.length === 0) return;
+
   const applicationIds = waiting.map(({ id }) => id);
   await addTimelineEvents(ctx, applicationIds, 'closed');
   await sendNotifications(
@@ -35,12 +37,12 @@ export async function closeExpiredOpenings(ctx) {
 
   for (const { id, pageId, title } of await ctx.db.many(expired)) {
     await transaction(ctx, async (ctx) => {
-      await lockPage(ctx, pageId);
+      const page = await lockPage(ctx, pageId);
       // A member may have moved the date since the list was read.
       if (!(await ctx.db.one(sql`${expired} AND id = ${id}`))) return;
 
       await notifyWaitingApplicants(ctx, id);
-      await writeOpening(ctx, pageId, () => update('openings', id, { status: 'closed' }));
+      await writeOpening(ctx, page, update('openings', id, { status: 'closed' }));
       await emitOpeningChange(ctx, pageId, id);
       await sendNotifications(ctx, {
         kind: 'opening_expired',

@@ -31,7 +31,10 @@ function columnsOf(ctx, viewer, stored, input) {
 export async function createOpening(ctx, viewer, pageId, input) {
   await requireMember(ctx, viewer, pageId);
   const row = { pageId, ...columnsOf(ctx, viewer, UNWRITTEN, input), createdAt: ctx.now() };
-  const { id } = await writeOpening(ctx, pageId, () => insert('openings', row));
+  const { id } = await transaction(ctx, async (ctx) => {
+    const page = await lockPage(ctx, pageId);
+    return writeOpening(ctx, page, insert('openings', row));
+  });
   await emitHiringChange(ctx, pageId);
   return getOpening(ctx, viewer, id);
 }
@@ -42,11 +45,11 @@ const changesFit = (stored, edited) =>
 export async function updateOpening(ctx, viewer, id, patch) {
   const { pageId } = await requireOwnOpening(ctx, viewer, id);
   await transaction(ctx, async (ctx) => {
-    await lockPage(ctx, pageId);
+    const page = await lockPage(ctx, pageId);
     const stored = await reachOpening(ctx, viewer, id);
     const columns = columnsOf(ctx, viewer, stored, patched(stored, patch));
     if (columns.status === 'closed') await notifyWaitingApplicants(ctx, id);
-    await writeOpening(ctx, pageId, () => update('openings', id, columns));
+    await writeOpening(ctx, page, update('openings', id, columns));
     if (changesFit(stored, columns)) await updateOpeningFitRanks(ctx, id);
     await emitOpeningChange(ctx, pageId, id);
   });

@@ -1,16 +1,13 @@
-import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
 import { relistOpening } from '../finding/relisting.js';
-import { lockPage } from '../pages/revise.js';
 
 /**
- * Every write to an opening goes through here, under its page's lock. `prepare(ctx)` gives the
- * INSERT or UPDATE to run. Returns the stored opening, or nothing if no row was written.
+ * Every INSERT or UPDATE of an opening goes through here, as `statement`. `page` is the row that
+ * `lockPage` returned in the current transaction. Returns the stored opening.
  */
-export const writeOpening = (ctx, pageId, prepare) =>
-  transaction(ctx, async (ctx) => {
-    const page = await lockPage(ctx, pageId);
-    const opening = await ctx.db.one(sql`${await prepare(ctx)} RETURNING *`);
-    if (opening) await relistOpening(ctx, opening, page);
-    return opening;
-  });
+export async function writeOpening(ctx, page, statement) {
+  const opening = await ctx.db.one(sql`${statement} RETURNING *`);
+  // A draft can be deleted without the page's lock.
+  if (opening) await relistOpening(ctx, opening, page);
+  return opening;
+}

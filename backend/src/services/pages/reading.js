@@ -1,6 +1,6 @@
 import { isVerifiedClub } from '@levelpitch/domain/pages.js';
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
-import { sql } from '../../db/sql.js';
+import { matchAnyId, sql } from '../../db/sql.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
 
 /** SQL: the viewer's role in the row of `pages`; null for an outsider. */
@@ -26,7 +26,7 @@ export const pageCard = (ctx, page) => ({
 /** Cards by id, for pages that the caller has already found the viewer may see. */
 export async function pageCards(ctx, ids) {
   if (ids.length === 0) return new Map();
-  const pages = await ctx.db.many(sql`SELECT * FROM pages WHERE id = ANY(${ids})`);
+  const pages = await ctx.db.many(sql`SELECT * FROM pages WHERE id = ${matchAnyId(ids)}`);
   return new Map(pages.map((page) => [page.id, pageCard(ctx, page)]));
 }
 

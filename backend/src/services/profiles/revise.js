@@ -34,8 +34,8 @@ export const reviseProfile = (ctx, id, change) =>
       confirmed: verified && isClubConfirmed(after, ctx.now()),
       updatedAt: hasSamePublicValues ? after.updatedAt : ctx.now(),
     };
-    await ctx.db.run(update('profiles', id, derived));
     const revised = { ...after, ...derived };
+    if (!isDeepStrictEqual(revised, after)) await ctx.db.run(update('profiles', id, derived));
     await relistProfile(ctx, revised);
     if (!hasSamePublicValues) await updateProfileFitRanks(ctx, id);
     return revised;
