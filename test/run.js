@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 
 const RESULTS_DIRECTORY = 'test-results';
@@ -15,11 +16,10 @@ const countPlaywrightResults = ({ stats }) => ({
   failed: stats.unexpected,
 });
 
-/** A step without a `reportPath` counts as one test. */
-const STEPS = [
-  { script: 'lint' },
-  { script: 'build' },
-  { script: 'test:bundles' },
+// Each of these keeps about one core busy, so they run concurrently.
+const BUILD_STEPS = [{ script: 'lint' }, { script: 'build' }, { script: 'test:bundles' }];
+
+const TEST_STEPS = [
   {
     script: `test:node -- --json --outputFile=${JEST_REPORT}`,
     reportPath: JEST_REPORT,
@@ -37,9 +37,11 @@ const STEPS = [
   },
 ];
 
-function runStep({ script, reportPath, countResults }) {
-  const { status } = spawnSync(`npm run ${script}`, { shell: true, stdio: 'inherit' });
-  const exitCounts = status === 0 ? { passed: 1, failed: 0 } : { passed: 0, failed: 1 };
+/** A step without a `reportPath` counts as one test. */
+async function runStep({ script, reportPath, countResults }) {
+  const child = spawn(`npm run ${script}`, { shell: true, stdio: 'inherit' });
+  const [exitCode] = await once(child, 'exit');
+  const exitCounts = exitCode === 0 ? { passed: 1, failed: 0 } : { passed: 0, failed: 1 };
   if (!reportPath || !existsSync(reportPath)) return exitCounts;
 
   const { passed, failed } = countResults(JSON.parse(readFileSync(reportPath)));
@@ -49,12 +51,10 @@ function runStep({ script, reportPath, countResults }) {
 rmSync(RESULTS_DIRECTORY, { recursive: true, force: true });
 mkdirSync(RESULTS_DIRECTORY);
 
-const total = { passed: 0, failed: 0 };
-for (const step of STEPS) {
-  const { passed, failed } = runStep(step);
-  total.passed += passed;
-  total.failed += failed;
-}
+const results = await Promise.all(BUILD_STEPS.map(runStep));
+for (const step of TEST_STEPS) results.push(await runStep(step));
 
-console.log(`\n${total.passed} passed, ${total.failed} failed`);
-process.exitCode = total.failed > 0 ? 1 : 0;
+const passedCount = results.reduce((sum, { passed }) => sum + passed, 0);
+const failedCount = results.reduce((sum, { failed }) => sum + failed, 0);
+console.log(`\n${passedCount} passed, ${failedCount} failed`);
+process.exitCode = failedCount > 0 ? 1 : 0;
