@@ -37,7 +37,7 @@ async function savePhoneImage() {
   const feed = await takeScreenshot(page);
   await openTab(page, 'Openings');
   const openings = await takeScreenshot(page);
-  await getButton(page, 'Filters').click();
+  await getButton(page, /^Filters/).click();
   const filters = await takeScreenshot(page);
   await getButton(page, 'Close').click();
   await page.getByRole('link', { name: 'First-team left-back' }).first().click();
