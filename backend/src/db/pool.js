@@ -1,8 +1,10 @@
 import { userInfo } from 'node:os';
-import { SECOND } from '@levelpitch/domain/time.js';
+import { MINUTE, SECOND } from '@levelpitch/domain/time.js';
 import pg from 'pg';
 
 const KEEP_ALIVE_DELAY = 10 * SECOND;
+// A connection holds the plans of its prepared statements, and pg's default closes it after 10 s.
+const IDLE_TIMEOUT = 5 * MINUTE;
 
 const { builtins } = pg.types;
 
@@ -20,6 +22,7 @@ export function createPool(connectionString, log, { size, timeout = 0 } = {}) {
     connectionString,
     types,
     max: size,
+    idleTimeoutMillis: IDLE_TIMEOUT,
     connectionTimeoutMillis: timeout,
     statement_timeout: timeout,
     // When the network drops packets, neither side learns that the other has gone.

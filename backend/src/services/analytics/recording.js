@@ -50,7 +50,10 @@ function insertViews(ctx, viewer, { subject, targets, namedViewer = sql`NULL::uu
     WITH candidates AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS target (id uuid, owner_id uuid, digest text)
       WHERE ${isCountable(viewer)}
-        AND NOT EXISTS (SELECT FROM rate_counters WHERE digest = target.digest AND expires_at > ${now})
+        -- OFFSET 0 keeps this an index lookup per target, not a scan of every counter.
+        AND NOT EXISTS (
+          SELECT FROM rate_counters WHERE digest = target.digest AND expires_at > ${now} OFFSET 0
+        )
     ), counted AS (
       -- Of concurrent requests, only the one that starts the window gets a row back.
       INSERT INTO rate_counters AS counter

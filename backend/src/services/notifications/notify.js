@@ -25,8 +25,11 @@ export async function sendNotifications(ctx, notifications) {
         topic text, mailed boolean
       )
       LEFT JOIN actor_accounts ON actor_id = "actorId" AND "accountId" IS NULL
-      JOIN accounts ON accounts.id = coalesce("accountId", account_id)
-      FOR KEY SHARE OF accounts
+      -- PostgreSQL assumes 100 input rows, for which a plain join can scan every account.
+      CROSS JOIN LATERAL (
+        SELECT id, notification_settings FROM accounts
+        WHERE id = coalesce("accountId", account_id) FOR KEY SHARE
+      ) AS accounts
     ), inserted AS (
       INSERT INTO notifications (id, account_id, actor_id, source_id, kind, subject_id, details, created_at)
       SELECT id, account_id, "actorId", "sourceId", kind, "subjectId", coalesce(details, '{}'), ${ctx.now()}
