@@ -32,7 +32,8 @@ export function useScreenFocus() {
     // On Tab, a browser does not scroll to a control that is already partly visible.
     if (target.matches('[role]:focus-visible')) target.scrollIntoView({ block: 'nearest' });
   }
-  return { ref: screenRef, onFocus: handleFocus };
+  // An inactive tab stays in the layout, covered by the active one, so it must be inert.
+  return { ref: screenRef, inert: !isShown, onFocus: handleFocus };
 }
 
 /** The backdrop would be an unlabelled Tab stop, and the sheet library takes no props for it. */

@@ -1,5 +1,5 @@
 import { pressControl, tabToControl } from './accessibility/keyboard.js';
-import { getButton, getDialog, signIn } from '../support/app.js';
+import { getButton, getDialog, openTab, signIn } from '../support/app.js';
 import { expect, test } from '../support/browser.js';
 import { connectSocket, openConversation, sendMessage } from '../support/sockets.js';
 
@@ -134,4 +134,14 @@ test('at 200% zoom, the level filter scrolls away with the results', async ({ wo
 
   await tabToControl(page, 'link', /Opening 2\./);
   await expect(page.getByRole('checkbox', { name: 'Semi-pro 2' })).not.toBeInViewport();
+});
+
+test('Tab skips the controls of a tab that is no longer shown', async ({ world, page }) => {
+  await signIn(page, await world.person(), '/feed');
+  await openTab(page, 'People');
+  await expect(getTitle(page)).toBeFocused();
+
+  await page.keyboard.press('Shift+Tab');
+
+  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
 });
