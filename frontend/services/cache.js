@@ -25,7 +25,7 @@ export const queryClient = new QueryClient({
 /** Serializes the most recently updated queries that fit in `MAX_STORED_CHARACTERS`. */
 function serializeCache({ clientState, ...metadata }) {
   let remainingLength = MAX_STORED_CHARACTERS;
-  const fits = (query) => {
+  const reserveSpace = (query) => {
     const { length } = JSON.stringify(query);
     if (length > remainingLength) return false;
     remainingLength -= length;
@@ -33,7 +33,7 @@ function serializeCache({ clientState, ...metadata }) {
   };
   const queries = clientState.queries
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter(fits);
+    .filter(reserveSpace);
   return JSON.stringify({ ...metadata, clientState: { queries, mutations: [] } });
 }
 

@@ -5,16 +5,16 @@ import {
 import { accept } from '@levelpitch/domain/refusals.js';
 import { sql } from '../../db/sql.js';
 
-const withDefaults = (row) => ({ ...DEFAULT_NOTIFICATION_SETTINGS, ...row.notificationSettings });
+const applyDefaults = (row) => ({ ...DEFAULT_NOTIFICATION_SETTINGS, ...row.notificationSettings });
 
 export const getNotificationSettings = async (ctx, { accountId }) =>
-  withDefaults(
+  applyDefaults(
     await ctx.db.one(sql`SELECT notification_settings FROM accounts WHERE id = ${accountId}`),
   );
 
 export async function updateNotificationSettings(ctx, { accountId }, input) {
   const changes = accept(notificationSettingsInput, input);
-  return withDefaults(
+  return applyDefaults(
     await ctx.db.one(sql`
       UPDATE accounts SET notification_settings = notification_settings || ${changes}::jsonb
       WHERE id = ${accountId} RETURNING notification_settings`),

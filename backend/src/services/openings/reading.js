@@ -9,7 +9,7 @@ import { actingProfile, withFit } from '../finding/ownFit.js';
 import { memberRoleOf, pageCards, pageShownTo, reachPage } from '../pages/reading.js';
 
 /** SQL: an opening is closed once its closing date has passed, before any job has marked it so. */
-const currentStatus = (ctx) => sql`
+const selectCurrentStatus = (ctx) => sql`
   CASE WHEN openings.status = 'open' AND closes_on < ${earliestToday(ctx.now())}
     THEN 'closed' ELSE openings.status END`;
 
@@ -17,7 +17,7 @@ const currentStatus = (ctx) => sql`
 export const openingsShownTo = (ctx, viewer) => sql`
   SELECT openings.id, page_id, title, category, openings.role, position, openings.level, game,
     licence, openings.country, openings.city, contract_type, pay, closes_on, published_at,
-    openings.created_at, ${currentStatus(ctx)} AS status, ${memberRoleOf(viewer)} AS member_role,
+    openings.created_at, ${selectCurrentStatus(ctx)} AS status, ${memberRoleOf(viewer)} AS member_role,
     EXISTS (
       SELECT FROM saved_openings WHERE opening_id = openings.id AND account_id = ${viewer.accountId}
     ) AS saved
