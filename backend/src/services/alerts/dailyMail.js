@@ -12,7 +12,11 @@ const WITH_NEWS = sql`
 
 export const planDailyMail = (ctx) =>
   ctx.db.run(sql`
-    SELECT FROM (SELECT DISTINCT account_id ${WITH_NEWS}) AS due,
+    SELECT FROM (
+      SELECT DISTINCT account_id ${WITH_NEWS}
+        -- Lets the plan start from the searches with matches, instead of scanning all of them.
+        AND id = ANY(ARRAY(SELECT DISTINCT search_id FROM search_matches WHERE state = 'told'))
+    ) AS due,
       -- Behind every other job, so that no sign-in code waits for these.
       graphile_worker.add_job('mailMatches', json_build_object('accountId', account_id), priority => 1)`);
 

@@ -3,13 +3,15 @@ import { accept } from '@levelpitch/domain/refusals.js';
 import { listNewestFirst } from '../../db/paging.js';
 import { matchAnyId, sql } from '../../db/sql.js';
 
-/** SQL: the e-mails of the other accounts whose check the same person passed. */
-export const sameIdentityAs = (accountId) => sql`
-  SELECT twin.email FROM identity_results AS own
-  JOIN identity_results AS other USING (subject_digest)
-  JOIN accounts AS twin ON twin.id = other.account_id
+/**
+ * SQL: the e-mails of the other accounts with the same checked identity as `accountId`. The e-mail
+ * is a subquery, so that `EXISTS (…)` does not read `accounts`.
+ */
+export const selectEmailsWithSameIdentity = (accountId) => sql`
+  SELECT (SELECT email FROM accounts WHERE accounts.id = other.account_id) AS email
+  FROM identity_results AS own JOIN identity_results AS other USING (subject_digest)
   WHERE own.account_id = ${accountId} AND other.account_id <> own.account_id
-  ORDER BY twin.email`;
+  ORDER BY email`;
 
 const SUSPENDED_OVER_A_PROFILE = sql`
   EXISTS (
@@ -27,7 +29,7 @@ export async function getAccountCards(ctx, ids, typedAddress = '') {
   const cards = await ctx.db.many(sql`
     SELECT id, email, email_verified, kyc_status, checked_name, moderator,
       suspended AND (email = ${typedAddress} OR NOT ${SUSPENDED_OVER_A_PROFILE}) AS suspended,
-      ARRAY(${sameIdentityAs(sql`accounts.id`)}) AS same_identity_as
+      ARRAY(${selectEmailsWithSameIdentity(sql`accounts.id`)}) AS same_identity_as
     FROM accounts WHERE id = ${matchAnyId(ids)}`);
   return new Map(cards.map((card) => [card.id, card]));
 }

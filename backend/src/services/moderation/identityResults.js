@@ -1,7 +1,7 @@
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
-import { getAccountCards, sameIdentityAs } from './accounts.js';
+import { getAccountCards, selectEmailsWithSameIdentity } from './accounts.js';
 import { audit } from './audit.js';
 import { listQueue } from './queues.js';
 
@@ -9,7 +9,7 @@ const resultsWhere = (condition) => sql`
   SELECT *, created_at AS sort_at FROM identity_results WHERE ${condition}`;
 
 const IS_SHARED = sql`
-  outcome = 'passed' AND EXISTS (${sameIdentityAs(sql`identity_results.account_id`)})`;
+  outcome = 'passed' AND EXISTS (${selectEmailsWithSameIdentity(sql`identity_results.account_id`)})`;
 
 /** SQL for each list. `shared` holds the open passes of people who passed for another account too. */
 export const IDENTITY_RESULTS = {
