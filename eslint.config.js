@@ -43,7 +43,7 @@ export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'dev/.data/', 'test-results/']),
   js.configs.recommended,
   {
-    files: ['*.js', '{backend,dev,test,bench}/**/*.js'],
+    files: ['*.js', '{backend,dev,test,bench}/**/*.{js,mjs}'],
     languageOptions: { globals: globals.nodeBuiltin },
   },
   { files: ['domain/**/*.js'], languageOptions: { globals: globals['shared-node-browser'] } },
@@ -96,7 +96,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['**/*.{js,jsx}'],
+    files: ['**/*.{js,jsx,mjs}'],
     rules: {
       eqeqeq: 'error',
       'max-lines': ['error', { max: 300, skipBlankLines: true }],
