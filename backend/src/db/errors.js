@@ -33,3 +33,8 @@ export function throwDatabaseError(error) {
   }
   throw error;
 }
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+/** Services read a row before they reference it, so this means it was deleted in between. */
+export const isMissingReferenceError = (error) => error.code === FOREIGN_KEY_VIOLATION;

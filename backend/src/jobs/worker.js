@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { HOUR } from '@levelpitch/domain/time.js';
 import { Logger, parseCronItems, run, runMigrations } from 'graphile-worker';
+import { isMissingReferenceError } from '../db/errors.js';
 
 const CONCURRENCY = 4;
 // A scheduled run that was missed during a restart or an outage is still made this much later.
@@ -14,6 +15,16 @@ const createErrorLogger = (log) =>
 export const migrateQueue = (pgPool, log) =>
   runMigrations({ pgPool, logger: createErrorLogger(log) });
 
+async function runTask(ctx, task, payload) {
+  try {
+    await task(ctx, payload);
+  } catch (error) {
+    if (!isMissingReferenceError(error)) throw error;
+    // The second run no longer finds the deleted row, and still does the rest of a batch.
+    await task(ctx, payload);
+  }
+}
+
 export async function startWorker(ctx, tasks, schedule) {
   const runner = await run({
     pgPool: ctx.pool,
@@ -21,10 +32,7 @@ export async function startWorker(ctx, tasks, schedule) {
     concurrency: CONCURRENCY,
     noHandleSignals: true,
     taskList: Object.fromEntries(
-      Object.entries(tasks).map(([name, task]) => [
-        name,
-        async (payload) => void (await task(ctx, payload)),
-      ]),
+      Object.entries(tasks).map(([name, task]) => [name, (payload) => runTask(ctx, task, payload)]),
     ),
     parsedCronItems: parseCronItems(
       Object.entries(schedule).map(([task, match]) => ({
