@@ -16,25 +16,28 @@ const countPlaywrightResults = ({ stats }) => ({
   failed: stats.unexpected,
 });
 
-// Each of these keeps about one core busy, so they run concurrently.
-const BUILD_STEPS = [{ script: 'lint' }, { script: 'build' }, { script: 'test:bundles' }];
-
-const TEST_STEPS = [
-  {
-    script: `test:node -- --json --outputFile=${JEST_REPORT}`,
-    reportPath: JEST_REPORT,
-    countResults: countJestResults,
-  },
-  {
-    script: `test:screens -- --json --outputFile=${SCREENS_REPORT}`,
-    reportPath: SCREENS_REPORT,
-    countResults: countJestResults,
-  },
-  {
-    script: 'test:browser',
-    reportPath: `${RESULTS_DIRECTORY}/browser.json`,
-    countResults: countPlaywrightResults,
-  },
+/** Stages run in order, and the steps of a stage run concurrently. */
+const STAGES = [
+  [{ script: 'lint' }, { script: 'build' }, { script: 'test:bundles' }],
+  [
+    {
+      script: `test:node -- --json --outputFile=${JEST_REPORT}`,
+      reportPath: JEST_REPORT,
+      countResults: countJestResults,
+    },
+    {
+      script: `test:screens -- --json --outputFile=${SCREENS_REPORT}`,
+      reportPath: SCREENS_REPORT,
+      countResults: countJestResults,
+    },
+  ],
+  [
+    {
+      script: 'test:browser',
+      reportPath: `${RESULTS_DIRECTORY}/browser.json`,
+      countResults: countPlaywrightResults,
+    },
+  ],
 ];
 
 /** A step without a `reportPath` counts as one test. */
@@ -51,8 +54,8 @@ async function runStep({ script, reportPath, countResults }) {
 rmSync(RESULTS_DIRECTORY, { recursive: true, force: true });
 mkdirSync(RESULTS_DIRECTORY);
 
-const results = await Promise.all(BUILD_STEPS.map(runStep));
-for (const step of TEST_STEPS) results.push(await runStep(step));
+const results = [];
+for (const steps of STAGES) results.push(...(await Promise.all(steps.map(runStep))));
 
 const passedCount = results.reduce((sum, { passed }) => sum + passed, 0);
 const failedCount = results.reduce((sum, { failed }) => sum + failed, 0);
