@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { MAX_COUNT, MAX_LENGTH } from '../limits.js';
+import { memoize } from '../memoize.js';
 import { latestToday } from '../time.js';
 import { DEFAULT_FIELD_VISIBILITY, VISIBILITIES } from '../visibility.js';
 import { CONTRACT_TYPES, CONTRACT_TYPES_BY_CATEGORY, CURRENCIES } from '../vocabulary/contracts.js';
@@ -49,8 +50,7 @@ const fieldVisibility = z.strictObject(
 
 const highlight = z.object({ url: link, title: optional(line(MAX_LENGTH.name)) });
 
-/** A whole profile, as of the date `now`. An edit is checked merged into what is stored. */
-export const profileInput = (now) =>
+const createProfileSchema = (currentYear) =>
   z
     .object({
       category: z.enum(CATEGORIES),
@@ -71,7 +71,7 @@ export const profileInput = (now) =>
           .int()
           .min(FIRST_BIRTH_YEAR)
           .refine(
-            (year) => now.getUTCFullYear() - year >= ADULT_AGE,
+            (year) => currentYear - year >= ADULT_AGE,
             fault('under_age', { limit: ADULT_AGE }),
           ),
       ),
@@ -92,19 +92,28 @@ export const profileInput = (now) =>
       profile.category === 'player' ? profile : { ...profile, foot: null, birthYear: null },
     );
 
-export const experienceInput = (now) =>
+const createExperienceSchema = (today) =>
   z
     .object({
       title: name(MAX_LENGTH.name),
       organization: name(MAX_LENGTH.name),
       level: optional(z.enum(LEVELS)),
-      fromDate: date.refine((day) => day <= latestToday(now), fault('in_future')),
+      fromDate: date.refine((day) => day <= today, fault('in_future')),
       toDate: optional(date),
     })
     .refine(
       ({ fromDate, toDate }) => !toDate || toDate >= fromDate,
       fault('before_start', { path: 'toDate' }),
     );
+
+// Building a schema costs far more than parsing with it.
+const getProfileSchema = memoize(createProfileSchema);
+const getExperienceSchema = memoize(createExperienceSchema);
+
+/** The schema of a whole profile at the date `now`. An edit is merged into the stored one first. */
+export const getProfileInput = (now) => getProfileSchema(now.getUTCFullYear());
+
+export const getExperienceInput = (now) => getExperienceSchema(latestToday(now));
 
 export const confirmationRequestInput = z.object({ pageId: id });
 export const confirmationAnswerInput = z.object({ status: z.enum(['confirmed', 'declined']) });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getRevealedIdentity } from '@levelpitch/domain/chat/identity.js';
 import { accountInput } from '@levelpitch/domain/inputs/account.js';
 import { pageInput } from '@levelpitch/domain/inputs/page.js';
-import { profileInput } from '@levelpitch/domain/inputs/profile.js';
+import { getProfileInput } from '@levelpitch/domain/inputs/profile.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 import { getVisibleProfile } from '@levelpitch/domain/visibility.js';
 
@@ -38,7 +38,7 @@ export function createMemoryAccounts({ actors, now, onSignOut }) {
 
   /** Adds a profile to the account of `token`, or to a new one. */
   function addPerson(values, token) {
-    const input = accept(profileInput(now()), { ...PLAYER, ...values });
+    const input = accept(getProfileInput(now()), { ...PLAYER, ...values });
     const stored = {
       ...input,
       id: randomUUID(),

@@ -1,14 +1,10 @@
+import { memoize } from '@levelpitch/domain/memoize.js';
 import { camelCase } from 'change-case';
 import { DatabaseUnavailableError, throwDatabaseError } from './errors.js';
 
-function remembered(compute) {
-  const known = new Map();
-  return (key) => known.get(key) ?? known.set(key, compute(key, known.size)).get(key);
-}
-
-const propertyOf = remembered((column) => camelCase(column));
+const propertyOf = memoize((column) => camelCase(column));
 // Named statements are planned once per connection. SQL text never holds input, so they are few.
-const statementName = remembered((_text, index) => `s${index}`);
+const statementName = memoize((_text, index) => `s${index}`);
 
 function createQueryMethods(connection) {
   async function queryRows({ text, values }) {

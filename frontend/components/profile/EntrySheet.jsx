@@ -1,4 +1,4 @@
-import { experienceInput } from '@levelpitch/domain/inputs/profile.js';
+import { getExperienceInput } from '@levelpitch/domain/inputs/profile.js';
 import { useTranslation } from 'react-i18next';
 import { useSaveEntry } from '../../hooks/profiles';
 import { useForm } from '../../hooks/useForm';
@@ -11,7 +11,7 @@ const INITIAL_VALUES = { title: '', organization: '', level: null, fromDate: nul
 export function EntrySheet({ profile, entry = INITIAL_VALUES, onClose }) {
   const { t } = useTranslation();
   const form = useForm({
-    schema: experienceInput(new Date()),
+    schema: getExperienceInput(new Date()),
     values: entry,
     onSubmit: useSaveEntry(profile.id, entry.id),
     onSuccess: onClose,

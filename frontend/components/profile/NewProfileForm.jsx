@@ -1,4 +1,4 @@
-import { profileInput } from '@levelpitch/domain/inputs/profile.js';
+import { getProfileInput } from '@levelpitch/domain/inputs/profile.js';
 import { HIDDEN_NAME_AND_PHOTO } from '@levelpitch/domain/visibility.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +45,7 @@ export function NewProfileForm({ children }) {
   }
 
   const form = useForm({
-    schema: profileInput(new Date()),
+    schema: getProfileInput(new Date()),
     values: INITIAL_VALUES,
     onSubmit: submitProfile,
     onSuccess: useActivateNewActor(({ id }) => `/profiles/${id}/edit`),

@@ -1,6 +1,6 @@
 import { completionOf } from '@levelpitch/domain/completion.js';
 import { createPatch } from '@levelpitch/domain/inputs/patch.js';
-import { profileInput } from '@levelpitch/domain/inputs/profile.js';
+import { getProfileInput } from '@levelpitch/domain/inputs/profile.js';
 import { useTranslation } from 'react-i18next';
 import { useUpdateProfile } from '../../hooks/profiles';
 import { useForm } from '../../hooks/useForm';
@@ -22,7 +22,7 @@ export function ProfileForm({ profile }) {
   const { t } = useTranslation();
   const update = useUpdateProfile(profile.id);
   const form = useForm({
-    schema: profileInput(new Date()),
+    schema: getProfileInput(new Date()),
     values: profile,
     onSubmit: (edited) => update(createPatch(profile, edited)),
     successMessage: t('profile:saved'),

@@ -1,4 +1,4 @@
-import { profileInput } from '@levelpitch/domain/inputs/profile.js';
+import { getProfileInput } from '@levelpitch/domain/inputs/profile.js';
 import { GUARDIAN_PROFILE } from '@levelpitch/domain/youth.js';
 import { useTranslation } from 'react-i18next';
 import { useActivateNewActor } from '../../hooks/account';
@@ -11,7 +11,7 @@ import { YouthBanner } from './YouthBanner';
 export function NewGuardianForm({ children }) {
   const { t } = useTranslation();
   const form = useForm({
-    schema: profileInput(new Date()),
+    schema: getProfileInput(new Date()),
     values: { ...GUARDIAN_PROFILE, alias: t('youth:form.guardian'), country: null },
     onSubmit: useCreateProfile(),
     onSuccess: useActivateNewActor(() => '/my-youth'),

@@ -1,5 +1,5 @@
 import { patched } from '@levelpitch/domain/inputs/patch.js';
-import { profileInput } from '@levelpitch/domain/inputs/profile.js';
+import { getProfileInput } from '@levelpitch/domain/inputs/profile.js';
 import { accept } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { insert, update } from '../../db/sql.js';
@@ -16,7 +16,7 @@ const columnsOf = async (ctx, viewer, stored, { photoUrl, highlights, ...values 
 
 export async function createProfile(ctx, viewer, input) {
   const now = ctx.now();
-  const values = accept(profileInput(now), input);
+  const values = accept(getProfileInput(now), input);
   const { accountId } = viewer;
 
   return transaction(ctx, async (ctx) => {
@@ -36,7 +36,10 @@ export async function editOwnProfile(ctx, viewer, id, change) {
 
 export const updateProfile = (ctx, viewer, id, patch) =>
   editOwnProfile(ctx, viewer, id, async (ctx, stored) => {
-    const values = accept(profileInput(ctx.now()), patched(ownProfile(ctx, viewer, stored), patch));
+    const values = accept(
+      getProfileInput(ctx.now()),
+      patched(ownProfile(ctx, viewer, stored), patch),
+    );
     // Stating readiness, even unchanged, answers the question whether it still holds.
     const restated = patch?.readiness !== undefined && {
       readinessStatedAt: ctx.now(),

@@ -1,5 +1,5 @@
 import { patched } from '@levelpitch/domain/inputs/patch.js';
-import { experienceInput } from '@levelpitch/domain/inputs/profile.js';
+import { getExperienceInput } from '@levelpitch/domain/inputs/profile.js';
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
 import { accept, found, requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { insert, sql, update } from '../../db/sql.js';
@@ -10,7 +10,7 @@ export const entryOf = (profile, entryId) =>
 
 export const addExperience = (ctx, viewer, profileId, input) =>
   editOwnProfile(ctx, viewer, profileId, async (ctx, { experience }) => {
-    const entry = accept(experienceInput(ctx.now()), input);
+    const entry = accept(getExperienceInput(ctx.now()), input);
     requireBelowLimit(experience.length, MAX_COUNT.experiences);
     await ctx.db.run(insert('experiences', { profileId, ...entry }));
   });
@@ -18,7 +18,7 @@ export const addExperience = (ctx, viewer, profileId, input) =>
 export const updateExperience = (ctx, viewer, { id, entryId }, patch) =>
   editOwnProfile(ctx, viewer, id, async (ctx, profile) => {
     const stored = entryOf(profile, entryId);
-    const entry = accept(experienceInput(ctx.now()), patched(stored, patch));
+    const entry = accept(getExperienceInput(ctx.now()), patched(stored, patch));
     if (Object.keys(entry).every((field) => entry[field] === stored[field])) return;
 
     await ctx.db.run(update('experiences', entryId, entry));
