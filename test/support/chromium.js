@@ -9,8 +9,32 @@ const executablePath =
 if (!executablePath)
   throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
 
+const DISABLED_FEATURES = [
+  // Chromium preloads these address bar pages for every window, at a second of CPU time per test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Playwright's defaults, which a second `--disable-features` would otherwise replace.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'HttpsFirstBalancedModeAutoEnable',
+  'LensOverlay',
+  'MediaRouter',
+  'PaintHolding',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'OptimizationHints',
+  'NetworkTimeServiceQuerying',
+  'AimEnabled',
+  'PreconnectToSearch',
+];
+
 export const LAUNCH_OPTIONS = {
   executablePath,
-  // Nothing but this computer resolves, so no test can depend on, or reach, another site.
-  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+  args: [
+    `--disable-features=${DISABLED_FEATURES.join()}`,
+    // Only loopback hosts resolve, so no test can reach another site.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  ],
 };
