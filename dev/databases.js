@@ -24,10 +24,10 @@ async function administer(statement, server) {
   await withPool(databaseUrlOf('postgres', server), (pool) => pool.query(statement));
 }
 
-/** Creates the database unless it is there, and returns its address. */
-export async function ensureDatabase(name, { server } = {}) {
+/** Creates the database `name` from `template` unless it exists, and returns its URL. */
+export async function ensureDatabase(name, { server, template = 'template0' } = {}) {
   await administer(
-    `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
+    `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE ${pg.escapeIdentifier(template)} ENCODING 'UTF8'`,
     server,
   ).catch((error) => {
     if (error.code !== ALREADY_EXISTS) throw error;

@@ -1,8 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { migrateDatabase } from '@levelpitch/backend/src/db/migrate.js';
+import { dropDatabase, ensureDatabase } from '../dev/databases.js';
 
 const RESULTS_DIRECTORY = 'test-results';
+const TEMPLATE_DATABASE = `levelpitch_test_template_${process.pid}`;
 const JEST_REPORT = `${RESULTS_DIRECTORY}/jest.json`;
 const SCREENS_REPORT = `${RESULTS_DIRECTORY}/screens.json`;
 
@@ -54,8 +57,13 @@ async function runStep({ script, reportPath, countResults }) {
 rmSync(RESULTS_DIRECTORY, { recursive: true, force: true });
 mkdirSync(RESULTS_DIRECTORY);
 
+// Copying a migrated database is faster than migrating one for each test server.
+await migrateDatabase(await ensureDatabase(TEMPLATE_DATABASE), console);
+process.env.TEST_DATABASE_TEMPLATE = TEMPLATE_DATABASE;
+
 const results = [];
 for (const steps of STAGES) results.push(...(await Promise.all(steps.map(runStep))));
+await dropDatabase(TEMPLATE_DATABASE);
 
 const passedCount = results.reduce((sum, { passed }) => sum + passed, 0);
 const failedCount = results.reduce((sum, { failed }) => sum + failed, 0);

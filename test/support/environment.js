@@ -8,11 +8,11 @@ import { startIdentityProvider } from '../../dev/identity/index.js';
 import { startMailbox } from '../../dev/mailbox.js';
 
 /** An empty database, media directory, mailbox and identity provider, and the `settings` for them. */
-export async function startEnvironment() {
+export async function startEnvironment({ template } = {}) {
   const databaseName = `levelpitch_test_${randomUUID().slice(0, 8)}`;
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'levelpitch-'));
   const mailbox = await startMailbox();
-  const databaseUrl = await ensureDatabase(databaseName);
+  const databaseUrl = await ensureDatabase(databaseName, { template });
   const port = await getPort({ host: '127.0.0.1' });
   const origin = `http://127.0.0.1:${port}`;
   const identity = await startIdentityProvider({ redirectUri: `${origin}/api/kyc/callback` });

@@ -24,7 +24,7 @@ async function jobsDone({ db }) {
  * `populate(ctx)` runs on the empty database, before the job worker starts.
  */
 export async function startWorld(settings = {}, { populate } = {}) {
-  const environment = await startEnvironment();
+  const environment = await startEnvironment({ template: process.env.TEST_DATABASE_TEMPLATE });
   const { origin, mailbox } = environment;
   const config = readConfig({ ...environment.settings, ...settings });
   const clock = createClock();
