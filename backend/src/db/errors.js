@@ -36,5 +36,9 @@ export function throwDatabaseError(error) {
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
-/** Services read a row before they reference it, so this means it was deleted in between. */
-export const isMissingReferenceError = (error) => error.code === FOREIGN_KEY_VIOLATION;
+/**
+ * Services read a row before they reference it, so this means it was deleted in between. A `DELETE`
+ * that a foreign key blocks has the same code, but is a server fault.
+ */
+export const isMissingReferenceError = ({ code, message }) =>
+  code === FOREIGN_KEY_VIOLATION && message.startsWith('insert or update');
