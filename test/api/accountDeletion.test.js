@@ -146,6 +146,8 @@ describe('a page with other members', () => {
   test('promotes and notifies a member if it has no other admin', async () => {
     const [club, member] = [await world.club(), await world.person()];
     await addMember(club, member);
+    // The invitation's notification comes from a job, and must not arrive after the deletion.
+    await world.jobsDone();
     await deleteAccount(club);
     expect(await getRole(member, club)).toBe('admin');
     expect((await getLatestNotification(member)).kind).toBe('page_inherited');
