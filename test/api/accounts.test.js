@@ -84,9 +84,8 @@ describe('signing in', () => {
 
   test('by code works once, and keeps the password', async () => {
     const { email } = await world.account();
-    await world.jobsDone();
     await world.guest.post('/auth/code', { email });
-    const code = await world.lastCode(email);
+    const code = await world.getCode(email, 'sign_in');
 
     const answers = await times(3, () => world.guest.post('/auth/code/login', { email, code }));
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
@@ -96,11 +95,10 @@ describe('signing in', () => {
   test('by code shuts out whoever signed up with the address and never confirmed it', async () => {
     const squatter = await world.account({ confirmed: false });
     const { email } = squatter;
-    await world.jobsDone();
     await world.guest.post('/auth/code', { email });
     const { data } = await world.guest.post('/auth/code/login', {
       email,
-      code: await world.lastCode(email),
+      code: await world.getCode(email, 'sign_in'),
     });
 
     expect(data.account.emailVerified).toBe(true);
@@ -114,7 +112,7 @@ describe('codes', () => {
 
   test('are accepted with spaces and stored hashed', async () => {
     const account = await world.account({ confirmed: false });
-    const code = await world.lastCode(account.email);
+    const code = await world.getCode(account.email, 'confirm');
     const stored = await world.ctx.db.one(
       sql`SELECT digest FROM codes WHERE account_id = ${account.accountId}`,
     );
@@ -126,24 +124,26 @@ describe('codes', () => {
 
   test('end after five tries, and a new one can be sent', async () => {
     const account = await world.account({ confirmed: false });
-    const code = await world.lastCode(account.email);
+    const code = await world.getCode(account.email, 'confirm');
     await times(5, () => confirm(account, otherThan(code)));
     expect((await confirm(account, code)).error.fields).toEqual({ code: { code: 'wrong_code' } });
 
     await account.post('/account/email/resend');
-    expect((await confirm(account, await world.lastCode(account.email))).status).toBe(200);
+    expect((await confirm(account, await world.getCode(account.email, 'confirm'))).status).toBe(
+      200,
+    );
   });
 
   test('end after ten minutes', async () => {
     const account = await world.account({ confirmed: false });
-    const code = await world.lastCode(account.email);
+    const code = await world.getCode(account.email, 'confirm');
     world.clock.advance(10 * MINUTE);
     expect((await confirm(account, code)).status).toBe(400);
   });
 
   test('serve only their own purpose', async () => {
     const { email } = await world.account({ confirmed: false });
-    const code = await world.lastCode(email);
+    const code = await world.getCode(email, 'confirm');
     expect((await world.guest.post('/auth/code/login', { email, code })).status).toBe(400);
   });
 
@@ -170,9 +170,8 @@ describe('a session', () => {
   test('ends everywhere on a password reset', async () => {
     const old = await world.account();
     const { email } = old;
-    await world.jobsDone();
     await world.guest.post('/auth/password/code', { email });
-    const reset = { email, code: await world.lastCode(email), password: 'a new password' };
+    const reset = { email, code: await world.getCode(email, 'reset'), password: 'a new password' };
     const { data } = await world.guest.post('/auth/password/reset', reset);
 
     expect((await old.get('/account')).status).toBe(401);

@@ -76,7 +76,7 @@ test("only a member's look marks it viewed, and the candidate hears of each step
   await person.post(`/notifications/${data[0].id}/read`);
   expect((await person.get('/notifications')).meta.unread).toBe(1);
 
-  const mail = (await world.mailsTo(person.email)).find(({ text }) => text.includes('shortlisted'));
+  const [mail] = await world.findMails(person.email, 'shortlisted');
   expect(mail.text).toContain('Atlético Ribamar shortlisted you for “First-team left-back”.');
   expect(mail.text).toContain(world.origin + path);
   expect(mail.subject).not.toContain('Ribamar');

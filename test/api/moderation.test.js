@@ -132,8 +132,7 @@ test('a suspension ends sessions and unlists at once, until the account is resto
   expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
   expect((await signIn(person)).error.code).toBe('suspended');
   expect((await moderator.get(`/profiles/${person.id}`)).status).toBe(404);
-  const mails = await world.mailsTo(person.email);
-  expect(mails.filter(({ text }) => text.includes('Spam.'))).toHaveLength(1);
+  expect(await world.findMails(person.email, 'Spam.')).toHaveLength(1);
 
   await dataOf(act('restoration'));
   expect((await person.get('/account')).status).toBe(401);

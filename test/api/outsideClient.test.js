@@ -15,7 +15,9 @@ async function signUpAndVerify(email, checkedName) {
   const input = { email, password: PASSWORD, language: 'en', acceptTerms: true };
   const { token } = await dataOf(world.guest.post('/auth/signup', input));
   const client = world.guest.withHeaders({ Authorization: `Bearer ${token}` });
-  await dataOf(client.post('/account/email/confirm', { code: await world.lastCode(email) }));
+  await dataOf(
+    client.post('/account/email/confirm', { code: await world.getCode(email, 'confirm') }),
+  );
   await takeIdentityCheck(client, { name: checkedName });
   return { ...client, token };
 }

@@ -49,9 +49,8 @@ describe('changing the password', () => {
   });
 
   test('sends an e-mail with the operator’s contact', async () => {
-    await world.jobsDone();
     await dataOf(changePassword());
-    expect((await world.mailsTo(user.email)).at(-1).text).toContain(OPERATOR.contact);
+    expect(await world.findMails(user.email, OPERATOR.contact)).toHaveLength(1);
   });
 
   test('requires the current password', async () => {
@@ -82,7 +81,7 @@ describe('changing the e-mail', () => {
 
   async function changeEmail() {
     await dataOf(requestChange(` ${newEmail.toUpperCase()} `));
-    await dataOf(confirmChange(await world.lastCode(newEmail)));
+    await dataOf(confirmChange(await world.getCode(newEmail, 'change_email')));
   }
 
   test('moves the sign-in to the new address', async () => {
@@ -102,13 +101,13 @@ describe('changing the e-mail', () => {
 
   test('notifies the previous address and then erases it', async () => {
     await changeEmail();
-    expect((await world.mailsTo(user.email)).at(-1).text).toContain('another e-mail address');
+    expect(await world.findMails(user.email, 'another e-mail address')).toHaveLength(1);
     expect(await tablesHolding(world, user.email)).toEqual([]);
   });
 
   test('invalidates a reset code that was sent to the previous address', async () => {
     await dataOf(world.guest.post('/auth/password/code', { email: user.email }));
-    const code = await world.lastCode(user.email);
+    const code = await world.getCode(user.email, 'reset');
     await changeEmail();
     const reset = { email: newEmail, code, password: NEW_PASSWORD };
     expect((await world.guest.post('/auth/password/reset', reset)).status).toBe(400);

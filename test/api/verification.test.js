@@ -61,7 +61,7 @@ describe('a request', () => {
       verification: { evidence },
       members: [{ asked: true, account: { email: agency.email, ...CHECKED } }],
     });
-    const mails = (await world.mailsTo(moderator.email)).filter(({ text }) => text.includes(name));
+    const mails = await world.findMails(moderator.email, name);
     expect(mails).toMatchObject([
       { html: false, text: expect.stringContaining('/admin/page-requests') },
     ]);
@@ -80,9 +80,7 @@ describe('a decision', () => {
       note: 'The register lists another name.',
       decidedAt: expect.any(String),
     });
-    const { text } = (await world.mailsTo(club.email)).find((mail) =>
-      mail.text.includes('another name'),
-    );
+    const [{ text }] = await world.findMails(club.email, 'another name');
     expect(text).toContain(`/pages/${club.id}/verification`);
 
     expect((await ask(club)).data).toMatchObject({ status: 'pending', decidedAt: null });

@@ -60,7 +60,7 @@ test('signs in with an e-mailed code', async ({ world, page }) => {
   await fillField(page, 'E-mail', ` ${email.toUpperCase()} `);
   await getButton(page, 'Send the code').click();
   await expect(getVisibleText(page, /a code is on its way/)).toBeVisible();
-  await fillField(page, 'Six-digit code', await world.lastCode(email));
+  await fillField(page, 'Six-digit code', await world.getCode(email, 'sign_in'));
   await page.keyboard.press('Enter');
 
   await expect(page).toHaveURL('/feed');
@@ -73,7 +73,7 @@ test('resets the password with an e-mailed code', async ({ world, page }) => {
   await fillField(page, 'E-mail', email);
   await getButton(page, 'Send the code').click();
   await fillField(page, 'New password', password);
-  await fillField(page, 'Six-digit code', await world.lastCode(email));
+  await fillField(page, 'Six-digit code', await world.getCode(email, 'reset'));
   await getButton(page, 'Save and sign in').click();
   await expect(page).toHaveURL('/feed');
 

@@ -72,8 +72,7 @@ test('a page named with markup is approved, and stays text on the desk and in e-
   await expect(page.getByRole('listitem').first()).toContainText(`Page verified · ${MARKUP}`);
 
   for (const { email } of [moderator, club]) {
-    const mails = await world.mailsTo(email);
-    expect(mails.filter(({ text }) => text.includes(MARKUP))).toMatchObject([{ html: false }]);
+    expect(await world.findMails(email, MARKUP)).toMatchObject([{ html: false }]);
   }
 });
 

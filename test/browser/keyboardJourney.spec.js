@@ -15,7 +15,7 @@ async function signUp(page, email) {
 
 async function confirmEmail(world, page, email) {
   await pressControl(page, 'button', 'Enter the code');
-  await typeText(page, 'Six-digit code', await world.lastCode(email));
+  await typeText(page, 'Six-digit code', await world.getCode(email, 'confirm'));
   await pressControl(page, 'button', 'Confirm');
   await expect(page.getByRole('dialog')).toBeHidden();
 }

@@ -10,7 +10,7 @@ import { expect, test } from '../support/browser.js';
 
 async function confirmEmail(world, page, email) {
   await getButton(page, 'Enter the code').click();
-  await fillField(page, 'Six-digit code', await world.lastCode(email));
+  await fillField(page, 'Six-digit code', await world.getCode(email, 'confirm'));
   await getButton(page, 'Confirm').click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }

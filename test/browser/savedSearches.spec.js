@@ -34,9 +34,9 @@ test('unsubscribes from the daily e-mail while signed out', async ({ world, page
   await world.person({ country: 'DK' });
   await runJob(world, 'sendAlerts');
   await runJob(world, 'planDailyMail');
-  const mails = await world.mailsTo(club.email);
+  const [mail] = await world.findMails(club.email, '/unsubscribe');
 
-  await page.goto(mails.at(-1).text.match(/\S+\/unsubscribe\S+/)[0]);
+  await page.goto(mail.text.match(/\S+\/unsubscribe\S+/)[0]);
   await getButton(page, 'Unsubscribe').click();
 
   await expect(getVisibleText(page, 'The daily e-mail is off')).toBeVisible();

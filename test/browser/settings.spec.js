@@ -38,7 +38,7 @@ test('changes the e-mail with a code', async ({ world, page }) => {
   await fillField(page, 'Current password', PASSWORD);
   await getButton(page, 'Send the code').click();
   await expect(getVisibleText(page, `on its way to ${email}`)).toBeVisible();
-  await fillField(page, 'Six-digit code', await world.lastCode(email));
+  await fillField(page, 'Six-digit code', await world.getCode(email, 'change_email'));
   await getButton(page, 'Confirm').click();
   await expect(page.getByRole('link', { name: email })).toBeVisible();
 });

@@ -18,7 +18,7 @@ async function submitSignUp(page) {
 async function submitConfirmationCode(world, page) {
   const codeField = page.getByRole('textbox', { name: 'code' });
   await codeField.waitFor();
-  await codeField.fill(await world.lastCode(NEW_EMAIL));
+  await codeField.fill(await world.getCode(NEW_EMAIL, 'confirm'));
   await codeField.press('Enter');
 }
 

@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import { setTimeout } from 'node:timers/promises';
 import { createPasswordHasher } from '@levelpitch/backend/src/adapters/passwords.js';
 import { readConfig } from '@levelpitch/backend/src/config.js';
@@ -11,6 +12,7 @@ import { startEnvironment } from './environment.js';
 
 const LOWEST_BCRYPT_COST = 4;
 const POLL_MILLISECONDS = 15;
+const MAIL_STRINGS = createRequire(import.meta.url)('@levelpitch/backend/locales/en/mail.json');
 
 async function jobsDone({ db }) {
   const due = sql`SELECT last_error FROM graphile_worker.jobs WHERE run_at <= now() OR last_error IS NOT NULL`;
@@ -48,12 +50,20 @@ export async function startWorld(settings = {}, { populate } = {}) {
     guest: createClient(origin),
     jobsDone: () => jobsDone(ctx),
 
+    /** Jobs run concurrently, so e-mails that were queued together arrive in any order. */
     async mailsTo(email) {
       await jobsDone(ctx);
       return mailbox.messages.filter(({ to }) => to === email);
     },
 
-    lastCode: async (email) => (await world.mailsTo(email)).at(-1).subject.match(/\d{6}/)[0],
+    findMails: async (email, text) =>
+      (await world.mailsTo(email)).filter((mail) => mail.text.includes(text)),
+
+    /** The newest code for `purpose` that was sent to `email`. */
+    async getCode(email, purpose) {
+      const mails = await world.findMails(email, MAIL_STRINGS.code[purpose].lead);
+      return mails.at(-1).subject.match(/\d{6}/)[0];
+    },
 
     async close() {
       await close();

@@ -10,7 +10,7 @@ const world = useWorld();
 async function getUnreadMailsAfter(minutes, { email }) {
   world.clock.advance(minutes * MINUTE);
   await planUnreadMail(world.ctx);
-  return (await world.mailsTo(email)).filter(({ text }) => text.includes('unread messages'));
+  return world.findMails(email, 'unread messages');
 }
 
 describe('the e-mail for unread messages', () => {

@@ -145,7 +145,7 @@ describe('with a second server on the same database', () => {
     const { email } = person;
 
     await world.guest.post('/auth/password/code', { email });
-    const code = await world.lastCode(email);
+    const code = await world.getCode(email, 'reset');
     await dataOf(
       world.guest.post('/auth/password/reset', { email, code, password: 'a new password' }),
     );

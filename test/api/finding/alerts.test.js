@@ -194,7 +194,7 @@ test('the daily e-mail tells of each match once, names nobody, and stops with on
   async function dailyMails() {
     await runJob('sendAlerts');
     await runJob('planDailyMail');
-    return (await world.mailsTo(club.email)).filter(({ text }) => text.includes(saved.path));
+    return world.findMails(club.email, saved.path);
   }
   await world.person({ country: 'LV', alias: 'Zibens' });
   await dailyMails();
@@ -228,7 +228,7 @@ test('whoever said “open” 60 days ago is asked, and ranks lower until they a
   await runJob('checkReadiness');
   expect(await order()).toEqual([recent.id, stale.id]);
   expect((await stale.get('/notifications')).data).toMatchObject([{ kind: 'readiness_check' }]);
-  expect((await world.mailsTo(stale.email)).at(-1).text).toContain(`/profiles/${stale.id}`);
+  expect(await world.findMails(stale.email, `/profiles/${stale.id}`)).toHaveLength(1);
   await edit(stale, { readiness: 'open' });
   expect(await order()).toEqual([stale.id, recent.id]);
 });

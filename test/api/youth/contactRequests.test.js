@@ -45,7 +45,7 @@ describe('a new request', () => {
       source: { id: club.id },
       subjectId: request.id,
     });
-    expect((await world.mailsTo(guardian.email)).at(-1).text).toContain(youth.alias);
+    expect(await world.findMails(guardian.email, youth.alias)).toHaveLength(1);
   });
 
   test('is flagged if it comes from an agency or from abroad', async () => {
@@ -122,7 +122,9 @@ describe('moderators', () => {
     (await moderator.get(`/admin/contact-requests?status=${status}`)).data.map(({ id }) => id);
 
   test('get an e-mail that leads to the queue', async () => {
-    expect((await world.mailsTo(moderator.email)).at(-1).text).toContain('/admin/contact-requests');
+    const { name } = await dataOf(club.get(`/pages/${club.id}`));
+    const [mail] = await world.findMails(moderator.email, `${name} asked`);
+    expect(mail.text).toContain('/admin/contact-requests');
     expect(await getQueueIds('open')).toContain(request.id);
   });
 

@@ -5,12 +5,12 @@ import { dataOf } from '../../support/client.js';
 export async function createFixtures({ world, viewers }) {
   const { email } = await world.person();
   await dataOf(world.guest.post('/auth/code', { email }));
-  const signInCode = await world.lastCode(email);
+  const signInCode = await world.getCode(email, 'sign_in');
   await dataOf(world.guest.post('/auth/password/code', { email }));
-  const resetCode = await world.lastCode(email);
+  const resetCode = await world.getCode(email, 'reset');
   return {
     credentials: { email, password: PASSWORD, signInCode, resetCode },
-    confirmationCode: await world.lastCode(viewers.unconfirmed.email),
+    confirmationCode: await world.getCode(viewers.unconfirmed.email, 'confirm'),
   };
 }
 

@@ -8,7 +8,7 @@ export async function createFixtures({ world, viewers, markers }) {
   markers.addValue('session.id', session.id, ['owner']);
   // The reporter wrote them.
   markers.allowViewers('report.details', ['unlockingPage'], /\/account\/export/);
-  return { session, emailChangeCode: await world.lastCode(email) };
+  return { session, emailChangeCode: await world.getCode(email, 'change_email') };
 }
 
 export const ROUTES = {
