@@ -1,6 +1,6 @@
 import { toYouthCard } from '@levelpitch/domain/youth.js';
 import { listNewestFirst } from '../../db/paging.js';
-import { sql } from '../../db/sql.js';
+import { matchAnyId, sql } from '../../db/sql.js';
 import { pageCards } from '../pages/reading.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
 import { getYouthCards, requireVerifiedPage } from './reading.js';
@@ -39,7 +39,7 @@ export async function presentWithCards(ctx, requests) {
   const youthIds = requests.map(({ youthProfileId }) => youthProfileId);
   const pageIds = requests.map(({ pageId }) => pageId);
   const [youthRows, pages] = await Promise.all([
-    ctx.db.many(sql`SELECT * FROM youth_profiles WHERE id = ANY(${youthIds})`),
+    ctx.db.many(sql`SELECT * FROM youth_profiles WHERE id = ${matchAnyId(youthIds)}`),
     pageCards(ctx, pageIds),
   ]);
   const youthCards = new Map(youthRows.map((youth) => [youth.id, toYouthCard(youth)]));
@@ -69,10 +69,16 @@ export async function listReceivedRequests(ctx, viewer, paging) {
   return { data, meta: { ...meta, pending } };
 }
 
-/** `youth` is null once the page may no longer see the profile. */
-export async function listSentRequests(ctx, viewer, paging) {
+/**
+ * `youth` is null once the page may no longer see the profile. `acceptedBy` is a profile id, and
+ * matches accepted requests only, because the representative is unknown to the page until then.
+ */
+export async function listSentRequests(ctx, viewer, { acceptedBy, ...paging }) {
   requireVerifiedPage(viewer);
-  const sent = sql`${selectContactRequests(ctx)} WHERE page_id = ${viewer.actorId}`;
+  const filter = acceptedBy
+    ? sql`status = 'accepted' AND youth.representative_profile_id = ${acceptedBy}`
+    : sql`true`;
+  const sent = sql`${selectContactRequests(ctx)} WHERE page_id = ${viewer.actorId} AND ${filter}`;
   const { rows, meta } = await listNewestFirst(ctx, sent, paging);
   const youthIds = rows.map(({ youthProfileId }) => youthProfileId);
   const cards = await getYouthCards(ctx, viewer, youthIds);
