@@ -38,6 +38,7 @@ Error:
     message: { type: string }
     limit: { type: number, description: The limit that was passed. }
     retryInMinutes: { type: integer }
+    contact: { type: string, description: "The operator's contact, with `suspended`." }
     fields:
       description: The fault of each field, by its path, such as `pay.max`.
       additionalProperties:

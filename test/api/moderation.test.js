@@ -140,6 +140,27 @@ test('a suspension ends sessions and unlists at once, until the account is resto
   expect((await moderator.get(`/profiles/${person.id}`)).status).toBe(200);
 });
 
+describe("a suspended account is given the operator's contact", () => {
+  async function createSuspendedAccount() {
+    const account = await world.account();
+    await dataOf(
+      moderator.post(`/admin/accounts/${account.accountId}/suspension`, { note: 'Spam.' }),
+    );
+    return account;
+  }
+
+  test('at sign-in', async () => {
+    const { error } = await signIn(await createSuspendedAccount());
+    expect(error.contact).toBe(world.ctx.config.operator.contact);
+  });
+
+  test('by e-mail', async () => {
+    const { email } = await createSuspendedAccount();
+    const expected = `delete your data, contact us: ${world.ctx.config.operator.contact}`;
+    expect(await world.findMails(email, expected)).toHaveLength(1);
+  });
+});
+
 test("once an account's rows are deleted, its decisions stay and nothing names it", async () => {
   const person = await world.person({ alias: 'Quintela' });
   await takeIdentityCheck(person, { name: 'Xoana Quintela' });

@@ -11,7 +11,7 @@ const LIFETIME = 90 * DAY;
 
 /** The token only references a session row, so deleting the row revokes it immediately. */
 export async function startSession(ctx, account, userAgent) {
-  if (account.suspended) throw new Refusal('suspended');
+  if (account.suspended) throw new Refusal('suspended', { contact: ctx.config.operator.contact });
   const now = ctx.now();
   const session = {
     accountId: account.id,

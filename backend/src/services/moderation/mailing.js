@@ -34,6 +34,10 @@ export async function mailStanding(ctx, { accountId, change, auditId }) {
   const { note } = await ctx.db.one(sql`SELECT note FROM audit_log WHERE id = ${auditId}`);
   await sendMail(ctx, account, (t) => ({
     subject: t('notification.subject'),
-    paragraphs: [t(`standing.${change}`), note],
+    paragraphs: [
+      t(`standing.${change}`),
+      note,
+      change === 'suspended' && t('standing.appeal', ctx.config.operator),
+    ],
   }));
 }
