@@ -112,6 +112,8 @@ paths:
     $ref: api/privacy.yaml#/paths/~1blocks
   /blocks/{id}:
     $ref: api/privacy.yaml#/paths/~1blocks~1%7Bid%7D
+  /blocks/{id}/messages:
+    $ref: api/privacy.yaml#/paths/~1blocks~1%7Bid%7D~1messages
   /board:
     $ref: api/finding.yaml#/paths/~1board
   /comments/{id}:

@@ -124,6 +124,30 @@ paths:
       responses:
         '200': { $ref: 'common.yaml#/responses/done' }
         default: { $ref: 'common.yaml#/responses/refused' }
+  /blocks/{id}/messages:
+    parameters: [{ $ref: 'common.yaml#/parameters/id' }]
+    get:
+      summary: What a blocked profile or page sent to the acting one, newest first
+      description: Each message can be reported. The list is empty for anyone who is not in `GET /blocks`.
+      parameters:
+        - { $ref: 'common.yaml#/parameters/cursor' }
+        - { $ref: 'common.yaml#/parameters/limit' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                properties:
+                  data: { type: array, items: { $ref: '#/BlockedMessage' } }
+                  meta: { $ref: 'common.yaml#/Paging' }
+        default: { $ref: 'common.yaml#/responses/refused' }
+
+BlockedMessage:
+  properties:
+    id: { $ref: 'common.yaml#/Id' }
+    body: { type: string }
+    createdAt: { $ref: 'common.yaml#/Time' }
 
 ListedParty:
   allOf: [{ $ref: 'accounts.yaml#/Party' }]

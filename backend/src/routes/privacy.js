@@ -1,5 +1,6 @@
 import { AUDIENCES } from '@levelpitch/domain/visibility.js';
 import { Router } from 'express';
+import { listBlockedMessages } from '../services/chat/moderation.js';
 import { block, listBlocked, unblock } from '../services/privacy/blocks.js';
 import { hideFrom, listHiddenFrom, stopHidingFrom } from '../services/privacy/hiding.js';
 import { listUnlocks, revokeUnlock, unlock } from '../services/privacy/unlocks.js';
@@ -45,6 +46,10 @@ export const privacyRoutes = (ctx) =>
     .get(
       '/blocks',
       paged(({ viewer, query }) => listBlocked(ctx, viewer, query)),
+    )
+    .get(
+      '/blocks/:id/messages',
+      paged(({ viewer, params, query }) => listBlockedMessages(ctx, viewer, params.id, query)),
     )
     .put(
       '/blocks/:id',

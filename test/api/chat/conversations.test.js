@@ -194,6 +194,34 @@ describe('reporting a message', () => {
     expect((await reportMessage(await world.person(), message)).status).toBe(404);
   });
 
+  test('a recipient who has blocked the sender can report it', async () => {
+    const { club, person } = await startChat(world);
+    const { data: message } = await club.send('Pay now');
+    await dataOf(person.put(`/blocks/${club.id}`));
+
+    expect((await reportMessage(person, message)).status).toBe(201);
+  });
+
+  test('after a block, only the received messages are listed for reporting', async () => {
+    const { club, person } = await startChat(world);
+    await club.send('Pay now');
+    await person.send('No');
+    await dataOf(person.put(`/blocks/${club.id}`));
+
+    const messages = await dataOf(person.get(`/blocks/${club.id}/messages`));
+
+    expect(messages).toMatchObject([{ body: 'Pay now' }]);
+  });
+
+  test('a blocked sender who hides from the page has no listed messages', async () => {
+    const { club, person } = await startChat(world);
+    await person.send('Hello');
+    await dataOf(club.put(`/blocks/${person.id}`));
+    await dataOf(person.put(`/profiles/${person.id}/hidden-from/${club.id}`));
+
+    expect(await dataOf(club.get(`/blocks/${person.id}/messages`))).toEqual([]);
+  });
+
   test('removal clears its body and keeps its sequence', async () => {
     const { club, person, conversationId } = await startChat(world);
     const report = await dataOf(reportMessage(person, (await club.send('Pay now')).data));

@@ -19,6 +19,15 @@ export async function createFixtures({ world, viewers, markers, profiles }) {
     excludedConversationIds.push(id);
   }
 
+  const blockedSocket = await connectSocket(world.origin, viewers.blockedPerson);
+  await sendMessage(
+    blockedSocket,
+    await openConversation(owner, viewers.blockedPerson),
+    markers.createText('blockedMessage.body', ['owner']),
+  );
+  markers.allowViewers('blockedMessage.body', ['blockedPerson'], /\/account\/export/);
+  blockedSocket.close();
+
   // A reveal shows a hidden name and photo in that conversation, and nowhere else.
   const revealedId = await openConversation(owner.as(profiles.hiddenFields.id), viewers.stranger);
   await sendMessage(socket, revealedId, 'Hello');
@@ -89,4 +98,10 @@ export const ROUTES = {
   },
   'GET /conversations/{id}': CONVERSATION_CASES,
   'GET /conversations/{id}/messages': CONVERSATION_CASES,
+  'GET /blocks/{id}/messages': {
+    request: ({ profiles, viewers }) => [
+      { params: viewers.blockedPerson },
+      { params: profiles.anonymous },
+    ],
+  },
 };

@@ -26,10 +26,10 @@ export async function unblock(ctx, { actorId }, blockedId) {
   );
 }
 
-/** Whom the acting profile or page has blocked. The list is no window on someone who hides. */
-export function listBlocked(ctx, viewer, paging) {
-  const blocked = sql`
-    SELECT blocked_id AS id, created_at AS sort_at FROM blocks
-    WHERE blocker_id = ${viewer.actorId} AND ${notHiddenFrom({ ...viewer, actorId: null }, sql`blocked_id`)}`;
-  return listParties(ctx, { ...viewer, isVerifiedPage: false }, blocked, paging);
-}
+/** SQL: the actors that the acting actor has blocked, except those that hide from the viewer. */
+export const selectBlocked = (viewer) => sql`
+  SELECT blocked_id AS id, created_at AS sort_at FROM blocks
+  WHERE blocker_id = ${viewer.actorId} AND ${notHiddenFrom({ ...viewer, actorId: null }, sql`blocked_id`)}`;
+
+export const listBlocked = (ctx, viewer, paging) =>
+  listParties(ctx, { ...viewer, isVerifiedPage: false }, selectBlocked(viewer), paging);
