@@ -1,6 +1,7 @@
+import { id as uuid } from '@levelpitch/domain/inputs/fields.js';
 import { PAGE_SIZE } from '@levelpitch/domain/limits.js';
-import { Refusal } from '@levelpitch/domain/refusals.js';
-import { matchedData, param, query, validationResult } from 'express-validator';
+import { found, Refusal } from '@levelpitch/domain/refusals.js';
+import { matchedData, query, validationResult } from 'express-validator';
 
 const INVALID = { code: 'invalid' };
 
@@ -19,9 +20,7 @@ export const listQuery = (name, values) =>
           .match(/[^\s,]+/g) ?? undefined,
     )
     .optional()
-    .isIn(values);
-
-const PATH_IDS = param('*').isUUID().toLowerCase();
+    .custom((given) => given.every((value) => values.includes(value)));
 
 const PAGING = [
   optionalQuery('cursor'),
@@ -32,29 +31,32 @@ const PAGING = [
     .toInt(),
 ];
 
-/** Validates path and query parameters. Services validate bodies, with the schemas of the forms. */
-export async function readRequest(req, queryRules = []) {
-  // Express parses `req.query` again on every access, so it is read once.
-  const url = { params: req.params, query: req.query };
-  for (const rule of [PATH_IDS, ...queryRules]) await rule.run(url);
+/** Every path parameter is an id. */
+const parsePathIds = (params) =>
+  Object.fromEntries(
+    Object.entries(params).map(([name, value]) => [name, found(uuid.safeParse(value).data)]),
+  );
 
-  const errors = validationResult(url).array({ onlyFirstError: true });
-  if (errors.some(({ location }) => location === 'params')) throw new Refusal('not_found');
+async function parseQuery(query, queryRules) {
+  // Every rule is optional, and slow even without a value.
+  if (Object.keys(query).length === 0) return {};
+
+  const request = { query };
+  for (const rule of queryRules) await rule.run(request);
+  const errors = validationResult(request).array({ onlyFirstError: true });
   if (errors.length > 0) {
     const fields = Object.fromEntries(errors.map(({ path, msg }) => [path, msg]));
     throw new Refusal('invalid_input', { fields });
   }
-  const { viewer, params, body, ip, file } = req;
-  const userAgent = req.get('User-Agent');
-  return {
-    viewer,
-    params,
-    body,
-    ip,
-    file,
-    userAgent,
-    query: matchedData(url, { locations: ['query'] }),
-  };
+  return matchedData(request);
+}
+
+/** Validates path and query parameters. Services validate bodies, with the schemas of the forms. */
+export async function readRequest(req, queryRules = []) {
+  const { viewer, body, ip, file } = req;
+  const params = parsePathIds(req.params);
+  const query = await parseQuery(req.query, queryRules);
+  return { viewer, params, query, body, ip, file, userAgent: req.get('User-Agent') };
 }
 
 const answering = (status) => (serve, queryRules) => async (req, res) => {
