@@ -1,81 +1,107 @@
 import { memoize } from '@levelpitch/domain/memoize.js';
 import { camelCase } from 'change-case';
-import { DatabaseUnavailableError, throwDatabaseError } from './errors.js';
+import { isConnectionUnusable, throwDatabaseError } from './errors.js';
 
 const propertyOf = memoize((column) => camelCase(column));
 // Named statements are planned once per connection. SQL text never holds input, so they are few.
 const statementName = memoize((_text, index) => `s${index}`);
 
-function createQueryMethods(connection) {
-  async function queryRows({ text, values }) {
-    const query = { name: statementName(text), text, values, rowMode: 'array' };
-    const { fields, rows } = await connection.query(query).catch(throwDatabaseError);
-    const properties = fields.map(({ name }) => propertyOf(name));
-    // With `query_timeout`, pg's result lives until a major garbage collection, so it is emptied.
-    return rows.splice(0).map((cells) => {
-      const row = {};
-      properties.forEach((property, index) => (row[property] = cells[index]));
-      return row;
-    });
-  }
-  return { many: queryRows, one: async (query) => (await queryRows(query))[0], run: queryRows };
+async function queryRows(connection, { text, values }) {
+  const query = { name: statementName(text), text, values, rowMode: 'array' };
+  const { fields, rows } = await connection.query(query).catch(throwDatabaseError);
+  const properties = fields.map(({ name }) => propertyOf(name));
+  // With `query_timeout`, pg's result lives until a major garbage collection, so it is emptied.
+  return rows.splice(0).map((cells) => {
+    const row = {};
+    properties.forEach((property, index) => (row[property] = cells[index]));
+    return row;
+  });
 }
 
+const createQueryMethods = (many) => ({ many, one: async (query) => (await many(query))[0] });
+
 /**
- * Queues the statements of one transaction, because a pg client takes one at a time. After `end`
- * the client goes back to the pool, so a later statement could run in another transaction.
+ * Calls `work(db)` inside the open transaction of `client`, and waits for all of its statements.
+ * They are pipelined: each is sent at once, and PostgreSQL runs them in that order. `db.run`
+ * therefore does not wait for its statement, whose failure rejects the later ones and this call.
  */
-export function createStatementQueue(client) {
-  let lastStatement = Promise.resolve();
+async function runStatements(client, work, afterCommit) {
+  const deferredResults = [];
+  let firstError;
   let hasEnded = false;
 
-  async function runStatement(query) {
+  function sendStatement(query) {
+    // The client goes back to the pool, so a later statement could run in another transaction.
     if (hasEnded) throw new Error('Cannot run a statement after its transaction has ended');
-    const result = lastStatement.then(() => client.query(query));
-    lastStatement = Promise.allSettled([result]);
+    return queryRows(client, query).catch((error) => {
+      // The statements after a failed one report only that the transaction is aborted.
+      firstError ??= error;
+      throw firstError;
+    });
+  }
+
+  async function deferStatement(query) {
+    const result = sendStatement(query);
+    deferredResults.push(result);
+    // It is awaited below, so an earlier failure is not an unhandled rejection.
+    result.catch(() => {});
+  }
+
+  const db = {
+    ...createQueryMethods(async (query) => sendStatement(query)),
+    run: deferStatement,
+    begin: (innerWork) => innerWork(db),
+    afterCommit,
+  };
+  try {
+    const result = await work(db);
+    await Promise.all(deferredResults);
     return result;
-  }
-
-  function endTransaction(command) {
+  } finally {
     hasEnded = true;
-    return lastStatement.then(() => client.query(command));
   }
+}
 
-  return { query: runStatement, end: endTransaction };
+async function runTransaction(pool, work) {
+  const client = await pool.connect().catch(throwDatabaseError);
+  const commitCallbacks = [];
+  let result;
+  try {
+    await client.query('BEGIN').catch(throwDatabaseError);
+    result = await runStatements(client, work, (callback) => commitCallbacks.push(callback));
+    await client.query('COMMIT').catch(throwDatabaseError);
+    client.release();
+  } catch (error) {
+    // Releasing a client with an error closes its connection, which also rolls back.
+    if (isConnectionUnusable(error)) client.release(error);
+    else await client.query('ROLLBACK').then(() => client.release(), client.release);
+    throw error;
+  }
+  for (const callback of commitCallbacks) callback();
+  return result;
 }
 
 /** Runs `sql` templates on a pool, and gives rows with camelCase keys. */
 export function createDatabase(pool) {
-  async function runTransaction(work) {
-    const client = await pool.connect().catch(throwDatabaseError);
-    const statements = createStatementQueue(client);
-    const commitCallbacks = [];
-    const db = {
-      ...createQueryMethods(statements),
-      begin: (inner) => inner(db),
-      afterCommit: (callback) => commitCallbacks.push(callback),
-    };
-    let result;
-    try {
-      await client.query('BEGIN').catch(throwDatabaseError);
-      result = await work(db);
-      await statements.end('COMMIT').catch(throwDatabaseError);
-      client.release();
-    } catch (error) {
-      // Releasing a client with an error closes its connection, which also rolls back.
-      if (error instanceof DatabaseUnavailableError) client.release(error);
-      else await statements.end('ROLLBACK').then(() => client.release(), client.release);
-      throw error;
-    }
-    for (const callback of commitCallbacks) callback();
-    return result;
-  }
+  const many = (query) => queryRows(pool, query);
   return {
-    ...createQueryMethods(pool),
-    begin: runTransaction,
+    ...createQueryMethods(many),
+    run: many,
+    begin: (work) => runTransaction(pool, work),
     afterCommit: (callback) => callback(),
   };
 }
 
 /** Hands `work` a context whose queries share one transaction. Inside one, it joins it. */
 export const transaction = (ctx, work) => ctx.db.begin((db) => work({ ...ctx, db }));
+
+/**
+ * Like `Promise.all`, but rejects with the error of the lowest index. Use it where more than one of
+ * `promises` can refuse, so that the refusal does not depend on timing.
+ */
+export async function awaitInOrder(promises) {
+  const outcomes = await Promise.allSettled(promises);
+  const rejection = outcomes.find(({ status }) => status === 'rejected');
+  if (rejection) throw rejection.reason;
+  return outcomes.map(({ value }) => value);
+}

@@ -34,6 +34,10 @@ export function throwDatabaseError(error) {
   throw error;
 }
 
+/** After a TypeError for a bad parameter, pg has closed the prepared statement but still uses it. */
+export const isConnectionUnusable = (error) =>
+  error instanceof DatabaseUnavailableError || error instanceof TypeError;
+
 const FOREIGN_KEY_VIOLATION = '23503';
 
 /**

@@ -25,6 +25,7 @@ export function createPool(connectionString, log, { size, timeout = 0 } = {}) {
     connectionString,
     types,
     options: PLANNER_OPTIONS,
+    pipeline: true,
     max: size,
     idleTimeoutMillis: IDLE_TIMEOUT,
     connectionTimeoutMillis: timeout,

@@ -1,4 +1,4 @@
-import { createDatabase, createStatementQueue } from '@levelpitch/backend/src/db/database.js';
+import { createDatabase } from '@levelpitch/backend/src/db/database.js';
 import { insert, sql, update } from '@levelpitch/backend/src/db/sql.js';
 import { changeStanding } from '@levelpitch/backend/src/services/accounts/standing.js';
 import { createOpening, updateOpening } from '@levelpitch/backend/src/services/openings/editing.js';
@@ -57,10 +57,9 @@ export const WRITES = {
 export async function openTransaction(ctx) {
   const client = await ctx.pool.connect();
   await client.query('BEGIN');
-  const statements = createStatementQueue(client);
-  const db = { ...createDatabase(statements), begin: (callback) => callback(db) };
+  const db = { ...createDatabase(client), begin: (callback) => callback(db) };
   return {
     ctx: { ...ctx, db },
-    endTransaction: (statement) => statements.end(statement).finally(() => client.release()),
+    endTransaction: (statement) => client.query(statement).finally(() => client.release()),
   };
 }
