@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConversation } from '../../hooks/chat';
 import { useQueuedMessages, useReadReceipt, useThread } from '../../hooks/useThread';
 import { useToggle } from '../../hooks/useToggle';
+import { ActorContext } from '../../store/session';
 import { BackHeader, Body, Footer } from '../layout';
 import { ReportSheet } from '../privacy/ReportSheet';
 import {
@@ -48,7 +49,7 @@ function LoadedThread({ conversation, hasBackButton }) {
     reportMode.close();
   }
   return (
-    <>
+    <ActorContext value={conversation.actorId}>
       <ThreadHeader
         conversation={conversation}
         hasBackButton={hasBackButton}
@@ -65,7 +66,7 @@ function LoadedThread({ conversation, hasBackButton }) {
       {reportedId && (
         <ReportSheet target={{ kind: 'message', id: reportedId }} onClose={closeReport} />
       )}
-    </>
+    </ActorContext>
   );
 }
 
