@@ -1,7 +1,9 @@
 import { SECOND } from '@levelpitch/domain/time.js';
 import { useMutation } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { getPartyHref } from '../services/navigation';
+import { useActorId, useSession } from '../store/session';
 import { useApi } from './useApi';
 
 const MIN_VIEW_DURATION = SECOND;
@@ -34,11 +36,22 @@ export function useImpressions(postIds) {
 export function useRecordView(kind, id) {
   const api = useApi();
   const sendInBackground = useBackgroundRequest();
-  const recordView = useEffectEvent(() =>
-    sendInBackground(() => api.analytics.recordView(kind, id)),
-  );
+  const { skipView } = useLocalSearchParams();
+  const recordView = useEffectEvent(() => {
+    if (!skipView) sendInBackground(() => api.analytics.recordView(kind, id));
+  });
 
   useEffect(() => {
     recordView();
   }, [id]);
+}
+
+/**
+ * The href of `party`, for a link inside an `ActorContext`. The party's screen opens as the active
+ * actor. If the context has another one, no view is recorded, because it would link the two.
+ */
+export function usePartyHref(party) {
+  const contextActorId = useActorId();
+  const isActiveActor = useSession(({ actorId }) => actorId === contextActorId);
+  return isActiveActor ? getPartyHref(party) : `${getPartyHref(party)}?skipView=true`;
 }

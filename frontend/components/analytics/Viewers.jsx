@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size } from '../../constants/theme';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
+import { usePartyHref } from '../../hooks/viewTracking';
 import { getPartyHref } from '../../services/navigation';
 import {
   Avatar,
@@ -27,6 +28,7 @@ const AnonymousAvatar = ({ kind }) => (
 function ViewerRow({ viewer }) {
   const { t, formatTimeAgo } = useI18n();
   const { anonymous, kind, viewCount, lastViewedAt } = viewer;
+  const href = usePartyHref(viewer);
   const content = (
     <RowBody>
       <Row gap="md">
@@ -41,7 +43,7 @@ function ViewerRow({ viewer }) {
       </Row>
     </RowBody>
   );
-  return anonymous ? content : <Touchable href={getPartyHref(viewer)}>{content}</Touchable>;
+  return anonymous ? content : <Touchable href={href}>{content}</Touchable>;
 }
 
 export function Viewers({ actor, list }) {

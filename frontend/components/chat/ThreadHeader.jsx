@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, size, space } from '../../constants/theme';
-import { getPartyHref, navigateBack } from '../../services/navigation';
+import { usePartyHref } from '../../hooks/viewTracking';
+import { navigateBack } from '../../services/navigation';
 import { SafetyMenu } from '../privacy/SafetyMenu';
 import { Column, IconButton, PartyLine, Row, Touchable } from '../ui';
 import { usePeer } from './usePeer';
@@ -10,6 +11,7 @@ import { usePeer } from './usePeer';
 export function ThreadHeader({ conversation, hasBackButton, onReportMessage }) {
   const { t } = useTranslation();
   const peer = usePeer(conversation);
+  const peerHref = usePartyHref(peer);
   const caption = conversation.identityRevealed[peer.id] && t('chat:reveal.byPeer');
   const peerLine = <PartyLine party={peer} caption={caption} />;
 
@@ -22,9 +24,7 @@ export function ThreadHeader({ conversation, hasBackButton, onReportMessage }) {
           onPress={() => navigateBack('/inbox')}
         />
       )}
-      <Column fill>
-        {peer.id ? <Touchable href={getPartyHref(peer)}>{peerLine}</Touchable> : peerLine}
-      </Column>
+      <Column fill>{peer.id ? <Touchable href={peerHref}>{peerLine}</Touchable> : peerLine}</Column>
       {peer.id && <SafetyMenu target={peer} party={peer} onReportMessage={onReportMessage} />}
     </Row>
   );

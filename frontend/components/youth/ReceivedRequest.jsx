@@ -1,6 +1,7 @@
 import { CONTACT_COOLDOWN_DAYS } from '@levelpitch/domain/youth.js';
 import { useAction } from '../../hooks/useAction';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
+import { usePartyHref } from '../../hooks/viewTracking';
 import { useAnswerRequest } from '../../hooks/youth';
 import { ActorContext, useActor } from '../../store/session';
 import { navigateTo } from '../layout';
@@ -57,24 +58,31 @@ function AnswerButtons({ request }) {
   );
 }
 
+function SenderLink({ request: { page, createdAt } }) {
+  const { getLabel, formatTimeAgo } = useI18n();
+  return (
+    <Touchable href={usePartyHref(page)}>
+      <PartyLine
+        party={page}
+        caption={joinDetails(
+          getLabel('pageType', page.type),
+          getLabel('country', page.country),
+          formatTimeAgo(createdAt),
+        )}
+      />
+    </Touchable>
+  );
+}
+
 export function ReceivedRequest({ request }) {
-  const { t, getLabel, formatTimeAgo } = useI18n();
-  const { id, page, youth, message, flags, status, createdAt, representativeProfileId } = request;
+  const { t, getLabel } = useI18n();
+  const { id, page, youth, message, flags, status, representativeProfileId } = request;
   return (
     <ActorContext value={representativeProfileId}>
       <Panel>
         <Row>
           <Column fill>
-            <Touchable href={`/pages/${page.id}`}>
-              <PartyLine
-                party={page}
-                caption={joinDetails(
-                  getLabel('pageType', page.type),
-                  getLabel('country', page.country),
-                  formatTimeAgo(createdAt),
-                )}
-              />
-            </Touchable>
+            <SenderLink request={request} />
           </Column>
           <SafetyMenu target={{ kind: 'contact_request', id }} party={page} />
         </Row>

@@ -1,0 +1,62 @@
+import { getButton, getDialog, signIn } from '../support/app.js';
+import { expect, test } from '../support/browser.js';
+import { dataOf } from '../support/client.js';
+import { openConversation } from '../support/sockets.js';
+import { createGuardian, createYouthProfile, sendContactRequest } from '../support/youth.js';
+
+/** Gives the account of `person` a page, and makes that page the active actor. */
+async function activateNewPage(person) {
+  const { id } = await dataOf(
+    person.post('/pages', { type: 'scout', name: 'Own Scouting', country: 'ES' }),
+  );
+  await dataOf(person.patch('/account', { activeProfileId: id }));
+}
+
+test('Block in a conversation acts as its profile, not as the active page', async ({
+  world,
+  page,
+}) => {
+  const [club, person] = [await world.club(), await world.person()];
+  const conversationId = await openConversation(person, club);
+  await activateNewPage(person);
+  await signIn(page, person, `/conversations/${conversationId}`);
+
+  await getButton(page, 'More actions').click();
+  await getButton(page, /^Block/).click();
+  await getButton(getDialog(page), 'Block').click();
+
+  await expect
+    .poll(() => dataOf(person.as(person.id).get('/blocks')))
+    .toMatchObject([{ id: club.id }]);
+});
+
+/** Each makes `club` appear on a screen of `person`, and returns that screen's path. */
+const SET_UP_BY_SCREEN = {
+  conversation: async (club, person) => `/conversations/${await openConversation(person, club)}`,
+  async 'viewer list'(club, person) {
+    await dataOf(club.get(`/profiles/${person.id}`));
+    return `/actors/${person.id}/analytics`;
+  },
+  async 'contact request'(club, person) {
+    await dataOf(sendContactRequest(club, await createYouthProfile(person)));
+    return '/my-youth?show=requests';
+  },
+};
+
+for (const [screenName, setUpScreen] of Object.entries(SET_UP_BY_SCREEN)) {
+  test(`a club opened from a profile’s ${screenName} sees no view by the active page`, async ({
+    world,
+    page,
+  }) => {
+    const club = await world.club({ name: 'Ribamar', verified: true });
+    const person = await createGuardian(world, { searchable: true });
+    const path = await setUpScreen(club, person);
+    await activateNewPage(person);
+    await signIn(page, person, path);
+
+    await page.getByRole('link', { name: 'Ribamar' }).click();
+    await expect(page.getByRole('heading', { name: 'Ribamar' })).toBeVisible();
+
+    expect((await dataOf(club.get('/analytics/views'))).viewers).toEqual([]);
+  });
+}
