@@ -1,4 +1,4 @@
-import { queryClient } from '../services/cache';
+import { updateCachedItem } from '../services/cache';
 import { useApi } from './useApi';
 import { useApiMutation } from './useApiMutation';
 import { useApiList, useApiQuery } from './useApiQuery';
@@ -24,16 +24,8 @@ export const useUpdatePost = (id) =>
 export const useDeletePost = (id, onDeleted) =>
   useApiMutation((api) => api.feed.deletePost(id).then(onDeleted), POST_QUERIES);
 
-/** Applies `changes` to a post on the focused screen. Other screens refetch when they gain focus. */
-function updateCachedPost(id, changes) {
-  const applyChanges = (post) => (post?.id === id ? { ...post, ...changes } : post);
-  const updatePage = (page) => ({ ...page, data: page.data.map(applyChanges) });
-  const updateList = (list) => list && { ...list, pages: list.pages.map(updatePage) };
-
-  queryClient.setQueriesData({ queryKey: ['post', id], type: 'active' }, applyChanges);
-  for (const name of POST_LIST_QUERIES)
-    queryClient.setQueriesData({ queryKey: [name], type: 'active' }, updateList);
-}
+const updateCachedPost = (id, changes) =>
+  updateCachedItem([...POST_LIST_QUERIES, 'post'], id, changes);
 
 /** Returns a function that renews a cached post's signed URLs and resolves to its `mediaUrl`. */
 export function useRenewMediaUrls(postId) {

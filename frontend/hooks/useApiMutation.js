@@ -1,4 +1,4 @@
-import { queryClient } from '../services/cache';
+import { matchQueryNames, queryClient } from '../services/cache';
 import { useApi } from './useApi';
 
 /**
@@ -8,9 +8,7 @@ import { useApi } from './useApi';
 export function useApiMutation(mutate, queryNames) {
   const api = useApi();
   const refetchQueries = () =>
-    queryClient.invalidateQueries({
-      predicate: ({ queryKey }) => !queryNames || queryNames.includes(queryKey[0]),
-    });
+    queryClient.invalidateQueries(queryNames && matchQueryNames(queryNames));
 
   return async (...args) => {
     try {

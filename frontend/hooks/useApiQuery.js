@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { waitForFetches } from '../services/cache';
 import { isClientError } from '../services/client';
 import { useActorId, useSession } from '../store/session';
 import { useApi } from './useApi';
@@ -37,14 +38,22 @@ const mergePages = ({ pages }) => ({
 /** Pages through `fetchData(api, { cursor })`. `data` holds all items loaded so far. */
 export function useApiList(key, fetchData, options) {
   const api = useApi();
+  const queryOptions = useQueryOptions(key, options);
   const query = useInfiniteQuery({
-    ...useQueryOptions(key, options),
+    ...queryOptions,
     queryFn: ({ pageParam }) => fetchData(api, { cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.meta.nextCursor,
     select: mergePages,
   });
   const { items, meta } = getVisibleData(query) ?? {};
+
+  async function loadMore() {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // Cancelling a refetch, as `fetchNextPage` does by default, would leave the loaded pages stale.
+    await waitForFetches({ queryKey: queryOptions.queryKey, exact: true });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
 
   return {
     data: items,
@@ -53,6 +62,6 @@ export function useApiList(key, fetchData, options) {
     refetch: query.refetch,
     isPlaceholderData: query.isPlaceholderData,
     hasMore: query.hasNextPage,
-    loadMore: () => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage(),
+    loadMore,
   };
 }

@@ -50,6 +50,35 @@ export const persistOptions = {
   },
 };
 
+/** Query filters for the keys that start with one of `queryNames`. */
+export const matchQueryNames = (queryNames) => ({
+  predicate: ({ queryKey: [name] }) => queryNames.includes(name),
+});
+
+/** Resolves when the requests in flight for the queries that match `filters` have ended. */
+export const waitForFetches = (filters) =>
+  queryClient.refetchQueries({ ...filters, fetchStatus: 'fetching' }, { cancelRefetch: false });
+
+/**
+ * Applies `changes` to the item `id` in the focused screen's queries and lists that are named in
+ * `queryNames`. Other screens refetch when they gain focus.
+ */
+export function updateCachedItem(queryNames, id, changes) {
+  const filters = { ...matchQueryNames(queryNames), type: 'active' };
+  const queryKeys = queryClient.getQueriesData(filters).map(([queryKey]) => queryKey);
+
+  const updateItem = (item) => (item?.id === id ? { ...item, ...changes } : item);
+  const updatePage = (page) => ({ ...page, data: page.data.map(updateItem) });
+  const updateData = (data) =>
+    data?.pages ? { ...data, pages: data.pages.map(updatePage) } : updateItem(data);
+  const updateQueries = () =>
+    queryKeys.forEach((queryKey) => queryClient.setQueryData(queryKey, updateData));
+
+  updateQueries();
+  // A request in flight, even for a list's next page, restores the data from before the change.
+  waitForFetches(filters).then(updateQueries);
+}
+
 export function clearCache() {
   queryClient.clear();
   return persistOptions.persister.removeClient();

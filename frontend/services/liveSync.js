@@ -9,7 +9,7 @@ import {
   useOutbox,
 } from '../store/outbox';
 import { HIRING_QUERY_NAMES } from './applications';
-import { queryClient } from './cache';
+import { queryClient, waitForFetches } from './cache';
 import { getThreadCache } from './threadCache';
 
 const REFETCH_DELAY = 100;
@@ -30,9 +30,8 @@ function createRefetcher() {
       const filters = { predicate: ({ queryKey }) => batch.some((matches) => matches(queryKey)) };
       // A request in flight may predate the event. It is awaited, not cancelled, so that frequent
       // events cannot keep a slow connection from ever loading.
-      const options = { cancelRefetch: false };
-      await queryClient.refetchQueries({ ...filters, fetchStatus: 'fetching' }, options);
-      await queryClient.invalidateQueries(filters, options);
+      await waitForFetches(filters);
+      await queryClient.invalidateQueries(filters, { cancelRefetch: false });
     },
     REFETCH_DELAY,
     { maxWait: MAX_REFETCH_DELAY },
