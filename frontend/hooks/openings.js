@@ -1,3 +1,4 @@
+import { updateCachedItem } from '../services/cache';
 import { useApiQuery, useApiList } from './useApiQuery';
 import { useApiMutation } from './useApiMutation';
 
@@ -18,4 +19,13 @@ export const useDeleteDraft = (id) => useApiMutation((api) => api.openings.delet
 
 export const useSavedOpenings = () =>
   useApiList(['savedOpenings'], (api, page) => api.openings.listSaved(page));
-export const useSetSaved = (id) => useApiMutation((api, saved) => api.openings.setSaved(id, saved));
+
+/** Updates the cached opening, because a refetch would request every loaded page of the board. */
+export const useSetSaved = (id) =>
+  useApiMutation(
+    async (api, saved) => {
+      await api.openings.setSaved(id, saved);
+      updateCachedItem(['board', 'opening', 'pageOpenings'], id, { saved });
+    },
+    ['savedOpenings'],
+  );
