@@ -2,10 +2,14 @@ import { pickPhoto } from '../services/photoPicker';
 import { useApi } from './useApi';
 
 /** Returns a function that picks and uploads a photo, resolving to its URL or null if cancelled. */
-export function useUploadPhoto() {
+export function useUploadPhoto(setUploading) {
   const api = useApi();
   return async () => {
     const photo = await pickPhoto();
-    return photo && (await api.media.upload(photo)).url;
+    if (!photo) return null;
+
+    setUploading(true);
+    const { url } = await api.media.upload(photo).finally(() => setUploading(false));
+    return url;
   };
 }

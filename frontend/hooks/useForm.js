@@ -19,6 +19,7 @@ const VALIDATION_ERROR = { code: 'invalid_input' };
  * A form validated by the server's `schema`. `submit` ignores concurrent calls, shows the dialog
  * returned by `getConfirmDialog(input)` if any, and calls `onSubmit(input)`. On success it shows
  * `successMessage` and calls `onSuccess(result, input)`. On failure the values are preserved.
+ * A field calls `setUploading` while its file has no URL yet, which disables `submit`.
  */
 export function useForm({ schema, values, getConfirmDialog, onSubmit, successMessage, onSuccess }) {
   const form = useHookForm({
@@ -33,6 +34,7 @@ export function useForm({ schema, values, getConfirmDialog, onSubmit, successMes
     },
   });
   const [submitState, setSubmitState] = useState({});
+  const [isUploading, setUploading] = useState(false);
   const isBusyRef = useRef(false);
 
   async function submitValidInput(input) {
@@ -54,7 +56,7 @@ export function useForm({ schema, values, getConfirmDialog, onSubmit, successMes
   }
 
   async function submit() {
-    if (isBusyRef.current) return;
+    if (isBusyRef.current || isUploading) return;
     isBusyRef.current = true;
     await form.handleSubmit(submitValidInput)();
     isBusyRef.current = false;
@@ -62,5 +64,13 @@ export function useForm({ schema, values, getConfirmDialog, onSubmit, successMes
 
   const { isDirty, errors } = form.formState;
   const error = Object.keys(errors).length > 0 ? VALIDATION_ERROR : submitState.error;
-  return { ...form, ...submitState, error, isDirty, submit };
+  return {
+    ...form,
+    ...submitState,
+    error,
+    isDirty: isDirty || isUploading,
+    isUploading,
+    setUploading,
+    submit,
+  };
 }

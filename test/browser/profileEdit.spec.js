@@ -8,6 +8,7 @@ import {
 } from '../support/app.js';
 import { expect, test } from '../support/browser.js';
 import { dataOf } from '../support/client.js';
+import { holdRequests } from '../support/holdRequests.js';
 import { photo } from '../support/photos.js';
 
 async function openProfileEditor(world, page) {
@@ -51,8 +52,7 @@ test('saves a highlight link typed without a scheme', async ({ world, page }) =>
   expect(highlights).toMatchObject([{ url: 'https://example.test/clip' }]);
 });
 
-test('uploads a profile photo', async ({ world, page }) => {
-  const user = await openProfileEditor(world, page);
+async function choosePhoto(page) {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose a picture').click();
   await (
@@ -62,10 +62,26 @@ test('uploads a profile photo', async ({ world, page }) => {
     mimeType: 'image/jpeg',
     buffer: await photo(),
   });
+}
+
+test('uploads a profile photo', async ({ world, page }) => {
+  const user = await openProfileEditor(world, page);
+  await choosePhoto(page);
   await expect(getButton(page, 'Remove')).toBeVisible();
 
   const { photoUrl } = await saveProfile(page, user);
   expect((await user.download(photoUrl)).status).toBe(200);
+});
+
+test('disables Save until the photo has been uploaded', async ({ world, page }) => {
+  await openProfileEditor(world, page);
+  const upload = await holdRequests(page, '**/api/media');
+
+  await choosePhoto(page);
+  await expect(getButton(page, 'Save')).toBeDisabled();
+
+  upload.release();
+  await expect(getButton(page, 'Save')).toBeEnabled();
 });
 
 test('creates one experience entry on a double tap', async ({ world, page }) => {

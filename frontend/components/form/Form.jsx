@@ -12,14 +12,14 @@ export const Form = ({ form, children }) => <FormContext value={form}>{children}
 /** Returns the value, handlers and translated `errorMessage` of the field `name`. */
 export function useField(name) {
   const { t } = useTranslation();
-  const { control, submit } = use(FormContext);
+  const { control, submit, setUploading } = use(FormContext);
   const {
     field: { ref: registerInput, ...field },
     fieldState: { error },
   } = useController({ name, control });
   const errorMessage =
     error && t([`errors:field.${error.type}`, 'errors:field.invalid'], { limit: error.limit });
-  return { ...field, registerInput, errorMessage, submit };
+  return { ...field, registerInput, errorMessage, submit, setUploading };
 }
 
 /** Returns the current value of the field `name`, or of the whole form if `name` is omitted. */
@@ -56,6 +56,6 @@ export function FormError({ hideValidationError, children }) {
 }
 
 export function SubmitButton(props) {
-  const { submit, isSubmitting } = use(FormContext);
-  return <Button onPress={submit} busy={isSubmitting} {...props} />;
+  const { submit, isSubmitting, isUploading } = use(FormContext);
+  return <Button onPress={submit} busy={isSubmitting} disabled={isUploading} {...props} />;
 }

@@ -10,8 +10,8 @@ import { useField } from './Form';
 /** Edits `photoUrl`. `party` determines the placeholder avatar. */
 export function PhotoField({ party, label, aside }) {
   const { t } = useTranslation();
-  const { value, onChange, registerInput, errorMessage } = useField('photoUrl');
-  const uploadPhoto = useUploadPhoto();
+  const { value, onChange, registerInput, errorMessage, setUploading } = useField('photoUrl');
+  const uploadPhoto = useUploadPhoto(setUploading);
   const permissionNotice = useToggle();
 
   const uploadAction = useAction(async () => onChange((await uploadPhoto()) ?? value), {
