@@ -1,7 +1,8 @@
+import { memoize } from '@levelpitch/domain/memoize.js';
 import { CONFEDERATIONS } from '@levelpitch/domain/vocabulary/countries.js';
 import { PITCH_POSITIONS } from '@levelpitch/domain/vocabulary/positions.js';
 import moment from 'moment';
-import { useTranslation } from 'react-i18next';
+import { getI18n, useTranslation } from 'react-i18next';
 import { isolateBidiText } from '../services/bidi';
 
 const COUNTRY_GROUPS = ['country', 'movesTo'];
@@ -58,16 +59,10 @@ function createI18nHelpers(t) {
   };
 }
 
-const helpersByLanguage = new Map();
+const getI18nHelpers = memoize((language) => createI18nHelpers(getI18n().getFixedT(language)));
 
 /** Returns `t`, with vocabulary labels and formatters for the current language. */
-export function useI18n() {
-  const { i18n } = useTranslation();
-  const { language } = i18n;
-  if (!helpersByLanguage.has(language))
-    helpersByLanguage.set(language, createI18nHelpers(i18n.getFixedT(language)));
-  return helpersByLanguage.get(language);
-}
+export const useI18n = () => getI18nHelpers(useTranslation().i18n.language);
 
 /** Joins the non-empty `parts` with a middle dot. */
 export const joinDetails = (...parts) => parts.filter(Boolean).map(isolateBidiText).join(' · ');
