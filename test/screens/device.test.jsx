@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, jest, test } from '@jest/globals';
+import { afterEach, beforeAll, describe, expect, jest, test } from '@jest/globals';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@levelpitch/domain/languages.js';
 import appConfig from '@levelpitch/frontend/app.config';
 import { ProviderFlow } from '@levelpitch/frontend/components/verification/ProviderFlow';
@@ -73,6 +73,10 @@ test('the views chart draws its axis once it is measured', async () => {
 describe('the identity check’s web view', () => {
   const PROVIDER_ORIGIN = 'https://provider.test';
 
+  beforeAll(() => {
+    process.env.EXPO_PUBLIC_API_URL = 'https://levelpitch.test';
+  });
+
   /** Asks the web view to load `url`, and returns what it decided. */
   function requestUrl(url) {
     const onEnd = jest.fn();
@@ -94,6 +98,7 @@ describe('the identity check’s web view', () => {
 
   test.each([
     `${PROVIDER_ORIGIN}/verification`,
+    'https://documents.provider.test/verification',
     'https://levelpitch.test/api/kyc/callback',
     'about:srcdoc',
   ])('loads %s', (url) => {

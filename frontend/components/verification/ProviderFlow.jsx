@@ -6,10 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WebView } from 'react-native-webview';
 import { colors } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { getServerOrigin } from '../../services/serverOrigin';
 import { showToast } from '../../store/overlays';
 import { IconButton, Row, Text } from '../ui';
 
 const WEB_VIEW_SCHEME = /^(https?|about|blob|data):/;
+
+/** Compares the host name without the port, which differs from the server's in development. */
+function isReturnUrl(url) {
+  const { hostname, pathname } = parseUrl(url) ?? {};
+  return pathname === '/verification' && hostname === new URL(getServerOrigin()).hostname;
+}
 
 /** Shows the provider's `url` in a web view. Calls `onEnd` when the server redirects back. */
 export function ProviderFlow({ url, onEnd }) {
@@ -28,11 +35,9 @@ export function ProviderFlow({ url, onEnd }) {
       openURL(request.url).catch(handleError);
       return false;
     }
-    const target = parseUrl(request.url);
-    const isReturnUrl =
-      target?.pathname === '/verification' && target.origin !== new URL(url).origin;
-    if (isReturnUrl) onEnd();
-    return !isReturnUrl;
+    if (!isReturnUrl(request.url)) return true;
+    onEnd();
+    return false;
   }
 
   return (
