@@ -1,6 +1,3 @@
-const TOP = { score: Infinity };
-const BOTTOM = { score: -1 };
-
 /** The loop is unrolled for the same reason as in `Column.countCodes`. */
 function addScores(scores, rows, codes, scoreByCode) {
   let index = 0;
@@ -57,34 +54,50 @@ export class Ranking {
     return this;
   }
 
-  /** Positive if `row` sorts before `sortKey`, negative if after it. */
+  /** Positive if `row` sorts before `sortKey`, negative if after it, and 0 if only ids can tell. */
   #compareRow(row, score, sortKey) {
-    const difference = score - sortKey.score || this.table.times[row] - sortKey.time;
-    if (difference !== 0) return difference;
-    const id = this.table.idAt(row);
-    const otherId = sortKey.id ?? this.table.idAt(sortKey.row);
-    return (id > otherId) - (id < otherId);
+    return score - sortKey.score || this.table.times[row] - sortKey.time;
   }
 
-  /** The first `count` rows after the sort key `after`, each as `{ score, time, id, row }`. */
-  first(count, after = TOP) {
+  #isAfterRow(row, score, sortKey) {
+    const order = this.#compareRow(row, score, sortKey);
+    return (order || this.table.ids.compareRows(row, sortKey.row)) < 0;
+  }
+
+  /** A cursor may come from another process, where its listing has another row. */
+  #isAfterCursor(row, score, cursor) {
+    const order = this.#compareRow(row, score, cursor);
+    return (order || this.table.ids.compareWithUuid(row, cursor.id)) < 0;
+  }
+
+  #findInsertionIndex(sortKeys, row, score) {
+    let low = 0;
+    let high = sortKeys.length;
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if (this.#isAfterRow(row, score, sortKeys[middle])) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
+  /** The first `count` rows after the sort key `cursor`, each as `{ score, time, id, row }`. */
+  first(count, cursor) {
     const [table, rows, scores] = [this.table, this.#rows, this.#scores];
     const best = [];
-    let last = BOTTOM;
     let minScore = 0;
     // Later rows tend to be newer, so from the end few displace those already in `best`.
     for (let index = rows.length - 1; index >= 0; index--) {
       if (scores[index] < minScore) continue;
       const row = rows[index];
       const score = scores[index] - this.#getPenalty(row);
-      if (this.#compareRow(row, score, last) < 0) continue;
-      if (this.#compareRow(row, score, after) >= 0) continue;
-      const previousIndex = best.findLastIndex((key) => this.#compareRow(row, score, key) < 0);
-      best.splice(previousIndex + 1, 0, { score, time: table.times[row], row });
+      if (best.length === count && this.#isAfterRow(row, score, best[count - 1])) continue;
+      if (cursor && !this.#isAfterCursor(row, score, cursor)) continue;
+      const sortKey = { score, time: table.times[row], row };
+      best.splice(this.#findInsertionIndex(best, row, score), 0, sortKey);
       if (best.length > count) best.pop();
-      if (best.length === count) last = best.at(-1);
-      minScore = last.score;
+      if (best.length === count) minScore = best[count - 1].score;
     }
-    return best.map((sortKey) => ({ ...sortKey, id: table.idAt(sortKey.row) }));
+    return best.map(({ score, time, row }) => ({ score, time, row, id: table.ids.getUuid(row) }));
   }
 }

@@ -23,7 +23,6 @@ function getPartition(entry, firstFieldStart, entryEnd) {
 export class Table {
   listed = new RowSet();
   #allocator;
-  #ids;
   #versionBySlot;
   #texts;
   #cellStores;
@@ -36,7 +35,7 @@ export class Table {
     this.times = new Float64Array(capacity);
     this.columns = createByKey(shape.fields, () => new Column(capacity));
     this.#allocator = new RowAllocator({ capacity, rowsPerChunk });
-    this.#ids = new UuidColumn(capacity);
+    this.ids = new UuidColumn(capacity);
     this.#versionBySlot = new Int32Array(capacity);
     this.#texts = createByKey(shape.texts, () => new WordIndex(capacity));
     this.#cellStores = [...Object.values(this.columns), ...Object.values(this.#texts)];
@@ -64,16 +63,12 @@ export class Table {
     this.listed.add(row);
     this.times = ensureCapacity(this.times, row);
     this.times[row] = Number(entry.slice(start, cellEnd));
-    this.#ids.setUuid(row, id);
+    this.ids.setUuid(row, id);
     for (const store of this.#cellStores) {
       const cellStart = cellEnd + 1;
       cellEnd = findCellEnd(entry, cellStart, end);
       store.setCell(row, entry, cellStart, cellEnd);
     }
-  }
-
-  idAt(row) {
-    return this.#ids.getUuid(row);
   }
 
   valueAt(row, field) {
