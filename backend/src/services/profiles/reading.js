@@ -32,6 +32,13 @@ const selectProfilesForViewer = (viewer) => sql`
 const hasMessaged = ({ actorId }) => sql`
   EXISTS (SELECT FROM participants WHERE peer_id = ${actorId} AND actor_id = profiles.id AND has_sent)`;
 
+const hasAcceptedContactFrom = ({ actorId }) => sql`
+  EXISTS (
+    SELECT FROM contact_requests JOIN youth_profiles ON youth_profiles.id = youth_profile_id
+    WHERE representative_profile_id = profiles.id AND contact_requests.page_id = ${actorId}
+      AND contact_requests.status = 'accepted'
+  )`;
+
 const HAS_PUBLISHED = sql`
   (
     SELECT true FROM posts WHERE author_id = profiles.id
@@ -43,7 +50,7 @@ const HAS_PUBLISHED = sql`
 export const isReachableBy = (viewer) => sql`
   profiles.active AND ${notHiddenFrom(viewer, sql`profiles.id`)}
   AND (searchable OR ${unlockedBy(viewer)} OR ${appliedTo(viewer)} OR ${HAS_PUBLISHED}
-    OR ${hasMessaged(viewer)})`;
+    OR ${hasMessaged(viewer)} OR ${hasAcceptedContactFrom(viewer)})`;
 
 function audienceOf(viewer, { unlocked }) {
   if (!viewer.isVerifiedPage) return 'anyone';
