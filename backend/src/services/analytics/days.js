@@ -9,10 +9,10 @@ const daysByTimeZone = new Map();
 const computeDays = (localNow) =>
   Array.from({ length: MAX_DAY_COUNT }, (_, daysAgo) => {
     const start = localNow.minus({ days: daysAgo }).startOf('day');
-    return { date: start.toISODate(), startTime: start.toJSDate() };
+    return { date: start.toISODate(), startTime: start.toUTC().toISO() };
   }).reverse();
 
-/** The last `dayCount` calendar days in `timeZone`, oldest first, each `{ date, startTime }`. */
+/** The last `dayCount` calendar days in `timeZone`, oldest first, as ISO `{ date, startTime }`. */
 export function listDays(now, timeZone, dayCount) {
   // Zone names ignore case, so one spelling keeps the cache to one entry per zone.
   const zone = timeZone.toLowerCase();

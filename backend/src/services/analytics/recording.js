@@ -1,7 +1,7 @@
 import { impressionsInput } from '@levelpitch/domain/inputs/analytics.js';
 import { accept } from '@levelpitch/domain/refusals.js';
 import { DAY, later, MINUTE } from '@levelpitch/domain/time.js';
-import { matchAnyId, sql } from '../../db/sql.js';
+import { sql } from '../../db/sql.js';
 import { digest } from '../../digest.js';
 import { incrementCounter } from '../accounts/rates.js';
 import { isActorVisible } from '../feed/authors.js';
@@ -116,6 +116,6 @@ export async function recordImpressions(ctx, viewer, input) {
   const { postIds } = accept(impressionsInput, input);
   const targets = await ctx.db.many(sql`
     SELECT id, author_id AS owner_id FROM posts
-    WHERE id = ${matchAnyId(postIds)} AND ${isActorVisible(viewer, sql`posts.author_id`)}`);
+    WHERE id = ANY(${postIds}) AND ${isActorVisible(viewer, sql`posts.author_id`)}`);
   await insertViews(ctx, viewer, { subject: 'post', targets });
 }

@@ -2,34 +2,38 @@ import { PERIOD_DAYS } from '@levelpitch/domain/analytics.js';
 import { listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { requireActor } from '../accounts/viewer.js';
-import { isActorVisible } from '../feed/authors.js';
 import { partiesOf } from '../parties.js';
+import { isActorActive } from '../privacy/hidden.js';
 import { listDays } from './days.js';
 
 const ANONYMOUS_NAMES = { page: 'anonymous organization', profile: 'anonymous profile' };
 
+/** SQL: the acting actor's views since `startTime`. */
+const selectViews = ({ actorId }, subject, startTime) => sql`
+  SELECT viewer_id, viewer_kind, created_at FROM views
+  WHERE owner_id = ${actorId} AND subject = ${subject} AND created_at >= ${startTime}`;
+
 /**
- * SQL: the acting actor's views since `startTime`, grouped by viewer, except those by actors that it
- * may not know of. OFFSET 0 makes PostgreSQL group first, so visibility is checked once per viewer.
+ * SQL: `viewer_id` is suspended, hidden or blocked; false for an anonymous view. Callers group by
+ * viewer first, behind OFFSET 0, so that it is checked once per viewer.
  */
-const selectViewGroups = (viewer, subject, startTime) => sql`
-  SELECT * FROM (
-    SELECT viewer_id, viewer_kind, count(*) AS view_count, max(created_at) AS last_viewed_at,
-      array_agg(created_at) AS view_times
-    FROM views
-    WHERE owner_id = ${viewer.actorId} AND subject = ${subject} AND created_at >= ${startTime}
-    GROUP BY viewer_id, viewer_kind OFFSET 0
-  ) AS view_groups
-  WHERE viewer_id IS NULL OR ${isActorVisible(viewer, sql`view_groups.viewer_id`)}`;
+const isViewerExcluded = ({ accountId, actorId }) => sql`
+  coalesce(
+    viewer_id IN (SELECT id FROM hidden_actors(${accountId}, ${actorId}))
+      OR NOT ${isActorActive(sql`viewer_id`)},
+    false
+  )`;
 
 async function countViewsByDay(ctx, viewer, subject, days) {
   const startTimes = days.map(({ startTime }) => startTime);
+  const views = selectViews(viewer, subject, startTimes[0]);
+  const excludedIds = sql`
+    SELECT viewer_id FROM (SELECT DISTINCT viewer_id FROM (${views}) AS views OFFSET 0) AS viewers
+    WHERE ${isViewerExcluded(viewer)}`;
   const rows = await ctx.db.many(sql`
-    SELECT width_bucket(view_time, ${startTimes}::timestamptz[]) - 1 AS day_index, count(*)
-    FROM (
-      SELECT unnest(view_times) AS view_time
-      FROM (${selectViewGroups(viewer, subject, startTimes[0])}) AS view_groups
-    ) AS views
+    SELECT width_bucket(created_at, ${startTimes}::timestamptz[]) - 1 AS day_index, count(*)
+    FROM (${views}) AS views
+    WHERE viewer_id IS NULL OR viewer_id NOT IN (${excludedIds})
     GROUP BY 1`);
   const counts = new Map(rows.map(({ dayIndex, count }) => [dayIndex, count]));
   return days.map(({ date }, index) => ({ date, count: counts.get(index) ?? 0 }));
@@ -47,15 +51,19 @@ const createAnonymousParty = (kind) => ({
  * A row for each named viewer, and one for all anonymous viewers of a kind. A profile that has
  * become anonymous or unsearchable since its view counts as anonymous.
  */
-async function listViewers(ctx, viewer, viewGroups, paging) {
+async function listViewers(ctx, viewer, views, paging) {
+  const viewGroups = sql`
+    SELECT viewer_id, viewer_kind, count(*)::integer AS view_count, max(created_at) AS last_viewed_at
+    FROM (${views}) AS views GROUP BY viewer_id, viewer_kind OFFSET 0`;
+  const isNamed = sql`
+    viewer_kind = 'page' OR (SELECT searchable AND NOT anonymous FROM profiles WHERE id = viewer_id)`;
   // The cursor needs an `id` for anonymous rows too, so theirs is derived from the kind.
   const groups = sql`
     SELECT coalesce(named_id, md5(viewer_kind)::uuid) AS id, named_id, viewer_kind,
-      sum(view_count)::integer AS view_count, max(last_viewed_at) AS sort_at
+      sum(view_count) AS view_count, max(last_viewed_at) AS sort_at
     FROM (
-      SELECT viewer_kind, view_count, last_viewed_at,
-        CASE WHEN viewer_kind = 'page' OR (searchable AND NOT anonymous) THEN viewer_id END AS named_id
-      FROM (${viewGroups}) AS view_groups LEFT JOIN profiles ON profiles.id = viewer_id
+      SELECT *, CASE WHEN ${isNamed} THEN viewer_id END AS named_id
+      FROM (${viewGroups}) AS view_groups WHERE NOT ${isViewerExcluded(viewer)}
     ) AS attributed
     GROUP BY named_id, viewer_kind`;
   const { rows, meta } = await listNewestFirst(ctx, groups, paging);
@@ -79,10 +87,10 @@ export async function summarizeViews(ctx, viewer, query) {
   requireActor(viewer);
 
   const bothPeriods = listDays(ctx.now(), timeZone, 2 * days);
-  const currentGroups = selectViewGroups(viewer, subject, bothPeriods[days].startTime);
+  const currentViews = selectViews(viewer, subject, bothPeriods[days].startTime);
   const [counts, { viewers, meta }] = await Promise.all([
     countViewsByDay(ctx, viewer, subject, bothPeriods),
-    listViewers(ctx, viewer, currentGroups, paging),
+    listViewers(ctx, viewer, currentViews, paging),
   ]);
   const series = counts.slice(days);
   const previousTotal = sumCounts(counts.slice(0, days));
