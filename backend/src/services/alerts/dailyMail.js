@@ -12,13 +12,20 @@ const WITH_NEWS = sql`
 
 export const planDailyMail = (ctx) =>
   ctx.db.run(sql`
-    SELECT FROM (
+    WITH due AS (
       SELECT DISTINCT account_id ${WITH_NEWS}
         -- Lets the plan start from the searches with matches, instead of scanning all of them.
         AND id = ANY(ARRAY(SELECT DISTINCT search_id FROM search_matches WHERE state = 'told'))
-    ) AS due,
-      -- Behind every other job, so that no sign-in code waits for these.
-      graphile_worker.add_job('mailMatches', json_build_object('accountId', account_id), priority => 1)`);
+    ), batch AS (
+      SELECT array_agg(json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
+        'identifier', 'mailMatches',
+        'payload', json_build_object('accountId', account_id),
+        -- Behind every other job, so that no sign-in code waits for these.
+        'priority', 1
+      ))) AS job_specs
+      FROM due HAVING count(*) > 0
+    )
+    SELECT count(*) FROM batch, graphile_worker.add_jobs(job_specs)`);
 
 /** One e-mail for all of an account's searches. It outlives a change of privacy, so it names nobody. */
 export async function mailMatches(ctx, { accountId }) {
