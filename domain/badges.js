@@ -22,11 +22,19 @@ export function oldestCountingDay(now) {
   return since.toISOString().slice(0, 10);
 }
 
-/** Whether a club confirmed a spell at or above the claimed level that is current or recent. */
-export function isClubConfirmed({ level, experience }, now) {
+/** The spells that a club confirmed at or above the claimed level, and that are current or recent. */
+function listCountingSpells({ level, experience }, now) {
   const counts = (spell) =>
     spell.confirmation === 'confirmed' &&
     levelsAbove(spell.level, level) >= 0 &&
     (!spell.toDate || spell.toDate >= oldestCountingDay(now));
-  return level !== null && experience.some(counts);
+  return level === null ? [] : experience.filter(counts);
+}
+
+export const isClubConfirmed = (profile, now) => listCountingSpells(profile, now).length > 0;
+
+/** The latest `toDate` of the spells that count. Null while one is current, or if there is none. */
+export function getConfirmedToDate(profile, now) {
+  const toDates = listCountingSpells(profile, now).map(({ toDate }) => toDate);
+  return toDates.length > 0 && toDates.every(Boolean) ? toDates.sort().at(-1) : null;
 }

@@ -27,6 +27,8 @@ CREATE TABLE profiles (
   active boolean NOT NULL DEFAULT false,
   verified boolean NOT NULL DEFAULT false,
   confirmed boolean NOT NULL DEFAULT false,
+  -- The end of the latest spell behind `confirmed`. Null while one is current, or if there is none.
+  confirmed_to_date date,
   readiness_stated_at timestamptz NOT NULL,
   readiness_in_doubt boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,
@@ -36,6 +38,7 @@ CREATE TABLE profiles (
 );
 CREATE INDEX ON profiles (account_id);
 CREATE INDEX ON profiles (readiness_stated_at) WHERE readiness = 'open' AND NOT readiness_in_doubt;
+CREATE INDEX ON profiles (confirmed_to_date) WHERE confirmed_to_date IS NOT NULL;
 
 CREATE TABLE experiences (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
