@@ -24,6 +24,7 @@ const UNEXPORTED_TABLES = {
   migrations: 'no personal data',
   rate_counters: 'keyed digests',
   report_suspensions: 'a suspended account cannot sign in',
+  row_counts: 'derived',
   search_matches: 'derived',
   shortlist_entries: 'private to a page',
   shortlists: 'private to a page',

@@ -51,6 +51,7 @@ CREATE TABLE codes (
   expires_at timestamptz NOT NULL,
   PRIMARY KEY (account_id, purpose)
 );
+CREATE INDEX ON codes (expires_at);
 
 -- Keyed by a digest, so the table holds no e-mail or network address.
 CREATE TABLE rate_counters (
@@ -58,6 +59,7 @@ CREATE TABLE rate_counters (
   count integer NOT NULL,
   expires_at timestamptz NOT NULL
 );
+CREATE INDEX ON rate_counters (expires_at);
 
 CREATE TABLE media (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

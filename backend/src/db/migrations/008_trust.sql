@@ -14,12 +14,26 @@ CREATE TABLE identity_results (
     CHECK (outcome IN ('passed', 'declined', 'no_claims', 'low_assurance', 'no_birth_date', 'under_age', 'no_name')),
   -- A keyed digest of the provider's id for the person: enough to notice one who passes twice.
   subject_digest text CHECK ((subject_digest IS NOT NULL) = (outcome = 'passed')),
+  -- Another result had the same digest when this one was inserted.
+  is_repeat boolean NOT NULL DEFAULT false,
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'resolved')),
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON identity_results (account_id);
 CREATE INDEX ON identity_results (subject_digest);
 CREATE INDEX ON identity_results (status, created_at, id);
+CREATE INDEX ON identity_results (subject_digest) WHERE is_repeat;
+
+CREATE FUNCTION flag_repeated_identity() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  -- Without the lock, neither of two concurrent inserts would see the other. The modulus bounds the
+  -- number of locks that a bulk insert holds.
+  PERFORM pg_advisory_xact_lock(hashtext('identity_results'), hashtext(NEW.subject_digest) % 256);
+  NEW.is_repeat := EXISTS (SELECT FROM identity_results WHERE subject_digest = NEW.subject_digest);
+  RETURN NEW;
+END $$;
+CREATE TRIGGER flag_repeat BEFORE INSERT ON identity_results
+  FOR EACH ROW WHEN (NEW.subject_digest IS NOT NULL) EXECUTE FUNCTION flag_repeated_identity();
 
 -- A page's latest request. Evidence can name whoever wrote it, so it goes when they do.
 CREATE TABLE page_requests (
@@ -30,11 +44,21 @@ CREATE TABLE page_requests (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON page_requests (requester_id);
-CREATE INDEX ON pages (id) WHERE verification_status = 'pending';
 
--- For the totals of the moderators' overview.
-CREATE INDEX ON pages (verified) WHERE verified;
-CREATE INDEX ON accounts (kyc_status);
+-- A copy of the latest request's `created_at`, so that an index can hold the queue in order.
+ALTER TABLE pages ADD COLUMN queued_at timestamptz
+  CHECK (queued_at IS NOT NULL OR verification_status <> 'pending');
+CREATE INDEX ON pages (queued_at, id) WHERE verification_status = 'pending';
+
+CREATE FUNCTION copy_request_time() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE pages SET queued_at = NEW.created_at WHERE id = NEW.page_id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER copy_request_time AFTER INSERT ON page_requests
+  FOR EACH ROW EXECUTE FUNCTION copy_request_time();
+
+-- For the moderators' overview.
 CREATE INDEX ON accounts (suspended) WHERE suspended;
 
 CREATE TABLE reports (
@@ -62,6 +86,7 @@ CREATE INDEX ON reports (status, coalesce(resolved_at, created_at), id);
 -- Set on a file that a report's snapshot retains.
 ALTER TABLE media ADD COLUMN report_id uuid REFERENCES reports ON DELETE CASCADE;
 CREATE INDEX ON media (report_id);
+CREATE INDEX ON media (created_at) WHERE actor_id IS NULL AND report_id IS NULL;
 
 -- Whom a report's decision suspended, so that it can be undone without showing who they are.
 CREATE TABLE report_suspensions (

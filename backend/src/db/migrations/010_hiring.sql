@@ -13,6 +13,7 @@ CREATE TABLE member_invitations (
   UNIQUE (page_id, email)
 );
 CREATE INDEX ON member_invitations (email);
+CREATE INDEX ON member_invitations (expires_at);
 
 ALTER TABLE applications
   ADD COLUMN share_details boolean NOT NULL DEFAULT false,
@@ -29,6 +30,7 @@ DROP INDEX applications_opening_id_created_at_id_idx;
 CREATE INDEX ON applications (opening_id, status, created_at, id);
 CREATE INDEX ON applications (opening_id, status, fit_rank, created_at, id);
 CREATE INDEX ON applications (answered_by, answered_at);
+CREATE INDEX ON applications (profile_id, opening_id) WHERE share_details;
 
 CREATE FUNCTION copy_profile_active() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

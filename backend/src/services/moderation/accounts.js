@@ -1,7 +1,9 @@
 import { accountSearchInput } from '@levelpitch/domain/inputs/moderation.js';
 import { accept } from '@levelpitch/domain/refusals.js';
 import { listNewestFirst } from '../../db/paging.js';
-import { matchAnyId, sql } from '../../db/sql.js';
+import { sql } from '../../db/sql.js';
+
+const MAX_CODE_POINT = '\u{10FFFF}';
 
 /**
  * SQL: the e-mails of the other accounts with the same checked identity as `accountId`. The e-mail
@@ -30,14 +32,17 @@ export async function getAccountCards(ctx, ids, typedAddress = '') {
     SELECT id, email, email_verified, kyc_status, checked_name, moderator,
       suspended AND (email = ${typedAddress} OR NOT ${SUSPENDED_OVER_A_PROFILE}) AS suspended,
       ARRAY(${selectEmailsWithSameIdentity(sql`accounts.id`)}) AS same_identity_as
-    FROM accounts WHERE id = ${matchAnyId(ids)}`);
+    FROM accounts WHERE id = ANY(${ids})`);
   return new Map(cards.map((card) => [card.id, card]));
 }
 
 /** By the start of an address only: who has an account at all is not there to be browsed. */
 export async function searchAccounts(ctx, query) {
   const { q } = accept(accountSearchInput, query);
-  const matches = sql`SELECT id, created_at AS sort_at FROM accounts WHERE starts_with(email, ${q})`;
+  // A range, because a generic plan cannot use the index for `starts_with`.
+  const matches = sql`
+    SELECT id, created_at AS sort_at FROM accounts
+    WHERE email ~>=~ ${q} AND email ~<~ ${q + MAX_CODE_POINT}`;
   const { rows, meta } = await listNewestFirst(ctx, matches, query);
   const ids = rows.map(({ id }) => id);
   const cards = await getAccountCards(ctx, ids, q);

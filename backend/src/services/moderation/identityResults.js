@@ -8,8 +8,10 @@ import { listQueue } from './queues.js';
 const resultsWhere = (condition) => sql`
   SELECT *, created_at AS sort_at FROM identity_results WHERE ${condition}`;
 
+// `is_repeat` only narrows the search, because it stays set after the earlier account is deleted.
 const IS_SHARED = sql`
-  outcome = 'passed' AND EXISTS (${selectEmailsWithSameIdentity(sql`identity_results.account_id`)})`;
+  subject_digest = ANY(ARRAY(SELECT subject_digest FROM identity_results WHERE is_repeat))
+  AND EXISTS (${selectEmailsWithSameIdentity(sql`identity_results.account_id`)})`;
 
 /** SQL for each list. `shared` holds the open passes of people who passed for another account too. */
 export const IDENTITY_RESULTS = {

@@ -10,7 +10,8 @@ const ACCENTS = '[\u0300-\u036f]';
 
 const plain = (text) => sql`lower(regexp_replace(normalize(${text}, NFKD), ${ACCENTS}, '', 'g'))`;
 
-export const WAITING_PAGES = sql`${PAGES_WITH_VERIFICATION} WHERE verification_status = 'pending'`;
+export const WAITING_PAGES = sql`
+  SELECT id, queued_at AS sort_at FROM pages WHERE verification_status = 'pending'`;
 
 export const wholePage = (ctx, page) => ({
   ...pageCard(ctx, page),
@@ -18,26 +19,28 @@ export const wholePage = (ctx, page) => ({
   website: page.website,
 });
 
+/** Loads the pages that `rows` name by `id`, in their order. */
 async function serializePages(ctx, { rows, meta }) {
-  const members = await ctx.db.many(sql`
-    SELECT * FROM page_members WHERE page_id = ANY(${rows.map(({ id }) => id)})
-    ORDER BY role, account_id`);
-  const accounts = await getAccountCards(
-    ctx,
-    members.map(({ accountId }) => accountId),
-  );
+  const ids = rows.map(({ id }) => id);
+  const pages = await ctx.db.many(sql`
+    SELECT *, (
+      SELECT json_agg(json_build_object('accountId', account_id, 'role', role) ORDER BY role, account_id)
+      FROM page_members WHERE page_id = page.id
+    ) AS members
+    FROM (${PAGES_WITH_VERIFICATION} WHERE pages.id = ANY(${ids})) AS page
+    ORDER BY array_position(${ids}::uuid[], id)`);
+  const accountIds = pages.flatMap(({ members }) => members.map(({ accountId }) => accountId));
+  const accounts = await getAccountCards(ctx, accountIds);
 
-  const data = rows.map((page) => ({
+  const data = pages.map((page) => ({
     ...wholePage(ctx, page),
     requestId: page.requestId,
     verification: verificationOf(page),
-    members: members
-      .filter(({ pageId }) => pageId === page.id)
-      .map(({ accountId, role }) => ({
-        role,
-        asked: accountId === page.requesterId,
-        account: accounts.get(accountId),
-      })),
+    members: page.members.map(({ accountId, role }) => ({
+      role,
+      asked: accountId === page.requesterId,
+      account: accounts.get(accountId),
+    })),
   }));
   return { data, meta };
 }

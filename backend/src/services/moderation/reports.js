@@ -31,14 +31,20 @@ export async function fileReport(ctx, viewer, input) {
   });
 }
 
-export const reportsThatAre = (status) => sql`
+const selectReports = (condition) => sql`
   SELECT *, coalesce(resolved_at, created_at) AS sort_at,
     EXISTS (SELECT FROM report_suspensions WHERE report_id = reports.id) AS restorable
-  FROM reports WHERE status = ${status}`;
+  FROM reports WHERE ${condition}`;
+
+/** SQL for each list. */
+export const REPORTS = {
+  open: selectReports(sql`status = 'open'`),
+  resolved: selectReports(sql`status = 'resolved'`),
+};
 
 /** Who reported is kept from the desk: the content is judged, not the reporter. */
 export async function listReports(ctx, { status = 'open', ...paging }) {
-  const { rows, meta } = await listQueue(ctx, reportsThatAre(status), status, paging);
+  const { rows, meta } = await listQueue(ctx, REPORTS[status], status, paging);
   const [content, authors] = await Promise.all([
     findCurrentContent(ctx, rows),
     getPublicParties(

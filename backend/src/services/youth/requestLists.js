@@ -1,6 +1,6 @@
 import { toYouthCard } from '@levelpitch/domain/youth.js';
 import { listNewestFirst } from '../../db/paging.js';
-import { matchAnyId, sql } from '../../db/sql.js';
+import { sql } from '../../db/sql.js';
 import { pageCards } from '../pages/reading.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
 import { getYouthCards, requireVerifiedPage } from './reading.js';
@@ -39,7 +39,7 @@ export async function presentWithCards(ctx, requests) {
   const youthIds = requests.map(({ youthProfileId }) => youthProfileId);
   const pageIds = requests.map(({ pageId }) => pageId);
   const [youthRows, pages] = await Promise.all([
-    ctx.db.many(sql`SELECT * FROM youth_profiles WHERE id = ${matchAnyId(youthIds)}`),
+    ctx.db.many(sql`SELECT * FROM youth_profiles WHERE id = ANY(${youthIds})`),
     pageCards(ctx, pageIds),
   ]);
   const youthCards = new Map(youthRows.map((youth) => [youth.id, toYouthCard(youth)]));
