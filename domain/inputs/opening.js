@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { MAX_LENGTH } from '../limits.js';
+import { memoize } from '../memoize.js';
 import { OPENING_STATUSES } from '../statuses.js';
 import { earliestToday } from '../time.js';
 import {
@@ -34,8 +35,7 @@ export const payInput = z
   .check(statedWhenPaid('min'), statedWhenPaid('currency'), statedWhenPaid('period'))
   .refine(({ min, max }) => !max || max >= min, fault('below_minimum', { path: 'max' }));
 
-/** A whole opening, as of the date `now`. Only a draft may lack its description. */
-export const createOpeningInput = (now) =>
+const createOpeningSchema = (today) =>
   z
     .object({
       title: name(MAX_LENGTH.title),
@@ -64,6 +64,11 @@ export const createOpeningInput = (now) =>
       fault('required', { path: 'description' }),
     )
     .refine(
-      ({ status, closesOn }) => status !== 'open' || !closesOn || closesOn >= earliestToday(now),
+      ({ status, closesOn }) => status !== 'open' || !closesOn || closesOn >= today,
       fault('in_past', { path: 'closesOn' }),
     );
+
+const getOpeningSchema = memoize(createOpeningSchema);
+
+/** The schema of a whole opening at the date `now`. Only a draft may lack its description. */
+export const createOpeningInput = (now) => getOpeningSchema(earliestToday(now));

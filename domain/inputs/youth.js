@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { MAX_COUNT, MAX_LENGTH } from '../limits.js';
+import { memoize } from '../memoize.js';
 import { COUNTRIES } from '../vocabulary/countries.js';
 import { LEVELS } from '../vocabulary/levels.js';
 import { FEET, GAMES } from '../vocabulary/people.js';
@@ -20,10 +21,8 @@ const metrics = z.object({
   sprint30mSec: optional(createMeasurement(SPRINT_SECONDS, 2)),
 });
 
-/** The editable values of a youth profile, as of the date `now`. */
-export function createYouthInput(now) {
-  const birthYears = getBirthYearRange(now);
-  return z.object({
+const createYouthSchema = (birthYears) =>
+  z.object({
     birthYear: z.int().min(birthYears.min).max(birthYears.max),
     positions: someOf(PITCH_POSITIONS, MAX_COUNT.positions).refine(
       (positions) => positions.length > 0,
@@ -35,15 +34,22 @@ export function createYouthInput(now) {
     metrics: metrics.prefault({}),
     paused: z.boolean().default(false),
   });
-}
 
-/** `academyPageId` selects the club when the account is a member of several. */
-export const createNewYouthInput = (now) =>
-  createYouthInput(now).extend({
+const getYouthSchemas = memoize((year) => {
+  const edit = createYouthSchema(getBirthYearRange(new Date(Date.UTC(year))));
+  const create = edit.extend({
     relation: z.enum(RELATIONS),
     academyPageId: optional(id),
     consent: z.boolean().refine(Boolean, fault('consent_needed')),
   });
+  return { edit, create };
+});
+
+/** The schema of a youth profile's editable values at the date `now`. */
+export const createYouthInput = (now) => getYouthSchemas(now.getUTCFullYear()).edit;
+
+/** `academyPageId` selects the club when the account is a member of several. */
+export const createNewYouthInput = (now) => getYouthSchemas(now.getUTCFullYear()).create;
 
 export const contactRequestInput = z.object({ message: paragraphs(MAX_LENGTH.note).min(1) });
 export const contactAnswerInput = z.object({ status: z.enum(['accepted', 'declined']) });
