@@ -32,6 +32,17 @@ test("a member gets an empty event for a colleague's decision", async () => {
   expect(await waitUntil(() => memberSocket.getEvents('hiring:changed')[0])).toEqual({});
 });
 
+test('a member gets an event when an admin invites a colleague', async () => {
+  await dataOf(club.post(`/pages/${club.id}/member-invitations`, { email: 'coach@example.test' }));
+  expect(await getMemberEvents()).toHaveLength(1);
+});
+
+test('a member gets an event when a draft is saved, and another when it is deleted', async () => {
+  const draft = await club.publish({ status: 'draft' });
+  await dataOf(club.delete(`/openings/${draft.id}`));
+  expect(await getMemberEvents()).toHaveLength(2);
+});
+
 test('a member gets no event from a candidate who hides from the page', async () => {
   await dataOf(candidate.put(`/profiles/${candidate.id}/hidden-from/${club.id}`));
   await dataOf(candidate.patch(path, { status: 'withdrawn' }));

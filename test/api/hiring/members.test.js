@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from '@jest/globals';
+import { update } from '@levelpitch/backend/src/db/sql.js';
 import { MEMBER_INVITATION_LIFETIME } from '@levelpitch/domain/hiring.js';
 import { dataOf } from '../../support/client.js';
 import { addMember, getMemberPath, submitApplication } from '../../support/hiring.js';
@@ -53,6 +54,13 @@ describe('an invitation', () => {
     const invitation = await dataOf(inviteMember(colleague.email));
     await endInvitation(invitation);
     expect((await acceptInvitation(colleague, invitation)).status).toBe(404);
+  });
+
+  test('keeps the role of a member who has moved to the invited address', async () => {
+    const email = 'new.address@example.test';
+    const invitation = await dataOf(inviteMember(email));
+    await world.ctx.db.run(update('accounts', club.accountId, { email }));
+    expect((await acceptInvitation(club, invitation)).data.memberRole).toBe('admin');
   });
 
   test('is refused for a current member', async () => {

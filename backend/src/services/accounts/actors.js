@@ -1,15 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
 import { requireBelowLimit } from '@levelpitch/domain/refusals.js';
-import { sql } from '../../db/sql.js';
+import { insert, sql } from '../../db/sql.js';
 import { lockAccount } from './store.js';
 
 const LIMIT_OF = { profile: MAX_COUNT.profiles, page: MAX_COUNT.pages };
 
 /** Locks the account, and refuses if it cannot have another actor of `kind`. */
 export async function requireActorCapacity(ctx, accountId, kind) {
-  await lockAccount(ctx, accountId);
-  const { count } = await ctx.db.one(sql`
-    SELECT count(*) FROM actor_accounts WHERE account_id = ${accountId} AND kind = ${kind}`);
+  const [, { count }] = await Promise.all([
+    lockAccount(ctx, accountId),
+    ctx.db.one(
+      sql`SELECT count(*) FROM actor_accounts WHERE account_id = ${accountId} AND kind = ${kind}`,
+    ),
+  ]);
   requireBelowLimit(count, LIMIT_OF[kind]);
 }
 
@@ -21,7 +25,8 @@ export const activateFirstActor = (ctx, accountId, actorId) =>
 /** Gives a new profile or page its id. An account's first one becomes active. */
 export async function addActor(ctx, accountId, kind) {
   await requireActorCapacity(ctx, accountId, kind);
-  const { id } = await ctx.db.one(sql`INSERT INTO actors (kind) VALUES (${kind}) RETURNING id`);
+  const id = randomUUID();
+  await ctx.db.run(insert('actors', { id, kind }));
   await activateFirstActor(ctx, accountId, id);
   return id;
 }

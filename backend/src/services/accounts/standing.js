@@ -1,15 +1,9 @@
 import { transaction } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
-import { revisePage } from '../pages/revise.js';
-import { reviseProfile } from '../profiles/revise.js';
+import { lockAccountPages, refreshPage } from '../pages/revise.js';
+import { refreshProfile } from '../profiles/revise.js';
+import { findAccountProfiles } from '../profiles/store.js';
 import { relistRepresentedYouth } from '../youth/relisting.js';
-
-async function reviseProfileAndYouth(ctx, profileId) {
-  await reviseProfile(ctx, profileId);
-  await relistRepresentedYouth(ctx, profileId);
-}
-
-const REVISE = { profile: reviseProfileAndYouth, page: revisePage };
 
 /**
  * The one way to change `emailVerified`, `kycStatus`, `checkedName` or `suspended`, because the
@@ -17,8 +11,13 @@ const REVISE = { profile: reviseProfileAndYouth, page: revisePage };
  */
 export const changeStanding = (ctx, accountId, changes) =>
   transaction(ctx, async (ctx) => {
-    await ctx.db.run(update('accounts', accountId, changes));
-    const actors = await ctx.db.many(sql`
-      SELECT actor_id, kind FROM actor_accounts WHERE account_id = ${accountId} ORDER BY actor_id`);
-    for (const { actorId, kind } of actors) await REVISE[kind](ctx, actorId);
+    const [account, pages, profiles] = await Promise.all([
+      ctx.db.one(sql`${update('accounts', accountId, changes)} RETURNING *`),
+      lockAccountPages(ctx, accountId),
+      findAccountProfiles(ctx, accountId),
+    ]);
+    for (const profile of profiles) await refreshProfile(ctx, account, profile);
+    for (const page of pages) await refreshPage(ctx, page);
+    const profileIds = profiles.map(({ id }) => id);
+    await relistRepresentedYouth(ctx, profileIds);
   });

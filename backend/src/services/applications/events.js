@@ -1,4 +1,4 @@
-import { matchAnyId, sql } from '../../db/sql.js';
+import { sql } from '../../db/sql.js';
 import { emitToAccounts } from '../../realtime/events.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
 
@@ -11,16 +11,14 @@ const RECIPIENT = { accountId: sql`recipient.account_id`, actorId: sql`recipient
 export async function emitHiringChange(ctx, sourceId, recipientIds = []) {
   const recipients = await ctx.db.many(sql`
     SELECT DISTINCT account_id FROM actor_accounts AS recipient
-    WHERE actor_id = ${matchAnyId([sourceId, ...recipientIds])} AND ${notHiddenFrom(RECIPIENT, sourceId)}`);
+    WHERE actor_id = ANY(${sourceId}::uuid || ${recipientIds}::uuid[])
+      AND ${notHiddenFrom(RECIPIENT, sourceId)}`);
   const accountIds = recipients.map(({ accountId }) => accountId);
   emitToAccounts(ctx, accountIds, 'hiring:changed', {});
 }
 
 /** Emits `hiring:changed` to the members of `pageId` and the applicants of `openingId`. */
-export async function emitOpeningChange(ctx, pageId, openingId) {
-  const applications = await ctx.db.many(
-    sql`SELECT profile_id FROM applications WHERE opening_id = ${openingId}`,
-  );
-  const profileIds = applications.map(({ profileId }) => profileId);
-  await emitHiringChange(ctx, pageId, profileIds);
+export function emitOpeningChange(ctx, pageId, openingId) {
+  const applicantIds = sql`ARRAY(SELECT profile_id FROM applications WHERE opening_id = ${openingId})`;
+  return emitHiringChange(ctx, pageId, applicantIds);
 }

@@ -1,6 +1,6 @@
 import { openingInvitationInput } from '@levelpitch/domain/inputs/hiring.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
-import { transaction } from '../../db/database.js';
+import { awaitInOrder, transaction } from '../../db/database.js';
 import { listNewestFirst } from '../../db/paging.js';
 import { insert, sql } from '../../db/sql.js';
 import { createRateLimiter } from '../accounts/rates.js';
@@ -17,13 +17,9 @@ const hasApplied = (profileId, openingId) => sql`
   )`;
 
 export async function inviteToApply(ctx, viewer, openingId, input) {
-  const { pageId, status, title } = await requireOwnOpening(ctx, viewer, openingId);
+  const { page, pageId, status, title } = await requireOwnOpening(ctx, viewer, openingId);
   const { profileId } = accept(openingInvitationInput, input);
-  await requireVisibleProfile(
-    ctx,
-    actAsPage(viewer, await requireMember(ctx, viewer, pageId)),
-    profileId,
-  );
+  await requireVisibleProfile(ctx, actAsPage(viewer, page), profileId);
   if (status !== 'open') throw new Refusal('opening_closed');
   const { exists } = await ctx.db.one(sql`SELECT ${hasApplied(profileId, openingId)}`);
   if (exists) throw new Refusal('already_applied');
@@ -34,16 +30,18 @@ export async function inviteToApply(ctx, viewer, openingId, input) {
       sql`${insert('opening_invitations', row)} ON CONFLICT DO NOTHING RETURNING id`,
     );
     if (!invitation) throw new Refusal('already_invited');
-    await createRateLimiter(ctx, 'openingInvitations', viewer.accountId).consumeQuota();
 
-    await sendNotifications(ctx, {
-      kind: 'opening_invited',
-      actorId: profileId,
-      sourceId: pageId,
-      subjectId: openingId,
-      details: { title },
-    });
-    await emitHiringChange(ctx, pageId, [profileId]);
+    await awaitInOrder([
+      createRateLimiter(ctx, 'openingInvitations', viewer.accountId).consumeQuota(),
+      emitHiringChange(ctx, pageId, [profileId]),
+      sendNotifications(ctx, {
+        kind: 'opening_invited',
+        actorId: profileId,
+        sourceId: pageId,
+        subjectId: openingId,
+        details: { title },
+      }),
+    ]);
   });
 }
 

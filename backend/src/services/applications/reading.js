@@ -8,7 +8,22 @@ import { getSide, requireApplication, selectApplications } from './access.js';
 import { getApplicantFit } from './fit.js';
 import { getTimeline } from './timeline.js';
 
-/** Each application has the whole profile, as the viewer may see it. */
+/** `opening` is a card and `profile` a stored row. The result has the whole visible profile. */
+export const serializeApplication = (ctx, viewer, row, { opening, profile }) => ({
+  id: row.id,
+  openingId: row.openingId,
+  profileId: row.profileId,
+  note: row.note,
+  shareDetails: row.shareDetails,
+  status: row.status,
+  createdAt: row.createdAt,
+  updatedAt: row.updatedAt,
+  side: getSide(viewer, row),
+  fit: getApplicantFit(ctx, profile, opening, opening.page),
+  opening,
+  profile: serializeProfile(ctx, viewer, profile),
+});
+
 async function serializeWithProfiles(ctx, viewer, rows) {
   const openingIds = [...new Set(rows.map(({ openingId }) => openingId))];
   const profileIds = rows.map(({ profileId }) => profileId);
@@ -16,27 +31,11 @@ async function serializeWithProfiles(ctx, viewer, rows) {
     getOpeningCards(ctx, viewer, openingIds),
     findProfilesForViewer(ctx, viewer, profileIds),
   ]);
-  // A profile or an opening can be deleted between the two reads.
-  const remainingRows = rows.filter(
-    ({ openingId, profileId }) => openings.has(openingId) && profiles.has(profileId),
-  );
-  return remainingRows.map((row) => {
+  return rows.flatMap((row) => {
     const opening = openings.get(row.openingId);
     const profile = profiles.get(row.profileId);
-    return {
-      id: row.id,
-      openingId: row.openingId,
-      profileId: row.profileId,
-      note: row.note,
-      shareDetails: row.shareDetails,
-      status: row.status,
-      createdAt: row.createdAt,
-      updatedAt: row.updatedAt,
-      side: getSide(viewer, row),
-      fit: getApplicantFit(ctx, profile, opening, opening.page),
-      opening,
-      profile: serializeProfile(ctx, viewer, profile),
-    };
+    // A profile or an opening can be deleted between the two reads.
+    return opening && profile ? serializeApplication(ctx, viewer, row, { opening, profile }) : [];
   });
 }
 

@@ -9,11 +9,9 @@ import { requireApplication } from './access.js';
 import { emitHiringChange } from './events.js';
 import { addTimelineEvents } from './timeline.js';
 
-/** Records the first answer of `pageId` to each of `applicationIds`. */
-export const markAnswered = (ctx, pageId, applicationIds) =>
-  ctx.db.run(sql`
-    UPDATE applications SET answered_at = ${ctx.now()}, answered_by = ${pageId}
-    WHERE id = ANY(${applicationIds}) AND answered_at IS NULL`);
+/** SQL for `SET`: records an answer of `pageId` to a row of `applications`, if it is the first. */
+export const setFirstAnswer = (ctx, pageId) => sql`
+  answered_at = coalesce(answered_at, ${ctx.now()}), answered_by = coalesce(answered_by, ${pageId})`;
 
 /** Sends a chat message from the application's page, and adds it to the timeline. */
 export async function sendReply(ctx, viewer, { id, pageId, profileId }, { body, clientId }) {
@@ -32,9 +30,12 @@ export async function replyToApplicant(ctx, viewer, id, input) {
   const { pageId, profileId } = application;
 
   return transaction(ctx, async (ctx) => {
-    await lockPage(ctx, pageId);
-    await markAnswered(ctx, pageId, [id]);
-    await emitHiringChange(ctx, pageId, [profileId]);
+    await Promise.all([
+      lockPage(ctx, pageId),
+      ctx.db.run(sql`
+        UPDATE applications SET ${setFirstAnswer(ctx, pageId)} WHERE id = ${id} AND answered_at IS NULL`),
+      emitHiringChange(ctx, pageId, [profileId]),
+    ]);
     return sendReply(ctx, viewer, application, values);
   });
 }

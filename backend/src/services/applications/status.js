@@ -2,7 +2,7 @@ import { applicationStatusInput, bulkStatusInput } from '@levelpitch/domain/inpu
 import { accept, found, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
 import { DECISION_STATUSES, isStatusAllowed } from '@levelpitch/domain/statuses.js';
 import { transaction } from '../../db/database.js';
-import { sql } from '../../db/sql.js';
+import { empty, sql } from '../../db/sql.js';
 import { digest } from '../../digest.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { requireOwnOpening } from '../openings/reading.js';
@@ -10,15 +10,18 @@ import { lockPage } from '../pages/revise.js';
 import { getSide, requireApplication, selectApplications } from './access.js';
 import { emitHiringChange } from './events.js';
 import { getApplication } from './reading.js';
-import { markAnswered, sendReply } from './replies.js';
+import { sendReply, setFirstAnswer } from './replies.js';
 import { addTimelineEvents, countTimelineEvents } from './timeline.js';
 
 /** Locks the page, then those of `ids` that the viewer may see, and returns their current rows. */
 async function lockApplications(ctx, viewer, { pageId, openingId }, ids) {
-  await lockPage(ctx, pageId);
-  return ctx.db.many(sql`
-    ${selectApplications(viewer)} AND opening_id = ${openingId} AND applications.id = ANY(${ids})
-    ORDER BY applications.id FOR NO KEY UPDATE OF applications`);
+  const [, rows] = await Promise.all([
+    lockPage(ctx, pageId),
+    ctx.db.many(sql`
+      ${selectApplications(viewer)} AND opening_id = ${openingId} AND applications.id = ANY(${ids})
+      ORDER BY applications.id FOR NO KEY UPDATE OF applications`),
+  ]);
+  return rows;
 }
 
 function buildNotification({ id, pageId, profileId, title }, status) {
@@ -37,18 +40,21 @@ async function writeStatus(ctx, applications, status) {
   const changed = applications.filter((application) => application.status !== status);
   if (changed.length === 0) return;
   const ids = changed.map(({ id }) => id);
+  const isAnswer = DECISION_STATUSES.includes(status);
 
   await ctx.db.run(sql`
     UPDATE applications SET status = ${status}, updated_at = ${ctx.now()},
       share_details = share_details AND ${status !== 'withdrawn'}
+      ${isAnswer ? sql`, ${setFirstAnswer(ctx, changed[0].pageId)}` : empty}
     WHERE id = ANY(${ids})`);
-  if (DECISION_STATUSES.includes(status)) await markAnswered(ctx, changed[0].pageId, ids);
   await addTimelineEvents(ctx, ids, status);
 
   const notifications = changed.map((application) => buildNotification(application, status));
-  await sendNotifications(ctx, notifications);
   const recipientIds = notifications.map(({ actorId }) => actorId);
-  await emitHiringChange(ctx, notifications[0].sourceId, recipientIds);
+  await Promise.all([
+    sendNotifications(ctx, notifications),
+    emitHiringChange(ctx, notifications[0].sourceId, recipientIds),
+  ]);
 }
 
 async function sendStatusMessages(ctx, viewer, applications, { status, message }) {

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { conversationInput } from '@levelpitch/domain/inputs/chat.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
-import { transaction } from '../../db/database.js';
+import { awaitInOrder, transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
 import { createRateLimiter } from '../accounts/rates.js';
 import { requireActor, requireConfirmedEmail } from '../accounts/viewer.js';
@@ -20,12 +21,11 @@ async function findOrCreateConversation(ctx, actorId, peerId) {
   const existing = await findParticipant(ctx, actorId, peerId);
   if (existing) return { id: existing.conversationId, isNew: false };
 
-  const { id } = await ctx.db.one(sql`
-    WITH conversation AS (INSERT INTO conversations DEFAULT VALUES RETURNING id)
+  const id = randomUUID();
+  await ctx.db.run(sql`
+    WITH conversation AS (INSERT INTO conversations (id) VALUES (${id}))
     INSERT INTO participants (conversation_id, actor_id, peer_id)
-    VALUES ((SELECT id FROM conversation), ${actorId}, ${peerId}),
-      ((SELECT id FROM conversation), ${peerId}, ${actorId})
-    RETURNING conversation_id AS id`);
+    VALUES (${id}, ${actorId}, ${peerId}), (${id}, ${peerId}, ${actorId})`);
   return { id, isNew: true };
 }
 
@@ -51,12 +51,13 @@ export async function openConversation(ctx, viewer, input) {
   const actorId = requireActor(viewer);
   requireConfirmedEmail(viewer);
   if (recipientId === actorId) throw new Refusal('not_oneself');
-  await requireNotHiding(ctx, actorId, recipientId);
+  const [existing] = await Promise.all([
+    findParticipant(ctx, actorId, recipientId),
+    requireNotHiding(ctx, actorId, recipientId),
+  ]);
   // A conversation in the actor's inbox stays open after its recipient becomes unsearchable.
-  const existing = await findParticipant(ctx, actorId, recipientId);
   if (!existing?.listedAt) {
-    await requireNotYouth(ctx, recipientId);
-    await reachParty(ctx, viewer, recipientId);
+    await awaitInOrder([requireNotYouth(ctx, recipientId), reachParty(ctx, viewer, recipientId)]);
   }
 
   const conversationId = await transaction(ctx, async (ctx) => {

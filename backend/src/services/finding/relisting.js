@@ -51,13 +51,9 @@ export const relistProfile = (ctx, profile) =>
 export const relistOpening = (ctx, opening, page) =>
   saveListings(ctx, 'board', [buildOpeningRecord(opening, page)]);
 
-/** Also relists the page's openings, because their listings include its name and badge. */
-export async function relistPage(ctx, page) {
-  const openings = await ctx.db.many(
-    sql`SELECT * FROM openings WHERE page_id = ${page.id} AND status = 'open'`,
-  );
-  await saveListings(ctx, 'board', [
+/** Also relists `openOpenings`, because their listings include the page's name and badge. */
+export const relistPage = (ctx, page, openOpenings) =>
+  saveListings(ctx, 'board', [
     buildPageRecord(page),
-    ...openings.map((opening) => buildOpeningRecord(opening, page)),
+    ...openOpenings.map((opening) => buildOpeningRecord(opening, page)),
   ]);
-}

@@ -3,7 +3,7 @@ import { memberInvitationInput } from '@levelpitch/domain/inputs/hiring.js';
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
 import { accept, found, Refusal, requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { later } from '@levelpitch/domain/time.js';
-import { transaction } from '../../db/database.js';
+import { awaitInOrder, transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { enqueue } from '../../jobs/queue.js';
 import { activateFirstActor, requireActorCapacity } from '../accounts/actors.js';
@@ -15,17 +15,16 @@ import { sendMail } from '../mail.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { getPage, pageCards, requireAdmin } from '../pages/reading.js';
 import { lockPage, revisePage } from '../pages/revise.js';
-import { listMembers } from './members.js';
+import { findMembers } from './members.js';
 
 /** Inviting an address again renews its invitation. The result never depends on its account. */
 export function inviteMember(ctx, viewer, pageId, input) {
   return transaction(ctx, async (ctx) => {
-    await lockPage(ctx, pageId);
-    await requireAdmin(ctx, viewer, pageId);
+    await awaitInOrder([lockPage(ctx, pageId), requireAdmin(ctx, viewer, pageId)]);
     requireConfirmedEmail(viewer);
     const { email, role } = accept(memberInvitationInput, input);
 
-    const { members, invitations } = await listMembers(ctx, viewer, pageId);
+    const { members, invitations } = await findMembers(ctx, viewer, pageId);
     if (members.some((member) => member.email === email)) throw new Refusal('already_member');
     const otherInvitations = invitations.filter((invitation) => invitation.email !== email);
     requireBelowLimit(members.length + otherInvitations.length, MAX_COUNT.members);
@@ -37,6 +36,7 @@ export function inviteMember(ctx, viewer, pageId, input) {
       ON CONFLICT (page_id, email) DO UPDATE SET role = excluded.role, expires_at = excluded.expires_at
       RETURNING id`);
     await enqueue(ctx, 'mailMemberInvitation', { id, language: viewer.language });
+    await emitHiringChange(ctx, pageId);
     return { id, email, role };
   });
 }
@@ -100,14 +100,19 @@ const consumeInvitation = async (ctx, viewer, id) =>
 export function acceptMemberInvitation(ctx, viewer, id) {
   const { accountId } = viewer;
   return transaction(ctx, async (ctx) => {
-    await requireActorCapacity(ctx, accountId, 'page');
-    const { pageId, role } = await consumeInvitation(ctx, viewer, id);
+    const [, { pageId, role }] = await awaitInOrder([
+      requireActorCapacity(ctx, accountId, 'page'),
+      consumeInvitation(ctx, viewer, id),
+    ]);
+    // A member who changed their e-mail to an invited address keeps their role.
     await revisePage(ctx, pageId, (ctx) =>
-      ctx.db.run(insert('page_members', { pageId, accountId, role })),
+      ctx.db.run(
+        sql`${insert('page_members', { pageId, accountId, role })} ON CONFLICT DO NOTHING`,
+      ),
     );
     await activateFirstActor(ctx, accountId, pageId);
-    await emitHiringChange(ctx, pageId);
-    return getPage(ctx, viewer, pageId);
+    const [page] = await Promise.all([getPage(ctx, viewer, pageId), emitHiringChange(ctx, pageId)]);
+    return page;
   });
 }
 

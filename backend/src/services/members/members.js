@@ -1,6 +1,6 @@
 import { memberRoleInput } from '@levelpitch/domain/inputs/hiring.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
-import { transaction } from '../../db/database.js';
+import { awaitInOrder, transaction } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
 import { disconnectSockets } from '../../realtime/events.js';
 import { lockAccount } from '../accounts/store.js';
@@ -9,8 +9,7 @@ import { requireAdmin, requireMember } from '../pages/reading.js';
 import { revisePage } from '../pages/revise.js';
 
 /** Members are identified by e-mail only: a profile id would link two actors of one account. */
-export async function listMembers(ctx, viewer, pageId) {
-  await requireMember(ctx, viewer, pageId);
+export async function findMembers(ctx, viewer, pageId) {
   const [members, invitations] = await Promise.all([
     ctx.db.many(sql`
       SELECT membership_id AS id, email, role, account_id = ${viewer.accountId} AS is_self
@@ -21,6 +20,11 @@ export async function listMembers(ctx, viewer, pageId) {
       WHERE page_id = ${pageId} AND expires_at > ${ctx.now()} ORDER BY email`),
   ]);
   return { members, invitations };
+}
+
+export async function listMembers(ctx, viewer, pageId) {
+  await requireMember(ctx, viewer, pageId);
+  return findMembers(ctx, viewer, pageId);
 }
 
 const requireMembership = async (ctx, pageId, memberId) =>
@@ -36,6 +40,7 @@ async function assignOwner(ctx, page) {
     WHERE page_id = ${page.id} AND role = 'admin' AND NOT suspended
     ORDER BY account_id = ${page.ownerAccountId} DESC, email LIMIT 1`);
   if (!admin) throw new Refusal('last_admin');
+  if (admin.accountId === page.ownerAccountId) return;
   await ctx.db.run(update('pages', page.id, { ownerAccountId: admin.accountId }));
 }
 
@@ -46,8 +51,7 @@ export async function setMemberRole(ctx, viewer, { id: pageId, memberId }, input
     const { role } = accept(memberRoleInput, input);
     await requireMembership(ctx, pageId, memberId);
     await ctx.db.run(sql`UPDATE page_members SET role = ${role} WHERE membership_id = ${memberId}`);
-    await assignOwner(ctx, page);
-    await emitHiringChange(ctx, pageId);
+    await Promise.all([assignOwner(ctx, page), emitHiringChange(ctx, pageId)]);
   });
 }
 
@@ -69,17 +73,18 @@ async function deleteMembership(ctx, pageId, accountId) {
 
 /** An admin can remove anyone, and any member can remove themselves. */
 export async function removeMember(ctx, viewer, { id: pageId, memberId }) {
-  await requireMember(ctx, viewer, pageId);
-  const { accountId } = await requireMembership(ctx, pageId, memberId);
+  const [, { accountId }] = await awaitInOrder([
+    requireMember(ctx, viewer, pageId),
+    requireMembership(ctx, pageId, memberId),
+  ]);
 
   await transaction(ctx, async (ctx) => {
     await lockAccount(ctx, accountId);
     await revisePage(ctx, pageId, async (ctx, page) => {
       if (accountId !== viewer.accountId) await requireAdmin(ctx, viewer, pageId);
       await deleteMembership(ctx, pageId, accountId);
-      await assignOwner(ctx, page);
+      await Promise.all([assignOwner(ctx, page), emitHiringChange(ctx, pageId)]);
     });
-    await emitHiringChange(ctx, pageId);
     disconnectSockets(ctx, { accountId });
   });
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { listNewestFirst } from '../../db/paging.js';
 import { insert, sql } from '../../db/sql.js';
 import { GUEST } from '../accounts/viewer.js';
@@ -8,9 +9,10 @@ export const getPublicParties = (ctx, ids) => partiesOf(ctx, GUEST, ids);
 
 /** Call it in the decision's own transaction. `moderator` is null for the operator's command. */
 export async function audit(ctx, moderator, action, { accountId, actorId, note }) {
+  const id = randomUUID();
   const moderatorId = moderator?.accountId;
-  const entry = { moderatorId, action, accountId, actorId, note, createdAt: ctx.now() };
-  const { id } = await ctx.db.one(sql`${insert('audit_log', entry)} RETURNING id`);
+  const entry = { id, moderatorId, action, accountId, actorId, note, createdAt: ctx.now() };
+  await ctx.db.run(insert('audit_log', entry));
   return id;
 }
 

@@ -1,6 +1,6 @@
 import { pageDecisionInput, reasonInput } from '@levelpitch/domain/inputs/moderation.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
-import { transaction } from '../../db/database.js';
+import { awaitInOrder, transaction } from '../../db/database.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { setVerificationStatus } from '../pages/badge.js';
 import { lockPage } from '../pages/revise.js';
@@ -17,23 +17,21 @@ const MOVES = {
 
 const decide = (ctx, viewer, id, kind, { note, requestId }) =>
   transaction(ctx, async (ctx) => {
-    await lockPage(ctx, id);
-    await requireImpartial(ctx, viewer, id);
-    const page = await findPageWithVerification(ctx, id);
+    const [, , page] = await awaitInOrder([
+      lockPage(ctx, id),
+      requireImpartial(ctx, viewer, id),
+      findPageWithVerification(ctx, id),
+    ]);
     if (page.verificationStatus === 'none' || (requestId && requestId !== page.requestId)) {
       throw new Refusal('request_outdated');
     }
     if (page.verificationStatus !== MOVES[kind].from) throw new Refusal('already_decided');
 
-    await setVerificationStatus(ctx, id, MOVES[kind].to);
-    await audit(ctx, viewer, kind, { actorId: id, accountId: page.requesterId, note });
-    await sendNotifications(ctx, {
-      kind,
-      actorId: id,
-      sourceId: id,
-      subjectId: id,
-      details: { note },
-    });
+    await Promise.all([
+      audit(ctx, viewer, kind, { actorId: id, accountId: page.requesterId, note }),
+      sendNotifications(ctx, { kind, actorId: id, sourceId: id, subjectId: id, details: { note } }),
+      setVerificationStatus(ctx, id, MOVES[kind].to),
+    ]);
     return verificationOf(await findPageWithVerification(ctx, id));
   });
 

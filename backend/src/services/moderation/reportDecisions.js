@@ -11,11 +11,13 @@ import { TARGETS } from './targets.js';
 
 /** Decisions on one author take turns, because one of them can settle several reports. */
 async function takeUp(ctx, viewer, id) {
-  await ctx.db.run(sql`
-    SELECT FROM actors WHERE id = (SELECT author_id FROM reports WHERE id = ${id}) FOR NO KEY UPDATE`);
-  const report = found(await ctx.db.one(sql`SELECT * FROM reports WHERE id = ${id}`));
-  await requireImpartial(ctx, viewer, report.authorId);
-  return report;
+  const authorId = sql`(SELECT author_id FROM reports WHERE id = ${id})`;
+  await ctx.db.run(sql`SELECT FROM actors WHERE id = ${authorId} FOR NO KEY UPDATE`);
+  const [report] = await Promise.all([
+    ctx.db.one(sql`SELECT * FROM reports WHERE id = ${id}`),
+    requireImpartial(ctx, viewer, authorId),
+  ]);
+  return found(report);
 }
 
 const lockAccounts = (ctx, ids) =>

@@ -31,12 +31,16 @@ function columnsOf(ctx, viewer, stored, input) {
 export async function createOpening(ctx, viewer, pageId, input) {
   await requireMember(ctx, viewer, pageId);
   const row = { pageId, ...columnsOf(ctx, viewer, UNWRITTEN, input), createdAt: ctx.now() };
-  const { id } = await transaction(ctx, async (ctx) => {
+
+  return transaction(ctx, async (ctx) => {
     const page = await lockPage(ctx, pageId);
-    return writeOpening(ctx, page, insert('openings', row));
+    const { id } = await writeOpening(ctx, page, insert('openings', row));
+    const [opening] = await Promise.all([
+      getOpening(ctx, viewer, id),
+      emitHiringChange(ctx, pageId),
+    ]);
+    return opening;
   });
-  await emitHiringChange(ctx, pageId);
-  return getOpening(ctx, viewer, id);
 }
 
 const changesFit = (stored, edited) =>
@@ -44,22 +48,29 @@ const changesFit = (stored, edited) =>
 
 export async function updateOpening(ctx, viewer, id, patch) {
   const { pageId } = await requireOwnOpening(ctx, viewer, id);
-  await transaction(ctx, async (ctx) => {
-    const page = await lockPage(ctx, pageId);
-    const stored = await reachOpening(ctx, viewer, id);
+
+  return transaction(ctx, async (ctx) => {
+    const [page, stored] = await Promise.all([
+      lockPage(ctx, pageId),
+      reachOpening(ctx, viewer, id),
+    ]);
     const columns = columnsOf(ctx, viewer, stored, patched(stored, patch));
     if (columns.status === 'closed') await notifyWaitingApplicants(ctx, id);
     await writeOpening(ctx, page, update('openings', id, columns));
     if (changesFit(stored, columns)) await updateOpeningFitRanks(ctx, id);
-    await emitOpeningChange(ctx, pageId, id);
+    const [opening] = await Promise.all([
+      getOpening(ctx, viewer, id),
+      emitOpeningChange(ctx, pageId, id),
+    ]);
+    return opening;
   });
-  return getOpening(ctx, viewer, id);
 }
 
 export async function deleteDraft(ctx, viewer, id) {
-  await requireOwnOpening(ctx, viewer, id);
+  const { pageId } = await requireOwnOpening(ctx, viewer, id);
   const deleted = await ctx.db.one(
     sql`DELETE FROM openings WHERE id = ${id} AND status = 'draft' RETURNING id`,
   );
   if (!deleted) throw new Refusal('status_not_allowed');
+  await emitHiringChange(ctx, pageId);
 }

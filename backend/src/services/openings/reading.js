@@ -3,10 +3,16 @@ import { OPENING_STATUSES } from '@levelpitch/domain/statuses.js';
 import { earliestToday } from '@levelpitch/domain/time.js';
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { listNewestFirst } from '../../db/paging.js';
-import { matchAnyId, sql } from '../../db/sql.js';
+import { sql } from '../../db/sql.js';
 import { buildFunnel, countApplications, getAnswerRate } from '../applications/counts.js';
 import { actingProfile, withFit } from '../finding/ownFit.js';
-import { memberRoleOf, pageCards, pageShownTo, reachPage } from '../pages/reading.js';
+import {
+  memberRoleOf,
+  PAGE_CARD_JSON,
+  pageCard,
+  pageShownTo,
+  reachPage,
+} from '../pages/reading.js';
 
 /** SQL: an opening is closed once its closing date has passed, before any job has marked it so. */
 const selectCurrentStatus = (ctx) => sql`
@@ -20,28 +26,24 @@ export const openingsShownTo = (ctx, viewer) => sql`
     openings.created_at, ${selectCurrentStatus(ctx)} AS status, ${memberRoleOf(viewer)} AS member_role,
     EXISTS (
       SELECT FROM saved_openings WHERE opening_id = openings.id AND account_id = ${viewer.accountId}
-    ) AS saved
+    ) AS saved,
+    ${PAGE_CARD_JSON} AS page
   FROM openings JOIN pages ON pages.id = page_id
   WHERE ${pageShownTo(viewer)} AND (status <> 'draft' OR ${memberRoleOf(viewer)} IS NOT NULL)`;
 
-/** Cards for rows of `openingsShownTo`, in their order. */
-export async function cardsOf(ctx, rows) {
-  const pages = await pageCards(
-    ctx,
-    rows.map(({ pageId }) => pageId),
-  );
-  return rows.map((row) => {
-    const { memberRole, sortAt, ...opening } = row;
-    return { ...opening, kind: 'opening', page: pages.get(opening.pageId) };
-  });
+/** The card for a row of `openingsShownTo`. */
+export function toOpeningCard(ctx, row) {
+  const { memberRole, sortAt, description, ...opening } = row;
+  return { ...opening, kind: 'opening', page: pageCard(ctx, opening.page) };
 }
 
 /** Cards by id, of those among `ids` that the viewer may see. */
 export async function getOpeningCards(ctx, viewer, ids) {
+  if (ids.length === 0) return new Map();
   const rows = await ctx.db.many(
-    sql`${openingsShownTo(ctx, viewer)} AND openings.id = ${matchAnyId(ids)}`,
+    sql`${openingsShownTo(ctx, viewer)} AND openings.id = ANY(${ids})`,
   );
-  return new Map((await cardsOf(ctx, rows)).map((card) => [card.id, card]));
+  return new Map(rows.map((row) => [row.id, toOpeningCard(ctx, row)]));
 }
 
 export const reachOpening = async (ctx, viewer, id) =>
@@ -70,17 +72,18 @@ async function addFunnels(ctx, { accountId }, pageId, cards) {
 
 export async function getOpening(ctx, viewer, id) {
   const opening = await reachOpening(ctx, viewer, id);
-  const [cards, answerRate, profile, ownApplications] = await Promise.all([
-    cardsOf(ctx, [opening]),
-    getAnswerRate(ctx, opening.pageId),
+  const { pageId, memberRole, description } = opening;
+  const cards = [toOpeningCard(ctx, opening)];
+  const [[card], answerRate, profile, ownApplications] = await Promise.all([
+    memberRole ? addFunnels(ctx, viewer, pageId, cards) : cards,
+    getAnswerRate(ctx, pageId),
     actingProfile(ctx, viewer),
     ctx.db.many(sql`
       SELECT applications.id, profile_id, status FROM applications JOIN profiles ON profiles.id = profile_id
       WHERE opening_id = ${id} AND account_id = ${viewer.accountId}`),
   ]);
-  const [card] = opening.memberRole ? await addFunnels(ctx, viewer, opening.pageId, cards) : cards;
   const shareUrl = opening.status === 'open' ? `${ctx.config.appUrl}/openings/${id}` : null;
-  return { ...withFit(card, profile), answerRate, shareUrl, ownApplications };
+  return { ...withFit(card, profile), description, answerRate, shareUrl, ownApplications };
 }
 
 /** A page's openings, with how many there are at each level. Outsiders get the open ones only. */
@@ -103,7 +106,7 @@ export async function listPageOpenings(
     ),
     ctx.db.many(sql`SELECT level, count(*) FROM ${ofPage} GROUP BY level`),
   ]);
-  const cards = await cardsOf(ctx, rows);
+  const cards = rows.map((row) => toOpeningCard(ctx, row));
   return {
     data: memberRole ? await addFunnels(ctx, viewer, pageId, cards) : cards,
     meta: { ...meta, levels: Object.fromEntries(counts.map((row) => [row.level, row.count])) },

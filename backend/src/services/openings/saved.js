@@ -1,7 +1,7 @@
 import { listNewestFirst } from '../../db/paging.js';
 import { insert, sql } from '../../db/sql.js';
 import { actingProfile, withFit } from '../finding/ownFit.js';
-import { cardsOf, openingsShownTo, reachOpening } from './reading.js';
+import { openingsShownTo, reachOpening, toOpeningCard } from './reading.js';
 
 export async function saveOpening(ctx, viewer, openingId) {
   await reachOpening(ctx, viewer, openingId);
@@ -20,7 +20,9 @@ export async function listSavedOpenings(ctx, viewer, paging) {
     SELECT shown.*, saved_openings.created_at AS sort_at
     FROM saved_openings JOIN (${openingsShownTo(ctx, viewer)}) AS shown ON shown.id = opening_id
     WHERE account_id = ${viewer.accountId}`;
-  const { rows, meta } = await listNewestFirst(ctx, saved, paging);
-  const [cards, profile] = await Promise.all([cardsOf(ctx, rows), actingProfile(ctx, viewer)]);
-  return { data: cards.map((card) => withFit(card, profile)), meta };
+  const [{ rows, meta }, profile] = await Promise.all([
+    listNewestFirst(ctx, saved, paging),
+    actingProfile(ctx, viewer),
+  ]);
+  return { data: rows.map((row) => withFit(toOpeningCard(ctx, row), profile)), meta };
 }

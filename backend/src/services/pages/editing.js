@@ -6,7 +6,7 @@ import { transaction } from '../../db/database.js';
 import { insert, update } from '../../db/sql.js';
 import { addActor } from '../accounts/actors.js';
 import { replacePhoto } from '../media/photos.js';
-import { getPage, pageCard, requireAdmin } from './reading.js';
+import { pageCard, requireAdmin, serializePage } from './reading.js';
 import { revisePage } from './revise.js';
 
 export async function createPage(ctx, viewer, input) {
@@ -19,16 +19,16 @@ export async function createPage(ctx, viewer, input) {
     await ctx.db.run(
       insert('pages', { id, ownerAccountId: accountId, ...values, photoId, createdAt: ctx.now() }),
     );
-    await revisePage(ctx, id, (ctx) =>
+    const page = await revisePage(ctx, id, (ctx) =>
       ctx.db.run(insert('page_members', { pageId: id, accountId, role: 'admin' })),
     );
-    return getPage(ctx, viewer, id);
+    return serializePage(ctx, { ...page, memberRole: 'admin' });
   });
 }
 
 export async function updatePage(ctx, viewer, id, patch) {
   await requireAdmin(ctx, viewer, id);
-  await revisePage(ctx, id, async (ctx, stored) => {
+  const page = await revisePage(ctx, id, async (ctx, stored) => {
     const { photoUrl, ...values } = accept(
       pageInput,
       patched({ ...stored, ...pageCard(ctx, stored) }, patch),
@@ -39,5 +39,5 @@ export async function updatePage(ctx, viewer, id, patch) {
       : stored.verificationStatus;
     await ctx.db.run(update('pages', id, { ...values, photoId, verificationStatus }));
   });
-  return getPage(ctx, viewer, id);
+  return serializePage(ctx, { ...page, memberRole: 'admin' });
 }

@@ -1,6 +1,6 @@
 import { isVerifiedClub } from '@levelpitch/domain/pages.js';
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
-import { matchAnyId, sql } from '../../db/sql.js';
+import { sql } from '../../db/sql.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
 
 /** SQL: the viewer's role in the row of `pages`; null for an outsider. */
@@ -10,6 +10,13 @@ export const memberRoleOf = ({ accountId }) => sql`
 /** SQL: the viewer may know that the row of `pages` exists. */
 export const pageShownTo = (viewer) => sql`
   (${memberRoleOf(viewer)} IS NOT NULL OR (pages.active AND ${notHiddenFrom(viewer, sql`pages.id`)}))`;
+
+/** SQL: the row of `pages` as an argument for `pageCard`. */
+export const PAGE_CARD_JSON = sql`
+  json_build_object(
+    'id', pages.id, 'name', pages.name, 'photoId', pages.photo_id, 'type', pages.type,
+    'country', pages.country, 'city', pages.city, 'level', pages.level, 'verified', pages.verified
+  )`;
 
 export const pageCard = (ctx, page) => ({
   id: page.id,
@@ -26,7 +33,7 @@ export const pageCard = (ctx, page) => ({
 /** Cards by id, for pages that the caller has already found the viewer may see. */
 export async function pageCards(ctx, ids) {
   if (ids.length === 0) return new Map();
-  const pages = await ctx.db.many(sql`SELECT * FROM pages WHERE id = ${matchAnyId(ids)}`);
+  const pages = await ctx.db.many(sql`SELECT * FROM pages WHERE id = ANY(${ids})`);
   return new Map(pages.map((page) => [page.id, pageCard(ctx, page)]));
 }
 
@@ -63,9 +70,9 @@ export const actAsPage = (viewer, page) => ({
   isVerifiedPage: page.verified,
 });
 
-export async function getPage(ctx, viewer, id) {
-  const page = await reachPage(ctx, viewer, id);
-  const { about, website, memberRole, verificationStatus, browsesAnonymously } = page;
+/** `page` is a stored row with the viewer's `memberRole`. */
+export function serializePage(ctx, page) {
+  const { id, about, website, memberRole, verificationStatus, browsesAnonymously } = page;
   return {
     ...pageCard(ctx, page),
     about,
@@ -74,3 +81,6 @@ export async function getPage(ctx, viewer, id) {
     ...(memberRole && { memberRole, verificationStatus, browsesAnonymously }),
   };
 }
+
+export const getPage = async (ctx, viewer, id) =>
+  serializePage(ctx, await reachPage(ctx, viewer, id));

@@ -9,11 +9,39 @@ import { relistAcademyYouth } from '../youth/relisting.js';
 export const lockPage = async (ctx, id) =>
   found(await ctx.db.one(sql`SELECT * FROM pages WHERE id = ${id} FOR NO KEY UPDATE`));
 
+export const lockAccountPages = (ctx, accountId) =>
+  ctx.db.many(sql`
+    SELECT pages.* FROM pages JOIN page_members ON page_id = id
+    WHERE account_id = ${accountId} ORDER BY id FOR NO KEY UPDATE OF pages`);
+
 const hasMember = (condition) => sql`
   EXISTS (
     SELECT FROM page_members JOIN accounts ON accounts.id = account_id
     WHERE page_id = pages.id AND email_verified AND NOT suspended AND ${condition}
   )`;
+
+/** Stores the badge, activity and listings that follow from the page that was locked as `before`. */
+export async function refreshPage(ctx, before) {
+  const { id } = before;
+  const hasCheckedAdmin = hasMember(sql`role = 'admin' AND kyc_status = 'verified'`);
+  const [page, openOpenings] = await Promise.all([
+    ctx.db.one(sql`
+      UPDATE pages SET
+        active = ${hasMember(sql`true`)},
+        verification_status = CASE
+          WHEN verification_status IN ('pending', 'verified') AND NOT ${hasCheckedAdmin} THEN 'none'
+          ELSE verification_status
+        END
+      WHERE id = ${id} RETURNING *`),
+    ctx.db.many(sql`SELECT * FROM openings WHERE page_id = ${id} AND status = 'open'`),
+  ]);
+  await Promise.all([
+    relistPage(ctx, page, openOpenings),
+    page.verified !== before.verified && updatePageFitRanks(ctx, id),
+    relistAcademyYouth(ctx, id),
+  ]);
+  return page;
+}
 
 /**
  * Every write that bears on a page goes through here. It runs `change(ctx, stored)` under the
@@ -22,19 +50,6 @@ const hasMember = (condition) => sql`
 export const revisePage = (ctx, id, change) =>
   transaction(ctx, async (ctx) => {
     const before = await lockPage(ctx, id);
-    await change?.(ctx, before);
-
-    const hasCheckedAdmin = hasMember(sql`role = 'admin' AND kyc_status = 'verified'`);
-    const page = await ctx.db.one(sql`
-      UPDATE pages SET
-        active = ${hasMember(sql`true`)},
-        verification_status = CASE
-          WHEN verification_status IN ('pending', 'verified') AND NOT ${hasCheckedAdmin} THEN 'none'
-          ELSE verification_status
-        END
-      WHERE id = ${id} RETURNING *`);
-    await relistPage(ctx, page);
-    if (page.verified !== before.verified) await updatePageFitRanks(ctx, id);
-    await relistAcademyYouth(ctx, id);
-    return page;
+    await change(ctx, before);
+    return refreshPage(ctx, before);
   });

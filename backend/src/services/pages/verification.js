@@ -1,6 +1,6 @@
 import { pageVerificationInput } from '@levelpitch/domain/inputs/page.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
-import { transaction } from '../../db/database.js';
+import { awaitInOrder, transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { createRateLimiter } from '../accounts/rates.js';
 import { alertModerators } from '../moderation/mailing.js';
@@ -50,14 +50,18 @@ export async function requestVerification(ctx, viewer, pageId, input) {
   const { evidence } = accept(pageVerificationInput, input);
 
   return transaction(ctx, async (ctx) => {
-    requireReadyToAsk(await lockPage(ctx, pageId));
-    await createRateLimiter(ctx, 'pageRequests', viewer.accountId).consumeQuota();
+    await awaitInOrder([
+      lockPage(ctx, pageId).then(requireReadyToAsk),
+      createRateLimiter(ctx, 'pageRequests', viewer.accountId).consumeQuota(),
+    ]);
 
     const request = { pageId, requesterId: viewer.accountId, evidence, createdAt: ctx.now() };
     await ctx.db.run(sql`DELETE FROM page_requests WHERE page_id = ${pageId}`);
     await ctx.db.run(insert('page_requests', request));
-    await setVerificationStatus(ctx, pageId, 'pending');
-    await alertModerators(ctx, 'mailPageRequest', { pageId });
-    return getVerification(ctx, viewer, pageId);
+    await Promise.all([
+      setVerificationStatus(ctx, pageId, 'pending'),
+      alertModerators(ctx, 'mailPageRequest', { pageId }),
+    ]);
+    return verificationOf(await findPageWithVerification(ctx, pageId));
   });
 }

@@ -9,34 +9,42 @@ import { updateProfileFitRanks } from '../applications/fit.js';
 import { relistProfile } from '../finding/relisting.js';
 import { findProfile } from './store.js';
 
+/** Stores the badges, activity and listing that follow from `profile` and its locked `account`. */
+export async function refreshProfile(ctx, account, profile, updatedAt = profile.updatedAt) {
+  const verified = isVerified(profile, account);
+  const derived = {
+    active: account.emailVerified && !account.suspended,
+    verified,
+    // A club vouched for the checked name, so the badge cannot pass to another one.
+    confirmed: verified && isClubConfirmed(profile, ctx.now()),
+    updatedAt,
+  };
+  const refreshed = { ...profile, ...derived };
+  if (!isDeepStrictEqual(refreshed, profile)) {
+    await ctx.db.run(update('profiles', profile.id, derived));
+  }
+  await relistProfile(ctx, refreshed);
+  return refreshed;
+}
+
 /**
  * Every write that bears on a profile goes through here. It runs `change(ctx, stored)` under the
  * account's lock, then brings what follows from the profile up to date in the same transaction.
  */
 export const reviseProfile = (ctx, id, change) =>
   transaction(ctx, async (ctx) => {
-    const account = found(
-      await lockAccount(ctx, sql`(SELECT account_id FROM profiles WHERE id = ${id})`),
-    );
-    const before = await findProfile(ctx, id);
+    const [account, before] = await Promise.all([
+      lockAccount(ctx, sql`(SELECT account_id FROM profiles WHERE id = ${id})`),
+      findProfile(ctx, id),
+    ]);
+    found(account);
     await change?.(ctx, before);
     const after = change ? await findProfile(ctx, id) : before;
 
-    const hasSamePublicValues = isDeepStrictEqual(
-      publicValues(before, ctx.now),
-      publicValues(after, ctx.now),
-    );
-    const verified = isVerified(after, account);
-    const derived = {
-      active: account.emailVerified && !account.suspended,
-      verified,
-      // A club vouched for the checked name, so the badge cannot pass to another one.
-      confirmed: verified && isClubConfirmed(after, ctx.now()),
-      updatedAt: hasSamePublicValues ? after.updatedAt : ctx.now(),
-    };
-    const revised = { ...after, ...derived };
-    if (!isDeepStrictEqual(revised, after)) await ctx.db.run(update('profiles', id, derived));
-    await relistProfile(ctx, revised);
-    if (!hasSamePublicValues) await updateProfileFitRanks(ctx, id);
+    if (isDeepStrictEqual(publicValues(before, ctx.now), publicValues(after, ctx.now))) {
+      return refreshProfile(ctx, account, after);
+    }
+    const revised = await refreshProfile(ctx, account, after, ctx.now());
+    await updateProfileFitRanks(ctx, id);
     return revised;
   });

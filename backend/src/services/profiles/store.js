@@ -19,5 +19,10 @@ export const WHOLE_PROFILE = sql`
     WHERE spell.profile_id = profiles.id
   ) AS experience`;
 
+export const findAccountProfiles = (ctx, accountId) =>
+  ctx.db.many(
+    sql`SELECT ${WHOLE_PROFILE} FROM profiles WHERE account_id = ${accountId} ORDER BY id`,
+  );
+
 export const findProfile = (ctx, id) =>
   ctx.db.one(sql`SELECT ${WHOLE_PROFILE} FROM profiles WHERE id = ${id}`);

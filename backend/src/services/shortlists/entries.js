@@ -3,7 +3,7 @@ import { MAX_COUNT } from '@levelpitch/domain/limits.js';
 import { accept, found, requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { listNewestFirst } from '../../db/paging.js';
-import { insert, matchAnyId, sql } from '../../db/sql.js';
+import { insert, sql } from '../../db/sql.js';
 import { emitHiringChange } from '../applications/events.js';
 import {
   findProfilesForViewer,
@@ -28,7 +28,7 @@ export async function compareEntries(ctx, viewer, shortlistId, input) {
   const pageViewer = await requireShortlistMember(ctx, viewer, shortlistId);
   const { profileIds } = accept(comparisonInput, input);
   const rows = await ctx.db.many(sql`
-    ${selectVisibleEntries(pageViewer, shortlistId)} AND profiles.id = ${matchAnyId(profileIds)}
+    ${selectVisibleEntries(pageViewer, shortlistId)} AND profiles.id = ANY(${profileIds})
     ORDER BY array_position(${profileIds}::uuid[], profiles.id)`);
   const visibleIds = rows.map(({ id }) => id);
   const profiles = await findProfilesForViewer(ctx, viewer, visibleIds);

@@ -2,14 +2,14 @@ import { randomInt } from 'node:crypto';
 import { patched } from '@levelpitch/domain/inputs/patch.js';
 import { createNewYouthInput, createYouthInput } from '@levelpitch/domain/inputs/youth.js';
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
-import { accept, Refusal, requireBelowLimit } from '@levelpitch/domain/refusals.js';
+import { accept, found, Refusal, requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { insert, sql, update } from '../../db/sql.js';
 import { lockAccount } from '../accounts/store.js';
 import { lockPage } from '../pages/revise.js';
 import { requireOwnYouth, toOwnYouth } from './reading.js';
 import { relistYouth } from './relisting.js';
-import { findYouth, selectYouth } from './store.js';
+import { selectYouth } from './store.js';
 
 const ALIAS_DIGITS = '23456789';
 const ALIAS_CONSONANTS = 'BCDFGHJKLMNPQRSTVWXZ';
@@ -63,8 +63,7 @@ export async function createYouth(ctx, viewer, input) {
   const { consent, academyPageId, ...values } = accept(createNewYouthInput(now), input);
 
   return transaction(ctx, async (ctx) => {
-    await lockAccount(ctx, viewer.accountId);
-    await requireCapacity(ctx, viewer);
+    await Promise.all([lockAccount(ctx, viewer.accountId), requireCapacity(ctx, viewer)]);
     const academy =
       values.relation === 'academy' ? await lockAcademy(ctx, viewer, academyPageId) : null;
     const id = await insertYouth(ctx, {
@@ -74,8 +73,7 @@ export async function createYouth(ctx, viewer, input) {
       consentedAt: now,
       createdAt: now,
     });
-    await relistYouth(ctx, id);
-    return toOwnYouth(await findYouth(ctx, id));
+    return toOwnYouth(await relistYouth(ctx, id));
   });
 }
 
@@ -85,8 +83,7 @@ export const updateYouth = (ctx, viewer, id, patch) =>
     const stored = toOwnYouth(await requireOwnYouth(ctx, viewer, id));
     const values = accept(createYouthInput(ctx.now()), patched(stored, patch));
     await ctx.db.run(update('youth_profiles', id, toColumns(values)));
-    await relistYouth(ctx, id);
-    return toOwnYouth(await requireOwnYouth(ctx, viewer, id));
+    return toOwnYouth(found(await relistYouth(ctx, id)));
   });
 
 export async function deleteYouth(ctx, viewer, id) {

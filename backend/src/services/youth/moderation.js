@@ -56,15 +56,17 @@ export async function stopContactRequest(ctx, viewer, id, input) {
     await requireImpartial(ctx, viewer, pageId);
     if (request.status !== 'pending') throw new Refusal('already_answered');
 
-    await markStopped(ctx, request);
     const subject = { actorId: pageId, accountId: authorAccountId, note };
-    await audit(ctx, viewer, 'contact_request_stopped', subject);
-    await sendNotifications(ctx, {
-      kind: 'contact_stopped',
-      actorId: pageId,
-      subjectId: id,
-      details: { title: alias, note },
-    });
+    await Promise.all([
+      markStopped(ctx, request),
+      audit(ctx, viewer, 'contact_request_stopped', subject),
+      sendNotifications(ctx, {
+        kind: 'contact_stopped',
+        actorId: pageId,
+        subjectId: id,
+        details: { title: alias, note },
+      }),
+    ]);
   });
 }
 

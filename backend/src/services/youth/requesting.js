@@ -8,7 +8,7 @@ import { alertModerators } from '../moderation/mailing.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { reachPage } from '../pages/reading.js';
 import { getYouthCards, requireVerifiedPage } from './reading.js';
-import { findContactRequest, toContactRequest } from './requestLists.js';
+import { toContactRequest } from './requestLists.js';
 import { findYouth } from './store.js';
 
 /** FIFA's regulations restrict agents' approaches to minors, and minors' international transfers. */
@@ -18,14 +18,17 @@ const getFlags = (page, youth) =>
 export async function requestContact(ctx, viewer, youthProfileId, input) {
   requireVerifiedPage(viewer);
   const { message } = accept(contactRequestInput, input);
-  const page = await reachPage(ctx, viewer, viewer.actorId);
 
   return transaction(ctx, async (ctx) => {
     await ctx.db.run(
       sql`SELECT FROM youth_profiles WHERE id = ${youthProfileId} FOR NO KEY UPDATE`,
     );
-    const card = found((await getYouthCards(ctx, viewer, [youthProfileId])).get(youthProfileId));
-    const youth = await findYouth(ctx, youthProfileId);
+    const [page, cards, youth] = await Promise.all([
+      reachPage(ctx, viewer, viewer.actorId),
+      getYouthCards(ctx, viewer, [youthProfileId]),
+      findYouth(ctx, youthProfileId),
+    ]);
+    const card = found(cards.get(youthProfileId));
     if (youth.accountId === viewer.accountId) throw new Refusal('not_oneself');
     const refusalCode = getContactRefusal(card.request, ctx.now());
     if (refusalCode) throw new Refusal(refusalCode);
@@ -39,15 +42,17 @@ export async function requestContact(ctx, viewer, youthProfileId, input) {
       flags: getFlags(page, youth),
       createdAt: ctx.now(),
     };
-    const { id } = await ctx.db.one(sql`${insert('contact_requests', row)} RETURNING id`);
-    await sendNotifications(ctx, {
-      kind: 'contact_requested',
-      actorId: youth.representativeProfileId,
-      sourceId: page.id,
-      subjectId: id,
-      details: { title: youth.alias },
-    });
-    await alertModerators(ctx, 'mailContactRequest', { requestId: id });
-    return toContactRequest(await findContactRequest(ctx, id));
+    const request = await ctx.db.one(sql`${insert('contact_requests', row)} RETURNING *`);
+    await Promise.all([
+      alertModerators(ctx, 'mailContactRequest', { requestId: request.id }),
+      sendNotifications(ctx, {
+        kind: 'contact_requested',
+        actorId: youth.representativeProfileId,
+        sourceId: page.id,
+        subjectId: request.id,
+        details: { title: youth.alias },
+      }),
+    ]);
+    return toContactRequest({ ...request, alias: youth.alias });
   });
 }
