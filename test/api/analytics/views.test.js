@@ -96,6 +96,16 @@ describe('anonymity', () => {
     expect((await getSummary()).viewers).toMatchObject([{ id: null, viewCount: 1 }]);
   });
 
+  test('the export does not lead to a viewer who has become anonymous', async () => {
+    const visitor = await world.person(NAMED);
+    await viewPerson(visitor);
+    const getExportedViews = async () => (await dataOf(person.get('/account/export'))).views;
+    expect(await getExportedViews()).toMatchObject([{ party: { id: visitor.id } }]);
+
+    await updateProfile(visitor, { anonymous: true });
+    expect(await getExportedViews()).toMatchObject([{ party: null }]);
+  });
+
   test('an unsearchable profile views anonymously', async () => {
     await viewPerson(await world.person({ ...NAMED, searchable: false }));
     expect(await listNotifications()).toMatchObject([{ source: null }]);

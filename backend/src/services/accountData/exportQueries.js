@@ -5,6 +5,13 @@ import { notHiddenFrom } from '../privacy/hidden.js';
 import { isReachableBy } from '../profiles/reading.js';
 import { selectReceivedRequests } from '../youth/requestLists.js';
 
+/** SQL: the viewer of the `views` row `own`; null if it has become anonymous or unsearchable. */
+const NAMED_VIEWER_ID = sql`(
+  SELECT own.viewer_id WHERE NOT EXISTS (
+    SELECT FROM profiles WHERE id = own.viewer_id AND (anonymous OR NOT searchable)
+  )
+)`;
+
 /**
  * Returns the account's rows as one query per table. A table that others write to has its
  * columns listed. Another actor appears only as `party_id`, which is null unless the
@@ -85,7 +92,7 @@ export function buildExportQueries(ctx, { accountId, emailVerified, email }) {
       WHERE follower_id IN ${ownActors} AND ${isNotHidden(sql`own.followee_id`, sql`own.follower_id`)}`,
     views: sql`
       SELECT 'received' AS direction, owner_id AS actor_id, subject, post_id, opening_id, created_at,
-        ${selectParty(sql`own.viewer_id`, sql`own.owner_id`)}
+        ${selectParty(NAMED_VIEWER_ID, sql`own.owner_id`)}
       FROM views AS own
       WHERE owner_id IN ${ownProfiles} AND ${isNotHidden(sql`own.viewer_id`, sql`own.owner_id`)}
       UNION ALL
