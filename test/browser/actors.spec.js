@@ -1,4 +1,4 @@
-import { getButton, getDialog, signIn } from '../support/app.js';
+import { fillField, getButton, getDialog, signIn } from '../support/app.js';
 import { expect, test } from '../support/browser.js';
 import { dataOf } from '../support/client.js';
 import { openConversation } from '../support/sockets.js';
@@ -28,6 +28,17 @@ test('Block in a conversation acts as its profile, not as the active page', asyn
   await expect
     .poll(() => dataOf(person.as(person.id).get('/blocks')))
     .toMatchObject([{ id: club.id }]);
+});
+
+test('leaving the form of a second profile asks before discarding it', async ({ world, page }) => {
+  await signIn(page, await world.person());
+  await page.getByRole('button', { name: 'switch profile' }).click();
+  await getButton(page, 'New profile or page').click();
+  await fillField(page, 'Alias', 'Carril 17');
+
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(getDialog(page), 'Discard')).toBeVisible();
 });
 
 /** Each makes `club` appear on a screen of `person`, and returns that screen's path. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useActivateNewActor } from '../../hooks/account';
 import { useCreatePage } from '../../hooks/pages';
 import { useForm } from '../../hooks/useForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { FormBody } from '../form';
 import { Notice } from '../ui';
 import { PageBasics } from './PageBasics';
@@ -17,6 +18,7 @@ export function NewPageForm({ children }) {
     onSubmit: useCreatePage(),
     onSuccess: useActivateNewActor(() => '/me'),
   });
+  useLeaveGuard(form);
   return (
     <FormBody form={form} submitLabel={t('pages:create')}>
       {children}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useActivateNewActor } from '../../hooks/account';
 import { useCreateProfile } from '../../hooks/profiles';
 import { useForm } from '../../hooks/useForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useAccount } from '../../store/session';
 import { FormBody, SwitchField, TextField, useValue } from '../form';
 import { RowGroup, SwitchRow } from '../ui';
@@ -50,6 +51,7 @@ export function NewProfileForm({ children }) {
     onSubmit: submitProfile,
     onSuccess: useActivateNewActor(({ id }) => `/profiles/${id}/edit`),
   });
+  useLeaveGuard(form);
   return (
     <FormBody form={form} submitLabel={t('profile:create')}>
       {children}
