@@ -15,7 +15,8 @@ export const useCreateOpening = (pageId) =>
   useApiMutation((api, input) => api.openings.create(pageId, input));
 export const useUpdateOpening = (id) =>
   useApiMutation((api, changes) => api.openings.update(id, changes));
-export const useDeleteDraft = (id) => useApiMutation((api) => api.openings.deleteDraft(id));
+export const useDeleteDraft = (id) =>
+  useApiMutation((api) => api.openings.deleteDraft(id), ['pageOpenings']);
 
 export const useSavedOpenings = () =>
   useApiList(['savedOpenings'], (api, page) => api.openings.listSaved(page));
