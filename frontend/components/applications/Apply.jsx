@@ -2,14 +2,12 @@ import { applicationInput } from '@levelpitch/domain/inputs/hiring.js';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApply } from '../../hooks/applications';
-import { useStopHiding } from '../../hooks/privacy';
-import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { useAccount, useActor } from '../../store/session';
 import { ConfirmEmailSheet } from '../account/ConfirmEmail';
 import { ActorLine } from '../account/Switcher';
+import { useStopHidingAction } from '../chat/useStopHidingAction';
 import { ControlField, FormSheet, SwitchField, TextField, useValue } from '../form';
-import { createStopHidingDialog } from '../privacy/PageLists';
 import { Button, OptionRow, Row, RowGroup, Text, TextButton } from '../ui';
 import { ApplyPreview } from './ApplyPreview';
 
@@ -29,10 +27,7 @@ const ProfileChoice = ({ profiles, value, onChange }) => (
 
 function StopHiding({ page, onStopped }) {
   const { t } = useTranslation();
-  const stopHiding = useStopHiding(useValue('profileId'));
-  const stop = useAction(() => stopHiding(page).then(onStopped), {
-    confirmDialog: createStopHidingDialog(t, page),
-  });
+  const stop = useStopHidingAction(useValue('profileId'), page, onStopped);
   return (
     <TextButton label={t('applications:apply.stopHiding')} onPress={stop.run} busy={stop.isBusy} />
   );

@@ -1,4 +1,5 @@
 import { createNewYouthInput } from '@levelpitch/domain/inputs/youth.js';
+import { isVerifiedClub } from '@levelpitch/domain/pages.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
@@ -28,7 +29,7 @@ const INITIAL_VALUES = {
 function RelationField() {
   const { t } = useTranslation();
   const setValues = useSetValues();
-  const clubs = useAccount().actors.filter(({ type, verified }) => type === 'club' && verified);
+  const clubs = useAccount().actors.filter(isVerifiedClub);
   if (clubs.length === 0) return null;
 
   return (
