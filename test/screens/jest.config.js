@@ -38,6 +38,9 @@ export default {
   ],
   globalSetup: '<rootDir>/startServer.mjs',
   globalTeardown: '<rootDir>/stopServer.mjs',
-  maxWorkers: 2,
+  // With a cold cache, two workers transpile the same files at the same time.
+  maxWorkers: 1,
+  // Also keeps the tests out of the main process, where transpiling would block the server.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 120_000,
 };

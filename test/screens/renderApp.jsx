@@ -2,10 +2,14 @@ import { afterEach, expect, jest } from '@jest/globals';
 import { AppProvider } from '@levelpitch/frontend/components/layout/AppProvider';
 import { endSession, startSession } from '@levelpitch/frontend/store/session';
 import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { Alert, AppState } from 'react-native';
 
 const ROUTES_DIRECTORY = 'frontend/app';
+
+// With a cold cache, transpiling the routes would otherwise count towards the first test's timeout.
+const loadRoute = getMockContext(ROUTES_DIRECTORY);
+loadRoute.keys().forEach(loadRoute);
 
 const showAlert = jest.spyOn(Alert, 'alert');
 

@@ -1,4 +1,5 @@
-import { jest } from '@jest/globals';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { beforeAll, jest } from '@jest/globals';
 
 const MISSING_FROM_HERMES_INTL = [
   'DisplayNames',
@@ -10,6 +11,9 @@ const MISSING_FROM_HERMES_INTL = [
   'supportedValuesOf',
 ];
 for (const name of MISSING_FROM_HERMES_INTL) delete Intl[name];
+
+// An icon that mounts before its font has loaded updates its state outside `act`.
+beforeAll(() => Ionicons.loadFont());
 
 // Native modules that jest-expo does not mock.
 jest.mock('@react-native-async-storage/async-storage', () =>
