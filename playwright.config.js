@@ -5,6 +5,7 @@ export default defineConfig({
   testDir: 'test/browser',
   outputDir: 'test-results/browser',
   reporter: [['list'], ['json', { outputFile: 'test-results/browser.json' }]],
+  build: { external: ['**/{backend,dev,domain}/**'] },
   fullyParallel: true,
   workers: 3,
   timeout: 120_000,
@@ -14,6 +15,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     contextOptions: { reducedMotion: 'reduce' },
+    // Otherwise each test's server compresses the whole bundle again.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

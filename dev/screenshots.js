@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import colors from '@levelpitch/frontend/constants/colors.json' with { type: 'json' };
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
-import { getButton, openTab, signIn } from '../test/support/app.js';
+import { getButton, openTab, signInWithForm } from '../test/support/app.js';
 import { LAUNCH_OPTIONS } from '../test/support/chromium.js';
 import { LOGINS, PASSWORD } from './logins.js';
 import { readOptions } from './options.js';
@@ -18,7 +18,7 @@ const browser = await chromium.launch(LAUNCH_OPTIONS);
 
 async function openSignedIn({ email }, path, viewport) {
   const page = await browser.newPage({ baseURL: `http://localhost:${ports.app}`, viewport });
-  await signIn(page, { email, password: PASSWORD }, path);
+  await signInWithForm(page, { email, password: PASSWORD }, path);
   return page;
 }
 

@@ -7,6 +7,7 @@ import {
   openTab,
   selectOption,
   signIn,
+  signInWithForm,
   signUp,
   submitSignIn,
 } from '../support/app.js';
@@ -32,7 +33,7 @@ test('Acceptance check 10: Profile persistence', async ({ world, page }) => {
     alias: 'Second Half',
     country: 'ES',
   });
-  await signIn(page, user);
+  await signInWithForm(page, user);
   await getButton(page, 'First Touch: switch profile').click();
   await page.getByRole('radio', { name: /Second Half/ }).click();
   await expect(getButton(page, 'Second Half: switch profile')).toBeVisible();
@@ -43,6 +44,12 @@ test('Acceptance check 10: Profile persistence', async ({ world, page }) => {
   await submitSignIn(page, user);
 
   await expect(getButton(page, 'Second Half: switch profile')).toBeVisible();
+});
+
+test('opens the requested URL after signing in', async ({ world, page }) => {
+  await signInWithForm(page, await world.club(), '/people?position=LB');
+
+  await expect(getButton(page, 'Remove Left-back')).toBeVisible();
 });
 
 test('shows an inline error for a wrong password', async ({ world, page }) => {

@@ -20,6 +20,8 @@ test('Acceptance check 8: Profile views', async ({ world, page, newDevice }) => 
 });
 
 test('a view notification opens a chart that has a text equivalent', async ({ world, page }) => {
+  // Otherwise midnight could move the view to the day before.
+  world.clock.freeze();
   const player = await world.person();
   await dataOf((await world.person()).get(`/profiles/${player.id}`));
   await signIn(page, player, '/notifications');

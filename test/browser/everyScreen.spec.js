@@ -1,5 +1,5 @@
 import axe from 'axe-core';
-import { navigateInApp, storeSession, trackLoading } from './accessibility/navigation.js';
+import { navigateInApp, trackLoading } from './accessibility/navigation.js';
 import {
   doubleTextSize,
   findClippedTexts,
@@ -8,7 +8,7 @@ import {
   restoreTextSize,
 } from './accessibility/pageProbes.js';
 import { getSpanishText, getUserTexts, isUntranslated } from './accessibility/spanish.js';
-import { getDialog } from '../support/app.js';
+import { getDialog, openWithSession } from '../support/app.js';
 import { test as base, DESK, expect } from '../support/browser.js';
 import { getScreenUrl, SCREENS } from '../support/screens.js';
 import { startSeededWorld } from '../support/seededWorld.js';
@@ -111,8 +111,7 @@ async function checkLargeText(root, name) {
   expect.soft(clippedTexts, `clippedTexts of ${name} at 200%`).toEqual([]);
 }
 
-async function chooseSpanish(page, url) {
-  await page.goto(url);
+async function chooseSpanish(page) {
   await page.getByRole('button', { name: 'English' }).click();
   await page.getByRole('radio', { name: 'Español' }).click();
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
@@ -121,11 +120,12 @@ async function chooseSpanish(page, url) {
 /** Settings needs a profile. Without one, the language is chosen before signing in. */
 async function signInWithSpanish(page, session) {
   if (session?.account.actors.length > 0) {
-    await storeSession(page, session);
-    await chooseSpanish(page, '/settings');
+    await openWithSession(page, session, '/settings');
+    await chooseSpanish(page);
   } else {
-    await chooseSpanish(page, '/welcome');
-    if (session) await storeSession(page, session);
+    await page.goto('/welcome');
+    await chooseSpanish(page);
+    if (session) await openWithSession(page, session, '/');
   }
 }
 

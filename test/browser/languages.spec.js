@@ -1,10 +1,10 @@
-import { getButton, signIn } from '../support/app.js';
+import { getButton, signIn, signInWithForm } from '../support/app.js';
 import { expect, test } from '../support/browser.js';
 
 const getLeftEdge = async (locator) => (await locator.boundingBox()).x;
 
 async function openArabicFilters(world, page) {
-  await signIn(page, await world.club({}, { language: 'ar' }), '/people');
+  await signInWithForm(page, await world.club({}, { language: 'ar' }), '/people');
   await page.getByRole('search').getByRole('button').click();
   return page.getByRole('dialog');
 }
@@ -17,7 +17,7 @@ test('starts in the language of the device', async ({ newDevice }) => {
 });
 
 test('downloads only the current language', async ({ newDevice }) => {
-  const page = await newDevice({ locale: 'de-DE' });
+  const page = await newDevice({ locale: 'de-DE', extraHTTPHeaders: { 'Accept-Encoding': 'br' } });
   const scriptTexts = [];
   page.on('response', (response) => {
     if (response.url().endsWith('.js')) scriptTexts.push(response.text());

@@ -1,4 +1,4 @@
-import { getButton, getDialog, getVisibleText, signIn } from '../support/app.js';
+import { getButton, getDialog, getVisibleText, signIn, signInWithForm } from '../support/app.js';
 import { expect, test } from '../support/browser.js';
 import { PASSWORD } from '../support/cast.js';
 import { dataOf } from '../support/client.js';
@@ -42,6 +42,14 @@ test('Apply on a shared opening leads through sign-up and back', async ({ world,
   await getButton(getDialog(page), 'Send application').click();
 
   await expect(getVisibleText(page, 'Already applied')).toBeVisible();
+});
+
+test('Sign in on a shared opening leads back to it', async ({ world, page }) => {
+  const { id } = await (await world.club(CLUB)).publish();
+
+  await signInWithForm(page, await world.person({ alias: 'Overlap 3' }), `/openings/${id}`);
+
+  await expect(getButton(page, 'Apply as Overlap 3')).toBeVisible();
 });
 
 test('an invited colleague signs up and joins without a profile', async ({ world, page }) => {

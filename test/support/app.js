@@ -9,13 +9,31 @@ export async function submitSignIn(page, { email, password = PASSWORD }) {
 }
 
 /** Opens `path` while signed out, signs in as `user` and waits for the redirect back. */
-export async function signIn(page, user, path = '/feed') {
+export async function signInWithForm(page, user, path = '/feed') {
   await page.goto(path);
   await getButton(page, 'Sign in').waitFor();
   // The link to an opening or a club opens its public screen first.
   if (page.url().includes('/public/')) await getButton(page, 'Sign in').click();
   await submitSignIn(page, user);
   await expect(page).not.toHaveURL(/\/welcome/);
+}
+
+/** Opens `path` with `session` already in the app's storage. */
+export async function openWithSession(page, { token, account }, path) {
+  const initScript = await page.addInitScript(
+    (state) => (localStorage['levelpitch.store.session'] = JSON.stringify({ state, version: 0 })),
+    { token, account, actorId: account.activeProfileId },
+  );
+  await page.goto(path);
+  await initScript.dispose();
+  await page.getByRole('main').first().waitFor();
+}
+
+/** Opens `path` in a new session of the user, without the form. The language stays the device's. */
+export async function signIn(page, { email, password = PASSWORD }, path = '/feed') {
+  const options = { data: { email, password }, failOnStatusCode: true };
+  const response = await page.request.post('/api/auth/login', options);
+  await openWithSession(page, (await response.json()).data, path);
 }
 
 /** Screens lower in the navigation stack stay mounted, so hidden matches are excluded. */

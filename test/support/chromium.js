@@ -1,6 +1,7 @@
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens no window for a page, which halves the CPU time of a short test.
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 const executablePath =
   process.env.CHROMIUM_PATH ||
@@ -10,9 +11,10 @@ if (!executablePath)
   throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
 
 const DISABLED_FEATURES = [
-  // Chromium preloads these address bar pages for every window, at a second of CPU time per test.
+  // Full Chromium starts these renderers for every window, at a second of CPU time per test.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
   // Playwright's defaults, which a second `--disable-features` would otherwise replace.
   'AvoidUnnecessaryBeforeUnloadCheckSync',
   'DestroyProfileOnBrowserClose',

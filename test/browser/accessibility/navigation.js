@@ -1,12 +1,5 @@
 import { expect } from '@playwright/test';
 
-/** Stores `session` as a previous sign-in would have. It applies from the next page load. */
-export const storeSession = (page, { token, account }) =>
-  page.addInitScript(
-    (state) => (localStorage['levelpitch.store.session'] ??= JSON.stringify({ state, version: 0 })),
-    { token, account, actorId: account.activeProfileId },
-  );
-
 /** Returns a function that waits until `page` has no pending API request and no skeleton. */
 export function trackLoading(page) {
   const pendingRequests = new Set();
