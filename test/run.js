@@ -19,29 +19,21 @@ const countPlaywrightResults = ({ stats }) => ({
   failed: stats.unexpected,
 });
 
-/** Stages run in order, and the steps of a stage run concurrently. */
-const STAGES = [
-  [{ script: 'lint' }, { script: 'build' }, { script: 'test:bundles' }],
-  [
-    {
-      script: `test:node -- --json --outputFile=${JEST_REPORT}`,
-      reportPath: JEST_REPORT,
-      countResults: countJestResults,
-    },
-    {
-      script: `test:screens -- --json --outputFile=${SCREENS_REPORT}`,
-      reportPath: SCREENS_REPORT,
-      countResults: countJestResults,
-    },
-  ],
-  [
-    {
-      script: 'test:browser',
-      reportPath: `${RESULTS_DIRECTORY}/browser.json`,
-      countResults: countPlaywrightResults,
-    },
-  ],
-];
+const NODE_TESTS = {
+  script: `test:node -- --json --outputFile=${JEST_REPORT}`,
+  reportPath: JEST_REPORT,
+  countResults: countJestResults,
+};
+const SCREEN_TESTS = {
+  script: `test:screens -- --json --outputFile=${SCREENS_REPORT}`,
+  reportPath: SCREENS_REPORT,
+  countResults: countJestResults,
+};
+const BROWSER_TESTS = {
+  script: 'test:browser',
+  reportPath: `${RESULTS_DIRECTORY}/browser.json`,
+  countResults: countPlaywrightResults,
+};
 
 /** A step without a `reportPath` counts as one test. */
 async function runStep({ script, reportPath, countResults }) {
@@ -54,15 +46,27 @@ async function runStep({ script, reportPath, countResults }) {
   return { passed, failed: Math.max(failed, exitCounts.failed) };
 }
 
+const results = [];
+
+async function runInOrder(...steps) {
+  for (const step of steps) results.push(await runStep(step));
+}
+
 rmSync(RESULTS_DIRECTORY, { recursive: true, force: true });
 mkdirSync(RESULTS_DIRECTORY);
 
 // Copying a migrated database is faster than migrating one for each test server.
 await migrateDatabase(await ensureDatabase(TEMPLATE_DATABASE), console);
 process.env.TEST_DATABASE_TEMPLATE = TEMPLATE_DATABASE;
+// A test's commits need not wait for the disk.
+process.env.PGOPTIONS ??= '-c synchronous_commit=off';
 
-const results = [];
-for (const steps of STAGES) results.push(...(await Promise.all(steps.map(runStep))));
+await Promise.all([
+  runInOrder({ script: 'build' }, NODE_TESTS),
+  runInOrder({ script: 'lint' }, { script: 'test:bundles' }),
+  runInOrder(SCREEN_TESTS),
+]);
+await runInOrder(BROWSER_TESTS);
 await dropDatabase(TEMPLATE_DATABASE);
 
 const passedCount = results.reduce((sum, { passed }) => sum + passed, 0);
