@@ -8,6 +8,7 @@ export async function startMailbox() {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject, text, html, headerLines, date }) => {
         for (const { address } of envelope.rcptTo)

@@ -17,6 +17,7 @@ const signUpFrom = (address) =>
   });
 
 test('sign-ups are limited to 100 an hour for each IPv6 subnet', async () => {
+  world.clock.freeze();
   await runTimes(100, (index) => dataOf(signUpFrom(`2001:db8::${index}`)));
 
   const { error } = await signUpFrom('2001:db8::ffff');

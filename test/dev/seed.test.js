@@ -8,9 +8,11 @@ import { withPool } from '../../dev/databases.js';
 import { LOGINS, PASSWORD } from '../../dev/logins.js';
 import { seed } from '../../dev/seed/index.js';
 import { createClient, dataOf } from '../support/client.js';
+import { pauseSchedule } from '../support/schedule.js';
 import { startStandIns } from './standIns.js';
 
 const SCALE = 0.08;
+const SEED_TIME = new Date();
 
 const CONTENT = `
   SELECT concat_ws(' ', alias, real_name, level, positions, bio, verified, confirmed) FROM profiles
@@ -23,10 +25,15 @@ const CONTENT = `
 let dev, server;
 const worlds = [];
 
+async function fillDatabase(ctx) {
+  await seed({ ...ctx, now: () => SEED_TIME }, { scale: SCALE });
+  await pauseSchedule(ctx);
+}
+
 beforeAll(async () => {
   dev = await startStandIns();
   while (worlds.length < 2) {
-    await dev.prepare({ fill: (ctx) => seed(ctx, { scale: SCALE }), reset: true });
+    await dev.prepare({ fill: fillDatabase, reset: true });
     worlds.push((await withPool(dev.config.databaseUrl, (pool) => pool.query(CONTENT))).rows);
   }
   server = await startServer(dev.config, { log: dev.log });

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
-import getPort from 'get-port';
 import { createDevConfig } from '../../dev/config.js';
 import { databaseUrlOf, dropDatabase } from '../../dev/databases.js';
 import { startIdentityProvider } from '../../dev/identity/index.js';
 import { startMailbox } from '../../dev/mailbox.js';
 import { LOOPBACK } from '../../dev/network.js';
 import { prepareDatabase } from '../../dev/prepareDatabase.js';
+import { reservePort } from '../support/ports.js';
 
 /** The stand-ins and settings of `npm run dev`, for a database that does not exist yet. */
 export async function startStandIns() {
   const database = `levelpitch_test_${randomUUID().slice(0, 8)}`;
-  const api = `http://${LOOPBACK}:${await getPort({ host: LOOPBACK })}`;
+  const api = `http://${LOOPBACK}:${await reservePort()}`;
   const mailbox = await startMailbox();
   const identity = await startIdentityProvider({ redirectUri: `${api}/api/kyc/callback` });
   const config = createDevConfig({

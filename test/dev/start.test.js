@@ -2,24 +2,23 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { createMailer } from '@levelpitch/backend/src/adapters/mail.js';
-import getPort from 'get-port';
 import { ensureDatabase, withPool } from '../../dev/databases.js';
 import { startMailbox } from '../../dev/mailbox.js';
 import { startMailboxPage } from '../../dev/mailboxPage.js';
 import { findHost, LOOPBACK, requireFreePorts } from '../../dev/network.js';
 import { readOptions } from '../../dev/options.js';
 import { prepareDatabase } from '../../dev/prepareDatabase.js';
+import { reservePort } from '../support/ports.js';
 import { startStandIns } from './standIns.js';
 
 async function holdPort() {
-  const server = createServer().listen(0, LOOPBACK);
+  const server = createServer().listen(await reservePort(), LOOPBACK);
   await once(server, 'listening');
   return { port: server.address().port, release: () => once(server.close(), 'close') };
 }
 
 test('an unreachable database server is named, with how to start it and without its password', async () => {
-  const { port, release } = await holdPort();
-  await release();
+  const port = await reservePort();
   const databaseUrl = `postgres://coach:offside-trap@${LOOPBACK}:${port}/levelpitch_dev`;
 
   const { message } = await prepareDatabase({ databaseUrl }, {}).catch((error) => error);
@@ -64,7 +63,7 @@ test('--lan picks the address that a phone can reach, and never a public one', (
 
 test('the mailbox page shows mail as text, with its links', async () => {
   const mailbox = await startMailbox();
-  const port = await getPort({ host: LOOPBACK });
+  const port = await reservePort();
   const page = await startMailboxPage(mailbox, port);
   await createMailer({ url: mailbox.url, from: 'hello@levelpitch.test' }).send({
     to: 'nuria@example.test',

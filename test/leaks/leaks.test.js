@@ -9,7 +9,6 @@ import { collectOutputs, isRead } from './outputs.js';
 import { sendAndRollBack, sendRequest } from './requests.js';
 import { EXCLUDED_VIEWERS } from './viewers.js';
 
-const SETUP_TIMEOUT = 300_000;
 const RESTRICTED_CASES = ROUTE_CASES.filter(({ allowed }) => allowed);
 
 const world = useWorld();
@@ -18,7 +17,7 @@ let fixture, outputs, changedTables;
 beforeAll(async () => {
   fixture = await createFixture(world);
   ({ outputs, changedTables } = await collectOutputs(fixture));
-}, SETUP_TIMEOUT);
+});
 
 const isSuccess = ({ response }) => response.status < 400;
 const listOutputs = (routeCase) => outputs.filter((output) => output.routeCase === routeCase);

@@ -7,7 +7,6 @@ import { OPERATIONS } from '../support/contract.js';
 import { createFixture, ROUTE_CASES } from './fixture.js';
 import { buildRequests, sendAndRollBack, sendRequest } from './requests.js';
 
-const TIMEOUT = 300_000;
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 const DEFAULT_VIEWER_NAMES = ['owner', 'unlockingPage'];
 
@@ -20,7 +19,7 @@ let fixture;
 
 beforeAll(async () => {
   fixture = await createFixture(world);
-}, TIMEOUT);
+});
 
 /** Returns a copy of `request` for each id in it, with that id replaced by `targetId`. */
 function retargetRequest({ method, path, body }, targetId) {
@@ -47,20 +46,16 @@ async function collectOutcomes(targetId) {
   }));
 }
 
-test(
-  'as a target, a youth profile is an unknown id to every route but the one that explains why',
-  async () => {
-    const unknownIdOutcomes = await collectOutcomes(randomUUID());
-    const expected = unknownIdOutcomes.map((result) =>
-      result.route === 'POST /conversations'
-        ? { ...result, outcome: 'youth_not_messageable' }
-        : result,
-    );
-    expect(expected).not.toEqual(unknownIdOutcomes);
-    expect(await collectOutcomes(fixture.youth.id)).toEqual(expected);
-  },
-  TIMEOUT,
-);
+test('as a target, a youth profile is an unknown id to every route but the one that explains why', async () => {
+  const unknownIdOutcomes = await collectOutcomes(randomUUID());
+  const expected = unknownIdOutcomes.map((result) =>
+    result.route === 'POST /conversations'
+      ? { ...result, outcome: 'youth_not_messageable' }
+      : result,
+  );
+  expect(expected).not.toEqual(unknownIdOutcomes);
+  expect(await collectOutcomes(fixture.youth.id)).toEqual(expected);
+});
 
 test('no route lets the representative act as a youth profile', async () => {
   const client = fixture.viewers.owner.as(fixture.youth.id);

@@ -51,7 +51,9 @@ test('failed sign-ins on both processes count towards one limit', async () => {
 });
 
 test('each queued job runs once', async () => {
-  const accounts = await Promise.all(Array.from({ length: 10 }, () => deployment.account()));
+  const accounts = await Promise.all(
+    Array.from({ length: 10 }, () => deployment.account({ confirmed: false })),
+  );
 
   await deployment.waitForJobs('mailCode');
 

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import getPort from 'get-port';
 import { createClient } from '../support/client.js';
+import { reservePort } from '../support/ports.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const PROJECT_DIRECTORY = new URL('../..', import.meta.url);
@@ -14,7 +14,7 @@ const ULIMIT_BLOCK_BYTES = 512;
  * `maxFileBytes`, the kernel fails any write past that size of a file, as a full disk does.
  */
 export async function startServerProcess(settings, { maxFileBytes } = {}) {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await reservePort();
   const setLimit = maxFileBytes ? `ulimit -f ${maxFileBytes / ULIMIT_BLOCK_BYTES};` : '';
   const child = spawn(setLimit + scripts.start, {
     shell: true,

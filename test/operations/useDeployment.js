@@ -5,6 +5,7 @@ import { sql } from '@levelpitch/backend/src/db/sql.js';
 import pg from 'pg';
 import { castOf } from '../support/cast.js';
 import { startEnvironment } from '../support/environment.js';
+import { pauseSchedule } from '../support/schedule.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { startServerProcess } from './serverProcess.js';
 import { startTcpProxy } from './tcpProxy.js';
@@ -47,6 +48,7 @@ async function startDeployment({ processCount = 1, settings: overrides, ...proce
 
   // The test's own connections bypass the proxy, so they work during an outage.
   const ctx = await openContext(readConfig(environment.settings), { log: console });
+  await pauseSchedule(ctx);
   const getMails = (email) => environment.mailbox.messages.filter(({ to }) => to === email);
   const findJob = (task) =>
     ctx.db.one(sql`SELECT FROM graphile_worker.jobs WHERE task_identifier = ${task}`);

@@ -1,7 +1,6 @@
 import { inspect } from 'node:util';
 import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
 import { DatabaseUnavailableError } from '@levelpitch/backend/src/db/errors.js';
-import { MINUTE } from '@levelpitch/domain/time.js';
 import { createFixture } from '../leaks/fixture.js';
 import { sendRequest } from '../leaks/requests.js';
 import { useWorld } from '../support/useWorld.js';
@@ -10,7 +9,6 @@ import { startSandbox } from './sandbox.js';
 import { findValidCall, listCalls, NAMED_OPERATIONS } from './validCalls.js';
 import { createValueGenerator } from './values.js';
 
-const SETUP_TIMEOUT = 5 * MINUTE;
 const ROW_COPIES = 3;
 
 const WRITE_OPERATIONS = NAMED_OPERATIONS.filter(({ method }) => method !== 'get');
@@ -40,7 +38,7 @@ beforeAll(async () => {
   fixture = await createFixture(world);
   sandbox = await startSandbox(world);
   await addYouthProfiles();
-}, SETUP_TIMEOUT);
+});
 
 afterAll(() => sandbox.close());
 

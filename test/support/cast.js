@@ -1,3 +1,6 @@
+import { transaction } from '@levelpitch/backend/src/db/database.js';
+import { sql } from '@levelpitch/backend/src/db/sql.js';
+import { signUp } from '@levelpitch/backend/src/services/accounts/signIn.js';
 import { changeStanding } from '@levelpitch/backend/src/services/accounts/standing.js';
 import { setVerificationStatus } from '@levelpitch/backend/src/services/pages/badge.js';
 import { dataOf } from './client.js';
@@ -16,19 +19,28 @@ export const OPENING = {
   status: 'open',
 };
 
+/** Discards the job that mails the code, which would otherwise run at any time during the test. */
+const signUpWithoutMail = (ctx, input) =>
+  transaction(ctx, async (ctx) => {
+    // The e-mail serves as the network address, so that no two sign-ups share a rate limit.
+    const session = await signUp(ctx, input, input.email);
+    await ctx.db.run(sql`
+      SELECT FROM graphile_worker.complete_jobs(
+        ARRAY(SELECT id FROM graphile_worker.jobs WHERE created_at = transaction_timestamp())
+      )`);
+    return session;
+  });
+
 /** Makers of accounts, each an API client that also carries its `email`, `token` and ids. */
 export function castOf(world) {
   let made = 0;
 
   async function account({ confirmed = true, checkedName, language } = {}) {
     const email = `user${(made += 1)}@example.test`;
-    const signUp = world.guest.post('/auth/signup', {
-      email,
-      password: PASSWORD,
-      language,
-      acceptTerms: true,
-    });
-    const { token, account } = await dataOf(signUp);
+    const input = { email, password: PASSWORD, language, acceptTerms: true };
+    const { token, account } = confirmed
+      ? await signUpWithoutMail(world.ctx, input)
+      : await dataOf(world.guest.post('/auth/signup', input));
     await changeStanding(world.ctx, account.id, {
       emailVerified: confirmed,
       ...(checkedName && { kycStatus: 'verified', checkedName }),

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import getPort from 'get-port';
 import { dropDatabase, ensureDatabase } from '../../dev/databases.js';
 import { startIdentityProvider } from '../../dev/identity/index.js';
 import { startMailbox } from '../../dev/mailbox.js';
+import { reservePort } from './ports.js';
 
 /** An empty database, media directory, mailbox and identity provider, and the `settings` for them. */
 export async function startEnvironment({ template } = {}) {
@@ -13,7 +13,7 @@ export async function startEnvironment({ template } = {}) {
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'levelpitch-'));
   const mailbox = await startMailbox();
   const databaseUrl = await ensureDatabase(databaseName, { template });
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await reservePort();
   const origin = `http://127.0.0.1:${port}`;
   const identity = await startIdentityProvider({ redirectUri: `${origin}/api/kyc/callback` });
 

@@ -5,11 +5,11 @@ import { emitToAccounts } from '@levelpitch/backend/src/realtime/events.js';
 import { startServer } from '@levelpitch/backend/src/server.js';
 import { MAX_LENGTH, RATES } from '@levelpitch/domain/limits.js';
 import { DAY } from '@levelpitch/domain/time.js';
-import getPort from 'get-port';
 import { PASSWORD } from '../../support/cast.js';
 import { dataOf } from '../../support/client.js';
 import { addMember } from '../../support/hiring.js';
 import { moderatorIn } from '../../support/moderator.js';
+import { reservePort } from '../../support/ports.js';
 import { connectSocket, openConversation, sendMessage, startChat } from '../../support/sockets.js';
 import { useWorld } from '../../support/useWorld.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -103,7 +103,7 @@ describe('with a second server on the same database', () => {
 
   beforeAll(async () => {
     const { config, log } = world.ctx;
-    const port = await getPort({ host: '127.0.0.1' });
+    const port = await reservePort();
     secondServer = await startServer({ ...config, port }, { log });
     secondOrigin = `http://127.0.0.1:${port}`;
     await waitUntil(async () => (await secondServer.ctx.io.of('/').adapter.serverCount()) === 2);

@@ -5,7 +5,7 @@ import { findOnBoard } from '@levelpitch/backend/src/services/finding/board.js';
 import { openCatalogue } from '@levelpitch/backend/src/services/finding/catalogue.js';
 import { findPeople } from '@levelpitch/backend/src/services/finding/people.js';
 import { createPage } from '@levelpitch/backend/src/services/pages/editing.js';
-import { DAY, later, MINUTE } from '@levelpitch/domain/time.js';
+import { DAY, later } from '@levelpitch/domain/time.js';
 import fc from 'fast-check';
 import {
   CHECKED_NAME,
@@ -155,39 +155,35 @@ async function checkSearch(catalogue, { search, rowIndex, isCandidateSearch, day
   return nextCursor !== null;
 }
 
-test(
-  'rows, order, fit, totals and counts equal brute force while transactions commit out of order',
-  async () => {
-    world.clock.freeze();
-    const viewers = await createPageAdmins();
-    const catalogues = [world.ctx.catalogue, await openCatalogue(world.ctx.db)];
-    let multiPageSearchCount = 0;
+test('rows, order, fit, totals and counts equal brute force while transactions commit out of order', async () => {
+  world.clock.freeze();
+  const viewers = await createPageAdmins();
+  const catalogues = [world.ctx.catalogue, await openCatalogue(world.ctx.db)];
+  let multiPageSearchCount = 0;
 
-    // Each round builds on the previous one. Its transactions all begin, then end in reverse order.
-    const property = fc.asyncProperty(
-      roundArbitrary,
-      async ({ steps, elapsedMs, reloadsCatalogue }) => {
-        world.clock.advance(elapsedMs);
-        const tables = await readTables();
-        const transactions = [];
-        try {
-          for (const { write } of steps) {
-            transactions.push(await openTransaction(world.ctx));
-            await applyWrite(transactions.at(-1).ctx, tables, viewers[write.accountIndex], write);
-          }
-          if (reloadsCatalogue) catalogues[1] = await openCatalogue(world.ctx.db);
-          for (const { write, read } of steps.toReversed()) {
-            await transactions.pop().endTransaction(write.endStatement);
-            if (await checkSearch(catalogues[read.catalogueIndex], read)) multiPageSearchCount += 1;
-          }
-        } finally {
-          await Promise.all(transactions.map(({ endTransaction }) => endTransaction('ROLLBACK')));
+  // Each round builds on the previous one. Its transactions all begin, then end in reverse order.
+  const property = fc.asyncProperty(
+    roundArbitrary,
+    async ({ steps, elapsedMs, reloadsCatalogue }) => {
+      world.clock.advance(elapsedMs);
+      const tables = await readTables();
+      const transactions = [];
+      try {
+        for (const { write } of steps) {
+          transactions.push(await openTransaction(world.ctx));
+          await applyWrite(transactions.at(-1).ctx, tables, viewers[write.accountIndex], write);
         }
-      },
-    );
+        if (reloadsCatalogue) catalogues[1] = await openCatalogue(world.ctx.db);
+        for (const { write, read } of steps.toReversed()) {
+          await transactions.pop().endTransaction(write.endStatement);
+          if (await checkSearch(catalogues[read.catalogueIndex], read)) multiPageSearchCount += 1;
+        }
+      } finally {
+        await Promise.all(transactions.map(({ endTransaction }) => endTransaction('ROLLBACK')));
+      }
+    },
+  );
 
-    await fc.assert(property, { seed: 3, numRuns: 200, endOnFailure: true, unbiased: true });
-    expect(multiPageSearchCount).toBeGreaterThan(50);
-  },
-  2 * MINUTE,
-);
+  await fc.assert(property, { seed: 3, numRuns: 200, endOnFailure: true, unbiased: true });
+  expect(multiPageSearchCount).toBeGreaterThan(50);
+});
