@@ -10,8 +10,6 @@ import { useWorld } from '../support/useWorld.js';
 import { readTableChecksums } from './databaseState.js';
 import { createFixture } from './fixture.js';
 
-const TIMEOUT = 300_000;
-
 /** Every other table must be a section of the export. */
 const UNEXPORTED_TABLES = {
   actors: 'ids only',
@@ -72,7 +70,7 @@ beforeAll(async () => {
   owner = fixture.viewers.owner;
   await useRemainingFeatures(fixture);
   await world.jobsDone();
-}, TIMEOUT);
+});
 
 async function listTables() {
   const rows = await world.ctx.db.many(
