@@ -38,7 +38,7 @@ CREATE TABLE profiles (
 );
 CREATE INDEX ON profiles (account_id);
 CREATE INDEX ON profiles (readiness_stated_at) WHERE readiness = 'open' AND NOT readiness_in_doubt;
-CREATE INDEX ON profiles (confirmed_to_date) WHERE confirmed_to_date IS NOT NULL;
+CREATE INDEX ON profiles (confirmed_to_date, id) WHERE confirmed_to_date IS NOT NULL;
 
 CREATE TABLE experiences (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -8,6 +8,7 @@ CREATE TABLE row_counts (
   status text NOT NULL,
   row_count integer NOT NULL
 );
+CREATE INDEX ON row_counts (table_name, status);
 
 CREATE FUNCTION add_row_count(counted_table text, counted_status text, delta bigint) RETURNS void
 LANGUAGE plpgsql AS $$

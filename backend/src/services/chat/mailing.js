@@ -13,10 +13,11 @@ export const planUnreadMail = (ctx) =>
   ctx.db.run(sql`
     WITH overdue AS (
       UPDATE participants SET unmailed_since = NULL
-      WHERE (conversation_id, actor_id) IN (
-        SELECT conversation_id, actor_id FROM participants
+      -- PostgreSQL assumes that a third of the rows are due, for which a join scans the table.
+      WHERE ctid = ANY(ARRAY(
+        SELECT ctid FROM participants
         WHERE unmailed_since <= ${later(ctx.now(), -UNREAD_MAIL_DELAY)} FOR NO KEY UPDATE SKIP LOCKED
-      )
+      ))
       RETURNING conversation_id, actor_id, peer_id
     )
     SELECT graphile_worker.add_job(

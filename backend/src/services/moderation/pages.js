@@ -23,12 +23,14 @@ export const wholePage = (ctx, page) => ({
 async function serializePages(ctx, { rows, meta }) {
   const ids = rows.map(({ id }) => id);
   const pages = await ctx.db.many(sql`
-    SELECT *, (
+    SELECT page.*, (
       SELECT json_agg(json_build_object('accountId', account_id, 'role', role) ORDER BY role, account_id)
       FROM page_members WHERE page_id = page.id
     ) AS members
-    FROM (${PAGES_WITH_VERIFICATION} WHERE pages.id = ANY(${ids})) AS page
-    ORDER BY array_position(${ids}::uuid[], id)`);
+    FROM unnest(${ids}::uuid[]) WITH ORDINALITY AS input (id),
+      -- OFFSET 0 keeps this an index lookup per page, not a scan of every request.
+      LATERAL (${PAGES_WITH_VERIFICATION} WHERE pages.id = input.id OFFSET 0) AS page
+    ORDER BY ordinality`);
   const accountIds = pages.flatMap(({ members }) => members.map(({ accountId }) => accountId));
   const accounts = await getAccountCards(ctx, accountIds);
 

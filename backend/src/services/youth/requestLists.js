@@ -17,9 +17,6 @@ export const selectReceivedRequests = (ctx, { accountId }) => sql`
   ${selectContactRequests(ctx)} WHERE youth.account_id = ${accountId}
   AND ${notHiddenFrom({ accountId, actorId: sql`youth.representative_profile_id` }, sql`contact_requests.page_id`)}`;
 
-export const findContactRequest = (ctx, id) =>
-  ctx.db.one(sql`${selectContactRequests(ctx)} WHERE contact_requests.id = ${id}`);
-
 /** The values that the page, the representative and moderators all see. */
 export const toContactRequest = (request) => ({
   id: request.id,
