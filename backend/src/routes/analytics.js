@@ -1,7 +1,7 @@
 import { PERIOD_DAYS, VIEW_SUBJECTS } from '@levelpitch/domain/analytics.js';
 import { Router } from 'express';
-import { IANAZone } from 'luxon';
 import { listOpeningStatistics, listPostStatistics } from '../services/analytics/content.js';
+import { isValidTimeZone } from '../services/analytics/days.js';
 import { recordImpressions } from '../services/analytics/recording.js';
 import { summarizeViews } from '../services/analytics/summary.js';
 import { ok, optionalQuery, paged } from './answers.js';
@@ -9,7 +9,7 @@ import { ok, optionalQuery, paged } from './answers.js';
 const SUMMARY_QUERY = [
   optionalQuery('days').isIn(PERIOD_DAYS).toInt(),
   optionalQuery('subject').isIn(VIEW_SUBJECTS),
-  optionalQuery('timeZone').custom((name) => IANAZone.isValidZone(name)),
+  optionalQuery('timeZone').custom(isValidTimeZone),
 ];
 
 export const createAnalyticsRouter = (ctx) =>

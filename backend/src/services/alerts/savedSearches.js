@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { savedSearchInput, savedSearchPatch } from '@levelpitch/domain/inputs/search.js';
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
 import { accept, found, requireBelowLimit } from '@levelpitch/domain/refusals.js';
@@ -53,12 +54,14 @@ export async function saveSearch(ctx, viewer, input) {
   const criteria = await criteriaOf(ctx, viewer, values);
 
   return transaction(ctx, async (ctx) => {
-    await lockAccount(ctx, accountId);
-    const { count } = await ctx.db.one(sql`SELECT count(*) ${ownedBy(viewer)}`);
+    const [, { count }] = await Promise.all([
+      lockAccount(ctx, accountId),
+      ctx.db.one(sql`SELECT count(*) ${ownedBy(viewer)}`),
+    ]);
     requireBelowLimit(count, MAX_COUNT.savedSearches);
-    const row = { ...values, accountId, actorId, criteria, createdAt: ctx.now() };
-    const { id } = await ctx.db.one(sql`${insert('saved_searches', row)} RETURNING id`);
-    return getSavedSearch(ctx, viewer, id);
+    const row = { ...values, id: randomUUID(), accountId, actorId, criteria, createdAt: ctx.now() };
+    await ctx.db.run(insert('saved_searches', row));
+    return getSavedSearch(ctx, viewer, row.id);
   });
 }
 

@@ -46,6 +46,8 @@ const tellSome = (ctx, after) =>
         ORDER BY search_id LIMIT ${SEARCHES_AT_ONCE}
       ))
       ORDER BY since FOR NO KEY UPDATE`);
+    if (searches.length === 0) return null;
+
     const ids = searches.map(({ id }) => id).sort();
     const told = await ctx.db.many(sql`
       WITH settled AS (

@@ -1,10 +1,14 @@
 import { PERIOD_DAYS } from '@levelpitch/domain/analytics.js';
-import { DateTime } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 
 const MAX_DAY_COUNT = 2 * Math.max(...PERIOD_DAYS);
 
 // Resolving a zone's offset for every day takes longer than the queries, so it is done once a day.
 const daysByTimeZone = new Map();
+
+// Validating a name creates an `Intl.DateTimeFormat`, which takes as long as a query.
+export const isValidTimeZone = (name) =>
+  daysByTimeZone.has(name.toLowerCase()) || IANAZone.isValidZone(name);
 
 const computeDays = (localNow) =>
   Array.from({ length: MAX_DAY_COUNT }, (_, daysAgo) => {

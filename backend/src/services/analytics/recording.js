@@ -1,6 +1,7 @@
 import { impressionsInput } from '@levelpitch/domain/inputs/analytics.js';
 import { accept } from '@levelpitch/domain/refusals.js';
 import { DAY, later, MINUTE } from '@levelpitch/domain/time.js';
+import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
 import { digest } from '../../digest.js';
 import { incrementCounter } from '../accounts/rates.js';
@@ -81,12 +82,14 @@ async function notifyOncePerDay(ctx, viewer, profileId, { viewerId, viewerKind }
 export async function viewProfile(ctx, viewer, id, { skipView } = {}) {
   const profile = await getProfile(ctx, viewer, id);
   if (skipView) return profile;
-  const [view] = await insertViews(ctx, viewer, {
-    subject: 'actor',
-    targets: [{ id, ownerId: id }],
-    namedViewer: sql`${selectNamedPage(viewer)} UNION ALL ${selectNamedProfile(viewer)}`,
+  await transaction(ctx, async (ctx) => {
+    const [view] = await insertViews(ctx, viewer, {
+      subject: 'actor',
+      targets: [{ id, ownerId: id }],
+      namedViewer: sql`${selectNamedPage(viewer)} UNION ALL ${selectNamedProfile(viewer)}`,
+    });
+    if (view) await notifyOncePerDay(ctx, viewer, id, view);
   });
-  if (view) await notifyOncePerDay(ctx, viewer, id, view);
   return profile;
 }
 

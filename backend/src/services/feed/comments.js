@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { commentInput } from '@levelpitch/domain/inputs/post.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
-import { transaction } from '../../db/database.js';
+import { awaitInOrder, transaction } from '../../db/database.js';
 import { listNewestFirst } from '../../db/paging.js';
 import { insert, sql, update } from '../../db/sql.js';
 import { requireActor, requireConfirmedEmail } from '../accounts/viewer.js';
@@ -58,31 +59,35 @@ export async function createComment(ctx, viewer, postId, input) {
   requireConfirmedEmail(viewer);
   const authorId = requireActor(viewer);
   const { text } = accept(commentInput, input);
+  const row = { id: randomUUID(), postId, authorId, text, createdAt: ctx.now(), editedAt: null };
 
-  const stored = await transaction(ctx, async (ctx) => {
+  return transaction(ctx, async (ctx) => {
     const post = await lockVisiblePost(ctx, viewer, postId);
-    await requireNotHiding(ctx, authorId, post.authorId);
-    if (!post.isOwn) {
-      await sendNotifications(ctx, {
-        kind: 'post_commented',
-        actorId: post.authorId,
-        sourceId: authorId,
-        subjectId: postId,
-      });
-    }
-    const row = { postId, authorId, text, createdAt: ctx.now() };
-    return ctx.db.one(sql`${insert('comments', row)} RETURNING *`);
+    const notification = {
+      kind: 'post_commented',
+      actorId: post.authorId,
+      sourceId: authorId,
+      subjectId: postId,
+    };
+    const [comment] = await awaitInOrder([
+      serializeComment(ctx, viewer, { ...row, isOwn: true }),
+      requireNotHiding(ctx, authorId, post.authorId),
+      !post.isOwn && sendNotifications(ctx, notification),
+      ctx.db.run(insert('comments', row)),
+    ]);
+    return comment;
   });
-  return serializeComment(ctx, viewer, { ...stored, isOwn: true });
 }
 
 export async function updateComment(ctx, viewer, id, input) {
   const comment = await requireVisibleComment(ctx, viewer, id);
   requireEditable(ctx, comment);
   const { text } = accept(commentInput, input);
-  if (text !== comment.text)
-    await ctx.db.run(update('comments', id, { text, editedAt: ctx.now() }));
-  return serializeComment(ctx, viewer, await requireVisibleComment(ctx, viewer, id));
+  if (text === comment.text) return serializeComment(ctx, viewer, comment);
+
+  const changes = { text, editedAt: ctx.now() };
+  const updated = found(await ctx.db.one(sql`${update('comments', id, changes)} RETURNING *`));
+  return serializeComment(ctx, viewer, { ...comment, ...updated });
 }
 
 /**

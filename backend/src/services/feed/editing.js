@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { patched } from '@levelpitch/domain/inputs/patch.js';
 import { postInput } from '@levelpitch/domain/inputs/post.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
@@ -31,16 +32,16 @@ export async function createPost(ctx, viewer, input) {
   const authorId = requireActor(viewer);
   const values = accept(postInput, input);
 
-  const { id } = await transaction(ctx, async (ctx) => {
+  return transaction(ctx, async (ctx) => {
     const columns = await buildColumns(ctx, viewer, { authorId }, values);
-    const row = { ...columns, authorId, createdAt: ctx.now() };
-    return ctx.db.one(sql`${insert('posts', row)} RETURNING id`);
+    const row = { ...columns, id: randomUUID(), authorId, createdAt: ctx.now() };
+    await ctx.db.run(insert('posts', row));
+    return getPost(ctx, viewer, row.id);
   });
-  return getPost(ctx, viewer, id);
 }
 
-export async function updatePost(ctx, viewer, id, patch) {
-  await transaction(ctx, async (ctx) => {
+export const updatePost = (ctx, viewer, id, patch) =>
+  transaction(ctx, async (ctx) => {
     await ctx.db.run(sql`SELECT FROM posts WHERE id = ${id} FOR NO KEY UPDATE`);
     const post = await requireVisiblePost(ctx, viewer, id);
     requireEditable(ctx, post);
@@ -55,9 +56,8 @@ export async function updatePost(ctx, viewer, id, patch) {
     const columns = await buildColumns(ctx, viewer, post, values);
     const hasChanges = Object.entries(columns).some(([column, value]) => value !== post[column]);
     if (hasChanges) await ctx.db.run(update('posts', id, { ...columns, editedAt: ctx.now() }));
+    return getPost(ctx, viewer, id);
   });
-  return getPost(ctx, viewer, id);
-}
 
 /** Deletes a post with its files and notifications. The caller has checked permission. */
 export const purgePost = (ctx, id) =>
