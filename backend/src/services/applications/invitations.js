@@ -21,14 +21,14 @@ export async function inviteToApply(ctx, viewer, openingId, input) {
   const { profileId } = accept(openingInvitationInput, input);
   await requireVisibleProfile(ctx, actAsPage(viewer, page), profileId);
   if (status !== 'open') throw new Refusal('opening_closed');
-  const { exists } = await ctx.db.one(sql`SELECT ${hasApplied(profileId, openingId)}`);
-  if (exists) throw new Refusal('already_applied');
 
   await transaction(ctx, async (ctx) => {
     const row = { openingId, profileId, createdAt: ctx.now() };
-    const invitation = await ctx.db.one(
-      sql`${insert('opening_invitations', row)} ON CONFLICT DO NOTHING RETURNING id`,
-    );
+    const [{ exists }, invitation] = await Promise.all([
+      ctx.db.one(sql`SELECT ${hasApplied(profileId, openingId)}`),
+      ctx.db.one(sql`${insert('opening_invitations', row)} ON CONFLICT DO NOTHING RETURNING id`),
+    ]);
+    if (exists) throw new Refusal('already_applied');
     if (!invitation) throw new Refusal('already_invited');
 
     await awaitInOrder([

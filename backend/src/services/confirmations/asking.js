@@ -1,6 +1,7 @@
 import { confirmationRequestInput } from '@levelpitch/domain/inputs/profile.js';
 import { accept, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
 import { levelsAbove } from '@levelpitch/domain/vocabulary/levels.js';
+import { awaitInOrder } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { reachPage } from '../pages/reading.js';
@@ -28,6 +29,17 @@ async function notifyMembers(ctx, pageId, profileId) {
   );
 }
 
+/** Replaces a request to another page, unless that one was confirmed. */
+async function saveRequest(ctx, experienceId, pageId) {
+  const request = await ctx.db.one(sql`
+    ${insert('confirmations', { experienceId, pageId, createdAt: ctx.now() })}
+    ON CONFLICT (experience_id) DO UPDATE SET
+      id = excluded.id, page_id = excluded.page_id, status = 'pending', created_at = excluded.created_at
+    WHERE confirmations.status <> 'confirmed' AND confirmations.page_id <> excluded.page_id
+    RETURNING id`);
+  if (!request) throw new Refusal('already_asked');
+}
+
 export const askForConfirmation = (ctx, viewer, { id, entryId }, input) =>
   editOwnProfile(ctx, viewer, id, async (ctx, profile) => {
     const { pageId } = accept(confirmationRequestInput, input);
@@ -35,15 +47,11 @@ export const askForConfirmation = (ctx, viewer, { id, entryId }, input) =>
     if (!level) throw invalidField('level', 'required');
     // The club vouches for the checked name, so the profile must be that person's.
     if (!profile.verified) throw new Refusal('own_profile_unverified');
-    requireMayConfirm(await reachPage(ctx, { ...viewer, actorId: id }, pageId), level);
-    await requireNotHiding(ctx, id, pageId);
-
-    const request = await ctx.db.one(sql`
-      ${insert('confirmations', { experienceId: entryId, pageId, createdAt: ctx.now() })}
-      ON CONFLICT (experience_id) DO UPDATE SET
-        id = excluded.id, page_id = excluded.page_id, status = 'pending', created_at = excluded.created_at
-      WHERE confirmations.status <> 'confirmed' AND confirmations.page_id <> excluded.page_id
-      RETURNING id`);
-    if (!request) throw new Refusal('already_asked');
-    await notifyMembers(ctx, pageId, id);
+    await awaitInOrder([
+      reachPage(ctx, { ...viewer, actorId: id }, pageId).then((page) =>
+        requireMayConfirm(page, level),
+      ),
+      requireNotHiding(ctx, id, pageId),
+    ]);
+    await awaitInOrder([saveRequest(ctx, entryId, pageId), notifyMembers(ctx, pageId, id)]);
   });

@@ -49,8 +49,11 @@ export async function setMemberRole(ctx, viewer, { id: pageId, memberId }, input
   await revisePage(ctx, pageId, async (ctx, page) => {
     await requireAdmin(ctx, viewer, pageId);
     const { role } = accept(memberRoleInput, input);
-    await requireMembership(ctx, pageId, memberId);
-    await ctx.db.run(sql`UPDATE page_members SET role = ${role} WHERE membership_id = ${memberId}`);
+    found(
+      await ctx.db.one(sql`
+        UPDATE page_members SET role = ${role}
+        WHERE page_id = ${pageId} AND membership_id = ${memberId} RETURNING role`),
+    );
     await Promise.all([assignOwner(ctx, page), emitHiringChange(ctx, pageId)]);
   });
 }

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isClubConfirmed, isVerified } from '@levelpitch/domain/badges.js';
+import { getConfirmedToDate, isClubConfirmed, isVerified } from '@levelpitch/domain/badges.js';
 import { found } from '@levelpitch/domain/refusals.js';
 import { publicValues } from '@levelpitch/domain/visibility.js';
 import { transaction } from '../../db/database.js';
@@ -17,6 +17,7 @@ export async function refreshProfile(ctx, account, profile, updatedAt = profile.
     verified,
     // A club vouched for the checked name, so the badge cannot pass to another one.
     confirmed: verified && isClubConfirmed(profile, ctx.now()),
+    confirmedToDate: getConfirmedToDate(profile, ctx.now()),
     updatedAt,
   };
   const refreshed = { ...profile, ...derived };

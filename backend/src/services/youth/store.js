@@ -15,6 +15,8 @@ export const selectYouth = (ctx) => sql`(
         SELECT FROM pages JOIN page_members ON page_id = pages.id
         WHERE pages.id = academy_page_id AND page_members.account_id = profiles.account_id
           AND pages.verified AND pages.type = 'club'
+        -- OFFSET 0 keeps this an index lookup per row, not a scan of every page.
+        OFFSET 0
       ) THEN 'unrepresented'
       WHEN paused THEN 'paused'
       ELSE 'listed'
