@@ -39,3 +39,20 @@ test('startup loads listings on both sides of a gap of several batches', async (
 
   expect(await countPeople(catalogue, person, 'IS')).toBe(2);
 });
+
+test('a query result that arrives late does not reveal a newer listing that is hidden', async () => {
+  const { db } = world.ctx;
+  const club = await world.club();
+  const queryOne = jest.fn(db.one);
+  const catalogue = await openCatalogue({ ...db, one: queryOne });
+
+  queryOne.mockImplementationOnce(async (query) => {
+    const staleResult = await db.one(query);
+    const person = await world.person({ country: 'MT' });
+    await person.put(`/profiles/${person.id}/hidden-from/${club.id}`);
+    await countPeople(catalogue, person, 'MT');
+    return staleResult;
+  });
+
+  expect(await countPeople(catalogue, club, 'MT')).toBe(0);
+});

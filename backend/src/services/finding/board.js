@@ -6,7 +6,7 @@ import { pagingOf } from './cursors.js';
 import { Ranking } from './engine/ranking.js';
 import { RowSet } from './engine/rowSet.js';
 import { scoreByFit } from './fitRanking.js';
-import { actingProfile, withFit } from './ownFit.js';
+import { selectActingProfile, withFit } from './ownFit.js';
 import { createGroupCounter, createRowCounter, runSearch } from './search.js';
 import { ofClubs, ofKind, withView } from './views.js';
 
@@ -93,11 +93,15 @@ function searchBoard(view, query, { sort, profile, paging }) {
 }
 
 export async function findOnBoard(ctx, viewer, query) {
-  const profile = await actingProfile(ctx, viewer);
-  const sort = !query.sort || (query.sort === 'fit' && !profile) ? 'newest' : query.sort;
+  const canSortByFit = viewer.actorKind === 'profile';
+  const sort = !query.sort || (query.sort === 'fit' && !canSortByFit) ? 'newest' : query.sort;
   const paging = pagingOf(ctx, ['board', sort], query);
-  const { found, meta } = await withView(ctx, viewer, 'board', (view) =>
-    searchBoard(view, query, { sort, profile, paging }),
+  const { found, meta, profile } = await withView(
+    ctx,
+    viewer,
+    'board',
+    (view, profile) => ({ profile, ...searchBoard(view, query, { sort, profile, paging }) }),
+    selectActingProfile(viewer),
   );
 
   const idsOf = (wanted) => found.filter(({ kind }) => kind === wanted).map(({ id }) => id);

@@ -9,6 +9,7 @@ const LINE_END = '\n';
 const ROWS_PER_CHUNK = 1024;
 // Leaves room for partly filled chunks and for new listings.
 const CAPACITY_FACTOR = 1.05;
+const NO_ROWS = sql`SELECT WHERE false`;
 
 // One value for each column. With an object for each listing of a batch, V8 sometimes allocates them
 // all in the old generation, which adds about 60 MB at 1,000,000 listings.
@@ -45,33 +46,56 @@ async function loadTable(db, list) {
   return table;
 }
 
-const slotsHiddenFrom = ({ accountId, actorId }, list) => sql`
-  SELECT coalesce(json_agg(slot) FILTER (WHERE list = ${list}), '[]') FROM listings
-  WHERE owner_id = ANY(ARRAY(SELECT id FROM hidden_actors(${accountId}, ${actorId})))`;
+/** The number of transactions that had ended at `snapshot`, whose text is `xmin:xmax:running,…`. */
+function countEndedTransactions(snapshot) {
+  const [, xmax, ...runningIds] = snapshot.match(/\d+/g);
+  return Number(xmax) - runningIds.length;
+}
+
+const fetchChanges = (db, lastSnapshot, { list, hiddenOwnerQuery, extraQuery = NO_ROWS }) =>
+  db.one(sql`
+    SELECT pg_current_snapshot() AS snapshot, get_changed_listings(${lastSnapshot}) AS changed_listings,
+      (
+        SELECT coalesce(json_agg(slot) FILTER (WHERE list = ${list}), '[]') FROM listings
+        WHERE owner_id = ANY(ARRAY(${hiddenOwnerQuery}))
+      ) AS hidden_slots,
+      (SELECT to_json(extra) FROM (${extraQuery}) AS extra) AS extra_row`);
 
 /** This process's copy of all listings. `db` must be outside any transaction. */
 export async function openCatalogue(db) {
   let { lastSnapshot } = await db.one(sql`SELECT pg_current_snapshot() AS last_snapshot`);
+  let lastChangeSnapshot = lastSnapshot;
   const tables = {};
   for (const list of Object.keys(SHAPES)) tables[list] = await loadTable(db, list);
 
+  /**
+   * Applies all committed changes, then calls `callback(table, visibleRows, extraRow)`, which must be
+   * synchronous because the next call modifies the table. `request` has the `list`, a
+   * `hiddenOwnerQuery` for the actors whose listings are not visible, and optionally an `extraQuery`
+   * for one more row in the same round trip.
+   */
+  async function readList(request, callback) {
+    const changeSnapshotAtStart = lastChangeSnapshot;
+    const changes = await fetchChanges(db, lastSnapshot, request);
+    const { snapshot, changedListings, hiddenSlots, extraRow } = changes;
+    const isOvertaken =
+      lastChangeSnapshot !== changeSnapshotAtStart &&
+      countEndedTransactions(snapshot) < countEndedTransactions(lastChangeSnapshot);
+    // The table is then newer than `hiddenSlots`, which may lack one of its listings.
+    if (isOvertaken) return readList(request, callback);
+
+    for (const listing of changedListings) tables[listing.list].upsertListing(listing);
+    if (changedListings.length > 0) lastChangeSnapshot = snapshot;
+    lastSnapshot = snapshot;
+    const table = tables[request.list];
+    const hiddenRows = hiddenSlots.map((slot) => table.getRow(slot));
+    return callback(table, table.listed.without(hiddenRows), extraRow);
+  }
+
   return {
+    readList,
     buildCommonBitmaps(now) {
       for (const table of Object.values(tables)) table.buildCommonBitmaps(now);
-    },
-
-    /**
-     * Applies all committed changes, then calls `callback(table, visibleRows)` for `list` and
-     * `viewer`. `callback` must be synchronous, because the next call modifies the table.
-     */
-    async read(list, viewer, callback) {
-      const { snapshot, changedListings, hiddenSlots } = await db.one(sql`
-        SELECT pg_current_snapshot() AS snapshot, (${slotsHiddenFrom(viewer, list)}) AS hidden_slots,
-          get_changed_listings(${lastSnapshot}) AS changed_listings`);
-      for (const listing of changedListings) tables[listing.list].upsertListing(listing);
-      lastSnapshot = snapshot;
-      const table = tables[list];
-      return callback(table, table.listed.without(hiddenSlots.map((slot) => table.getRow(slot))));
     },
   };
 }

@@ -1,9 +1,14 @@
 import { fitOf } from '@levelpitch/domain/finding/fit.js';
 import { sql } from '../../db/sql.js';
 
-/** The stored profile that the viewer acts as; null for a page. */
-export const actingProfile = async (ctx, { actorId, actorKind }) =>
-  actorKind === 'profile' ? ctx.db.one(sql`SELECT * FROM profiles WHERE id = ${actorId}`) : null;
+/** SQL: what fit reads of the profile that the viewer acts as; no row for a page. */
+export const selectActingProfile = ({ actorId }) => sql`
+  SELECT category, game, level, role, licences, positions, country, expectations
+  FROM profiles WHERE id = ${actorId}`;
+
+/** The row of `selectActingProfile`; null for a page. */
+export const actingProfile = async (ctx, viewer) =>
+  viewer.actorKind === 'profile' ? ctx.db.one(selectActingProfile(viewer)) : null;
 
 /** An opening's card with its fit for the viewer's own profile, private values included. */
 export const withFit = (card, profile) => ({ ...card, fit: profile ? fitOf(profile, card) : null });

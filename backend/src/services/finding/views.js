@@ -1,5 +1,7 @@
 import { earliestToday } from '@levelpitch/domain/time.js';
 import { getBirthYearRange } from '@levelpitch/domain/youth.js';
+import { sql } from '../../db/sql.js';
+import { selectBlockers } from '../privacy/hidden.js';
 
 export const ofKind = (table, ...kinds) => table.where('kind', (kind) => kinds.includes(kind));
 
@@ -20,10 +22,23 @@ const SCOPES = {
 /** Those of the `shown` rows that belong in a list at this moment. */
 export const scopeOf = (list, table, shown, now) => SCOPES[list]?.(table, shown, now) ?? shown;
 
-/** Hands `look` a list as the viewer may search it now. `look` must not wait. */
-export const withView = (ctx, viewer, list, look) =>
-  ctx.catalogue.read(list, viewer, (table, shown) => {
+/** SQL: the actors whose listings the viewer may not find. For youth, it mirrors `allowsViewer`. */
+function selectHiddenOwners(viewer, list) {
+  const { accountId, actorId } = viewer;
+  return list === 'youth'
+    ? sql`SELECT id FROM hidden_actors(${accountId}, NULL) UNION ALL ${selectBlockers(viewer)}`
+    : sql`SELECT id FROM hidden_actors(${accountId}, ${actorId})`;
+}
+
+/**
+ * Calls the synchronous `callback(view, extraRow)` with `list` as the viewer may search it now.
+ * `extraRow` is the row of the optional `extraQuery`, or null.
+ */
+export function withView(ctx, viewer, list, callback, extraQuery) {
+  const request = { list, hiddenOwnerQuery: selectHiddenOwners(viewer, list), extraQuery };
+  return ctx.catalogue.readList(request, (table, visibleRows, extraRow) => {
     const now = ctx.now();
-    const scope = scopeOf(list, table, shown, now);
-    return look({ table, scope, list, language: viewer.language, now });
+    const scope = scopeOf(list, table, visibleRows, now);
+    return callback({ table, visibleRows, scope, list, language: viewer.language, now }, extraRow);
   });
+}
