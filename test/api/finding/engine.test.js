@@ -30,6 +30,7 @@ test('a rare option in a large table follows changes to its column', () => {
   const facet = new Facet(column, (country) => (country ? [country] : []));
   const findRows = (country) => [...facet.findRows([country]).toArray()];
   for (const row of [1, 2]) setValue(column, row, 'TV');
+  facet.buildCommonBitmaps([1, 2]);
   expect(findRows('TV')).toEqual([1, 2]);
 
   setValue(column, 1, 'TV');

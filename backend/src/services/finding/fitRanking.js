@@ -7,9 +7,6 @@ const DIGIT_WEIGHTS = CHECKS.map((_check, index) => VERDICTS.length ** index);
 const rankCache = new Int8Array(VERDICTS.length ** CHECKS.length).fill(NOT_COMPUTED);
 const MATCH_DIGIT = VERDICTS.indexOf('match');
 
-// Their checks are slow or rule out few rows, so the upper bound of a fit assumes that they match.
-const DEFERRED_TRAITS = ['category', 'game', 'licences', 'country', 'regions'];
-
 function computeRank(verdictCode) {
   const decodeVerdict = (_check, index) =>
     VERDICTS[Math.floor(verdictCode / DIGIT_WEIGHTS[index]) % VERDICTS.length];
@@ -36,16 +33,17 @@ function createDigitReader({ codes, values }, getVerdict) {
 /**
  * Scores a new `ranking` by fit, multiplied by `weight`. `bindCheck(check)` returns the `field` that
  * the check reads from a row, and `verdictOn(value)` for a value of that field. Every row gets an
- * upper bound, and only the rows that could reach the page get their exact fit.
+ * upper bound, which assumes that the `deferredTraits` match. Only the rows that could then reach
+ * the page get their exact fit.
  */
-export function scoreByFit(ranking, bindCheck, weight = 1) {
+export function scoreByFit(ranking, bindCheck, { weight = 1, deferredTraits = [] } = {}) {
   const checks = CHECKS.map((check, index) => {
     const { field, verdictOn } = bindCheck(check);
     return {
       field,
       verdictOn,
       digitWeight: DIGIT_WEIGHTS[index],
-      isDeferred: DEFERRED_TRAITS.includes(check.trait),
+      isDeferred: deferredTraits.includes(check.trait),
       getDigit: createDigitReader(ranking.table.columns[field], verdictOn),
     };
   });
@@ -66,7 +64,6 @@ export function scoreByFit(ranking, bindCheck, weight = 1) {
     if (isDeferred) deferredCode += MATCH_DIGIT * digitWeight;
     else ranking.add(field, (value) => VERDICTS.indexOf(verdictOn(value)) * digitWeight);
   }
-  return ranking
-    .mapScores((verdictCode) => getRank(verdictCode + deferredCode) * weight)
-    .setPenalty(getOverestimate);
+  ranking.mapScores((verdictCode) => getRank(verdictCode + deferredCode) * weight);
+  return deferredTraits.length > 0 ? ranking.setPenalty(getOverestimate) : ranking;
 }

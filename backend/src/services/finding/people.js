@@ -9,6 +9,9 @@ import { scoreByFit } from './fitRanking.js';
 import { runSearch } from './search.js';
 import { withView } from './views.js';
 
+// Their checks are slow or rule out few candidates.
+const DEFERRED_TRAITS = ['category', 'game', 'licences', 'country', 'regions'];
+
 /** How listed people fit an opening, as far as the viewer may know. */
 function candidatesFor(opening, viewer, table) {
   const sideOf = ({ trait, demand, judge }) => ({
@@ -21,7 +24,7 @@ function candidatesFor(opening, viewer, table) {
 
   return {
     among: (scope) => GATES.reduce((rows, gate) => rows.and(passing(sideOf(gate))), scope),
-    score: (ranking) => scoreByFit(ranking, sideOf, STANDINGS),
+    score: (ranking) => scoreByFit(ranking, sideOf, { weight: STANDINGS, deferredTraits: DEFERRED_TRAITS }),
     fitAt: (row) => fitFrom((check) => verdictAt(row, sideOf(check))),
   };
 }

@@ -21,7 +21,7 @@ export const createRowCounter = (countedRows) => ({
 /** A counter of the distinct values of `column` in the rows that are in `countedRows`. */
 export const createGroupCounter = (countedRows, column) => ({
   countedRows,
-  countTotal: (selection) => column.countCodes(selection.getRows()).filter(Boolean).length,
+  countTotal: (selection) => column.countDistinctValues(selection.getRows()),
   countOptions: (facet, selection) => facet.countGroups(selection.getRows(), column),
 });
 

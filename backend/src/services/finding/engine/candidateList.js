@@ -28,6 +28,15 @@ function canBePrefix(prefix, word, mask, allowsTypo) {
   return hasWrongOrSwappedLetters || hasExtraLetter || hasMissingLetter;
 }
 
+/** Returns `(signature) => boolean`, which is true at least for the words that match `prefix`. */
+export function createSignatureTest(prefix, allowsTypo) {
+  const prefixSignature = computeSignature(prefix);
+  // After a missing letter, each letter of `prefix` is compared with the word's next one.
+  const letterCount = Math.min(prefix.length, SIGNATURE_LENGTH - 1);
+  const mask = (1 << (letterCount * BITS_PER_LETTER)) - 1;
+  return (signature) => canBePrefix(prefixSignature, signature, mask, allowsTypo);
+}
+
 /** Word codes with their signatures, which rule out most words without reading their characters. */
 export class CandidateList {
   #length = 0;
@@ -39,18 +48,12 @@ export class CandidateList {
     this.#signaturesAndCodes[this.#length++] = code;
   }
 
-  /** A superset of the codes of the words that start with `prefix`, with one typo if `allowsTypo`. */
-  findCandidates(prefix, allowsTypo) {
+  /** The codes whose signatures pass `testSignature`. */
+  findCandidates(testSignature) {
     const [signaturesAndCodes, length] = [this.#signaturesAndCodes, this.#length];
-    const signature = computeSignature(prefix);
-    // After a missing letter, each letter of `prefix` is compared with the word's next one.
-    const letterCount = Math.min(prefix.length, SIGNATURE_LENGTH - 1);
-    const mask = (1 << (letterCount * BITS_PER_LETTER)) - 1;
     const codes = [];
     for (let index = 0; index < length; index += 2) {
-      if (canBePrefix(signature, signaturesAndCodes[index], mask, allowsTypo)) {
-        codes.push(signaturesAndCodes[index + 1]);
-      }
+      if (testSignature(signaturesAndCodes[index])) codes.push(signaturesAndCodes[index + 1]);
     }
     return codes;
   }

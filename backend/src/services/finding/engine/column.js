@@ -47,6 +47,17 @@ export class Column {
     return code;
   }
 
+  countDistinctValues(rows) {
+    const isCodeSeen = new Uint8Array(this.values.length);
+    let valueCount = 0;
+    for (let index = 0; index < rows.length; index++) {
+      const code = this.codes[rows[index]];
+      if (!isCodeSeen[code]) valueCount++;
+      isCodeSeen[code] = 1;
+    }
+    return valueCount;
+  }
+
   /** Adds the number of `rows` with each code to `counts`, and returns `counts`. */
   countCodes(rows, counts = new Int32Array(this.values.length)) {
     const { codes } = this;

@@ -1,11 +1,9 @@
 import { ensureCapacity } from './arrays.js';
-import { BITS_PER_BLOCK } from './bits.js';
 import { RowList } from './rowList.js';
 import { RowSet } from './rowSet.js';
 
-// In a table of at least `minTableSize` rows, a rare option is stored as a `RowList`.
-const RARE_OPTION = { minTableSize: 250_000, maxFraction: 0.005 };
-const COMMON_OPTION_COUNT = 32;
+// An option that matches less than this fraction of a table is stored as a `RowList`.
+const RARE_OPTION_FRACTION = 0.005;
 // For each facet. Past this limit, an option's bitmap is built again for every search.
 const MAX_BITMAP_BYTES = 8 * 2 ** 20;
 
@@ -17,12 +15,14 @@ export class Facet {
   #column;
   #getOptions;
   #optionIds = new Map();
+  // Each is `{ option, id }`.
   #sortedOptions = [];
   // The option ids of a code are in #optionIdList, from #offsets[code] up to #offsets[code + 1].
   #optionIdList = new Uint16Array();
-  #offsets = [0];
-  // Keyed by option id. A `RowSet` or `RowList` is built on first use, and updated from then on.
-  #rowsByOptionId = new Map();
+  #offsets = new Int32Array(1);
+  #indexedCodeCount = 0;
+  // A `RowSet` or `RowList` that is updated on every change, or null if the option has neither.
+  #rowsByOptionId = [];
   #bitmapBytes = 0;
 
   constructor(column, getOptions) {
@@ -30,22 +30,29 @@ export class Facet {
     this.#getOptions = getOptions;
     column.addChangeListener((row, previousCode, code) => {
       this.#indexNewValues();
-      this.#forEachOptionId(previousCode, (id) => this.#rowsByOptionId.get(id)?.delete(row));
-      this.#forEachOptionId(code, (id) => this.#rowsByOptionId.get(id)?.add(row));
+      this.#forEachOptionId(previousCode, (id) => this.#rowsByOptionId[id]?.delete(row));
+      this.#forEachOptionId(code, (id) => this.#rowsByOptionId[id]?.add(row));
     });
   }
 
   #indexNewValues() {
     const { values } = this.#column;
-    for (let code = this.#offsets.length - 1; code < values.length; code++) {
+    for (let code = this.#indexedCodeCount; code < values.length; code++) {
       let offset = this.#offsets[code];
       for (const option of this.#getOptions(values[code])) {
-        if (!this.#optionIds.has(option)) this.#optionIds.set(option, this.#optionIds.size);
         this.#optionIdList = ensureCapacity(this.#optionIdList, offset);
-        this.#optionIdList[offset++] = this.#optionIds.get(option);
+        this.#optionIdList[offset++] = this.#optionIds.get(option) ?? this.#addOption(option);
       }
-      this.#offsets.push(offset);
+      this.#offsets = ensureCapacity(this.#offsets, code + 1);
+      this.#offsets[code + 1] = offset;
     }
+    this.#indexedCodeCount = values.length;
+  }
+
+  #addOption(option) {
+    const optionId = this.#rowsByOptionId.push(null) - 1;
+    this.#optionIds.set(option, optionId);
+    return optionId;
   }
 
   #forEachOptionId(code, callback) {
@@ -54,71 +61,71 @@ export class Facet {
     }
   }
 
-  /** The largest number of rows that a rare option matches; -1 in a small table, which has none. */
-  #getRareOptionLimit() {
-    const tableSize = this.#column.codes.length;
-    return tableSize >= RARE_OPTION.minTableSize ? tableSize * RARE_OPTION.maxFraction : -1;
+  #cacheBitmap(optionId, bitmap) {
+    this.#rowsByOptionId[optionId] = bitmap;
+    this.#bitmapBytes += bitmap.blocks.byteLength;
   }
 
-  /** Builds the bitmaps of at most 32 `optionIds` in one pass over the column. */
-  #buildBitmaps(optionIds) {
+  #buildBitmap(optionId) {
     const { codes, values } = this.#column;
     const [offsets, optionIdList] = [this.#offsets, this.#optionIdList];
-    const bitByOptionId = new Int32Array(this.#optionIds.size);
-    optionIds.forEach((optionId, index) => (bitByOptionId[optionId] = 1 << index));
-    const maskByCode = new Int32Array(values.length);
+    const bitByCode = new Uint8Array(values.length);
     for (let code = 0; code < values.length; code++) {
       for (let offset = offsets[code]; offset < offsets[code + 1]; offset++) {
-        maskByCode[code] |= bitByOptionId[optionIdList[offset]];
+        if (optionIdList[offset] === optionId) bitByCode[code] = 1;
       }
     }
-
-    const bitmaps = RowSet.fromMasks(codes, maskByCode, optionIds.length);
-    bitmaps.forEach((bitmap, index) => this.#cacheBitmap(optionIds[index], bitmap));
-    return bitmaps;
+    const bitmap = RowSet.fromCodes(codes, bitByCode);
+    if (this.#bitmapBytes < MAX_BITMAP_BYTES) this.#cacheBitmap(optionId, bitmap);
+    return bitmap;
   }
 
-  #cacheBitmap(optionId, bitmap) {
-    if (!bitmap.hasMoreRowsThan(this.#getRareOptionLimit())) {
-      this.#rowsByOptionId.set(optionId, new RowList(bitmap.toArray()));
-    } else if (this.#bitmapBytes < MAX_BITMAP_BYTES) {
-      this.#rowsByOptionId.set(optionId, bitmap);
-      this.#bitmapBytes += bitmap.blocks.byteLength;
-    }
+  #findRowsByIds(optionIds) {
+    const sets = optionIds.map((id) => this.#rowsByOptionId[id] ?? this.#buildBitmap(id));
+    if (sets.length === 1 && sets[0] instanceof RowSet) return sets[0];
+    const union = RowSet.withCapacity(sets.length > 0 ? this.#column.codes.length : 0);
+    for (const set of sets) set.copyRowsTo(union);
+    return union;
   }
 
-  #getBitmap(optionId) {
-    if (!this.#rowsByOptionId.has(optionId)) return this.#buildBitmaps([optionId])[0];
-    const rows = this.#rowsByOptionId.get(optionId);
-    return rows instanceof RowList ? rows.toRowSet() : rows;
-  }
-
-  /** Builds the options that match the most `rows`, and the rare ones, which take little memory. */
+  /** Builds, in one pass, the rare options and as many as fit of those that match the most `rows`. */
   buildCommonBitmaps(rows) {
     this.#indexNewValues();
+    const { codes } = this.#column;
+    const [offsets, optionIdList] = [this.#offsets, this.#optionIdList];
+    const rowsByOptionId = this.#rowsByOptionId;
     const counts = this.#countByScan(rows);
-    const optionIds = [...counts.keys()]
-      .sort((a, b) => counts[b] - counts[a])
-      .filter((id, rank) => rank < COMMON_OPTION_COUNT || counts[id] <= this.#getRareOptionLimit());
-    while (optionIds.length > 0) this.#buildBitmaps(optionIds.splice(0, BITS_PER_BLOCK));
+    for (const optionId of [...counts.keys()].sort((a, b) => counts[b] - counts[a])) {
+      if (counts[optionId] < codes.length * RARE_OPTION_FRACTION) {
+        rowsByOptionId[optionId] = new RowList(counts[optionId]);
+      } else if (this.#bitmapBytes < MAX_BITMAP_BYTES) {
+        this.#cacheBitmap(optionId, RowSet.withCapacity(codes.length));
+      }
+    }
+    for (let row = 0; row < codes.length; row++) {
+      const endOffset = offsets[codes[row] + 1];
+      for (let offset = offsets[codes[row]]; offset < endOffset; offset++) {
+        rowsByOptionId[optionIdList[offset]]?.add(row);
+      }
+    }
   }
 
   /** The rows that match any of `options`. */
   findRows(options) {
     this.#indexNewValues();
-    const optionIds = options.flatMap((option) => this.#optionIds.get(option) ?? []);
-    return RowSet.union(optionIds.map((id) => this.#getBitmap(id)));
+    return this.#findRowsByIds(options.flatMap((option) => this.#optionIds.get(option) ?? []));
   }
 
   /** Keys are sorted, because insertion order would leak information about hidden rows. */
-  #collectCounts(getCount) {
+  #collectCounts(optionCounts) {
     if (this.#sortedOptions.length < this.#optionIds.size) {
-      this.#sortedOptions = [...this.#optionIds.keys()].sort();
+      const options = [...this.#optionIds.keys()].sort();
+      this.#sortedOptions = options.map((option) => ({ option, id: this.#optionIds.get(option) }));
     }
-    const counts = {};
-    for (const option of this.#sortedOptions) {
-      const count = getCount(this.#optionIds.get(option));
-      if (count > 0) counts[option] = count;
+    // With `{}`, V8 would create hidden classes for every new combination of keys.
+    const counts = Object.create(null);
+    for (const { option, id } of this.#sortedOptions) {
+      if (optionCounts[id] > 0) counts[option] = optionCounts[id];
     }
     return counts;
   }
@@ -151,11 +158,13 @@ export class Facet {
   countRows(selection) {
     this.#indexNewValues();
     // Intersecting one block costs about as much as scanning one row.
-    if (this.#optionIds.size * selection.blockCount < selection.rowCount) {
-      return this.#collectCounts((id) => selection.countIntersection(this.#getBitmap(id)));
-    }
-    const optionCounts = this.#countByScan(selection.getRows());
-    return this.#collectCounts((id) => optionCounts[id]);
+    const isScanCheaper = selection.rowCount <= this.#optionIds.size * selection.blockCount;
+    const countOption = (id) => selection.countIntersection(this.#findRowsByIds([id]));
+    return this.#collectCounts(
+      isScanCheaper
+        ? this.#countByScan(selection.getRows())
+        : Int32Array.from(this.#optionIds.values(), countOption),
+    );
   }
 
   /** The number of distinct `groupColumn` values among the `rows` that match each option. */
@@ -176,6 +185,6 @@ export class Facet {
         optionCounts[optionId]++;
       }
     }
-    return this.#collectCounts((id) => optionCounts[id]);
+    return this.#collectCounts(optionCounts);
   }
 }

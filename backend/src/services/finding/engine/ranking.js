@@ -1,3 +1,8 @@
+import { ensureCapacity } from './arrays.js';
+
+// Shared by all rankings: one for each search would be megabytes of garbage.
+let scoreBuffer = new Int32Array();
+
 /** The loop is unrolled for the same reason as in `Column.countCodes`. */
 function addScores(scores, rows, codes, scoreByCode) {
   let index = 0;
@@ -17,24 +22,33 @@ function addScores(scores, rows, codes, scoreByCode) {
 /** Orders rows of a table: by score, then time, then id, highest first. Scores are whole, from 0. */
 export class Ranking {
   #rows;
-  #scores;
+  // Functions that `first` calls in turn, each with the scores of `#rows` to modify.
+  #scoringSteps = [];
   #getPenalty = () => 0;
 
   constructor(table, rows) {
     this.table = table;
     this.#rows = rows;
-    this.#scores = new Int32Array(rows.length);
   }
 
-  /** Adds `getScore(value, code)` to each row. It is called at most once for each value of `field`. */
+  /**
+   * Adds `getScore(value, code)` to each row. It is called for each row or for each value of
+   * `field`, whichever are fewer.
+   */
   add(field, getScore) {
     const { codes, values } = this.table.columns[field];
     const rows = this.#rows;
-    const scoredCodes =
-      values.length <= rows.length ? values.keys() : new Set(rows.map((row) => codes[row]));
-    const scoreByCode = new Int32Array(values.length);
-    for (const code of scoredCodes) scoreByCode[code] = getScore(values[code], code);
-    if (scoreByCode.some(Boolean)) addScores(this.#scores, rows, codes, scoreByCode);
+    function scoreEachRow(scores) {
+      for (let index = 0; index < rows.length; index++) {
+        const code = codes[rows[index]];
+        scores[index] += getScore(values[code], code);
+      }
+    }
+    function scoreEachValue(scores) {
+      const scoreByCode = new Int32Array(values.map((value, code) => getScore(value, code)));
+      if (scoreByCode.some(Boolean)) addScores(scores, rows, codes, scoreByCode);
+    }
+    this.#scoringSteps.push(rows.length < values.length ? scoreEachRow : scoreEachValue);
     return this;
   }
 
@@ -49,9 +63,17 @@ export class Ranking {
 
   /** Replaces each score with `convertScore(score)`. */
   mapScores(convertScore) {
-    const scores = this.#scores;
-    for (let index = 0; index < scores.length; index++) scores[index] = convertScore(scores[index]);
+    const rowCount = this.#rows.length;
+    this.#scoringSteps.push((scores) => {
+      for (let index = 0; index < rowCount; index++) scores[index] = convertScore(scores[index]);
+    });
     return this;
+  }
+
+  #computeScores() {
+    scoreBuffer = ensureCapacity(scoreBuffer, this.#rows.length).fill(0, 0, this.#rows.length);
+    for (const runStep of this.#scoringSteps) runStep(scoreBuffer);
+    return scoreBuffer;
   }
 
   /** Positive if `row` sorts before `sortKey`, negative if after it, and 0 if only ids can tell. */
@@ -83,7 +105,7 @@ export class Ranking {
 
   /** The first `count` rows after the sort key `cursor`, each as `{ score, time, id, row }`. */
   first(count, cursor) {
-    const [table, rows, scores] = [this.table, this.#rows, this.#scores];
+    const [table, rows, scores] = [this.table, this.#rows, this.#computeScores()];
     const best = [];
     let minScore = 0;
     // Later rows tend to be newer, so from the end few displace those already in `best`.

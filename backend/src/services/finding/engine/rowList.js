@@ -1,24 +1,27 @@
-import { RowSet } from './rowSet.js';
+import { ensureCapacity } from './arrays.js';
 
 /** A set of few rows, which takes far less memory as a list than as a `RowSet`. */
 export class RowList {
   #rows;
+  #rowCount = 0;
 
-  constructor(rows) {
-    this.#rows = [...rows];
+  constructor(capacity) {
+    this.#rows = new Int32Array(capacity);
   }
 
   /** `row` must not be in the list. */
   add(row) {
-    this.#rows.push(row);
+    this.#rows = ensureCapacity(this.#rows, this.#rowCount);
+    this.#rows[this.#rowCount++] = row;
   }
 
   delete(row) {
-    const index = this.#rows.indexOf(row);
-    if (index >= 0) this.#rows.splice(index, 1);
+    const index = this.#rows.subarray(0, this.#rowCount).indexOf(row);
+    if (index >= 0) this.#rows[index] = this.#rows[--this.#rowCount];
   }
 
-  toRowSet() {
-    return RowSet.fromRows(this.#rows);
+  /** Adds these rows to the `RowSet` `target`. */
+  copyRowsTo(target) {
+    for (let index = 0; index < this.#rowCount; index++) target.add(this.#rows[index]);
   }
 }

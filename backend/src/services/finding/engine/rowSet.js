@@ -1,5 +1,5 @@
 import { ensureCapacity } from './arrays.js';
-import { BITS_PER_BLOCK, countBits, findLowestBit } from './bits.js';
+import { BITS_PER_BLOCK, countBits } from './bits.js';
 import { Selection } from './selection.js';
 
 const getBlockIndex = (row) => row >>> 5;
@@ -9,7 +9,7 @@ const selection = new Selection();
 
 const sortByLength = (a, b) => (a.length <= b.length ? [a, b] : [b, a]);
 
-/** A bitmap of row numbers. `and`, `or` and `without` do not modify the set. */
+/** A bitmap of row numbers. `and` and `without` do not modify the set. */
 export class RowSet {
   constructor(blocks = new Int32Array()) {
     this.blocks = blocks;
@@ -25,19 +25,16 @@ export class RowSet {
     return set;
   }
 
-  /** Returns `setCount` sets. Set `n` has the rows for which bit `n` of `maskByCode[codes[row]]` is 1. */
-  static fromMasks(codes, maskByCode, setCount) {
-    const sets = Array.from({ length: setCount }, () => RowSet.withCapacity(codes.length));
-    for (let row = 0; row < codes.length; row++) {
-      for (let mask = maskByCode[codes[row]]; mask !== 0; mask &= mask - 1) {
-        sets[findLowestBit(mask)].add(row);
-      }
+  /** The rows for which `bitByCode[codes[row]]` is 1. */
+  static fromCodes(codes, bitByCode) {
+    const set = RowSet.withCapacity(codes.length);
+    for (let firstRow = 0; firstRow < codes.length; firstRow += BITS_PER_BLOCK) {
+      const bitCount = Math.min(BITS_PER_BLOCK, codes.length - firstRow);
+      let block = 0;
+      for (let bit = 0; bit < bitCount; bit++) block |= bitByCode[codes[firstRow + bit]] << bit;
+      set.blocks[getBlockIndex(firstRow)] = block;
     }
-    return sets;
-  }
-
-  static union(sets) {
-    return sets.length > 0 ? sets.reduce((union, set) => union.or(set)) : new RowSet();
+    return set;
   }
 
   static intersection(sets) {
@@ -74,11 +71,11 @@ export class RowSet {
     return new RowSet(blocks);
   }
 
-  or(other) {
-    const [shorter, longer] = sortByLength(this.blocks, other.blocks);
-    const blocks = longer.slice();
-    for (let index = 0; index < shorter.length; index++) blocks[index] |= shorter[index];
-    return new RowSet(blocks);
+  /** Adds these rows to the set `target`. */
+  copyRowsTo(target) {
+    const { blocks } = this;
+    const targetBlocks = (target.blocks = ensureCapacity(target.blocks, blocks.length - 1));
+    for (let index = 0; index < blocks.length; index++) targetBlocks[index] |= blocks[index];
   }
 
   hasMoreRowsThan(limit) {

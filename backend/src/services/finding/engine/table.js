@@ -118,8 +118,10 @@ export class Table {
       MAX_SCAN.rowCount,
       this.#allocator.rowCount * MAX_SCAN.tableFraction,
     );
-    const scanRows = (rows, query) =>
-      rows.filter((row) => indexes.some((index) => index.hasPhrase(row, query)));
+    function scanRows(rows, query) {
+      const rowTests = indexes.map((index) => index.createRowTest(query));
+      return rows.filter((row) => rowTests.some((testRow) => testRow(row)));
+    }
     function lookUpRows(candidates, query) {
       const rows = [];
       for (const index of indexes) index.collectRows(query, candidates, rows);

@@ -1,5 +1,6 @@
 import { isNearlyStartOf, isStartOf } from '@levelpitch/domain/words/match.js';
-import { CandidateList, computeSignature } from './candidateList.js';
+import { ensureCapacity } from './arrays.js';
+import { CandidateList, computeSignature, createSignatureTest } from './candidateList.js';
 import { StringPool } from './stringPool.js';
 
 /** Two words that differ by one typo share two of their first three letters, in the same order. */
@@ -8,6 +9,7 @@ const getLetterPairs = ([a = '', b = '', c]) => (c ? [a + b, a + c, b + c] : [a 
 /** The distinct words of a text field, each with a numeric code, searchable by prefix. */
 export class WordDictionary {
   #words = new StringPool();
+  #signatureByCode = new Int32Array();
   #listsByLetters = new Map();
 
   getWord(code) {
@@ -24,6 +26,8 @@ export class WordDictionary {
 
   #indexWord(code, word) {
     const signature = computeSignature(word);
+    this.#signatureByCode = ensureCapacity(this.#signatureByCode, code);
+    this.#signatureByCode[code] = signature;
     const [initial] = word;
     for (const letters of [initial, ...getLetterPairs(word)]) {
       const list = this.#listsByLetters.get(letters) ?? this.#addCandidateList(letters);
@@ -37,19 +41,28 @@ export class WordDictionary {
     return list;
   }
 
-  findCodesByWord(word) {
-    const code = this.#words.findCode(word);
-    return code === null ? [] : [code];
+  /** Returns null if no row has had `word`. */
+  findCode(word) {
+    return this.#words.findCode(word);
+  }
+
+  /** Returns `(code) => boolean`: whether that word starts with `prefix`. */
+  createPrefixTest(prefix, allowsTypo) {
+    const isPrefixMatch = allowsTypo ? isNearlyStartOf : isStartOf;
+    const testSignature = createSignatureTest(prefix, allowsTypo);
+    return (code) =>
+      testSignature(this.#signatureByCode[code]) && isPrefixMatch(prefix, this.getWord(code));
   }
 
   findCodesByPrefix(prefix, allowsTypo) {
-    const isPrefixMatch = allowsTypo ? isNearlyStartOf : isStartOf;
+    const testSignature = createSignatureTest(prefix, allowsTypo);
+    const testPrefix = this.createPrefixTest(prefix, allowsTypo);
     const pairs = getLetterPairs(prefix);
     const matches = new Set();
     for (const pair of allowsTypo ? pairs : pairs.slice(0, 1)) {
       const list = this.#listsByLetters.get(pair);
-      for (const code of list?.findCandidates(prefix, allowsTypo) ?? []) {
-        if (isPrefixMatch(prefix, this.getWord(code))) matches.add(code);
+      for (const code of list?.findCandidates(testSignature) ?? []) {
+        if (!matches.has(code) && testPrefix(code)) matches.add(code);
       }
     }
     return matches;

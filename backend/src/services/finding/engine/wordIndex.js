@@ -1,4 +1,3 @@
-import { isNearlyStartOf, isStartOf } from '@levelpitch/domain/words/match.js';
 import { ensureCapacity } from './arrays.js';
 import { WordDictionary } from './wordDictionary.js';
 
@@ -78,17 +77,30 @@ export class WordIndex {
     }
   }
 
-  #hasPhraseAt(position, row, { phrase, allowsTypo }) {
-    const isPrefixMatch = allowsTypo ? isNearlyStartOf : isStartOf;
-    return phrase.every((term, index) => {
-      const word = this.#getWord(position + index, row);
-      return index < phrase.length - 1 ? word === term : word !== null && isPrefixMatch(term, word);
-    });
+  /** Returns `(position, row) => boolean`: whether `phrase` starts at that position of that row. */
+  #createPhraseTest({ phrase, allowsTypo }) {
+    const leadingCodes = phrase.slice(0, -1).map((word) => this.#dictionary.findCode(word));
+    const testLastWord = this.#dictionary.createPrefixTest(phrase.at(-1), allowsTypo);
+    return (position, row) => {
+      const lastPosition = position + leadingCodes.length;
+      return (
+        this.#rowByPosition[lastPosition] === row &&
+        testLastWord(this.#codeByPosition[lastPosition]) &&
+        leadingCodes.every((code, index) => this.#codeByPosition[position + index] === code)
+      );
+    };
   }
 
-  /** Whether the text of `row` matches `query`, which is `{ phrase, allowsTypo }`. */
-  hasPhrase(row, query) {
-    return this.#getPositions(row).some((position) => this.#hasPhraseAt(position, row, query));
+  /** Returns `(row) => boolean`: whether its text matches `query`, a `{ phrase, allowsTypo }`. */
+  createRowTest(query) {
+    const testPhrase = this.#createPhraseTest(query);
+    return (row) => {
+      let position = this.#firstPositionByRow[row];
+      for (; position > 0 && this.#rowByPosition[position] === row; position++) {
+        if (testPhrase(position, row)) return true;
+      }
+      return false;
+    };
   }
 
   /** Appends to `output` each row in the set `candidates`, once for every match of `query`. */
@@ -97,14 +109,15 @@ export class WordIndex {
     const isSingleTerm = query.phrase.length === 1;
     const codes = isSingleTerm
       ? this.#dictionary.findCodesByPrefix(firstTerm, query.allowsTypo)
-      : this.#dictionary.findCodesByWord(firstTerm);
+      : [this.#dictionary.findCode(firstTerm)].filter((code) => code !== null);
+    const testPhrase = this.#createPhraseTest(query);
 
     for (const code of codes) {
       let position = this.#lastPositionByCode[code];
       for (; position > 0; position = this.#previousByPosition[position]) {
         const row = this.#rowByPosition[position];
         if (row === DELETED_ROW || !candidates.has(row)) continue;
-        if (isSingleTerm || this.#hasPhraseAt(position, row, query)) output.push(row);
+        if (isSingleTerm || testPhrase(position, row)) output.push(row);
       }
     }
   }
