@@ -141,12 +141,14 @@ test('a reused selection equals the intersection of sets of any lengths', () => 
 });
 
 test('a row allocator never gives two slots the same row', () => {
-  const property = fc.property(fc.array(fc.nat(3), LONG_ARRAY), (partitions) => {
+  const assignmentArbitrary = fc.record({ slot: fc.nat(30), partition: fc.nat(3) });
+  const property = fc.property(fc.array(assignmentArbitrary, LONG_ARRAY), (assignments) => {
     const allocator = new RowAllocator({ capacity: 0, rowsPerChunk: 4 });
+    const slots = [...new Set(assignments.map(({ slot }) => slot))];
 
-    const rows = partitions.map((partition, slot) => allocator.allocateRow(slot, partition));
+    for (const { slot, partition } of assignments) allocator.assignRow(slot, partition);
 
-    expect(new Set(rows).size).toBe(partitions.length);
+    expect(new Set(slots.map((slot) => allocator.getRow(slot))).size).toBe(slots.length);
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });

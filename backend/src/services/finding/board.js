@@ -7,8 +7,8 @@ import { Ranking } from './engine/ranking.js';
 import { RowSet } from './engine/rowSet.js';
 import { scoreByFit } from './fitRanking.js';
 import { selectActingProfile, withFit } from './ownFit.js';
-import { createGroupCounter, createRowCounter, runSearch } from './search.js';
-import { ofClubs, ofKind, withView } from './views.js';
+import { createGroupCounter, createRowCounter, runSearch, searchList } from './search.js';
+import { ofClubs, ofKind } from './views.js';
 
 const OPENINGS_PER_CLUB = 4;
 // In days since 1970: after any closing date, and so above any score of an order.
@@ -67,7 +67,7 @@ function searchBoard(view, query, { sort, profile, paging }) {
     query.kind === 'club'
       ? createGroupCounter(ofClubs(table), table.columns.clubId)
       : createRowCounter(everyOpening);
-  const { conditions, meta } = runSearch(view, query, counter);
+  const { conditions, buildMeta } = runSearch(view, query, counter);
   const matches = RowSet.intersection(conditions);
   const openingRows = matches.and(everyOpening).toArray();
   const openings = verifiedFirst(ORDERS[sort](new Ranking(table, openingRows), profile));
@@ -83,35 +83,31 @@ function searchBoard(view, query, { sort, profile, paging }) {
       id,
       openingCount: clubs.openingCountAt(row),
     })),
-    meta: {
-      ...meta,
-      sort,
-      nextCursor,
-      totals: { openings: openingRows.length, clubs: clubs.total },
-    },
+    buildMeta,
+    pageMeta: { sort, nextCursor, totals: { openings: openingRows.length, clubs: clubs.total } },
   };
+}
+
+async function loadCards(ctx, viewer, items, profile) {
+  const listIds = (kind) => items.filter((item) => item.kind === kind).map(({ id }) => id);
+  const [openings, clubs] = await Promise.all([
+    getOpeningCards(ctx, viewer, listIds('opening')),
+    pageCards(ctx, listIds('club')),
+  ]);
+  return items.flatMap((item) => {
+    if (openings.has(item.id)) return withFit(openings.get(item.id), profile);
+    return clubs.has(item.id) ? { ...clubs.get(item.id), ...item } : [];
+  });
 }
 
 export async function findOnBoard(ctx, viewer, query) {
   const canSortByFit = viewer.actorKind === 'profile';
   const sort = !query.sort || (query.sort === 'fit' && !canSortByFit) ? 'newest' : query.sort;
   const paging = pagingOf(ctx, ['board', sort], query);
-  const { found, meta, profile } = await withView(
-    ctx,
-    viewer,
-    'board',
-    (view, profile) => ({ profile, ...searchBoard(view, query, { sort, profile, paging }) }),
-    selectActingProfile(viewer),
-  );
+  const source = { list: 'board', extraQuery: selectActingProfile(viewer) };
 
-  const idsOf = (wanted) => found.filter(({ kind }) => kind === wanted).map(({ id }) => id);
-  const [openings, clubs] = await Promise.all([
-    getOpeningCards(ctx, viewer, idsOf('opening')),
-    pageCards(ctx, idsOf('club')),
-  ]);
-  const data = found.flatMap((item) => {
-    if (openings.has(item.id)) return withFit(openings.get(item.id), profile);
-    return clubs.has(item.id) ? { ...clubs.get(item.id), ...item } : [];
+  return searchList(ctx, viewer, source, (view, profile) => {
+    const { found, buildMeta, pageMeta } = searchBoard(view, query, { sort, profile, paging });
+    return { pendingData: loadCards(ctx, viewer, found, profile), buildMeta, pageMeta };
   });
-  return { data, meta };
 }

@@ -6,9 +6,10 @@ import { Table } from './engine/table.js';
 const SLOTS_PER_BATCH = 500;
 // No entry contains it.
 const LINE_END = '\n';
-const ROWS_PER_CHUNK = 1024;
+// Larger chunks are read faster, but each partition leaves one partly empty.
+const CHUNK = { minRows: 1024, tableFraction: 0.003 };
 // Leaves room for partly filled chunks and for new listings.
-const CAPACITY_FACTOR = 1.05;
+const CAPACITY_FACTOR = 1.07;
 const NO_ROWS = sql`SELECT WHERE false`;
 
 // One value for each column. With an object for each listing of a batch, V8 sometimes allocates them
@@ -34,7 +35,8 @@ async function loadTable(db, list) {
     sql`SELECT coalesce(max(slot), 0) AS max_slot FROM listings WHERE list = ${list}`,
   );
   const capacity = Math.ceil(maxSlot * CAPACITY_FACTOR);
-  const table = new Table(SHAPES[list], { capacity, rowsPerChunk: ROWS_PER_CHUNK });
+  const chunkScale = Math.max(1, Math.round((maxSlot * CHUNK.tableFraction) / CHUNK.minRows));
+  const table = new Table(SHAPES[list], { capacity, rowsPerChunk: chunkScale * CHUNK.minRows });
   let batch = await fetchBatch(db, list, 0);
   for (let offset = 0; offset < maxSlot; offset += SLOTS_PER_BATCH) {
     const nextBatch = fetchBatch(db, list, offset + SLOTS_PER_BATCH);
@@ -61,6 +63,15 @@ const fetchChanges = (db, lastSnapshot, { list, hiddenOwnerQuery, extraQuery = N
       ) AS hidden_slots,
       (SELECT to_json(extra) FROM (${extraQuery}) AS extra) AS extra_row`);
 
+let lastTask = Promise.resolve();
+
+/** Runs `task` after all earlier ones have settled, because searches share tables and buffers. */
+function runExclusively(task) {
+  const result = lastTask.then(task);
+  lastTask = Promise.allSettled([result]);
+  return result;
+}
+
 /** This process's copy of all listings. `db` must be outside any transaction. */
 export async function openCatalogue(db) {
   let { lastSnapshot } = await db.one(sql`SELECT pg_current_snapshot() AS last_snapshot`);
@@ -69,8 +80,8 @@ export async function openCatalogue(db) {
   for (const list of Object.keys(SHAPES)) tables[list] = await loadTable(db, list);
 
   /**
-   * Applies all committed changes, then calls `callback(table, visibleRows, extraRow)`, which must be
-   * synchronous because the next call modifies the table. `request` has the `list`, a
+   * Applies all committed changes, then calls `callback(table, visibleRows, extraRow)`. Other calls
+   * wait until it has settled, so it must not wait for I/O. `request` has the `list`, a
    * `hiddenOwnerQuery` for the actors whose listings are not visible, and optionally an `extraQuery`
    * for one more row in the same round trip.
    */
@@ -83,13 +94,15 @@ export async function openCatalogue(db) {
       countEndedTransactions(snapshot) < countEndedTransactions(lastChangeSnapshot);
     // The table is then newer than `hiddenSlots`, which may lack one of its listings.
     if (isOvertaken) return readList(request, callback);
-
-    for (const listing of changedListings) tables[listing.list].upsertListing(listing);
     if (changedListings.length > 0) lastChangeSnapshot = snapshot;
-    lastSnapshot = snapshot;
-    const table = tables[request.list];
-    const hiddenRows = hiddenSlots.map((slot) => table.getRow(slot));
-    return callback(table, table.listed.without(hiddenRows), extraRow);
+
+    return runExclusively(() => {
+      for (const listing of changedListings) tables[listing.list].upsertListing(listing);
+      lastSnapshot = snapshot;
+      const table = tables[request.list];
+      const hiddenRows = hiddenSlots.map((slot) => table.getRow(slot));
+      return callback(table, table.listed.without(hiddenRows), extraRow);
+    });
   }
 
   return {

@@ -6,8 +6,7 @@ import { getProfileCards } from '../profiles/reading.js';
 import { pageOf, pagingOf } from './cursors.js';
 import { Ranking } from './engine/ranking.js';
 import { scoreByFit } from './fitRanking.js';
-import { runSearch } from './search.js';
-import { withView } from './views.js';
+import { runSearch, searchList } from './search.js';
 
 // Their checks are slow or rule out few candidates.
 const DEFERRED_TRAITS = ['category', 'game', 'licences', 'country', 'regions'];
@@ -24,9 +23,19 @@ function candidatesFor(opening, viewer, table) {
 
   return {
     among: (scope) => GATES.reduce((rows, gate) => rows.and(passing(sideOf(gate))), scope),
-    score: (ranking) => scoreByFit(ranking, sideOf, { weight: STANDINGS, deferredTraits: DEFERRED_TRAITS }),
+    score: (ranking) =>
+      scoreByFit(ranking, sideOf, { weight: STANDINGS, deferredTraits: DEFERRED_TRAITS }),
     fitAt: (row) => fitFrom((check) => verdictAt(row, sideOf(check))),
   };
+}
+
+/** The cards of `people`, each `{ id, fit? }`, without any who were deleted meanwhile. */
+async function loadCards(ctx, viewer, people) {
+  const ids = people.map(({ id }) => id);
+  const cards = await getProfileCards(ctx, viewer, ids);
+  return people
+    .filter(({ id }) => cards.has(id))
+    .map((person) => Object.assign(cards.get(person.id), person));
 }
 
 export async function findPeople(ctx, viewer, { openingId, ...query }) {
@@ -35,28 +44,21 @@ export async function findPeople(ctx, viewer, { openingId, ...query }) {
   const sort = opening ? (query.sort ?? 'fit') : 'ready';
   const paging = pagingOf(ctx, ['people', sort], query);
 
-  const { found, meta } = await withView(ctx, viewer, 'people', (view) => {
+  return searchList(ctx, viewer, { list: 'people' }, (view) => {
     const candidates = opening ? candidatesFor(opening, viewer, view.table) : null;
     const scope = candidates?.among(view.scope) ?? view.scope;
-    const { rows, meta } = runSearch({ ...view, scope }, query);
+    const { rows, buildMeta } = runSearch({ ...view, scope }, query);
 
     const ranking = new Ranking(view.table, rows);
     if (sort === 'fit') candidates.score(ranking);
     const { places, nextCursor } = pageOf(ranking.add('standing', Number), paging);
+    const people = places.map(({ id, row }) =>
+      candidates ? { id, fit: candidates.fitAt(row) } : { id },
+    );
     return {
-      found: places.map(({ id, row }) => ({
-        id,
-        ...(candidates && { fit: candidates.fitAt(row) }),
-      })),
-      meta: { ...meta, sort, nextCursor },
+      pendingData: loadCards(ctx, viewer, people),
+      buildMeta,
+      pageMeta: { sort, nextCursor },
     };
   });
-
-  const cards = await getProfileCards(
-    ctx,
-    viewer,
-    found.map(({ id }) => id),
-  );
-  const stillThere = found.filter(({ id }) => cards.has(id));
-  return { data: stillThere.map((person) => ({ ...cards.get(person.id), ...person })), meta };
 }

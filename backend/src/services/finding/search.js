@@ -1,13 +1,15 @@
+import { setImmediate } from 'node:timers/promises';
 import { getApplicableFilters } from '@levelpitch/domain/finding/filters.js';
 import { nearestSearches } from '@levelpitch/domain/finding/nearest.js';
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { readSearch, writeSearch } from './criteria.js';
 import { Selection } from './engine/selection.js';
 import { findRowsByFilter, findText } from './matching.js';
+import { withView } from './views.js';
 
 const ZERO_LEVEL_COUNTS = Object.fromEntries(LEVELS.map((level) => [level, 0]));
 
-// A search is synchronous, so all searches can share this memory.
+// The catalogue runs one search at a time, so all searches can share this memory.
 const resultSelection = new Selection();
 const temporarySelection = new Selection();
 
@@ -27,8 +29,8 @@ export const createGroupCounter = (countedRows, column) => ({
 
 /**
  * Runs `query` on a view `{ table, scope, list, language, now }`; rows outside `scope` have no
- * effect. Returns the response's `meta`, the `conditions` (the sets that every match is in), and
- * the counted `rows`, an array that is valid until the next search.
+ * effect. Returns the `conditions` (the sets that every match is in), the counted `rows`, and
+ * `buildMeta`, which computes the counts. The last two are valid until the next search.
  */
 export function runSearch(view, query, counter = createRowCounter(view.scope)) {
   const { table, scope, list, now } = view;
@@ -50,16 +52,14 @@ export function runSearch(view, query, counter = createRowCounter(view.scope)) {
     return counter.countTotal(selectVariant([...sets, alternative.text ? textMatches : scope]));
   }
 
-  const facets = Object.fromEntries(
-    getApplicableFilters(list, filters.category).map((filter) => [filter, countOptions(filter)]),
-  );
-  const total = counter.countTotal(results);
-  const nearest =
-    total > 0 ? [] : nearestSearches({ text: parsedQuery.text, filters }, countAlternative);
-  return {
-    conditions,
-    rows: results.getRows(),
-    meta: {
+  function buildMeta() {
+    const facets = Object.fromEntries(
+      getApplicableFilters(list, filters.category).map((filter) => [filter, countOptions(filter)]),
+    );
+    const total = counter.countTotal(results);
+    const nearest =
+      total > 0 ? [] : nearestSearches({ text: parsedQuery.text, filters }, countAlternative);
+    return {
       ...parsedQuery,
       total,
       facets: { ...facets, level: { ...ZERO_LEVEL_COUNTS, ...facets.level } },
@@ -67,6 +67,24 @@ export function runSearch(view, query, counter = createRowCounter(view.scope)) {
         ...alternative,
         search: writeSearch(view, alternative.search),
       })),
-    },
-  };
+    };
+  }
+
+  return { conditions, rows: results.getRows(), buildMeta };
+}
+
+/**
+ * Returns the `{ data, meta }` of a search, and counts while PostgreSQL reads the cards.
+ * `startSearch(view, extraRow)` returns `pendingData` (a promise of the cards), the `buildMeta` of
+ * `runSearch`, and `pageMeta` to add to its result.
+ */
+export async function searchList(ctx, viewer, { list, extraQuery }, startSearch) {
+  async function searchAndCount(view, extraRow) {
+    const { pendingData, buildMeta, pageMeta } = startSearch(view, extraRow);
+    // Lets the pool send the query for the cards.
+    await Promise.race([setImmediate(), pendingData]);
+    return { pendingData, meta: { ...buildMeta(), ...pageMeta } };
+  }
+  const { pendingData, meta } = await withView(ctx, viewer, list, searchAndCount, extraQuery);
+  return { data: await pendingData, meta };
 }

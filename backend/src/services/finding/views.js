@@ -31,8 +31,8 @@ function selectHiddenOwners(viewer, list) {
 }
 
 /**
- * Calls the synchronous `callback(view, extraRow)` with `list` as the viewer may search it now.
- * `extraRow` is the row of the optional `extraQuery`, or null.
+ * Calls `callback(view, extraRow)`, which must not wait for I/O, with `list` as the viewer may search
+ * it now. `extraRow` is the row of the optional `extraQuery`, or null.
  */
 export function withView(ctx, viewer, list, callback, extraQuery) {
   const request = { list, hiddenOwnerQuery: selectHiddenOwners(viewer, list), extraQuery };

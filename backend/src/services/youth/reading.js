@@ -15,8 +15,9 @@ export async function requireNotYouth(ctx, id) {
 /** Returns the cards that the viewer's page may see, by id, each with the page's latest request. */
 export async function getYouthCards(ctx, viewer, ids) {
   const rows = await ctx.db.many(sql`
-    SELECT youth.*, request.id AS request_id, request.status, request.stopped,
-      request.answered_at, request.conversation_id
+    SELECT youth.id, alias, birth_year, positions, level, game, country, height_cm, dominant_foot,
+      sprint_seconds, request.id AS request_id, request.status, request.stopped, request.answered_at,
+      request.conversation_id
     FROM ${selectYouth(ctx)}
     LEFT JOIN LATERAL (
       SELECT * FROM contact_requests WHERE youth_profile_id = youth.id AND page_id = ${viewer.actorId}
@@ -25,9 +26,10 @@ export async function getYouthCards(ctx, viewer, ids) {
     WHERE youth.id = ${matchAnyId(ids)} AND ${isVisibleToPage(viewer)}`);
 
   return new Map(
-    rows.map(({ requestId, status, stopped, answeredAt, conversationId, ...youth }) => {
+    rows.map((row) => {
+      const { requestId, status, stopped, answeredAt, conversationId } = row;
       const request = requestId && { id: requestId, status, stopped, answeredAt, conversationId };
-      return [youth.id, { ...toYouthCard(youth), request }];
+      return [row.id, Object.assign(toYouthCard(row), { request })];
     }),
   );
 }

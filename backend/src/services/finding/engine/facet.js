@@ -83,7 +83,7 @@ export class Facet {
   #findRowsByIds(optionIds) {
     const sets = optionIds.map((id) => this.#rowsByOptionId[id] ?? this.#buildBitmap(id));
     if (sets.length === 1 && sets[0] instanceof RowSet) return sets[0];
-    const union = RowSet.withCapacity(sets.length > 0 ? this.#column.codes.length : 0);
+    const union = new RowSet(sets.length > 0 ? this.#column.codes.length : 0);
     for (const set of sets) set.copyRowsTo(union);
     return union;
   }
@@ -99,7 +99,7 @@ export class Facet {
       if (counts[optionId] < codes.length * RARE_OPTION_FRACTION) {
         rowsByOptionId[optionId] = new RowList(counts[optionId]);
       } else if (this.#bitmapBytes < MAX_BITMAP_BYTES) {
-        this.#cacheBitmap(optionId, RowSet.withCapacity(codes.length));
+        this.#cacheBitmap(optionId, new RowSet(codes.length));
       }
     }
     for (let row = 0; row < codes.length; row++) {
@@ -174,7 +174,7 @@ export class Facet {
     const [offsets, optionIdList] = [this.#offsets, this.#optionIdList];
     const groupCount = groupColumn.values.length;
     const optionCounts = new Int32Array(this.#optionIds.size);
-    const countedPairs = RowSet.withCapacity(optionCounts.length * groupCount);
+    const countedPairs = new RowSet(optionCounts.length * groupCount);
     for (let index = 0; index < rows.length; index++) {
       const row = rows[index];
       for (let offset = offsets[codes[row]]; offset < offsets[codes[row] + 1]; offset++) {

@@ -2,15 +2,15 @@ import { ensureCapacity } from './arrays.js';
 
 /**
  * Maps the slots of `listings` to rows, numbered from 1. Rows of one partition share chunks, so a
- * search within it reads little memory. This only affects speed: a row stays in its chunk when its
- * partition changes.
+ * search within it reads little memory. This only affects speed.
  */
 export class RowAllocator {
   rowCount = 0;
   #rowsPerChunk;
   #rowBySlot;
-  #chunkCount = 0;
-  #nextRowByPartition = new Map();
+  // Each partition is `{ nextRow, freeRows }`. Chunk 0 is not used.
+  #partitionByKey = new Map();
+  #partitionByChunk = [null];
 
   constructor({ capacity, rowsPerChunk }) {
     this.#rowsPerChunk = rowsPerChunk;
@@ -22,14 +22,32 @@ export class RowAllocator {
     return this.#rowBySlot[slot] ?? 0;
   }
 
-  allocateRow(slot, partition) {
-    const nextRow = this.#nextRowByPartition.get(partition) ?? 0;
-    const needsNewChunk = nextRow % this.#rowsPerChunk === 0;
-    const row = needsNewChunk ? ++this.#chunkCount * this.#rowsPerChunk : nextRow;
-    this.#nextRowByPartition.set(partition, row + 1);
+  #addPartition(key) {
+    const partition = { nextRow: 0, freeRows: [] };
+    this.#partitionByKey.set(key, partition);
+    return partition;
+  }
+
+  #appendRow(partition) {
+    if (partition.nextRow % this.#rowsPerChunk === 0) {
+      const chunkIndex = this.#partitionByChunk.push(partition) - 1;
+      partition.nextRow = chunkIndex * this.#rowsPerChunk;
+    }
+    this.rowCount += 1;
+    return partition.nextRow++;
+  }
+
+  /** Returns the row of `slot` in that partition. Its row in another is freed for a later slot. */
+  assignRow(slot, partitionKey) {
+    const partition = this.#partitionByKey.get(partitionKey) ?? this.#addPartition(partitionKey);
+    const oldRow = this.getRow(slot);
+    const oldPartition = this.#partitionByChunk[Math.floor(oldRow / this.#rowsPerChunk)];
+    if (oldPartition === partition) return oldRow;
+
+    oldPartition?.freeRows.push(oldRow);
+    const row = partition.freeRows.pop() ?? this.#appendRow(partition);
     this.#rowBySlot = ensureCapacity(this.#rowBySlot, slot);
     this.#rowBySlot[slot] = row;
-    this.rowCount += 1;
     return row;
   }
 }

@@ -8,7 +8,7 @@ import { UuidColumn } from './uuidColumn.js';
 import { WordIndex } from './wordIndex.js';
 
 // Within both limits, reading the rows' own words is cheaper than reading the inverted index.
-const MAX_SCAN = { rowCount: 500, tableFraction: 0.1 };
+const MAX_SCAN = { rowCount: 3000, tableFraction: 0.1 };
 
 const createByKey = (keys, createValue) =>
   Object.fromEntries(keys.map((key) => [key, createValue()]));
@@ -54,12 +54,12 @@ export class Table {
     this.#versionBySlot = ensureCapacity(this.#versionBySlot, slot);
     if (version <= this.#versionBySlot[slot]) return;
     this.#versionBySlot[slot] = version;
-    if (entry === null) return this.listed.delete(this.getRow(slot));
+    this.listed.delete(this.getRow(slot));
+    if (entry === null) return;
 
     // No array of offsets: V8 sometimes allocates every such array in the old generation.
     let cellEnd = findCellEnd(entry, start, end);
-    const row =
-      this.getRow(slot) || this.#allocator.allocateRow(slot, getPartition(entry, cellEnd + 1, end));
+    const row = this.#allocator.assignRow(slot, getPartition(entry, cellEnd + 1, end));
     this.listed.add(row);
     this.times = ensureCapacity(this.times, row);
     this.times[row] = Number(entry.slice(start, cellEnd));
