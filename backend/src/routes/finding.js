@@ -7,14 +7,17 @@ import { findPages } from '../services/finding/pages.js';
 import { findPeople } from '../services/finding/people.js';
 import { listQuery, optionalQuery, paged } from './answers.js';
 
-const TYPED = optionalQuery('q')
-  .isLength({ max: MAX_LENGTH.query })
-  .withMessage({ code: 'too_long', limit: MAX_LENGTH.query });
-
 /** Skips `chain` if the parameter `name` is absent, as most are: a chain is slow even without a value. */
 const skipIfAbsent = (name, chain) => ({
   run: (req) => (req.query[name] === undefined ? null : chain.run(req)),
 });
+
+const TYPED = skipIfAbsent(
+  'q',
+  optionalQuery('q')
+    .isLength({ max: MAX_LENGTH.query })
+    .withMessage({ code: 'too_long', limit: MAX_LENGTH.query }),
+);
 
 const createFilterRule = (filter) =>
   skipIfAbsent(filter, listQuery(filter, acceptedValues(filter)));

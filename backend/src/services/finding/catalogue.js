@@ -100,6 +100,7 @@ export async function openCatalogue(db) {
       for (const listing of changedListings) tables[listing.list].upsertListing(listing);
       lastSnapshot = snapshot;
       const table = tables[request.list];
+      table.releaseSets();
       const hiddenRows = hiddenSlots.map((slot) => table.getRow(slot));
       return callback(table, table.listed.without(hiddenRows), extraRow);
     });

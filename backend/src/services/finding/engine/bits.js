@@ -3,8 +3,6 @@ export const BITS_PER_BLOCK = 32;
 /** The index of the lowest set bit of `block`, which must not be 0. */
 export const findLowestBit = (block) => BITS_PER_BLOCK - 1 - Math.clz32(block & -block);
 
-export const clearLowestBit = (block) => block & (block - 1);
-
 /**
  * Writes to `output`, from `offset`, the index in its bitmap of each set bit of `block`. Returns the
  * next free offset.
@@ -12,7 +10,7 @@ export const clearLowestBit = (block) => block & (block - 1);
 export function appendBitIndexes(output, offset, blockIndex, block) {
   const firstBitIndex = blockIndex * BITS_PER_BLOCK;
   let nextOffset = offset;
-  for (let bits = block; bits !== 0; bits = clearLowestBit(bits)) {
+  for (let bits = block; bits !== 0; bits &= bits - 1) {
     output[nextOffset++] = firstBitIndex + findLowestBit(bits);
   }
   return nextOffset;

@@ -1,7 +1,7 @@
 import { storedWordsOf } from '@levelpitch/domain/words/fold.js';
 
 // Neither JSON nor a folded word ever holds a tab.
-const SEPARATOR = '\t';
+export const CELL_SEPARATOR = '\t';
 
 const canonical = (value = null) => (Array.isArray(value) ? value.toSorted() : value);
 
@@ -15,10 +15,10 @@ export const entryOf = ({ fields, texts }, listing) =>
     listing.time.getTime(),
     ...fields.map((field) => JSON.stringify(canonical(listing[field]))),
     ...texts.map((text) => storedWordsOf(listing[text] ?? '').join(' ')),
-  ].join(SEPARATOR);
+  ].join(CELL_SEPARATOR);
 
 /** The offset in `text` at which a cell ends. The next cell starts one character later. */
 export function findCellEnd(text, cellStart, entryEnd) {
-  const offset = text.indexOf(SEPARATOR, cellStart);
+  const offset = text.indexOf(CELL_SEPARATOR, cellStart);
   return offset >= 0 && offset < entryEnd ? offset : entryEnd;
 }

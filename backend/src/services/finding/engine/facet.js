@@ -1,11 +1,12 @@
 import { ensureCapacity } from './arrays.js';
 import { RowList } from './rowList.js';
 import { RowSet } from './rowSet.js';
+import { RowSetPool } from './rowSetPool.js';
 
 // An option that matches less than this fraction of a table is stored as a `RowList`.
-const RARE_OPTION_FRACTION = 0.005;
+const RARE_OPTION_FRACTION = 0.015;
 // For each facet. Past this limit, an option's bitmap is built again for every search.
-const MAX_BITMAP_BYTES = 8 * 2 ** 20;
+const MAX_CACHED_BYTES = 8 * 2 ** 20;
 
 // Reused by every count, because allocating it per search costs more than the counting.
 let codeCountBuffer = new Int32Array();
@@ -14,6 +15,7 @@ let codeCountBuffer = new Int32Array();
 export class Facet {
   #column;
   #getOptions;
+  #setPool;
   #optionIds = new Map();
   // Each is `{ option, id }`.
   #sortedOptions = [];
@@ -23,11 +25,12 @@ export class Facet {
   #indexedCodeCount = 0;
   // A `RowSet` or `RowList` that is updated on every change, or null if the option has neither.
   #rowsByOptionId = [];
-  #bitmapBytes = 0;
+  #cachedBytes = 0;
 
-  constructor(column, getOptions) {
+  constructor(column, getOptions, setPool = new RowSetPool()) {
     this.#column = column;
     this.#getOptions = getOptions;
+    this.#setPool = setPool;
     column.addChangeListener((row, previousCode, code) => {
       this.#indexNewValues();
       this.#forEachOptionId(previousCode, (id) => this.#rowsByOptionId[id]?.delete(row));
@@ -61,9 +64,9 @@ export class Facet {
     }
   }
 
-  #cacheBitmap(optionId, bitmap) {
-    this.#rowsByOptionId[optionId] = bitmap;
-    this.#bitmapBytes += bitmap.blocks.byteLength;
+  #cacheRows(optionId, rows) {
+    this.#rowsByOptionId[optionId] = rows;
+    this.#cachedBytes += rows.byteLength;
   }
 
   #buildBitmap(optionId) {
@@ -76,19 +79,19 @@ export class Facet {
       }
     }
     const bitmap = RowSet.fromCodes(codes, bitByCode);
-    if (this.#bitmapBytes < MAX_BITMAP_BYTES) this.#cacheBitmap(optionId, bitmap);
+    if (this.#cachedBytes < MAX_CACHED_BYTES) this.#cacheRows(optionId, bitmap);
     return bitmap;
   }
 
   #findRowsByIds(optionIds) {
     const sets = optionIds.map((id) => this.#rowsByOptionId[id] ?? this.#buildBitmap(id));
     if (sets.length === 1 && sets[0] instanceof RowSet) return sets[0];
-    const union = new RowSet(sets.length > 0 ? this.#column.codes.length : 0);
+    const union = this.#setPool.acquireSet(this.#column.codes.length);
     for (const set of sets) set.copyRowsTo(union);
     return union;
   }
 
-  /** Builds, in one pass, the rare options and as many as fit of those that match the most `rows`. */
+  /** Builds, in one pass, the rows of as many options as fit, the most common in `rows` first. */
   buildCommonBitmaps(rows) {
     this.#indexNewValues();
     const { codes } = this.#column;
@@ -96,11 +99,9 @@ export class Facet {
     const rowsByOptionId = this.#rowsByOptionId;
     const counts = this.#countByScan(rows);
     for (const optionId of [...counts.keys()].sort((a, b) => counts[b] - counts[a])) {
-      if (counts[optionId] < codes.length * RARE_OPTION_FRACTION) {
-        rowsByOptionId[optionId] = new RowList(counts[optionId]);
-      } else if (this.#bitmapBytes < MAX_BITMAP_BYTES) {
-        this.#cacheBitmap(optionId, new RowSet(codes.length));
-      }
+      if (this.#cachedBytes >= MAX_CACHED_BYTES) break;
+      const isRare = counts[optionId] < codes.length * RARE_OPTION_FRACTION;
+      this.#cacheRows(optionId, isRare ? new RowList(counts[optionId]) : new RowSet(codes.length));
     }
     for (let row = 0; row < codes.length; row++) {
       const endOffset = offsets[codes[row] + 1];

@@ -9,6 +9,10 @@ export class RowList {
     this.#rows = new Int32Array(capacity);
   }
 
+  get byteLength() {
+    return this.#rows.byteLength;
+  }
+
   /** `row` must not be in the list. */
   add(row) {
     this.#rows = ensureCapacity(this.#rows, this.#rowCount);

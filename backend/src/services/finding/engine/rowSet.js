@@ -1,5 +1,5 @@
 import { ensureCapacity } from './arrays.js';
-import { BITS_PER_BLOCK, clearLowestBit, countBits, findLowestBit } from './bits.js';
+import { BITS_PER_BLOCK, countBits } from './bits.js';
 import { Selection } from './selection.js';
 
 const getBlockIndex = (bitIndex) => bitIndex >>> 5;
@@ -19,12 +19,6 @@ export class RowSet {
     this.blocks = new Int32Array(this.summary.length * BITS_PER_BLOCK);
   }
 
-  static fromRows(rows) {
-    const set = new RowSet(rows.reduce((capacity, row) => Math.max(capacity, row + 1), 0));
-    for (const row of rows) set.add(row);
-    return set;
-  }
-
   /** The rows for which `bitByCode[codes[row]]` is 1. */
   static fromCodes(codes, bitByCode) {
     const set = new RowSet(codes.length);
@@ -39,6 +33,10 @@ export class RowSet {
 
   static intersection(sets) {
     return sets.reduce((intersection, set) => intersection.and(set));
+  }
+
+  get byteLength() {
+    return this.blocks.byteLength + this.summary.byteLength;
   }
 
   #ensureBlockCapacity(blockIndex) {
@@ -65,6 +63,11 @@ export class RowSet {
     if (index >= this.blocks.length) return;
     this.blocks[index] &= ~getBitMask(row);
     if (this.blocks[index] === 0) this.summary[getBlockIndex(index)] &= ~getBitMask(index);
+  }
+
+  clear() {
+    this.blocks.fill(0);
+    this.summary.fill(0);
   }
 
   has(row) {

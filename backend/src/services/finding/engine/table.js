@@ -4,14 +4,12 @@ import { findCellEnd } from './entry.js';
 import { Facet } from './facet.js';
 import { RowAllocator } from './rowAllocator.js';
 import { RowSet } from './rowSet.js';
+import { RowSetPool } from './rowSetPool.js';
 import { UuidColumn } from './uuidColumn.js';
 import { WordIndex } from './wordIndex.js';
 
 // Within both limits, reading the rows' own words is cheaper than reading the inverted index.
 const MAX_SCAN = { rowCount: 3000, tableFraction: 0.1 };
-
-const createByKey = (keys, createValue) =>
-  Object.fromEntries(keys.map((key) => [key, createValue()]));
 
 /** Rows are partitioned by a shape's first two fields, which are its most used filters. */
 function getPartition(entry, firstFieldStart, entryEnd) {
@@ -24,21 +22,22 @@ export class Table {
   listed = new RowSet();
   #allocator;
   #versionBySlot;
-  #texts;
-  #cellStores;
+  #columnList;
+  #words;
   #facets = new Map();
+  #setPool = new RowSetPool();
   #year;
 
   /** `shape` is one of `SHAPES`. `capacity` is the number of rows to allocate memory for. */
   constructor(shape, { capacity = 0, rowsPerChunk = 1 } = {}) {
     this.shape = shape;
     this.times = new Float64Array(capacity);
-    this.columns = createByKey(shape.fields, () => new Column(capacity));
+    this.columns = Object.fromEntries(shape.fields.map((field) => [field, new Column(capacity)]));
+    this.#columnList = Object.values(this.columns);
     this.#allocator = new RowAllocator({ capacity, rowsPerChunk });
     this.ids = new UuidColumn(capacity);
     this.#versionBySlot = new Int32Array(capacity);
-    this.#texts = createByKey(shape.texts, () => new WordIndex(capacity));
-    this.#cellStores = [...Object.values(this.columns), ...Object.values(this.#texts)];
+    this.#words = new WordIndex(capacity, shape.texts.length);
   }
 
   /** Returns 0, which is in no scope, if `slot` has never been listed. */
@@ -64,11 +63,23 @@ export class Table {
     this.times = ensureCapacity(this.times, row);
     this.times[row] = Number(entry.slice(start, cellEnd));
     this.ids.setUuid(row, id);
-    for (const store of this.#cellStores) {
+    for (const column of this.#columnList) {
       const cellStart = cellEnd + 1;
       cellEnd = findCellEnd(entry, cellStart, end);
-      store.setCell(row, entry, cellStart, cellEnd);
+      column.setCell(row, entry, cellStart, cellEnd);
     }
+    this.#words.setCells(row, entry, cellEnd + 1, end);
+  }
+
+  /** Invalidates the sets that the table and its facets have returned, and reuses their memory. */
+  releaseSets() {
+    this.#setPool.releaseSets();
+  }
+
+  #createSet(rows) {
+    const set = this.#setPool.acquireSet(this.times.length);
+    for (const row of rows) set.add(row);
+    return set;
   }
 
   valueAt(row, field) {
@@ -77,7 +88,9 @@ export class Table {
   }
 
   #facet(key, field, optionsOf) {
-    if (!this.#facets.has(key)) this.#facets.set(key, new Facet(this.columns[field], optionsOf));
+    if (!this.#facets.has(key)) {
+      this.#facets.set(key, new Facet(this.columns[field], optionsOf, this.#setPool));
+    }
     return this.#facets.get(key);
   }
 
@@ -112,29 +125,24 @@ export class Table {
    * The rows of `scope` in which each of `queries`, a `{ phrase, allowsTypo }`, matches one of
    * `texts`. It is fastest with the rarest phrase first.
    */
-  findPhrases(scope, texts, [firstQuery, ...otherQueries]) {
-    const indexes = texts.map((text) => this.#texts[text]);
+  findPhrases(scope, texts, queries) {
+    const words = this.#words;
+    const textIndexes = texts.map((text) => this.shape.texts.indexOf(text));
+    const [firstQuery, ...otherQueries] = queries.map((query) => ({ ...query, textIndexes }));
     const scanLimit = Math.min(
       MAX_SCAN.rowCount,
       this.#allocator.rowCount * MAX_SCAN.tableFraction,
     );
-    function scanRows(rows, query) {
-      const rowTests = indexes.map((index) => index.createRowTest(query));
-      return rows.filter((row) => rowTests.some((testRow) => testRow(row)));
-    }
-    function lookUpRows(candidates, query) {
-      const rows = [];
-      for (const index of indexes) index.collectRows(query, candidates, rows);
-      return rows;
-    }
 
     let rows = scope.hasMoreRowsThan(scanLimit)
-      ? lookUpRows(scope, firstQuery)
-      : scanRows(scope.toArray(), firstQuery);
+      ? words.findRows(firstQuery, scope)
+      : words.filterRows(firstQuery, scope.toArray());
     for (const query of otherQueries) {
       rows =
-        rows.length > scanLimit ? lookUpRows(RowSet.fromRows(rows), query) : scanRows(rows, query);
+        rows.length > scanLimit
+          ? words.findRows(query, this.#createSet(rows))
+          : words.filterRows(query, rows);
     }
-    return RowSet.fromRows(rows);
+    return rows.length > 0 ? this.#createSet(rows) : new RowSet();
   }
 }

@@ -6,7 +6,7 @@ import { StringPool } from './stringPool.js';
 /** Two words that differ by one typo share two of their first three letters, in the same order. */
 const getLetterPairs = ([a = '', b = '', c]) => (c ? [a + b, a + c, b + c] : [a + b]);
 
-/** The distinct words of a text field, each with a numeric code, searchable by prefix. */
+/** The distinct words of a table, each with a numeric code, searchable by prefix. */
 export class WordDictionary {
   #words = new StringPool();
   #signatureByCode = new Int32Array();

@@ -1,124 +1,147 @@
 import { ensureCapacity } from './arrays.js';
+import { CELL_SEPARATOR, findCellEnd } from './entry.js';
 import { WordDictionary } from './wordDictionary.js';
 
 const SPACE_CODE = ' '.charCodeAt(0);
-const DELETED_ROW = -1;
-const EXPECTED_WORDS_PER_ROW = 2;
+const EXPECTED_WORDS_PER_ROW = 4;
+const OCCURRENCE_LENGTH = 2;
 
 /**
- * An inverted index over one text of every row. A `phrase` is a list of folded words that must be
- * consecutive: the last matches as a prefix, with one typo if `allowsTypo`, and the others exactly.
+ * An inverted index over the `textCount` texts of every row. A query is `{ phrase, allowsTypo,
+ * textIndexes }`. Its `phrase` is a list of folded words that must be consecutive in one of those
+ * texts: the last matches as a prefix, with one typo if `allowsTypo`, and the others exactly.
  */
 export class WordIndex {
   #dictionary = new WordDictionary();
-  // Every occurrence of a word has a position, from 1. A row's positions are consecutive, and a
-  // word's positions form a linked list, so millions of occurrences need no object each.
-  #positionCount = 0;
-  #codeByPosition;
-  #rowByPosition;
-  #previousByPosition;
-  #firstPositionByRow;
-  #lastPositionByCode = new Int32Array();
+  #textCount;
+  // One record for each row, from offset 1: the negated row, then two numbers for each occurrence of
+  // a word. They are its token (the word's code with the text's index) and the offset of the word's
+  // previous occurrence. Millions of occurrences thus need no object each.
+  #records;
+  #recordsEnd = 1;
+  // The offset of the row's first occurrence. A record that no row refers to is outdated.
+  #firstOffsetByRow;
+  #lastOffsetByCode = new Int32Array();
 
-  constructor(rowCapacity) {
-    const positionCapacity = rowCapacity * EXPECTED_WORDS_PER_ROW;
-    this.#codeByPosition = new Int32Array(positionCapacity);
-    this.#rowByPosition = new Int32Array(positionCapacity);
-    this.#previousByPosition = new Int32Array(positionCapacity);
-    this.#firstPositionByRow = new Int32Array(rowCapacity);
+  constructor(rowCapacity, textCount) {
+    this.#textCount = textCount;
+    this.#records = new Int32Array(rowCapacity * (1 + EXPECTED_WORDS_PER_ROW * OCCURRENCE_LENGTH));
+    this.#firstOffsetByRow = new Int32Array(rowCapacity);
   }
 
-  #appendWord(row, code) {
-    const position = ++this.#positionCount;
-    if (position >= this.#codeByPosition.length) {
-      this.#codeByPosition = ensureCapacity(this.#codeByPosition, position);
-      this.#rowByPosition = ensureCapacity(this.#rowByPosition, position);
-      this.#previousByPosition = ensureCapacity(this.#previousByPosition, position);
+  #getCode(offset) {
+    return Math.floor(this.#records[offset] / this.#textCount);
+  }
+
+  #getTextIndex(offset) {
+    return this.#records[offset] % this.#textCount;
+  }
+
+  /** False at the offset that follows a record's last occurrence. */
+  #isOccurrence(offset) {
+    return offset > 0 && offset < this.#recordsEnd && this.#records[offset] >= 0;
+  }
+
+  /** The row of the occurrence at `offset`, or 0 if its record is outdated. */
+  #findRow(offset) {
+    let firstOffset = offset;
+    while (this.#records[firstOffset - 1] >= 0) firstOffset -= OCCURRENCE_LENGTH;
+    const row = -this.#records[firstOffset - 1];
+    return this.#firstOffsetByRow[row] === firstOffset ? row : 0;
+  }
+
+  /** The texts of `row`, as they were given to `setCells`. */
+  #getCells(row) {
+    const wordsByText = Array.from({ length: this.#textCount }, () => []);
+    let offset = this.#firstOffsetByRow[row];
+    for (; this.#isOccurrence(offset); offset += OCCURRENCE_LENGTH) {
+      wordsByText[this.#getTextIndex(offset)].push(this.#dictionary.getWord(this.#getCode(offset)));
     }
-    this.#lastPositionByCode = ensureCapacity(this.#lastPositionByCode, code);
-    this.#codeByPosition[position] = code;
-    this.#rowByPosition[position] = row;
-    this.#previousByPosition[position] = this.#lastPositionByCode[code];
-    this.#lastPositionByCode[code] = position;
+    return wordsByText.map((words) => words.join(' ')).join(CELL_SEPARATOR);
   }
 
-  #getWord(position, row) {
-    if (this.#rowByPosition[position] !== row) return null;
-    return this.#dictionary.getWord(this.#codeByPosition[position]);
+  #appendNumber(number) {
+    this.#records = ensureCapacity(this.#records, this.#recordsEnd);
+    this.#records[this.#recordsEnd++] = number;
   }
 
-  #getPositions(row) {
-    const positions = [];
-    const firstPosition = this.#firstPositionByRow[row];
-    if (!firstPosition) return positions;
-    for (let position = firstPosition; this.#rowByPosition[position] === row; position++) {
-      positions.push(position);
-    }
-    return positions;
-  }
-
-  /** Sets `row` to `entry.slice(start, end)`: folded words separated by spaces. */
-  setCell(row, entry, start, end) {
-    if (this.#firstPositionByRow[row] > 0) {
-      const oldPositions = this.#getPositions(row);
-      const oldText = oldPositions.map((position) => this.#getWord(position, row)).join(' ');
-      if (oldText === entry.slice(start, end)) return;
-      for (const position of oldPositions) this.#rowByPosition[position] = DELETED_ROW;
-    }
-    if (start === end) return;
-
-    this.#firstPositionByRow = ensureCapacity(this.#firstPositionByRow, row);
-    this.#firstPositionByRow[row] = this.#positionCount + 1;
+  #appendText(textIndex, entry, start, end) {
     let wordStart = start;
     for (let index = start; index <= end; index++) {
       if (index < end && entry.charCodeAt(index) !== SPACE_CODE) continue;
-      this.#appendWord(row, this.#dictionary.internWord(entry, wordStart, index));
+      const code = this.#dictionary.internWord(entry, wordStart, index);
+      this.#lastOffsetByCode = ensureCapacity(this.#lastOffsetByCode, code);
+      const previousOffset = this.#lastOffsetByCode[code];
+      this.#lastOffsetByCode[code] = this.#recordsEnd;
+      this.#appendNumber(code * this.#textCount + textIndex);
+      this.#appendNumber(previousOffset);
       wordStart = index + 1;
     }
   }
 
-  /** Returns `(position, row) => boolean`: whether `phrase` starts at that position of that row. */
-  #createPhraseTest({ phrase, allowsTypo }) {
+  /** Sets the texts of `row` to the cells in `entry.slice(start, end)`, each of folded words. */
+  setCells(row, entry, start, end) {
+    if (this.#firstOffsetByRow[row] > 0 && this.#getCells(row) === entry.slice(start, end)) return;
+
+    this.#appendNumber(-row);
+    this.#firstOffsetByRow = ensureCapacity(this.#firstOffsetByRow, row);
+    this.#firstOffsetByRow[row] = this.#recordsEnd;
+    let cellStart = start;
+    for (let textIndex = 0; textIndex < this.#textCount; textIndex++) {
+      const cellEnd = findCellEnd(entry, cellStart, end);
+      if (cellStart < cellEnd) this.#appendText(textIndex, entry, cellStart, cellEnd);
+      cellStart = cellEnd + 1;
+    }
+  }
+
+  /** Returns `(offset) => boolean`: whether the phrase starts with the occurrence at that offset. */
+  #createPhraseTest({ phrase, allowsTypo, textIndexes }) {
     const leadingCodes = phrase.slice(0, -1).map((word) => this.#dictionary.findCode(word));
     const testLastWord = this.#dictionary.createPrefixTest(phrase.at(-1), allowsTypo);
-    return (position, row) => {
-      const lastPosition = position + leadingCodes.length;
-      return (
-        this.#rowByPosition[lastPosition] === row &&
-        testLastWord(this.#codeByPosition[lastPosition]) &&
-        leadingCodes.every((code, index) => this.#codeByPosition[position + index] === code)
-      );
+    return (startOffset) => {
+      let offset = startOffset;
+      for (const code of leadingCodes) {
+        if (this.#getCode(offset) !== code) return false;
+        offset += OCCURRENCE_LENGTH;
+        if (!this.#isOccurrence(offset)) return false;
+      }
+      const textIndex = this.#getTextIndex(offset);
+      const isInOneText = textIndex === this.#getTextIndex(startOffset);
+      return isInOneText && textIndexes.includes(textIndex) && testLastWord(this.#getCode(offset));
     };
   }
 
-  /** Returns `(row) => boolean`: whether its text matches `query`, a `{ phrase, allowsTypo }`. */
-  createRowTest(query) {
+  /** Those of `rows` that match `query`, found by reading their own words. */
+  filterRows(query, rows) {
     const testPhrase = this.#createPhraseTest(query);
-    return (row) => {
-      let position = this.#firstPositionByRow[row];
-      for (; position > 0 && this.#rowByPosition[position] === row; position++) {
-        if (testPhrase(position, row)) return true;
+    return rows.filter((row) => {
+      let offset = this.#firstOffsetByRow[row];
+      for (; this.#isOccurrence(offset); offset += OCCURRENCE_LENGTH) {
+        if (testPhrase(offset)) return true;
       }
       return false;
-    };
+    });
   }
 
-  /** Appends to `output` each row in the set `candidates`, once for every match of `query`. */
-  collectRows(query, candidates, output) {
+  /** The rows in the set `candidates`, each once for every match of `query`. */
+  findRows(query, candidates) {
     const [firstTerm] = query.phrase;
     const isSingleTerm = query.phrase.length === 1;
     const codes = isSingleTerm
       ? this.#dictionary.findCodesByPrefix(firstTerm, query.allowsTypo)
       : [this.#dictionary.findCode(firstTerm)].filter((code) => code !== null);
-    const testPhrase = this.#createPhraseTest(query);
+    const testOccurrence = isSingleTerm
+      ? (offset) => query.textIndexes.includes(this.#getTextIndex(offset))
+      : this.#createPhraseTest(query);
 
+    const rows = [];
     for (const code of codes) {
-      let position = this.#lastPositionByCode[code];
-      for (; position > 0; position = this.#previousByPosition[position]) {
-        const row = this.#rowByPosition[position];
-        if (row === DELETED_ROW || !candidates.has(row)) continue;
-        if (isSingleTerm || testPhrase(position, row)) output.push(row);
+      let offset = this.#lastOffsetByCode[code];
+      for (; offset > 0; offset = this.#records[offset + 1]) {
+        const row = this.#findRow(offset);
+        if (row > 0 && candidates.has(row) && testOccurrence(offset)) rows.push(row);
       }
     }
+    return rows;
   }
 }
