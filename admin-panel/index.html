@@ -8,6 +8,7 @@
     />
     <meta name="robots" content="noindex" />
     <title>Levelpitch</title>
+    <link rel="icon" href="/admin/styles/favicon.svg" />
     <link rel="stylesheet" href="/admin/styles/tokens.css" />
     <link rel="stylesheet" href="/admin/styles/base.css" />
     <link rel="stylesheet" href="/admin/styles/layout.css" />

@@ -16,7 +16,7 @@ async function call(method, path, body, token = currentSession()?.token) {
     signal: AbortSignal.timeout(TIMEOUT),
   })
     .then((response) => response.json())
-    .catch(() => ({ error: { code: 'unreachable' } }));
+    .catch(() => ({ error: { code: navigator.onLine ? 'unreachable' : 'offline' } }));
 
   if (!answer.error) return answer;
   if (ENDS_SESSION.includes(answer.error.code)) dropSession();

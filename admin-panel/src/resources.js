@@ -1,5 +1,6 @@
 import { get } from './api.js';
 import { redraw } from './screen.js';
+import { currentSession } from './session.js';
 
 const held = new Map();
 
@@ -56,4 +57,19 @@ export const refresh = () => Promise.all([...held.values()].map(({ load }) => lo
 export function forgetView() {
   for (const [key, resource] of held) if (resource !== overview()) held.delete(key);
   refresh();
+}
+
+/**
+ * Updates the queue counts when the tab is shown, and retries failed loads on reconnecting. A loaded
+ * list is left as it is, so that a case cannot change while a moderator checks it in another tab.
+ */
+export function startAutoReload() {
+  document.addEventListener('visibilitychange', () => {
+    if (!document.hidden && currentSession()) overview().load();
+  });
+  addEventListener('offline', redraw);
+  addEventListener('online', () => {
+    for (const resource of held.values()) if (resource.error) resource.load();
+    redraw();
+  });
 }

@@ -6,11 +6,14 @@ const UNITS = Object.entries({ day: DAY, hour: HOUR, minute: MINUTE });
 
 const languageOf = (tag) => tag?.split('-')[0];
 
-async function speak(language) {
+async function loadLanguage(language) {
   const words = await (await fetch(`/admin/words/${language}`)).json();
   for (const [namespace, bundle] of Object.entries(words)) {
     i18next.addResourceBundle(language, namespace, bundle);
   }
+}
+
+async function applyLanguage(language) {
   await i18next.changeLanguage(language);
   Object.assign(document.documentElement, { lang: language, dir: i18next.dir(language) });
 }
@@ -18,17 +21,19 @@ async function speak(language) {
 export async function loadTranslations() {
   // lit-html writes every value as text, so nothing needs escaping.
   await i18next.init({ resources: {}, defaultNS: 'desk', interpolation: { escapeValue: false } });
+  // Every language is loaded now, so that switching works offline.
+  await Promise.all(ADMIN_LANGUAGES.map(loadLanguage));
   const preferredLanguages = [localStorage.getItem(STORAGE_KEY), ...navigator.languages].map(
     languageOf,
   );
-  await speak(
+  await applyLanguage(
     preferredLanguages.find((language) => ADMIN_LANGUAGES.includes(language)) ?? DEFAULT_LANGUAGE,
   );
 }
 
 export async function chooseLanguage(language) {
   localStorage.setItem(STORAGE_KEY, language);
-  await speak(language);
+  await applyLanguage(language);
   redraw();
 }
 

@@ -202,6 +202,30 @@
   }
 }
 
+/* Queue tiles and audit rows have no body under their header. */
+:is(.queues, .rows) > .skeleton {
+  grid-template-rows: var(--target);
+  :last-child {
+    display: none;
+  }
+}
+
+.queues > .skeleton {
+  padding-block: var(--space-xl);
+}
+
+.rows > .skeleton {
+  padding: var(--space-md) 0;
+  border: 0;
+}
+
+.reload-failure {
+  position: sticky;
+  bottom: var(--space-lg);
+  border-color: var(--danger);
+  background: var(--raised);
+}
+
 @media (width < 600px) {
   .subject {
     flex-wrap: wrap;

@@ -33,7 +33,6 @@
 
   &.primary,
   &.destructive {
-    padding-inline: var(--space-xl);
     border: 0;
     background: var(--brand) var(--brand-glow);
     color: var(--canvas);

@@ -57,7 +57,7 @@
 .sidebar {
   position: sticky;
   top: 0;
-  z-index: 1;
+  z-index: 2;
   display: flex;
   flex-direction: column;
   gap: var(--space-lg);
@@ -183,7 +183,7 @@ dialog {
 .toast {
   position: fixed;
   inset: var(--space-lg) var(--space-lg) auto;
-  z-index: 2;
+  z-index: 3;
   display: flex;
   gap: var(--space-sm);
   width: fit-content;
@@ -199,7 +199,30 @@ dialog {
   }
 }
 
+.offline {
+  position: sticky;
+  top: 0;
+  z-index: 1;
+  .callout {
+    justify-content: center;
+    align-items: center;
+    padding-block: var(--space-sm);
+    border-radius: 0;
+  }
+}
+
 @media (width < 600px) {
+  dialog {
+    padding: var(--space-lg);
+    h2 {
+      font: var(--type-heading);
+    }
+  }
+
+  .toast {
+    width: auto;
+  }
+
   .actions .button {
     flex: 1 1 auto;
   }
@@ -208,6 +231,10 @@ dialog {
 @media (width < 1024px) {
   html {
     scroll-padding-top: calc(var(--target) + var(--space-xl));
+  }
+
+  .offline {
+    top: calc(var(--target) + var(--space-lg));
   }
 
   .sidebar:has([aria-expanded='false']) :is(.menu, .whoami) {

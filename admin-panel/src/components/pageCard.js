@@ -2,6 +2,7 @@ import { html, nothing, t } from '../libraries.js';
 import { addressOf } from '../navigation.js';
 import { accountLink, CHECK_TONES, sameIdentityWarning, suspendedTag } from './account.js';
 import { decisionButton } from './decision.js';
+import { linkifyText, renderExternalLink } from './links.js';
 import { age, avatar, levelTag, partyName, section, tag, userText } from './marks.js';
 
 /** A page leads to its card. A profile leads nowhere: the desk never shows whose it is. */
@@ -76,10 +77,10 @@ export function pageCard(page) {
       <div class="row">
         ${page.level && levelTag(page.level)}
         ${tag(t(`verification.${status}`), CHECK_TONES[status])}
-        ${page.website && html`<small><a href=${page.website} target="_blank" rel="noreferrer">${page.website}</a></small>`}
+        ${page.website && html`<small>${renderExternalLink(page.website)}</small>`}
       </div>
       <div class="columns">
-        ${evidence && section(t('page.evidence'), html`<div class="quote">${userText(evidence)}</div>`)}
+        ${evidence && section(t('page.evidence'), html`<div class="quote">${userText(linkifyText(evidence))}</div>`)}
         ${section(
           t('page.members'),
           html`<ul class="stack">

@@ -8,6 +8,7 @@ import { VIEW_GROUPS } from '../views/index.js';
 import { formatNumber } from '../words.js';
 import { heading, renderLanguagePicker } from './frame.js';
 import { icon, wordmark } from './marks.js';
+import { renderOfflineBanner } from './offlineBanner.js';
 import { emptyState } from './states.js';
 
 const NOT_FOUND = {
@@ -74,7 +75,10 @@ export function renderShell() {
           </div>
         </div>
       </header>
-      <main class="stack">${keyed(view, html`${heading(view.name)} ${view.content()}`)}</main>
+      <div>
+        ${renderOfflineBanner()}
+        <main class="stack">${keyed(view, html`${heading(view.name)} ${view.content()}`)}</main>
+      </div>
     </div>
   `;
 }

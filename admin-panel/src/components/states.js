@@ -2,9 +2,12 @@ import { errorText } from '../api.js';
 import { html, nothing, repeat, t } from '../libraries.js';
 import { icon } from './marks.js';
 
-const skeleton = () => html`
-  <div class="stack" role="progressbar" aria-label=${t('common.loading')}>
-    ${Array.from({ length: 3 }, () => html`<div class="card skeleton"><i></i><i></i><i></i></div>`)}
+const SKELETON_ITEM_COUNT = 4;
+
+/** `layout` is the class of the content's container, which gives the skeleton its shape. */
+const renderSkeleton = (layout) => html`
+  <div class=${layout} role="progressbar" aria-label=${t('common.loading')}>
+    ${Array(SKELETON_ITEM_COUNT).fill(html`<div class="card skeleton"><i></i><i></i><i></i></div>`)}
   </div>
 `;
 
@@ -18,37 +21,48 @@ const notice = (symbol, title, message, action) => html`
 `;
 
 /** `key` holds a `title`, a `message` and, if there is an `address` to go on to, an `action`. */
-export const emptyState = (symbol, key, address) =>
+export const emptyState = (symbol, key, address, values) =>
   notice(
     symbol,
     t(`${key}.title`),
-    t(`${key}.message`),
+    t(`${key}.message`, values),
     address && html`<a class="button" href=${address}>${t(`${key}.action`)}</a>`,
   );
 
-const failure = ({ error, retry }) => html`
+const getErrorMessage = (error) => errorText(error.fields?.q ?? error);
+
+const renderFailure = ({ error, retry }) => html`
   <div role="alert">
     ${notice(
       'cloud-offline-outline',
       t('common.failed'),
-      errorText(error.fields?.q ?? error),
+      getErrorMessage(error),
       html`<button class="button primary" @click=${retry}>${t('common.retry')}</button>`,
     )}
   </div>
 `;
 
+const renderReloadFailure = ({ error, retry }) => html`
+  <div class="card actions reload-failure" role="alert">
+    <p>${getErrorMessage(error)}</p>
+    <button class="button" @click=${retry}>${t('common.retry')}</button>
+  </div>
+`;
+
 /** A resource's content once it has some; otherwise that it is loading, or why it failed. */
-export function whenLoaded(resource, content) {
+export function whenLoaded(resource, layout, renderContent) {
   const { data, error } = resource;
-  if (!data && !error) return skeleton();
-  return html`${data ? content(data) : nothing} ${error ? failure(resource) : nothing}`;
+  if (!data) return error ? renderFailure(resource) : renderSkeleton(layout);
+  // While offline, the banner already says that the content is not current.
+  return html`${renderContent(data)}
+  ${error && navigator.onLine ? renderReloadFailure(resource) : nothing}`;
 }
 
 const moreButton = ({ loading, more }) =>
   html`<button class="button" aria-disabled=${loading} @click=${more}>${t('common.more')}</button>`;
 
 export const pagedList = (resource, { item, empty, look = 'stack' }) =>
-  whenLoaded(resource, (rows) =>
+  whenLoaded(resource, look, (rows) =>
     rows.length === 0
       ? empty
       : html`

@@ -9,6 +9,7 @@ import { searchForm, typedQuery } from '../components/frame.js';
 import { tag } from '../components/marks.js';
 import { emptyState, pagedList } from '../components/states.js';
 import { html, MIN_ACCOUNT_QUERY, nothing, t } from '../libraries.js';
+import { addressOf } from '../navigation.js';
 import { resourceAt } from '../resources.js';
 
 const accountCard = (account) => html`
@@ -28,10 +29,10 @@ const accountCard = (account) => html`
 
 const results = (q) =>
   q.length < MIN_ACCOUNT_QUERY
-    ? emptyState('mail-outline', 'accounts.prompt')
+    ? emptyState('mail-outline', 'accounts.prompt', null, { limit: MIN_ACCOUNT_QUERY })
     : pagedList(resourceAt('/accounts', { q }), {
         item: accountCard,
-        empty: emptyState('search-outline', 'accounts.empty'),
+        empty: emptyState('search-outline', 'accounts.empty', addressOf('pages', { q })),
       });
 
 export const accountsView = {

@@ -3,6 +3,7 @@ import { icon, userText } from '../components/marks.js';
 import { partyLink } from '../components/pageCard.js';
 import { emptyState, pagedList } from '../components/states.js';
 import { html, t } from '../libraries.js';
+import { addressOf } from '../navigation.js';
 import { resourceAt } from '../resources.js';
 import { formatTime } from '../words.js';
 
@@ -13,6 +14,7 @@ const MARKS = {
   rejected: ['close', 'warning'],
   unverified: ['shield-outline', 'warning'],
   removed: ['trash-outline', 'danger'],
+  stopped: ['hand-left-outline', 'danger'],
   suspended: ['ban-outline', 'danger'],
   appointed: ['key-outline'],
 };
@@ -45,7 +47,7 @@ export const auditList = (resource) =>
   pagedList(resource, {
     item: renderEntry,
     look: 'card rows',
-    empty: emptyState('receipt-outline', 'audit.empty'),
+    empty: emptyState('receipt-outline', 'audit.empty', addressOf('')),
   });
 
 export const auditView = {

@@ -67,5 +67,5 @@ export const overviewView = {
   name: 'overview',
   path: '',
   icon: 'grid-outline',
-  content: () => whenLoaded(overview(), figures),
+  content: () => whenLoaded(overview(), 'queues', figures),
 };

@@ -24,7 +24,9 @@ export const pagesView = {
     ${searchForm(t('pages.search'))}
     ${pagedList(resourceAt('/pages', { q: typedQuery() }), {
       item: pageCard,
-      empty: emptyState('search-outline', 'pages.empty'),
+      empty: typedQuery()
+        ? emptyState('search-outline', 'pages.noMatch', addressOf('pages'))
+        : emptyState('business-outline', 'pages.empty', addressOf('')),
     })}
   `,
 };
