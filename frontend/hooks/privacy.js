@@ -19,6 +19,8 @@ export const useStopHiding = (id) =>
 
 export const useBlocked = () =>
   useApiList(['blocked'], (api, page) => api.privacy.listBlocked(page));
+export const useBlockedMessages = (id) =>
+  useApiList(['blockedMessages', id], (api, page) => api.privacy.listBlockedMessages(id, page));
 export const useBlock = () => useApiMutation((api, party) => api.privacy.block(party.id));
 export const useUnblock = () => useApiMutation((api, party) => api.privacy.unblock(party.id));
 

@@ -9,6 +9,7 @@ export const createPrivacyService = (client) => ({
   hide: (id, pageId) => client.put(encodePath`/profiles/${id}/hidden-from/${pageId}`),
   stopHiding: (id, pageId) => client.delete(encodePath`/profiles/${id}/hidden-from/${pageId}`),
   listBlocked: (query) => client.list('/blocks', query),
+  listBlockedMessages: (id, query) => client.list(encodePath`/blocks/${id}/messages`, query),
   block: (id) => client.put(encodePath`/blocks/${id}`),
   unblock: (id) => client.delete(encodePath`/blocks/${id}`),
   report: (input) => client.post('/reports', input),

@@ -1,6 +1,7 @@
 import { getButton, getDialog, getVisibleText, signIn } from '../support/app.js';
 import { expect, test } from '../support/browser.js';
 import { moderatorIn } from '../support/moderator.js';
+import { startChat } from '../support/sockets.js';
 
 const PLAYER = { alias: 'Overlap 3', realName: 'Iago Castromil', level: 'pro', verified: true };
 
@@ -80,6 +81,22 @@ test('removes a blocked profile from the screen', async ({ world, page }) => {
   await getButton(getDialog(page), 'Block').click();
 
   await expect(getVisibleText(page, 'Nothing here')).toBeVisible();
+});
+
+test('reports a message of a blocked sender', async ({ world, page }) => {
+  const { club, person } = await startChat(world);
+  const { data: message } = await club.send('Pay 350 today');
+  await person.put(`/blocks/${club.id}`);
+  await signIn(page, person, '/blocked');
+
+  await getButton(page, 'Report a message').click();
+  await getButton(page, 'Report this message').click();
+  await page.getByRole('radio', { name: 'Asked for money' }).click();
+  await getButton(page, 'Send report').click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const reports = await (await moderatorIn(world)).get('/admin/reports');
+  expect(reports.data).toMatchObject([{ targetId: message.id }]);
 });
 
 test('sends a report on an opening to the moderators', async ({ world, page }) => {

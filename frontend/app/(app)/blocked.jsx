@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Body, navigateBack, Screen } from '../../components/layout';
 import { PartyRow } from '../../components/privacy/PartyRow';
+import { ReportBlockedMessage } from '../../components/privacy/ReportBlockedMessage';
 import { Button, EmptyState, Hint, InlineList, RowGroup } from '../../components/ui';
 import { useBlocked, useUnblock } from '../../hooks/privacy';
 import { useActor } from '../../store/session';
@@ -16,7 +17,9 @@ export default function Blocked() {
           list={useBlocked()}
           Container={RowGroup}
           renderItem={(party) => (
-            <PartyRow party={party} label={t('privacy:blocked.unblock')} onRemove={unblock} />
+            <PartyRow party={party} label={t('privacy:blocked.unblock')} onRemove={unblock}>
+              <ReportBlockedMessage party={party} />
+            </PartyRow>
           )}
           empty={
             <EmptyState

@@ -3,7 +3,7 @@ import { useI18n } from '../../hooks/useI18n';
 import { Hint, PartyLine, RowBody, TextButton } from '../ui';
 
 /** A row of a hidden-from, blocked or unlocked-by list, with a button that calls `onRemove`. */
-export function PartyRow({ party, label, onRemove, confirmDialog }) {
+export function PartyRow({ party, label, onRemove, confirmDialog, children }) {
   const { t, formatTimeAgo } = useI18n();
   const action = useAction(() => onRemove(party), { confirmDialog });
   return (
@@ -15,6 +15,7 @@ export function PartyRow({ party, label, onRemove, confirmDialog }) {
           <TextButton label={label} onPress={action.run} busy={action.isBusy} />
         )}
       </PartyLine>
+      {children}
     </RowBody>
   );
 }

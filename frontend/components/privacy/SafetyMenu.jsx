@@ -47,6 +47,7 @@ export function SafetyMenu({ target, party, onReportMessage }) {
             <LinkRow
               icon="flag-outline"
               title={t('privacy:report.title')}
+              hint={onReportMessage && party.name}
               onPress={() => setActiveSheet('report')}
             />
             <LinkRow
