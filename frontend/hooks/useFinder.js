@@ -1,6 +1,7 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import {
+  clearConflictingCategory,
   restrictToCategories,
   toSearchParams,
   parseSearchParams,
@@ -51,16 +52,18 @@ export function useFinder(list) {
     navigation.setParams(toSearchParams(list, nextSearch));
   }
 
+  const applyParsedFilters = () => replaceSearch(clearConflictingCategory(list, search));
+
   // A submit that precedes the server's parse of the text is applied when the response arrives.
   const submittedTextRef = useRef(null);
   useEffect(() => {
     if (!hasCurrentResults) return;
-    if (submittedTextRef.current === text) replaceSearch(search);
+    if (submittedTextRef.current === text) applyParsedFilters();
     submittedTextRef.current = null;
   });
 
   function submitText() {
-    if (hasCurrentResults) return replaceSearch(search);
+    if (hasCurrentResults) return applyParsedFilters();
     submittedTextRef.current = text;
     flushText();
   }

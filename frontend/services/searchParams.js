@@ -67,6 +67,18 @@ export function restrictToCategories(list, search, category) {
 }
 
 /**
+ * Clears `category` if it excludes every value of another filter, as when a player's default
+ * search meets the typed role "goalkeeper coach".
+ */
+export function clearConflictingCategory(list, search) {
+  const restrictedSearch = restrictToCategories(list, search, search.category);
+  const hasConflict = LISTS[list].filters.some(
+    (filter) => search[filter].length > 0 && restrictedSearch[filter].length === 0,
+  );
+  return hasConflict ? { ...search, category: [] } : search;
+}
+
+/**
  * The default board search: everything for a page, clubs for a guardian, and otherwise the
  * profile's category and level.
  */

@@ -30,6 +30,15 @@ test('turns a typed query into removable chips', async ({ world, page }) => {
   await expect(page).toHaveURL('/people?country=ES');
 });
 
+test('a typed position clears a category that excludes it', async ({ world, page }) => {
+  await openPeople(world, page, '/people?category=coaching');
+  await fillField(page, 'Search', 'left back');
+
+  await page.keyboard.press('Enter');
+
+  await expect(page).toHaveURL('/people?position=LB');
+});
+
 test('suggests a filter for a partly typed word', async ({ world, page }) => {
   await openPeople(world, page);
   await page.getByRole('textbox', { name: 'Search' }).pressSequentially('denm');

@@ -3,7 +3,7 @@ import { canSaveSearch } from '../../services/searchParams';
 import { Button, EmptyState, LinkRow, RowGroup } from '../ui';
 import { SaveSearch } from './SaveSearch';
 
-/** Empty state: the nearest searches that have results, and a button to save this one. */
+/** Empty state: the nearest searches that have results, and a button to save or leave this one. */
 export function NoResults({ finder }) {
   const { t, formatList } = useI18n();
   const { nearest } = finder.meta;
@@ -37,6 +37,9 @@ export function NoResults({ finder }) {
         </RowGroup>
       )}
       {canSave && <SaveSearch finder={finder} Trigger={Button} label={t('finding:save.tellMe')} />}
+      {!canSave && nearest.length === 0 && (
+        <Button outlined label={t('chat:findPeople')} href="/people" />
+      )}
     </EmptyState>
   );
 }
