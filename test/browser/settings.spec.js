@@ -43,6 +43,16 @@ test('changes the e-mail with a code', async ({ world, page }) => {
   await expect(page.getByRole('link', { name: email })).toBeVisible();
 });
 
+test('the confirmation sheet leads to correcting a mistyped e-mail', async ({ world, page }) => {
+  await signIn(page, await world.person({}, { confirmed: false }), '/me');
+  await getButton(page, 'Enter the code').click();
+
+  await getButton(page, 'Use another address').click();
+
+  await expect(page.getByRole('textbox', { name: 'New e-mail' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('signs out another device', async ({ world, page }) => {
   const user = await world.person();
   await openSetting(page, user, 'Signed-in devices');

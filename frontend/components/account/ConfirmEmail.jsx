@@ -1,4 +1,5 @@
 import { codeInput } from '@levelpitch/domain/inputs/account.js';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAccountService, useConfirmEmail } from '../../hooks/account';
 import { useAction } from '../../hooks/useAction';
@@ -7,11 +8,12 @@ import { useToggle } from '../../hooks/useToggle';
 import { showToast } from '../../store/overlays';
 import { useAccount } from '../../store/session';
 import { Form, FormError, SubmitButton, TextField } from '../form';
-import { Notice, Sheet, Text, TextButton } from '../ui';
+import { Notice, Row, Sheet, Text, TextButton } from '../ui';
 
-export function ConfirmEmailForm() {
+/** `onNavigate` is called before the form opens another screen. */
+export function ConfirmEmailForm({ onNavigate }) {
   const { t } = useTranslation();
-  const { email } = useAccount();
+  const { email, actors } = useAccount();
   const form = useForm({
     schema: codeInput,
     values: { code: '' },
@@ -21,17 +23,28 @@ export function ConfirmEmailForm() {
   const resendAction = useAction(useAccountService().resendConfirmation, {
     successMessage: t('auth:code.resent'),
   });
+  const canOpenSettings = actors.length > 0;
+
+  function openEmailChange() {
+    onNavigate?.();
+    router.push('/settings/email');
+  }
   return (
     <Form form={form}>
       <Text tone="soft">{t('account:email.sentTo', { email })}</Text>
       <TextField name="code" kind="code" label={t('auth:code.label')} />
       <FormError hideValidationError />
       <SubmitButton label={t('account:email.confirm')} />
-      <TextButton
-        label={t('auth:code.resend')}
-        onPress={resendAction.run}
-        busy={resendAction.isBusy}
-      />
+      <Row spread wrap>
+        <TextButton
+          label={t('auth:code.resend')}
+          onPress={resendAction.run}
+          busy={resendAction.isBusy}
+        />
+        {canOpenSettings && (
+          <TextButton tone="soft" label={t('auth:code.otherAddress')} onPress={openEmailChange} />
+        )}
+      </Row>
     </Form>
   );
 }
@@ -40,7 +53,7 @@ export function ConfirmEmailSheet({ onClose }) {
   const { t } = useTranslation();
   return (
     <Sheet title={t('account:email.confirmFirst')} onClose={onClose}>
-      <ConfirmEmailForm />
+      <ConfirmEmailForm onNavigate={onClose} />
     </Sheet>
   );
 }
