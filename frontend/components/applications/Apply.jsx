@@ -8,7 +8,7 @@ import { ConfirmEmailSheet } from '../account/ConfirmEmail';
 import { ActorLine } from '../account/Switcher';
 import { useStopHidingAction } from '../chat/useStopHidingAction';
 import { ControlField, FormSheet, SwitchField, TextField, useValue } from '../form';
-import { Button, OptionRow, Row, RowGroup, Text, TextButton } from '../ui';
+import { Button, OptionRow, PartyLine, Row, RowGroup, Text, TextButton } from '../ui';
 import { ApplyPreview } from './ApplyPreview';
 
 const ProfileChoice = ({ profiles, value, onChange }) => (
@@ -54,6 +54,7 @@ function ApplySheet({ opening, profiles, profile, onClose }) {
       recoveryAction={recoveryAction}
       onClose={onClose}
     >
+      <PartyLine party={opening.page} caption={opening.title} />
       {profiles.length > 1 && (
         <ControlField
           Control={ProfileChoice}
