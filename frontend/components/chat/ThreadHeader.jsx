@@ -12,7 +12,10 @@ export function ThreadHeader({ conversation, hasBackButton, onReportMessage }) {
   const { t } = useTranslation();
   const peer = usePeer(conversation);
   const peerHref = usePartyHref(peer);
-  const caption = conversation.identityRevealed[peer.id] && t('chat:reveal.byPeer');
+  const isUnverifiedPage = peer.kind === 'page' && !peer.verified;
+  const caption = isUnverifiedPage
+    ? t('openings:unverifiedPage')
+    : conversation.identityRevealed[peer.id] && t('chat:reveal.byPeer');
   const peerLine = <PartyLine party={peer} caption={caption} />;
 
   return (
