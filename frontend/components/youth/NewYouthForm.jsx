@@ -2,6 +2,7 @@ import { createNewYouthInput } from '@levelpitch/domain/inputs/youth.js';
 import { isVerifiedClub } from '@levelpitch/domain/pages.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useOwnProfile } from '../../hooks/profiles';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useCreateYouth } from '../../hooks/youth';
@@ -17,7 +18,6 @@ const INITIAL_VALUES = {
   birthYear: null,
   positions: [],
   level: null,
-  country: null,
   game: null,
   metrics: { heightCm: null, dominantFoot: null, sprint30mSec: null },
   relation: 'guardian',
@@ -54,9 +54,10 @@ function ConsentField() {
 
 export function NewYouthForm() {
   const { t } = useTranslation();
+  const country = useOwnProfile().data?.country ?? null;
   const form = useForm({
     schema: createNewYouthInput(new Date()),
-    values: INITIAL_VALUES,
+    values: { ...INITIAL_VALUES, country },
     onSubmit: useCreateYouth(),
     successMessage: t('youth:form.added'),
     onSuccess: () => router.dismissTo('/my-youth'),
