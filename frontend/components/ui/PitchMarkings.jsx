@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../constants/theme';
+import { Circle, Path, Rect, Svg } from './svg';
 
 export const PITCH_RATIO = 360 / 204;
 
