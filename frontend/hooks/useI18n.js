@@ -11,12 +11,14 @@ function createI18nHelpers(t) {
   const locale = t('common:locale');
   const numberFormat = new Intl.NumberFormat(locale);
   const toLocalMoment = (time) => moment(time).locale(t('common:dates.locale'));
+  // The filter panel labels some 600 options on every render.
+  const translateLabel = memoize((key) => t(key));
 
   /** Translates a vocabulary or filter `value`. Returns null if `value` is empty. */
   function getLabel(group, value) {
     if (!value) return null;
-    if (!COUNTRY_GROUPS.includes(group)) return t(`vocabulary:${group}.${value}`);
-    return t(
+    if (!COUNTRY_GROUPS.includes(group)) return translateLabel(`vocabulary:${group}.${value}`);
+    return translateLabel(
       CONFEDERATIONS.includes(value) ? `vocabulary:confederation.${value}` : `countries:${value}`,
     );
   }
