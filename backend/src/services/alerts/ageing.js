@@ -23,12 +23,10 @@ export async function checkReadiness(ctx) {
   }
 }
 
-/** Revises the club-confirmed profiles that have a spell too old to count. */
+/** Revises the profiles whose latest confirmed spell has become too old to count. */
 export async function lapseConfirmations(ctx) {
-  const profiles = await ctx.db.many(sql`
-    SELECT DISTINCT profiles.id FROM profiles
-    JOIN experiences ON profile_id = profiles.id
-    JOIN confirmations ON experience_id = experiences.id
-    WHERE confirmed AND to_date < ${oldestCountingDay(ctx.now())}`);
+  const profiles = await ctx.db.many(
+    sql`SELECT id FROM profiles WHERE confirmed_to_date < ${oldestCountingDay(ctx.now())}`,
+  );
   for (const { id } of profiles) await reviseProfile(ctx, id);
 }
