@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
-import { filterValues } from '../../../domain/finding/filters.js';
+import { filterValues, LISTS } from '../../../domain/finding/filters.js';
 import { PAGE_TYPES } from '../../../domain/pages.js';
 import { CONFEDERATIONS, COUNTRIES } from '../../../domain/vocabulary/countries.js';
 import { LEVELS } from '../../../domain/vocabulary/levels.js';
@@ -64,7 +64,10 @@ describe.each(Object.entries(LOCALES))('%s', (language, locale) => {
     ];
     const missed = groups.flatMap(([filter, labels]) =>
       Object.entries(labels).filter(([value, label]) => {
-        const { understood, suggestions } = readQuery(label, { language, list: 'people' });
+        const list = ['people', 'board', 'youth'].find((name) =>
+          LISTS[name].filters.includes(filter),
+        );
+        const { understood, suggestions } = readQuery(label, { language, list });
         // The role "Player" reads as its whole category, which has the same key.
         const values = understood[filter] ?? understood.category;
         return !values?.includes(value) && suggestions[0]?.value !== value;
