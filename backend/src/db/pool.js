@@ -24,7 +24,8 @@ export function createPool(connectionString, log, { size, timeout = 0 } = {}) {
   const pool = new pg.Pool({
     connectionString,
     types,
-    options: PLANNER_OPTIONS,
+    // pg reads PGOPTIONS only without `options`.
+    options: `${PLANNER_OPTIONS} ${process.env.PGOPTIONS ?? ''}`,
     pipeline: true,
     max: size,
     idleTimeoutMillis: IDLE_TIMEOUT,
