@@ -34,7 +34,7 @@ export const openingsShownTo = (ctx, viewer) => sql`
 /** The card for a row of `openingsShownTo`. */
 export function toOpeningCard(ctx, row) {
   const { memberRole, sortAt, description, ...opening } = row;
-  return { ...opening, kind: 'opening', page: pageCard(ctx, opening.page) };
+  return { kind: 'opening', ...opening, page: pageCard(ctx, opening.page) };
 }
 
 /** Cards by id, of those among `ids` that the viewer may see. */
