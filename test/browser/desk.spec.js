@@ -7,6 +7,7 @@ import { PASSWORD } from '../support/cast.js';
 import { dataOf } from '../support/client.js';
 import { takeIdentityCheck } from '../support/identity.js';
 import { moderatorIn } from '../support/moderator.js';
+import { createGuardian, createYouthProfile, sendContactRequest } from '../support/youth.js';
 
 const MARKUP = '<img src=x onerror=alert(1)> <b>FC</b>';
 const VIEWPORTS = [{ width: 390, height: 844 }, DESK];
@@ -182,6 +183,19 @@ test('the desk turns others away, retries, pages, speaks Spanish and signs out',
   await expect(page.getByRole('article').first()).toContainText('España');
   await button(page, 'Cerrar sesión').click();
   await expect(page.getByLabel('Contraseña')).toBeVisible();
+});
+
+test('stopping a youth request that was just answered says so', async ({ world, page }) => {
+  const guardian = await createGuardian(world);
+  const club = await world.club({ verified: true });
+  const request = await dataOf(sendContactRequest(club, await createYouthProfile(guardian)));
+  await signIn(page, await moderatorIn(world), 'contact-requests');
+  await button(page, 'Stop request').click();
+  await dataOf(guardian.patch(`/contact-requests/${request.id}`, { status: 'accepted' }));
+
+  await confirm(page, 'Stop request', 'Asks for a phone number.');
+
+  await expect(page.getByRole('alert')).toContainText('already answered');
 });
 
 test('a link in the evidence is readable and shows its real host', async ({ world, page }) => {
