@@ -56,7 +56,10 @@ export const someOf = (values, limit = values.length) =>
     .overwrite((chosen) => [...new Set(chosen)])
     .max(limit);
 
-const webAddress = z.httpUrl();
+// Unlike the pattern of `z.httpUrl`, this accepts a Punycode top-level domain, such as that of `.рф`.
+const DOMAIN_NAME =
+  /^(?=.{1,253}$)([a-z\d]([a-z\d-]{0,61}[a-z\d])?\.)+([a-z]{2,63}|xn--[a-z\d-]{1,59})$/i;
+const webAddress = z.url({ protocol: z.regexes.httpProtocol, hostname: DOMAIN_NAME });
 
 export const link = line(MAX_LENGTH.link)
   .min(1)

@@ -78,3 +78,7 @@ test("an embed is on its provider's origin, with no character that needs escapin
   });
   fc.assert(property, { ...OPTIONS, numRuns: 200 });
 });
+
+test('a link may have an internationalized top-level domain', () => {
+  expect(link.parse('спартак.рф/команда')).toBe('https://спартак.рф/команда');
+});
