@@ -31,6 +31,7 @@ async function publishOpening(page) {
   await selectOption(page, 'Contract', 'Full-time');
   await fillField(page, 'About the role', 'Five sessions a week.');
   await getButton(page, 'Publish').click();
+  await expect(getVisibleText(page, 'The opening is live.')).toBeVisible();
   await expect(page.getByRole('link', { name: 'Find candidates' })).toBeVisible();
 }
 

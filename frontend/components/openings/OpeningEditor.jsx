@@ -8,6 +8,7 @@ import { useForm } from '../../hooks/useForm';
 import { useLayout } from '../../hooks/useLayout';
 import { useConfirmDiscard, useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { clearOpeningDraft, loadOpeningDraft, saveOpeningDraft } from '../../store/openingDrafts';
+import { showToast } from '../../store/overlays';
 import { ConfirmEmailNotice } from '../account/ConfirmEmail';
 import { Form, FormBody, SubmitButton, useValue } from '../form';
 import { Body } from '../layout';
@@ -52,8 +53,10 @@ function EditorForm({ page, opening, draftKey, restoredPatch = {}, notice, onSub
     schema: createOpeningInput(new Date()),
     values: patched(opening, restoredPatch),
     onSubmit,
-    successMessage: t('openings:saved'),
-    onSuccess,
+    onSuccess(result, { status }) {
+      showToast(t(status === opening.status ? 'openings:saved' : 'openings:published'));
+      return onSuccess(result);
+    },
   });
   useLeaveGuard({ ...form, isDirty: form.isDirty && !draftKey });
   const isAutosaving = Boolean(draftKey) && !form.isSubmitting && !form.isSuccess;
