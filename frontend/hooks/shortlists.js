@@ -1,4 +1,5 @@
 import { MINUTE } from '@levelpitch/domain/time.js';
+import { useRef } from 'react';
 import { useHiringMutation } from './applications';
 import { useApiMutation } from './useApiMutation';
 import { useApiList, useApiQuery } from './useApiQuery';
@@ -16,11 +17,15 @@ export const useComparison = (id, profileIds) =>
   );
 
 /** Adds `firstProfileId`, if given, to the new shortlist. */
-export const useCreateShortlist = (pageId, firstProfileId) =>
-  useHiringMutation(async (api, input) => {
-    const { id } = await api.shortlists.create(pageId, input);
-    if (firstProfileId) await api.shortlists.addEntry(id, firstProfileId);
+export function useCreateShortlist(pageId, firstProfileId) {
+  // Lets a retry after a failed `addEntry` reuse the shortlist.
+  const createdIdRef = useRef(null);
+  return useHiringMutation(async (api, input) => {
+    if (createdIdRef.current) await api.shortlists.rename(createdIdRef.current, input);
+    else createdIdRef.current = (await api.shortlists.create(pageId, input)).id;
+    if (firstProfileId) await api.shortlists.addEntry(createdIdRef.current, firstProfileId);
   });
+}
 export const useRenameShortlist = (id) =>
   useHiringMutation((api, input) => api.shortlists.rename(id, input));
 export const useDeleteShortlist = (id) =>

@@ -214,3 +214,26 @@ test('the list of all applicants omits withdrawals, as the count does', async ({
   await expect(getVisibleText(page, 'Overlap 3')).toBeVisible();
   await expect(getVisibleText(page, 'Sweeper 5')).toHaveCount(0);
 });
+
+test('retrying a new shortlist whose first entry failed creates no second one', async ({
+  world,
+  page,
+}) => {
+  const [club, person] = [await world.club(), await world.person()];
+  await dataOf(club.post(`/pages/${club.id}/shortlists`, { name: 'Summer' }));
+  await signIn(page, club, `/profiles/${person.id}`);
+  await page.route('**/api/shortlists/*/entries/*', (route) => route.abort(), { times: 1 });
+  await getButton(page, 'Save to a shortlist').click();
+  await getButton(page, 'New shortlist').click();
+  await getTextbox(page, 'Name').fill('Winter');
+  await getButton(getDialog(page), 'Save').click();
+  await expect(getDialog(page).getByRole('alert')).toBeVisible();
+
+  await getButton(getDialog(page), 'Save').click();
+  await expect(getTextbox(page, 'Name')).toBeHidden();
+
+  expect(await dataOf(club.get(`/pages/${club.id}/shortlists`))).toMatchObject([
+    { name: 'Winter', profileIds: [person.id] },
+    { name: 'Summer' },
+  ]);
+});
