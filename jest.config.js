@@ -1,8 +1,3 @@
-import { availableParallelism } from 'node:os';
-
-// More workers would exceed PostgreSQL's default limit of 100 connections.
-const MAX_WORKERS = 3;
-
 export default {
   projects: [
     { roots: ['<rootDir>/test/domain'], testMatch: ['**/*.test.js'], transform: {} },
@@ -15,7 +10,8 @@ export default {
       transformIgnorePatterns: ['/node_modules/', '<rootDir>/test/support/jest/'],
     },
   ],
-  maxWorkers: Math.min(availableParallelism(), MAX_WORKERS),
+  // More workers would exceed PostgreSQL's default limit of 100 connections.
+  maxWorkers: 3,
   // Only for a test that hangs: seeding takes a minute on a slow machine.
   testTimeout: 300_000,
 };

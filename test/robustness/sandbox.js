@@ -41,12 +41,12 @@ function createNestedDatabase(outer, many) {
 /** Rolls back to the savepoint `request`, and returns the names of the tables that this restores. */
 async function rollBackRequest(db) {
   // After a failed statement the transaction is aborted, and nothing can be read from it.
-  const writtenTables = await db.many(WRITTEN_TABLES).catch(() => []);
-  const after = writtenTables.length > 0 && (await readTableChecksums({ db }));
+  const rows = await db.many(WRITTEN_TABLES).catch(() => []);
+  const writtenTables = rows.map(({ relname }) => relname);
+  const after = writtenTables.length > 0 && (await readTableChecksums({ db }, writtenTables));
   await db.run(sql`ROLLBACK TO SAVEPOINT request`);
-  const before = after && (await readTableChecksums({ db }));
+  const before = after && (await readTableChecksums({ db }, writtenTables));
   return writtenTables
-    .map(({ relname }) => relname)
     .filter((table) => table === JOBS_TABLE || after[table] !== before[table]);
 }
 

@@ -15,6 +15,9 @@ for (const name of MISSING_FROM_HERMES_INTL) delete Intl[name];
 // An icon that mounts before its font has loaded updates its state outside `act`.
 beforeAll(() => Ionicons.loadFont());
 
+// The app uses the real Reanimated. Expo Router asks for this mock, which transpiles a second copy.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
 // Native modules that jest-expo does not mock.
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { dropDatabase, ensureDatabase } from '../../dev/databases.js';
+import { dropDatabase, ensureDatabase, withPool } from '../../dev/databases.js';
 import { startIdentityProvider } from '../../dev/identity/index.js';
 import { startMailbox } from '../../dev/mailbox.js';
 import { reservePort } from './ports.js';
@@ -13,6 +13,9 @@ export async function startEnvironment({ template } = {}) {
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'levelpitch-'));
   const mailbox = await startMailbox();
   const databaseUrl = await ensureDatabase(databaseName, { template });
+  await withPool(databaseUrl, (pool) =>
+    pool.query(`ALTER DATABASE ${databaseName} SET synchronous_commit = off`),
+  );
   const port = await reservePort();
   const origin = `http://127.0.0.1:${port}`;
   const identity = await startIdentityProvider({ redirectUri: `${origin}/api/kyc/callback` });
