@@ -17,6 +17,8 @@ export async function startMailbox() {
       }, done);
     },
   });
+  // A sender that is killed in mid-message resets its connection, which would otherwise throw here.
+  smtp.on('error', () => {});
   const socket = smtp.listen(0, '127.0.0.1');
   await once(socket, 'listening');
 

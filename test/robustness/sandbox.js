@@ -46,8 +46,7 @@ async function rollBackRequest(db) {
   const after = writtenTables.length > 0 && (await readTableChecksums({ db }, writtenTables));
   await db.run(sql`ROLLBACK TO SAVEPOINT request`);
   const before = after && (await readTableChecksums({ db }, writtenTables));
-  return writtenTables
-    .filter((table) => table === JOBS_TABLE || after[table] !== before[table]);
+  return writtenTables.filter((table) => table === JOBS_TABLE || after[table] !== before[table]);
 }
 
 /** A second app on the database of `world`, which takes one request at a time and rolls it back. */
