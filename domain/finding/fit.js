@@ -88,7 +88,8 @@ export function traitsOf(profile) {
 
 /** The fit that follows from `verdictOf(check, index)` for each of `CHECKS`. */
 export function fitFrom(verdictOf) {
-  const on = Object.fromEntries(CHECKS.map((each, at) => [each.trait, verdictOf(each, at)]));
+  const on = {};
+  CHECKS.forEach((check, index) => (on[check.trait] = verdictOf(check, index)));
   if (GATES.some(({ trait }) => on[trait] === 'miss')) return null;
 
   const points = {

@@ -96,7 +96,7 @@ async function loadCards(ctx, viewer, items, profile) {
   ]);
   return items.flatMap((item) => {
     if (openings.has(item.id)) return withFit(openings.get(item.id), profile);
-    return clubs.has(item.id) ? { ...clubs.get(item.id), ...item } : [];
+    return clubs.has(item.id) ? Object.assign(clubs.get(item.id), item) : [];
   });
 }
 

@@ -9,11 +9,12 @@ export function readSearch({ table, scope, list, language }, { q = '', literal, 
       ? { understood: {}, text: q.trim(), suggestions: [] }
       : readQuery(q, { language, list, isName });
 
-  const filters = LISTS[list].filters
-    .map((filter) => [filter, [chosen, reading.understood].flatMap((from) => from[filter] ?? [])])
-    .filter(([, values]) => values.length > 0)
-    .map(([filter, values]) => [filter, [...new Set(values)]]);
-  return { ...reading, filters: Object.fromEntries(filters) };
+  const filters = {};
+  for (const filter of LISTS[list].filters) {
+    const values = [].concat(chosen[filter] ?? [], reading.understood[filter] ?? []);
+    if (values.length > 0) filters[filter] = [...new Set(values)];
+  }
+  return { filters, ...reading };
 }
 
 /** The search that asks for exactly this text and these filters. */

@@ -11,4 +11,4 @@ export const actingProfile = async (ctx, viewer) =>
   viewer.actorKind === 'profile' ? ctx.db.one(selectActingProfile(viewer)) : null;
 
 /** An opening's card with its fit for the viewer's own profile, private values included. */
-export const withFit = (card, profile) => ({ ...card, fit: profile ? fitOf(profile, card) : null });
+export const withFit = (card, profile) => ({ fit: profile ? fitOf(profile, card) : null, ...card });

@@ -35,13 +35,13 @@ export async function getYouthCards(ctx, viewer, ids) {
 }
 
 export const toOwnYouth = (youth) => ({
-  ...toYouthCard(youth),
   representativeProfileId: youth.representativeProfileId,
   relation: youth.relation,
   academyPageId: youth.academyPageId,
   paused: youth.paused,
   state: youth.state,
   consentedAt: youth.consentedAt,
+  ...toYouthCard(youth),
 });
 
 export async function requireOwnYouth(ctx, viewer, id) {
