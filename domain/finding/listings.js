@@ -30,7 +30,7 @@ const SHARED_FACETS = {
 
 const shape = ({ facets, otherFields, names, otherTexts = [] }) => ({
   facets,
-  fields: [...Object.values(facets).map(({ field }) => field), ...otherFields],
+  fields: [...new Set([...Object.values(facets).map(({ field }) => field), ...otherFields])],
   names,
   texts: [...names, ...otherTexts],
 });
