@@ -56,3 +56,14 @@ test('a query result that arrives late does not reveal a newer listing that is h
 
   expect(await countPeople(catalogue, club, 'MT')).toBe(0);
 });
+
+test('concurrent searches each get their own total', async () => {
+  const person = await world.person({ country: 'FO' });
+  const countries = ['FO', 'GI', 'FO', 'GI', 'FO', 'GI'];
+
+  const totals = await Promise.all(
+    countries.map((country) => countPeople(world.ctx.catalogue, person, country)),
+  );
+
+  expect(totals).toEqual([1, 0, 1, 0, 1, 0]);
+});

@@ -7,6 +7,7 @@ import { Selection } from '@levelpitch/backend/src/services/finding/engine/selec
 import { StringPool } from '@levelpitch/backend/src/services/finding/engine/stringPool.js';
 import { UuidColumn } from '@levelpitch/backend/src/services/finding/engine/uuidColumn.js';
 import { WordDictionary } from '@levelpitch/backend/src/services/finding/engine/wordDictionary.js';
+import { WordIndex } from '@levelpitch/backend/src/services/finding/engine/wordIndex.js';
 import { isNearlyStartOf, isStartOf } from '@levelpitch/domain/words/match.js';
 import fc from 'fast-check';
 
@@ -15,7 +16,7 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 50 };
 const LONG_ARRAY = { maxLength: 200, size: 'max' };
 
 function createRowSet(rows) {
-  const set = new RowSet();
+  const set = new RowSet(Math.max(0, ...rows) + 1);
   for (const row of rows) set.add(row);
   return set;
 }
@@ -23,6 +24,11 @@ function createRowSet(rows) {
 function setValue(column, row, value) {
   const json = JSON.stringify(value);
   column.setCell(row, json, 0, json.length);
+}
+
+function setTexts(index, row, texts) {
+  const entry = texts.join('\t');
+  index.setCells(row, entry, 0, entry.length);
 }
 
 test('a rare option in a large table follows changes to its column', () => {
@@ -38,6 +44,16 @@ test('a rare option in a large table follows changes to its column', () => {
   setValue(column, 1_500_000, 'TV');
 
   expect(findRows('TV')).toEqual([2, 1_500_000]);
+});
+
+test('an option that matches null includes a null row that is appended later', () => {
+  const column = new Column();
+  const facet = new Facet(column, (value) => [value]);
+  facet.findRows([null]);
+
+  setValue(column, 1, null);
+
+  expect(facet.findRows([null]).has(1)).toBe(true);
 });
 
 test('an option past the bitmap memory limit follows changes to its column', () => {
@@ -70,6 +86,20 @@ test('a UUID column returns what was stored', () => {
     column.setUuid(row, uuid);
 
     expect(column.getUuid(row)).toBe(uuid);
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('a UUID column orders UUIDs as their text', () => {
+  const column = new UuidColumn(0);
+  const property = fc.property(fc.uuid(), fc.uuid(), fc.nat(36), (uuid, suffixSource, length) => {
+    const otherUuid = uuid.slice(0, length) + suffixSource.slice(length);
+    const expectedSign = (uuid > otherUuid) - (uuid < otherUuid);
+    column.setUuid(1, uuid);
+    column.setUuid(2, otherUuid);
+
+    expect(Math.sign(column.compareRows(1, 2))).toBe(expectedSign);
+    expect(Math.sign(column.compareWithUuid(1, otherUuid))).toBe(expectedSign);
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
@@ -122,9 +152,40 @@ test('a word dictionary finds the same words as a scan, with and without a typo'
   fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 500 });
 });
 
+test('a phrase does not match across two texts of a row', () => {
+  const index = new WordIndex(0, 2);
+  setTexts(index, 1, ['real', 'espana']);
+  setTexts(index, 2, ['', 'real espana']);
+  const query = { phrase: ['real', 'espana'], textIndexes: [0, 1] };
+
+  expect(index.findRows(query, createRowSet([1, 2]))).toEqual([2]);
+  expect(index.filterRows(query, [1, 2])).toEqual([2]);
+});
+
+test('a word matches only in the requested texts', () => {
+  const index = new WordIndex(0, 2);
+  setTexts(index, 1, ['celta', 'vigo']);
+  setTexts(index, 2, ['vigo', '']);
+  const query = { phrase: ['vigo'], textIndexes: [0] };
+
+  expect(index.findRows(query, createRowSet([1, 2]))).toEqual([2]);
+  expect(index.filterRows(query, [1, 2])).toEqual([2]);
+});
+
+test('a word that was removed from a row no longer matches it', () => {
+  const index = new WordIndex(0, 1);
+  setTexts(index, 1, ['marta']);
+  setTexts(index, 1, ['']);
+  setTexts(index, 2, ['marta']);
+  const query = { phrase: ['marta'], textIndexes: [0] };
+
+  expect(index.findRows(query, createRowSet([1, 2]))).toEqual([2]);
+  expect(index.filterRows(query, [1, 2])).toEqual([2]);
+});
+
 test('a reused selection equals the intersection of sets of any lengths', () => {
   const selection = new Selection();
-  const rowsArbitrary = fc.nat(500).chain((maxRow) => fc.uniqueArray(fc.nat(maxRow), LONG_ARRAY));
+  const rowsArbitrary = fc.nat(3000).chain((maxRow) => fc.uniqueArray(fc.nat(maxRow), LONG_ARRAY));
   const property = fc.property(
     fc.array(rowsArbitrary, { minLength: 1, maxLength: 3 }),
     (rowLists) => {

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { SHAPES } from '@levelpitch/domain/finding/listings.js';
 import { sql } from '../../db/sql.js';
 import { Table } from './engine/table.js';
+import { runExclusively } from './searchQueue.js';
 
 const SLOTS_PER_BATCH = 500;
 // No entry contains it.
@@ -62,15 +63,6 @@ const fetchChanges = (db, lastSnapshot, { list, hiddenOwnerQuery, extraQuery = N
         WHERE owner_id = ANY(ARRAY(${hiddenOwnerQuery}))
       ) AS hidden_slots,
       (SELECT to_json(extra) FROM (${extraQuery}) AS extra) AS extra_row`);
-
-let lastTask = Promise.resolve();
-
-/** Runs `task` after all earlier ones have settled, because searches share tables and buffers. */
-function runExclusively(task) {
-  const result = lastTask.then(task);
-  lastTask = Promise.allSettled([result]);
-  return result;
-}
 
 /** This process's copy of all listings. `db` must be outside any transaction. */
 export async function openCatalogue(db) {

@@ -5,6 +5,7 @@ import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { readSearch, writeSearch } from './criteria.js';
 import { Selection } from './engine/selection.js';
 import { findRowsByFilter, findText } from './matching.js';
+import { hasWaitingTasks } from './searchQueue.js';
 import { withView } from './views.js';
 
 const ZERO_LEVEL_COUNTS = Object.fromEntries(LEVELS.map((level) => [level, 0]));
@@ -81,8 +82,8 @@ export function runSearch(view, query, counter = createRowCounter(view.scope)) {
 export async function searchList(ctx, viewer, { list, extraQuery }, startSearch) {
   async function searchAndCount(view, extraRow) {
     const { pendingData, buildMeta, pageMeta } = startSearch(view, extraRow);
-    // Lets the pool send the query for the cards.
-    await Promise.race([setImmediate(), pendingData]);
+    // Lets the pool send the query for the cards, unless that would delay other searches.
+    if (!hasWaitingTasks()) await Promise.race([setImmediate(), pendingData]);
     return { pendingData, meta: { ...buildMeta(), ...pageMeta } };
   }
   const { pendingData, meta } = await withView(ctx, viewer, list, searchAndCount, extraQuery);

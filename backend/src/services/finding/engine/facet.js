@@ -32,6 +32,8 @@ export class Facet {
     this.#getOptions = getOptions;
     this.#setPool = setPool;
     column.addChangeListener((row, previousCode, code) => {
+      // A new row starts with code 0 but is in no set, so that code is never skipped.
+      if (code === previousCode && code !== 0) return;
       this.#indexNewValues();
       this.#forEachOptionId(previousCode, (id) => this.#rowsByOptionId[id]?.delete(row));
       this.#forEachOptionId(code, (id) => this.#rowsByOptionId[id]?.add(row));
@@ -85,6 +87,7 @@ export class Facet {
 
   #findRowsByIds(optionIds) {
     const sets = optionIds.map((id) => this.#rowsByOptionId[id] ?? this.#buildBitmap(id));
+    if (sets.length === 0) return new RowSet();
     if (sets.length === 1 && sets[0] instanceof RowSet) return sets[0];
     const union = this.#setPool.acquireSet(this.#column.codes.length);
     for (const set of sets) set.copyRowsTo(union);
