@@ -17,10 +17,16 @@ export const GUARDIAN_PROFILE = {
   anonymous: true,
 };
 
-/** A profile with a `level` is an unlisted professional's, who keeps the job search screens. */
+/** The guarded fields that a guardian fills in. Free text and an area could identify the child. */
+export const GUARDIAN_FIELDS = ['realName', 'photo', 'country'];
+
+/** A professional who has stated no level has the same card, so the card alone proves nothing. */
+export const hasGuardianCard = ({ category, role, level }) =>
+  category === GUARDIAN_PROFILE.category && role === GUARDIAN_PROFILE.role && !level;
+
+/** For the viewer's own `profile`: nobody else receives `searchable`. */
 export const isGuardianProfile = (profile) =>
-  !profile.level &&
-  Object.entries(GUARDIAN_PROFILE).every(([field, value]) => profile[field] === value);
+  hasGuardianCard(profile) && profile.searchable === GUARDIAN_PROFILE.searchable;
 
 const MIN_AGE = 6;
 

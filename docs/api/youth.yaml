@@ -121,6 +121,10 @@ paths:
     get:
       summary: The requests that the acting verified page has sent
       parameters:
+        - name: acceptedBy
+          in: query
+          description: Only the requests that this profile has accepted.
+          schema: { $ref: 'common.yaml#/Id' }
         - { $ref: 'common.yaml#/parameters/cursor' }
         - { $ref: 'common.yaml#/parameters/limit' }
       responses:

@@ -17,6 +17,12 @@ export const useReceivedRequests = () =>
 export const useSentRequests = () =>
   useApiList(['sentRequests'], (api, page) => api.youth.listSentRequests(page));
 
+/** The active page's requests that the profile `acceptedBy` has accepted. */
+export const useAcceptedRequests = (acceptedBy) =>
+  useApiList(['sentRequests', acceptedBy], (api, page) =>
+    api.youth.listSentRequests({ ...page, acceptedBy }),
+  );
+
 export const useRequestContact = (youthId) =>
   useApiMutation((api, input) => api.youth.requestContact(youthId, input));
 export const useAnswerRequest = (id) =>

@@ -68,6 +68,7 @@ const ROWS = [
   ['(app)/pages/[id]/verification.jsx', 'club', '/pages/{club}/verification'],
   ['(app)/posts/[id]/edit.jsx', 'club', '/posts/{post}/edit'],
   ['(app)/profiles/[id]/index.jsx', 'club', '/profiles/{player}'],
+  ['(app)/profiles/[id]/index.jsx', 'club', '/profiles/{guardian}'],
   ['(app)/shortlists/[id]/index.jsx', 'club', '/shortlists/{shortlist}'],
   ['(app)/shortlists/[id]/[profileId].jsx', 'club', '/shortlists/{shortlist}/{firstEntry}'],
   [
@@ -79,6 +80,8 @@ const ROWS = [
   ['(app)/youth/[id].jsx', 'club', '/youth/{youth}'],
   ['(app)/youth/requests.jsx', 'club', '/youth/requests'],
 
+  ['(app)/(tabs)/me.jsx', 'guardian', '/me'],
+  ['(app)/profiles/[id]/edit.jsx', 'guardian', '/profiles/{guardian}/edit'],
   ['(app)/my-youth/index.jsx', 'guardian', '/my-youth'],
   ['(app)/my-youth/new.jsx', 'guardian', '/my-youth/new'],
   ['(app)/my-youth/[id].jsx', 'guardian', '/my-youth/{youth}'],

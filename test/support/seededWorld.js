@@ -34,6 +34,7 @@ async function findIds(world, sessions) {
   return {
     club,
     player: sessions.player.account.actors[0].id,
+    guardian: sessions.guardian.account.actors[0].id,
     opening: openings.find(({ position }) => position === 'LB').id,
     sentApplication: await getFirstId('player', '/applications'),
     receivedApplication: await getFirstId('club', '/applications'),

@@ -6,7 +6,7 @@ import { getYouth, listOwnYouth } from '../services/youth/reading.js';
 import { requestContact } from '../services/youth/requesting.js';
 import { listReceivedRequests, listSentRequests } from '../services/youth/requestLists.js';
 import { searchYouth } from '../services/youth/search.js';
-import { created, ok, paged } from './answers.js';
+import { created, ok, optionalQuery, paged } from './answers.js';
 import { createSearchRules } from './finding.js';
 
 export const createYouthRouter = (ctx) =>
@@ -45,7 +45,10 @@ export const createYouthRouter = (ctx) =>
     )
     .get(
       '/contact-requests/sent',
-      paged(({ viewer, query }) => listSentRequests(ctx, viewer, query)),
+      paged(
+        ({ viewer, query }) => listSentRequests(ctx, viewer, query),
+        [optionalQuery('acceptedBy').isUUID()],
+      ),
     )
     .patch(
       '/contact-requests/:id',

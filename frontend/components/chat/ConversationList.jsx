@@ -33,11 +33,12 @@ export function ConversationList({ selectedId, onSelect }) {
   const { t } = useTranslation();
   const actor = useActor();
   const isPage = actor.kind === 'page';
+  const isGuardian = isGuardianProfile(actor);
 
   const header = (
     <>
       <FailedMessageNotice />
-      {!isGuardianProfile(actor) && (
+      {!isGuardian && (
         <RowGroup>
           <LinkRow
             icon="paper-plane-outline"
@@ -67,7 +68,7 @@ export function ConversationList({ selectedId, onSelect }) {
         <EmptyState
           icon="chatbubbles-outline"
           title={t('chat:noMessages')}
-          message={t('chat:emptyInbox')}
+          message={t(isGuardian ? 'youth:guardian.emptyInbox' : 'chat:emptyInbox')}
         >
           <BrowseButton />
         </EmptyState>

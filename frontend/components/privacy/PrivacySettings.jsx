@@ -1,4 +1,5 @@
 import { GUARDED_FIELDS } from '@levelpitch/domain/visibility.js';
+import { GUARDIAN_FIELDS, isGuardianProfile } from '@levelpitch/domain/youth.js';
 import { useTranslation } from 'react-i18next';
 import { useUpdateProfile } from '../../hooks/profiles';
 import { useAction } from '../../hooks/useAction';
@@ -37,6 +38,14 @@ function FieldSetting({ profile: { id, anonymous, fieldVisibility }, field }) {
 
 export function PrivacySettings({ profile }) {
   const { t } = useTranslation();
+  const isGuardian = isGuardianProfile(profile);
+  const fields = isGuardian ? GUARDIAN_FIELDS : GUARDED_FIELDS;
+  const guardianSearchDialog = {
+    title: t('youth:guardian.searchQuestion'),
+    message: t('youth:guardian.searchMessage'),
+    confirmLabel: t('privacy:searchable.title'),
+    destructive: true,
+  };
   const startAnonymityDialog = {
     title: t('privacy:anonymous.startQuestion'),
     message: t('privacy:anonymous.startMessage'),
@@ -51,7 +60,11 @@ export function PrivacySettings({ profile }) {
   return (
     <Body>
       <RowGroup>
-        <ProfileSwitch profile={profile} name="searchable" />
+        <ProfileSwitch
+          profile={profile}
+          name="searchable"
+          confirmDialog={isGuardian ? guardianSearchDialog : undefined}
+        />
         <ProfileSwitch
           profile={profile}
           name="anonymous"
@@ -72,11 +85,11 @@ export function PrivacySettings({ profile }) {
       <UnlockedBy profileId={profile.id} />
       <Section title={t('privacy:fields.title')}>
         <RowGroup>
-          {GUARDED_FIELDS.map((field) => (
+          {fields.map((field) => (
             <FieldSetting key={field} profile={profile} field={field} />
           ))}
         </RowGroup>
-        <Hint>{t('privacy:fields.card')}</Hint>
+        {!isGuardian && <Hint>{t('privacy:fields.card')}</Hint>}
       </Section>
     </Body>
   );

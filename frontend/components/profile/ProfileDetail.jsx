@@ -1,3 +1,4 @@
+import { hasGuardianCard } from '@levelpitch/domain/youth.js';
 import { useProfile } from '../../hooks/profiles';
 import { useRecordView } from '../../hooks/viewTracking';
 import { useActor } from '../../store/session';
@@ -11,10 +12,11 @@ import { WithheldFields } from '../privacy/WithheldFields';
 import { InviteButton } from '../shortlists/InviteButton';
 import { ShortlistButton } from '../shortlists/ShortlistButton';
 import { Row } from '../ui';
+import { RepresentativeProfile } from '../youth/RepresentativeProfile';
 import { OwnProfile } from './OwnProfile';
 import { ProfileHeader, ProfileSections } from './ProfileView';
 
-function OtherProfile({ profile, menu }) {
+function ProfessionalProfile({ profile, menu }) {
   const mayUnlock = useActor().kind === 'page' && !profile.unlocked;
   return (
     <>
@@ -33,6 +35,16 @@ function OtherProfile({ profile, menu }) {
         </Row>
       </Footer>
     </>
+  );
+}
+
+function OtherProfile({ profile, menu }) {
+  const { kind, verified } = useActor();
+  const professionalProfile = <ProfessionalProfile profile={profile} menu={menu} />;
+  return kind === 'page' && verified && hasGuardianCard(profile) ? (
+    <RepresentativeProfile profile={profile} menu={menu} fallback={professionalProfile} />
+  ) : (
+    professionalProfile
   );
 }
 

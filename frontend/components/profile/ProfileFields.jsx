@@ -71,6 +71,27 @@ export function FootballFields() {
   );
 }
 
+export function NameAndPhotoFields({ nameHint }) {
+  const { t } = useI18n();
+  return (
+    <>
+      <TextField
+        name="realName"
+        kind="name"
+        autoComplete="name"
+        label={t('profile:field.realName')}
+        hint={nameHint}
+        aside={<VisibilityField field="realName" />}
+      />
+      <PhotoField
+        party={PROFILE_PLACEHOLDER}
+        label={t('profile:field.photo')}
+        aside={<VisibilityField field="photo" />}
+      />
+    </>
+  );
+}
+
 export function IdentityFields() {
   const { t } = useI18n();
   return (
@@ -81,19 +102,7 @@ export function IdentityFields() {
         label={t('profile:field.alias')}
         hint={t('profile:hint.alias')}
       />
-      <TextField
-        name="realName"
-        kind="name"
-        autoComplete="name"
-        label={t('profile:field.realName')}
-        hint={t('profile:hint.realName')}
-        aside={<VisibilityField field="realName" />}
-      />
-      <PhotoField
-        party={PROFILE_PLACEHOLDER}
-        label={t('profile:field.photo')}
-        aside={<VisibilityField field="photo" />}
-      />
+      <NameAndPhotoFields nameHint={t('profile:hint.realName')} />
       <TextField
         multiline
         name="bio"

@@ -1,6 +1,7 @@
 import { completionOf } from '@levelpitch/domain/completion.js';
 import { createPatch } from '@levelpitch/domain/inputs/patch.js';
 import { getProfileInput } from '@levelpitch/domain/inputs/profile.js';
+import { isGuardianProfile } from '@levelpitch/domain/youth.js';
 import { useTranslation } from 'react-i18next';
 import { useUpdateProfile } from '../../hooks/profiles';
 import { useForm } from '../../hooks/useForm';
@@ -9,6 +10,7 @@ import { useAccount } from '../../store/session';
 import { ConfirmEmailNotice } from '../account/ConfirmEmail';
 import { FormBody, useValue } from '../form';
 import { navigateBack } from '../layout';
+import { GuardianFields } from '../youth/GuardianFields';
 import { Completion } from './Completion';
 import { ExperienceEditor } from './ExperienceEditor';
 import { HighlightFields } from './HighlightFields';
@@ -17,6 +19,18 @@ import { ExpectationFields, FootballFields, IdentityFields } from './ProfileFiel
 function LiveCompletion({ experience }) {
   return <Completion {...completionOf({ ...useValue(), experience }, useAccount())} />;
 }
+
+const ProfessionalFields = ({ profile }) => (
+  <>
+    <LiveCompletion experience={profile.experience} />
+    <ConfirmEmailNotice />
+    <FootballFields />
+    <IdentityFields />
+    <ExpectationFields />
+    <ExperienceEditor profile={profile} />
+    <HighlightFields />
+  </>
+);
 
 export function ProfileForm({ profile }) {
   const { t } = useTranslation();
@@ -32,13 +46,7 @@ export function ProfileForm({ profile }) {
 
   return (
     <FormBody form={form} submitLabel={t('common:save')}>
-      <LiveCompletion experience={profile.experience} />
-      <ConfirmEmailNotice />
-      <FootballFields />
-      <IdentityFields />
-      <ExpectationFields />
-      <ExperienceEditor profile={profile} />
-      <HighlightFields />
+      {isGuardianProfile(profile) ? <GuardianFields /> : <ProfessionalFields profile={profile} />}
     </FormBody>
   );
 }

@@ -25,7 +25,7 @@ export function ProfileHeader({ profile, menu }) {
       <PartyHeader party={profile} menu={menu}>
         <Hint>
           {joinDetails(
-            getLabel('role', role),
+            role === 'other' ? getLabel('category', category) : getLabel('role', role),
             isPlayer && getLabel('position', positions[0]),
             area,
             getLabel('country', country),

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useActivateNewActor } from '../../hooks/account';
 import { useCreateProfile } from '../../hooks/profiles';
 import { useForm } from '../../hooks/useForm';
-import { FormBody, TextField } from '../form';
+import { FormBody } from '../form';
 import { CountryField } from '../vocabulary/fields';
+import { GuardianAliasField } from './GuardianFields';
 import { YouthBanner } from './YouthBanner';
 
 export function NewGuardianForm({ children }) {
@@ -20,12 +21,7 @@ export function NewGuardianForm({ children }) {
     <FormBody form={form} submitLabel={t('profile:create')}>
       {children}
       <YouthBanner title={t('youth:guardian.title')} message={t('youth:guardian.message')} />
-      <TextField
-        name="alias"
-        kind="name"
-        label={t('profile:field.alias')}
-        hint={t('youth:guardian.aliasHint')}
-      />
+      <GuardianAliasField />
       <CountryField />
     </FormBody>
   );

@@ -1,10 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useDeleteYouth, useUpdateYouth } from '../../hooks/youth';
-import { Card, Hint, IconButton, Row, Status, TextButton } from '../ui';
-import { YouthSummary } from './YouthSummary';
+import { Card, Hint, Icon, IconButton, Row, RowBody, Status, TextButton, Touchable } from '../ui';
+import { YouthLine, YouthSummary } from './YouthSummary';
 
 const STATE_TONES = { listed: 'good', paused: 'warning', unrepresented: 'warning' };
+
+function ListingStatus({ state }) {
+  const { t } = useTranslation();
+  return <Status tone={STATE_TONES[state]} label={t(`youth:own.state.${state}`)} />;
+}
+
+/** A row that opens the list where `youth` is managed. */
+export const OwnYouthLink = ({ youth }) => (
+  <Touchable href="/my-youth">
+    <Row>
+      <RowBody fill>
+        <YouthLine youth={youth}>
+          <ListingStatus state={youth.state} />
+        </YouthLine>
+      </RowBody>
+      <Icon name="chevron-forward" size="sm" tone="soft" />
+    </Row>
+  </Touchable>
+);
 
 function PauseButton({ youth: { id, paused } }) {
   const { t } = useTranslation();
@@ -46,7 +65,7 @@ export function OwnYouthCard({ youth }) {
   const href = `/my-youth/${id}`;
   const footer = (
     <>
-      <Status tone={STATE_TONES[state]} label={t(`youth:own.state.${state}`)} />
+      <ListingStatus state={state} />
       {state !== 'aged_out' && (
         <Row gap="lg">
           <PauseButton youth={youth} />

@@ -5,7 +5,8 @@ import { Button, Divider, EmptyState, Hint, PagedList, Panel, Row, Text } from '
 import { ConversationLink, RequestStatus } from './RequestStatus';
 import { YouthLine } from './YouthSummary';
 
-function SentRequest({ request }) {
+/** `children` are the actions offered. */
+export function SentRequest({ request, children }) {
   const { t, formatTimeAgo } = useI18n();
   return (
     <Panel>
@@ -20,7 +21,7 @@ function SentRequest({ request }) {
         <RequestStatus request={request} />
         <Hint>{formatTimeAgo(request.answeredAt ?? request.createdAt)}</Hint>
       </Row>
-      <ConversationLink request={request} outlined />
+      {children}
     </Panel>
   );
 }
@@ -31,7 +32,11 @@ export function SentRequests() {
     <Screen title={t('youth:requests')}>
       <PagedList
         list={useSentRequests()}
-        renderItem={(request) => <SentRequest request={request} />}
+        renderItem={(request) => (
+          <SentRequest request={request}>
+            <ConversationLink request={request} outlined />
+          </SentRequest>
+        )}
         empty={
           <EmptyState
             icon="paper-plane-outline"

@@ -37,7 +37,8 @@ function Metrics({ metrics: { heightCm, dominantFoot, sprint30mSec } }) {
   );
 }
 
-export function YouthLine({ youth, large, hasCorner }) {
+/** `children` render under the caption. */
+export function YouthLine({ youth, large, hasCorner, children }) {
   const { t, getLabel } = useI18n();
   return (
     <Row gap={large ? 'lg' : 'md'}>
@@ -53,6 +54,7 @@ export function YouthLine({ youth, large, hasCorner }) {
             getLabel('country', youth.country),
           )}
         </Hint>
+        {children}
       </Column>
       {hasCorner && <CornerGap />}
     </Row>
