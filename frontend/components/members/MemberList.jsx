@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { joinDetails } from '../../hooks/useI18n';
 import { useToggle } from '../../hooks/useToggle';
 import { Body, Footer, navigateTo, QueryBody } from '../layout';
-import { Button, Hint, InfoRow, LinkRow, RowGroup, RowsSkeleton, Section, TextButton } from '../ui';
+import { Button, Hint, InfoRow, LinkRow, RowGroup, RowGroupSkeleton, Section, TextButton } from '../ui';
 import { InviteMemberSheet } from './InviteMemberSheet';
 import { MemberSheet } from './MemberSheet';
 
@@ -112,7 +112,7 @@ function MembersView({ page, members, invitations }) {
 }
 
 export const MemberList = ({ page }) => (
-  <QueryBody query={useMembers(page.id)} skeleton={<RowsSkeleton />}>
+  <QueryBody query={useMembers(page.id)} skeleton={<RowGroupSkeleton />}>
     {({ members, invitations }) => (
       <MembersView page={page} members={members} invitations={invitations} />
     )}

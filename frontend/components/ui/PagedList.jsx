@@ -9,7 +9,8 @@ import { useAction } from '../../hooks/useAction';
 import { Column } from './Box';
 import { TextButton } from './Button';
 import { ListCell } from './ListCell';
-import { CardsSkeleton } from './Skeleton';
+import { RowGroup } from './Rows';
+import { CardsSkeleton, RowGroupSkeleton } from './Skeleton';
 import { QueryResult } from './States';
 import { DimmableView } from './Transitions';
 import { useRefreshControl } from './useRefreshControl';
@@ -83,8 +84,9 @@ export function PagedList({
 
 /** A non-virtualized `useApiList` result inside `Container`, for use within a scroll view. */
 export function InlineList({ list, renderItem, empty, Container = Fragment }) {
+  const skeleton = Container === RowGroup ? <RowGroupSkeleton /> : <CardsSkeleton count={1} />;
   return (
-    <QueryResult query={list} skeleton={<CardsSkeleton count={1} />}>
+    <QueryResult query={list} skeleton={skeleton}>
       {(items) =>
         items.length === 0 ? (
           empty

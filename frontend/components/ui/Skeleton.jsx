@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, size, space } from '../../constants/theme';
+import { colors, radius, size, space, width } from '../../constants/theme';
 import { Column, Row } from './Box';
 import { Panel } from './Card';
+import { RowBody, RowGroup } from './Rows';
 import { PulsingView } from './Transitions';
 
 function SkeletonContainer({ children }) {
@@ -26,15 +27,42 @@ const HeaderSkeleton = ({ avatar }) => (
   </Row>
 );
 
+const CardPlaceholders = ({ count }) =>
+  Array.from({ length: count }, (_, index) => (
+    <Panel key={index}>
+      <HeaderSkeleton avatar="md" />
+      <View style={[styles.placeholder, styles.long]} />
+      <View style={[styles.placeholder, styles.short]} />
+    </Panel>
+  ));
+
 export const CardsSkeleton = ({ count = 3 }) => (
   <SkeletonContainer>
-    {Array.from({ length: count }, (_, index) => (
-      <Panel key={index}>
-        <HeaderSkeleton avatar="md" />
-        <View style={[styles.placeholder, styles.long]} />
-        <View style={[styles.placeholder, styles.short]} />
-      </Panel>
-    ))}
+    <CardPlaceholders count={count} />
+  </SkeletonContainer>
+);
+
+export const ColumnsSkeleton = ({ count }) => (
+  <SkeletonContainer>
+    <Row gap="md">
+      {Array.from({ length: count }, (_, index) => (
+        <Column key={index} fill gap="md">
+          <CardPlaceholders count={3} />
+        </Column>
+      ))}
+    </Row>
+  </SkeletonContainer>
+);
+
+export const RowGroupSkeleton = ({ count = 2 }) => (
+  <SkeletonContainer>
+    <RowGroup>
+      {Array.from({ length: count }, (_, index) => (
+        <RowBody key={index}>
+          <HeaderSkeleton avatar="sm" />
+        </RowBody>
+      ))}
+    </RowGroup>
   </SkeletonContainer>
 );
 
@@ -84,7 +112,7 @@ export const ChartSkeleton = () => (
 export const FormSkeleton = ({ count = 4 }) => (
   <SkeletonContainer>
     {Array.from({ length: count }, (_, index) => (
-      <Column key={index} gap="sm">
+      <Column key={index} gap="sm" style={styles.formColumn}>
         <View style={[styles.placeholder, styles.short]} />
         <Panel style={styles.field} />
       </Column>
@@ -101,6 +129,7 @@ const styles = StyleSheet.create({
   bubble: { height: size.control, borderRadius: radius.card },
   sent: { alignSelf: 'flex-end' },
   tile: { height: size.avatar.lg },
+  formColumn: { maxWidth: width.column },
   field: { height: size.control },
   chart: { height: size.chart, borderRadius: radius.control },
   block: { height: size.textArea },

@@ -27,8 +27,10 @@ export { Sheet } from './Sheet';
 export {
   CardsSkeleton,
   ChartSkeleton,
+  ColumnsSkeleton,
   DetailSkeleton,
   FormSkeleton,
+  RowGroupSkeleton,
   RowsSkeleton,
   ThreadSkeleton,
 } from './Skeleton';
