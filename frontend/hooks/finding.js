@@ -9,8 +9,8 @@ export function useSearchResults(list, search, limit) {
   });
 }
 
-export const useSavedSearches = () =>
-  useApiList(['savedSearches'], (api, page) => api.finding.listSavedSearches(page));
+export const useSavedSearches = (options) =>
+  useApiList(['savedSearches'], (api, page) => api.finding.listSavedSearches(page), options);
 
 /** Opening a saved search marks its new matches as seen. */
 export const useOpenSavedSearch = (id) =>

@@ -23,7 +23,7 @@ export function PublicScreen({ title, query, signedInHref, children }) {
   const header = (
     <Row spread wrap style={styles.header}>
       <Wordmark />
-      {query.data && (
+      {(query.data || query.error) && (
         <TextButton
           label={t('auth:signIn')}
           onPress={() => startAuthentication('/welcome', signedInHref)}

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size as sizes } from '../../constants/theme';
 import { Icon } from './Icon';
@@ -24,8 +25,9 @@ function Placeholder({ party, size }) {
   );
 }
 
-/** A circle for a profile and a tile for a page. Without a photo: an icon, or initials. */
+/** A circle for a profile and a tile for a page. Without a loadable photo: an icon, or initials. */
 export function Avatar({ party, size = 'md', ringed }) {
+  const [failedUrl, setFailedUrl] = useState(null);
   const sideLength = sizes.avatar[size];
   const shape =
     party.kind === 'profile'
@@ -41,11 +43,12 @@ export function Avatar({ party, size = 'md', ringed }) {
         ringed && styles.ringed,
       ]}
     >
-      {party.photoUrl ? (
+      {party.photoUrl && party.photoUrl !== failedUrl ? (
         <Image
           source={getImageSource(party.photoUrl)}
           recyclingKey={party.id}
           alt=""
+          onError={() => setFailedUrl(party.photoUrl)}
           style={StyleSheet.absoluteFill}
         />
       ) : (
