@@ -11,7 +11,7 @@ export function SelectionCheckbox({ name, ids, selection }) {
       role="checkbox"
       aria-checked={isChecked}
       label={name ? t('applications:select.one', { name }) : t('applications:select.all')}
-      icon={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+      icon={isChecked ? 'checkbox' : 'square-outline'}
       tone={isChecked ? 'brand' : 'edge'}
       onPress={() => selection.toggleIds(ids)}
     />

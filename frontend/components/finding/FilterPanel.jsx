@@ -21,6 +21,7 @@ const CHIP_FILTERS = [
   'foot',
   'licence',
 ];
+const ALPHABETICAL_FILTERS = ['country', 'movesTo'];
 const RANGE_FILTERS = ['height', 'sprint'];
 const BADGE_FILTERS = ['verified', 'confirmed'];
 
@@ -78,13 +79,21 @@ function PitchFilter({ finder }) {
   );
 }
 
+function sortByLabel(options, locale) {
+  const { compare } = new Intl.Collator(locale);
+  return [...options].sort((a, b) => compare(a.label, b.label));
+}
+
 function ChipFilter({ finder, filter, values, title }) {
+  const { locale } = useI18n();
   const control = useFilter(finder, filter, values);
   const label = title ?? control.label;
   if (control.options.length === 0) return null;
+
+  const options = ALPHABETICAL_FILTERS.includes(filter) ? sortByLabel(control.options, locale) : control.options;
   return (
     <Section title={label}>
-      <MultiSelect {...control} label={label} />
+      <MultiSelect {...control} label={label} options={options} />
     </Section>
   );
 }

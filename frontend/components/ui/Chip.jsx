@@ -68,10 +68,10 @@ export function ChipRow({ scrollable, children, ...props }) {
 }
 
 /** Selects one of `options`, or any number of them if `multiple`. */
-export function ChipGroup({ label, options, value, onChange, multiple, children }) {
+export function ChipGroup({ label, options, value, onChange, multiple, scrollable, children }) {
   const selectedValues = multiple ? value : [value];
   return (
-    <ChipRow role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
+    <ChipRow scrollable={scrollable} role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
       {options.map(({ value: option, ...chipProps }) => (
         <Chip
           key={option}

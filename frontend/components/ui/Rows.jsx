@@ -9,6 +9,11 @@ import { SwitchIndicator } from './SwitchIndicator';
 import { Hint, Text } from './Text';
 import { Touchable } from './Touchable';
 
+const OPTION_ICONS = {
+  radio: { selected: 'checkmark-circle', unselected: 'ellipse-outline' },
+  checkbox: { selected: 'checkbox', unselected: 'square-outline' },
+};
+
 /** A panel of rows separated by dividers. */
 export function RowGroup({ children }) {
   return (
@@ -73,7 +78,7 @@ export function OptionRow({ selected, onPress, role = 'radio', children }) {
       <Row gap="md">
         <RowBody fill>{children}</RowBody>
         <Icon
-          name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+          name={OPTION_ICONS[role][selected ? 'selected' : 'unselected']}
           size="lg"
           tone={selected ? 'brand' : 'edge'}
         />

@@ -1,6 +1,7 @@
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { CATEGORIES } from '@levelpitch/domain/vocabulary/roles.js';
 import { useState } from 'react';
+import { useLayout } from '../../hooks/useLayout';
 import { useToggle } from '../../hooks/useToggle';
 import { useI18n } from '../../hooks/useI18n';
 import {
@@ -19,13 +20,16 @@ import {
 function GuideSheet({ subject = CATEGORIES[0], onClose }) {
   const { t, getLabel, getOptions } = useI18n();
   const [selectedSubject, setSelectedSubject] = useState(subject);
+  const { isWide } = useLayout();
+  // `subject` comes first, so that it is in view where the chips scroll.
   const subjects = [
     ...getOptions('category', CATEGORIES),
     { value: 'club', label: t('finding:kind.club') },
-  ];
+  ].sort((a, b) => Number(b.value === subject) - Number(a.value === subject));
   return (
     <Sheet tall title={t('finding:levelGuide')} onClose={onClose}>
       <ChipGroup
+        scrollable={!isWide}
         label={t('finding:filter.category')}
         options={subjects}
         value={selectedSubject}

@@ -7,8 +7,8 @@ const MAX_INLINE_OPTIONS = 12;
 const DEFAULT_PREVIEW_COUNT = 4;
 
 /**
- * Multi-select chips. A long list shows the first `previewCount` and the selected `options`, and
- * the rest in a sheet.
+ * Multi-select chips. A long list shows the selected `options` and the first `previewCount` that
+ * have results, and the rest in a sheet.
  */
 export function MultiSelect({ options, previewCount = DEFAULT_PREVIEW_COUNT, ...groupProps }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function MultiSelect({ options, previewCount = DEFAULT_PREVIEW_COUNT, ...
     ? [...options].sort((a, b) => (b.count ?? 0) - (a.count ?? 0))
     : options;
   const visibleOptions = sortedOptions.filter(
-    ({ value }, index) => !isLong || index < previewCount || groupProps.value.includes(value),
+    ({ value, count }, index) => !isLong || (index < previewCount && count !== 0) || groupProps.value.includes(value),
   );
   return (
     <ChipGroup multiple options={visibleOptions} {...groupProps}>

@@ -1,11 +1,11 @@
 import { fold } from '@levelpitch/domain/words/fold.js';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button, ChipGroup, Hint, Input, Sheet } from '../ui';
+import { useI18n } from '../../hooks/useI18n';
+import { Button, Hint, Input, OptionRow, Row, RowGroup, Sheet, Text, toggleItem } from '../ui';
 
 /** A searchable multi-select sheet for long lists such as countries. */
 export function OptionSheet({ label, options, value, onChange, onClose }) {
-  const { t } = useTranslation();
+  const { t, formatNumber } = useI18n();
   const [text, setText] = useState('');
   const searchText = fold(text).trim();
   const matchingOptions = options.filter((option) => fold(option.label).includes(searchText));
@@ -26,14 +26,25 @@ export function OptionSheet({ label, options, value, onChange, onClose }) {
       }
       footer={<Button label={t('common:done')} onPress={onClose} />}
     >
-      <ChipGroup
-        multiple
-        label={label}
-        options={matchingOptions}
-        value={value}
-        onChange={onChange}
-      />
-      {matchingOptions.length === 0 && <Hint>{t('common:nothingMatches', { text })}</Hint>}
+      {matchingOptions.length === 0 ? (
+        <Hint>{t('common:nothingMatches', { text })}</Hint>
+      ) : (
+        <RowGroup>
+          {matchingOptions.map((option) => (
+            <OptionRow
+              key={option.value}
+              role="checkbox"
+              selected={value.includes(option.value)}
+              onPress={() => onChange(toggleItem(value, option.value))}
+            >
+              <Row spread>
+                <Text tone={option.count === 0 ? 'soft' : 'ink'}>{option.label}</Text>
+                {option.count !== undefined && <Hint>{formatNumber(option.count)}</Hint>}
+              </Row>
+            </OptionRow>
+          ))}
+        </RowGroup>
+      )}
     </Sheet>
   );
 }
