@@ -2,6 +2,8 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, size, space, width } from '../../constants/theme';
+import { useConversations } from '../../hooks/chat';
+import { useActor } from '../../store/session';
 import { TabHeader } from '../layout';
 import { Column, EmptyState } from '../ui';
 import { ConversationList } from './ConversationList';
@@ -12,6 +14,7 @@ export function InboxPanes() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { selected } = useLocalSearchParams();
+  const hasConversations = useConversations(useActor().id).data?.length > 0;
   return (
     <Column fill style={styles.panes}>
       <Column style={styles.list}>
@@ -25,7 +28,7 @@ export function InboxPanes() {
         {selected ? (
           <Thread key={selected} id={selected} />
         ) : (
-          <EmptyState
+          hasConversations && <EmptyState
             icon="chatbubbles-outline"
             title={t('chat:messages')}
             message={t('chat:chooseConversation')}

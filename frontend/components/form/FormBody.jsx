@@ -1,3 +1,4 @@
+import { useLayout } from '../../hooks/useLayout';
 import { Body, Footer } from '../layout/Screen';
 import { Column } from '../ui';
 import { Form, FormError, SubmitButton } from './Form';
@@ -9,9 +10,10 @@ export function FormBody({
   buttons = <SubmitButton label={submitLabel} />,
   children,
 }) {
+  const { isWide } = useLayout();
   return (
     <Form form={form}>
-      <Body refreshable={false}>
+      <Body refreshable={false} fitContent={isWide}>
         <Column gap="lg">{children}</Column>
       </Body>
       <Footer>

@@ -39,13 +39,17 @@ export function Screen({
   );
 }
 
-/** The scrollable content of a screen, with pull to refresh if `refreshable`. */
-export function Body({ refreshable = true, style, children }) {
+/**
+ * The scrollable content of a screen, with pull to refresh if `refreshable`. With `fitContent`, a
+ * `Footer` follows short content directly.
+ */
+export function Body({ refreshable = true, fitContent, style, children }) {
   const { bottom } = useSafeAreaInsets();
   const refreshControl = useRefreshControl();
   return (
     <ScrollArea
       refreshControl={refreshable ? refreshControl : undefined}
+      style={fitContent && styles.fitContent}
       contentContainerStyle={[styles.body, { paddingBottom: space.xl + bottom }, style]}
     >
       {children}
@@ -84,6 +88,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.canvas },
   column: { width: '100%', maxWidth: width.column, alignSelf: 'center' },
   body: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
+  fitContent: { flexGrow: 0 },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

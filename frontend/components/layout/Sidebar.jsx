@@ -10,6 +10,27 @@ import { SwitcherButton } from '../account/Switcher';
 import { Column, CountBadge, Icon, PartyLine, Row, Text, Touchable, Wordmark } from '../ui';
 import { useTabs } from './useTabs';
 
+/** The sidebar item that a screen belongs to, by the first segment of its path. */
+const ITEM_BY_SEGMENT = {
+  posts: 'feed',
+  following: 'feed',
+  actors: 'feed',
+  pages: 'openings',
+  profiles: 'people',
+  conversations: 'inbox',
+  applications: 'me',
+  saved: 'me',
+  shortlists: 'me',
+  verification: 'me',
+  blocked: 'settings',
+  'notification-settings': 'settings',
+};
+
+function useCurrentItemName() {
+  const [, segment, id] = usePathname().split('/');
+  return id === useActor().id ? 'me' : (ITEM_BY_SEGMENT[segment] ?? segment);
+}
+
 /** Returns `path` with the query of its last visit, so that a list keeps its filters. */
 function useLastVisitedHref(path) {
   const currentHref = useUnstableGlobalHref();
@@ -21,7 +42,7 @@ function useLastVisitedHref(path) {
 function SidebarItem({ name, icon, label, count }) {
   const path = `/${name}`;
   const href = useLastVisitedHref(path);
-  const isCurrent = usePathname().startsWith(path);
+  const isCurrent = useCurrentItemName() === name;
   const tone = isCurrent ? 'brand' : 'soft';
   return (
     <Touchable
@@ -71,7 +92,7 @@ export function Sidebar() {
         ))}
       </ScrollView>
       <SwitcherButton>
-        <PartyLine party={useActor()} maxNameLines={1} caption={t('account:switcher.short')} />
+        <PartyLine party={useActor()} caption={t('account:switcher.short')} />
       </SwitcherButton>
     </Column>
   );

@@ -4,12 +4,12 @@ import { Column, Row } from './Box';
 import { Hint } from './Text';
 
 /** The avatar, name and `caption` of `party`, with trailing `children`. */
-export function PartyLine({ party, caption, maxNameLines = 2, children, style }) {
+export function PartyLine({ party, caption, children, style }) {
   return (
     <Row gap="md" style={style}>
       <Avatar party={party} />
       <Column fill>
-        <PartyName party={party} numberOfLines={maxNameLines} />
+        <PartyName party={party} numberOfLines={2} />
         {Boolean(caption) && <Hint>{caption}</Hint>}
       </Column>
       {children}
