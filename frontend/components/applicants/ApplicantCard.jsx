@@ -2,7 +2,7 @@ import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { ApplicationStatus } from '../applications/ApplicationStatus';
 import { FitLabel } from '../openings/Fit';
 import { PersonSummary, useOccupationLabel } from '../profile/PersonCard';
-import { Card, Column, CornerGap, Hint, LevelTag, PartyName, Row, Text } from '../ui';
+import { Card, Column, CornerGap, Hint, Icon, LevelTag, PartyName, Row, Text } from '../ui';
 import { SelectionCheckbox } from './SelectionCheckbox';
 
 function ApplicantCheckbox({ application: { id, status, profile }, selection }) {
@@ -30,7 +30,7 @@ export function ApplicantCard({ application, selection }) {
       footer={footer}
     >
       <PersonSummary person={profile}>{selection && <CornerGap />}</PersonSummary>
-      {!selection && <Text variant="action">{opening.title}</Text>}
+      {!selection && (<Row><Icon name="briefcase-outline" size="sm" tone="brand" /><Text variant="action">{opening.title}</Text></Row>)}
       {note && <Hint numberOfLines={2}>{note}</Hint>}
     </Card>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../ui';
 
-const CONTROL_WIDTH = 232;
+const CONTROL_WIDTH = { min: 176, max: 232 };
 
 export function useApplicantSort() {
   const { sort } = useLocalSearchParams();
@@ -25,4 +25,4 @@ export function SortControl() {
   );
 }
 
-const styles = StyleSheet.create({ control: { width: CONTROL_WIDTH, flexShrink: 1 } });
+const styles = StyleSheet.create({ control: { flexGrow: 1, minWidth: CONTROL_WIDTH.min, maxWidth: CONTROL_WIDTH.max } });

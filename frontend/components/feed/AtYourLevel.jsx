@@ -5,6 +5,7 @@ import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { buildSearchHref, getDefaultSearch } from '../../services/searchParams';
 import { useAccount, useActor } from '../../store/session';
 import { ResultCard } from '../finding/Result';
+import { useOccupationLabel } from '../profile/PersonCard';
 import { CardsSkeleton, QueryResult, Section, TextButton } from '../ui';
 import { FollowCard } from './FollowCard';
 
@@ -12,8 +13,7 @@ const SUGGESTION_COUNT = 3;
 
 function SuggestedPerson({ item: person }) {
   const { getLabel } = useI18n();
-  const position = person.category === 'player' && getLabel('position', person.positions[0]);
-  const job = position || getLabel('role', person.role);
+  const job = useOccupationLabel(person);
   return <FollowCard party={person} caption={joinDetails(job, getLabel('level', person.level))} />;
 }
 

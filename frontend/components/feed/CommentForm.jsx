@@ -10,14 +10,17 @@ import { IconButton } from '../ui';
 
 const EMPTY_COMMENT = { text: '' };
 
-export function CommentForm({ postId }) {
+export function CommentForm({ postId, onCreated }) {
   const { t } = useTranslation();
   const { anonymous, alias, name } = useActor();
   const form = useForm({
     schema: commentInput,
     values: EMPTY_COMMENT,
     onSubmit: useCreateComment(postId),
-    onSuccess: () => form.resetField('text'),
+    onSuccess: () => {
+ form.resetField('text');
+ onCreated();
+ },
   });
   // The form is reused after each comment, so an earlier success must not disable the guard.
   useLeaveGuard({ ...form, isSuccess: false });

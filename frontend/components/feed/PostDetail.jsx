@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useComments } from '../../hooks/posts';
 import { useImpressions } from '../../hooks/viewTracking';
 import { useAccount } from '../../store/session';
-import { Hint, PagedList, SectionLabel } from '../ui';
+import { Hint, PagedList, RowsSkeleton, SectionLabel } from '../ui';
 import { Comment } from './Comment';
 import { CommentForm } from './CommentForm';
 import { PostCard } from './PostCard';
@@ -12,6 +12,7 @@ import { PostCard } from './PostCard';
 export function PostDetail({ post }) {
   const { t } = useTranslation();
   const { emailVerified } = useAccount();
+  const listRef = useRef(null);
   // The post is the list's header, for which the list reports no viewability.
   const postHeight = useRef(Infinity);
   const [isPostVisible, setIsPostVisible] = useState(true);
@@ -22,10 +23,14 @@ export function PostDetail({ post }) {
   }
   const handleScroll = ({ nativeEvent }) =>
     setIsPostVisible(nativeEvent.contentOffset.y < postHeight.current);
+  // Comments are newest first, so a new one is directly below the post.
+  const scrollToComments = () =>
+    listRef.current?.scrollToOffset({ offset: postHeight.current, animated: false });
 
   return (
     <>
       <PagedList
+        ref={listRef}
         list={useComments(post.id)}
         header={
           <>
@@ -37,9 +42,10 @@ export function PostDetail({ post }) {
         }
         onScroll={handleScroll}
         renderItem={(comment) => <Comment comment={comment} />}
+        skeleton={<RowsSkeleton count={2} />}
         empty={<Hint>{t('feed:comments.none')}</Hint>}
       />
-      {emailVerified && <CommentForm postId={post.id} />}
+      {emailVerified && <CommentForm postId={post.id} onCreated={scrollToComments} />}
     </>
   );
 }

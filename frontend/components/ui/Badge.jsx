@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, View } from 'react-native';
 import { colors, maxFontScale, radius, size, space } from '../../constants/theme';
 import { joinDetails } from '../../hooks/useI18n';
 import { Row } from './Box';
@@ -8,6 +8,7 @@ import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
 const MAX_TITLE_FONT_LENGTH = 24;
+const MAX_UNTRUNCATED_LENGTH = 32;
 const NO_BREAK_SPACE = '\u00A0';
 
 /** Renders nothing if `count` is zero or undefined. */
@@ -22,17 +23,35 @@ export function CountBadge({ count, style }) {
   );
 }
 
-/** The name of `party`, followed by the badge if it is verified. */
-export function PartyName({ party, variant = 'strong', ...props }) {
+/**
+ * The name of `party`, with the badge after its last word if it is verified. The badge stands
+ * beside a name that may be truncated, so that it is never cut off.
+ */
+export function PartyName({ party: { name, verified }, variant = 'strong', numberOfLines }) {
   const { t } = useTranslation();
+  const badgeLabel = t('vocabulary:verified.true');
+  const badge = <Icon name="shield-checkmark" size="sm" tone="good" label={badgeLabel} />;
+  const mayTruncate = numberOfLines === 1 || name.length > MAX_UNTRUNCATED_LENGTH;
+  if (!verified || mayTruncate) {
+    return (
+      <Row gap="xs" style={styles.shrink}>
+        <Text variant={variant} numberOfLines={numberOfLines}>
+          {name}
+        </Text>
+        {verified && badge}
+      </Row>
+    );
+  }
+
+  // iOS and Android ignore the label of a nested text.
+  const label = Platform.select({ native: joinDetails(name, badgeLabel) });
   return (
-    <Row gap="xs" style={styles.shrink}>
-      <Text variant={variant} {...props}>
-        {party.name}
+    <Row style={styles.shrink}>
+      <Text variant={variant} aria-label={label}>
+        <NativeText>{name}</NativeText>
+        {NO_BREAK_SPACE}
+        {badge}
       </Text>
-      {party.verified && (
-        <Icon name="shield-checkmark" size="sm" tone="good" label={t('vocabulary:verified.true')} />
-      )}
     </Row>
   );
 }
