@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmEmailForm } from '../components/account/ConfirmEmail';
 import { Body, Screen } from '../components/layout';
 import { ReceivedInvitations } from '../components/members/ReceivedInvitations';
+import { Notice } from '../components/ui';
 import { useAccountSync } from '../hooks/account';
 import { useSavePendingRedirect } from '../hooks/useSavePendingRedirect';
 import { useAccount } from '../store/session';
@@ -12,7 +13,7 @@ function JoinScreen({ account: { email, emailVerified } }) {
   useAccountSync();
   return (
     <Screen title={t('applications:invitations.title')}>
-      <Body>{emailVerified ? <ReceivedInvitations email={email} /> : <ConfirmEmailForm />}</Body>
+      <Body>{emailVerified ? <ReceivedInvitations email={email} /> : <><Notice icon="mail-unread-outline" tone="warning" message={t('members:join.confirmFirst')} /><ConfirmEmailForm /></>}</Body>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { joinDetails } from '../../hooks/useI18n';
 import { useToggle } from '../../hooks/useToggle';
 import { Body, Footer, navigateTo, QueryBody } from '../layout';
-import { Button, Hint, InfoRow, LinkRow, RowGroup, RowGroupSkeleton, Section, TextButton } from '../ui';
+import { Button, Hint, IconButton, InfoRow, LinkRow, RowGroup, RowGroupSkeleton, Section } from '../ui';
 import { InviteMemberSheet } from './InviteMemberSheet';
 import { MemberSheet } from './MemberSheet';
 
@@ -27,15 +27,18 @@ function MemberRow({ page, member, isEditable }) {
 
 function InvitationRow({ pageId, invitation: { id, email, role }, isEditable }) {
   const { t } = useTranslation();
-  const revokeAction = useAction(useRevokeInvitation(pageId, id));
+  const revokeAction = useAction(useRevokeInvitation(pageId, id), {
+    confirmDialog: {
+      title: t('members:revoke.question'),
+      message: email,
+      confirmLabel: t('common:remove'),
+      destructive: true,
+    },
+  });
   return (
     <InfoRow icon="mail-outline" title={email} hint={t(`members:role.${role}.title`)}>
       {isEditable && (
-        <TextButton
-          label={t('common:cancel')}
-          onPress={revokeAction.run}
-          busy={revokeAction.isBusy}
-        />
+        <IconButton icon="close" tone="soft" label={t('members:revoke.label', { email })} onPress={revokeAction.run} />
       )}
     </InfoRow>
   );
