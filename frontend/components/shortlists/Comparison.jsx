@@ -1,152 +1,99 @@
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { colors, radius, size, space } from '../../constants/theme';
+import { size, space } from '../../constants/theme';
 import { useComparison } from '../../hooks/shortlists';
-import { joinDetails, useI18n } from '../../hooks/useI18n';
+import { useLayout } from '../../hooks/useLayout';
 import { Body, navigateBack, QueryBody } from '../layout';
-import { Readiness } from '../profile/PersonCard';
-import {
-  Avatar,
-  Button,
-  Column,
-  EmptyState,
-  Hint,
-  LevelTag,
-  PartyName,
-  Row,
-  Tags,
-  Text,
-  Touchable,
-} from '../ui';
+import { Avatar, Button, Column, EmptyState, Hint, PartyName, Row, RowBody, RowGroup, Text, Touchable } from '../ui';
+import { InviteButton } from './InviteButton';
+import { useComparisonRows } from './useComparisonRows';
 
-// On a phone, the edge of a third column shows that the table scrolls.
-const MIN_COLUMN_WIDTH = 152;
+// Two columns fit in a 320 px window, and the edge of a third shows that the table scrolls.
+const MIN_COLUMN_WIDTH = 160;
+const LABEL_COLUMN_WIDTH = 160;
 const EMPTY_CELL = '–';
 
-/** Returns `[label, getText(profile, note)]` for each row of the table. */
-function useComparisonRows() {
-  const { t, getLabel, formatList, formatMoney } = useI18n();
-  const formatSalary = ({ salaryMin, currency }) =>
-    salaryMin && t('profile:salaryFrom', { amount: formatMoney(salaryMin, currency) });
-  const formatSpell = ({ title, organization, level }) =>
-    joinDetails(title, organization, getLabel('level', level));
-  const formatHighlight = ({ title }) => title ?? t('profile:clip');
-  return [
-    [t('shortlists:privateNote'), (_profile, note) => note],
-    [t('finding:filter.role'), ({ role }) => getLabel('role', role)],
-    [t('profile:positions'), ({ positions }) => formatList('position', positions)],
-    [
-      t('finding:filter.country'),
-      ({ area, country }) => joinDetails(area, getLabel('country', country)),
-    ],
-    [t('finding:filter.ageBand'), ({ ageBand }) => getLabel('ageBand', ageBand)],
-    [t('finding:filter.foot'), ({ foot }) => getLabel('foot', foot)],
-    [t('profile:field.licences'), ({ licences }) => formatList('licence', licences)],
-    [
-      t('finding:filter.contractType'),
-      ({ expectations }) => formatList('contractType', expectations.contractTypes),
-    ],
-    [
-      t('finding:filter.movesTo'),
-      ({ expectations }) => formatList('movesTo', expectations.regions),
-    ],
-    [t('openings:pay.title'), ({ expectations }) => formatSalary(expectations)],
-    [t('profile:field.experience'), ({ experience }) => experience.map(formatSpell).join('\n')],
-    [t('profile:field.highlights'), ({ highlights }) => highlights.map(formatHighlight).join('\n')],
-  ];
-}
-
-function ColumnHeader({ shortlistId, profile }) {
-  const { t } = useI18n();
+function HeaderRow({ shortlistId, entries }) {
+  const { isWide } = useLayout();
   return (
-    <Touchable href={`/shortlists/${shortlistId}/${profile.id}`} style={styles.header}>
-      <Avatar party={profile} />
-      <PartyName party={profile} />
-      <Tags>
-        <LevelTag level={profile.level} />
-      </Tags>
-      <Readiness value={profile.readiness} />
-      {profile.confirmed && <Hint tone="good">{t('vocabulary:confirmed.true')}</Hint>}
-    </Touchable>
-  );
-}
-
-/** Renders nothing if every one of `texts` is empty. */
-function ComparisonRow({ label, texts }) {
-  if (!texts.some(Boolean)) return null;
-  return (
-    <Row top gap="md" style={styles.row}>
-      {texts.map((text, index) => (
-        <Column key={index} gap="xxs" style={[styles.column, styles.cell]}>
-          <Text variant="overline" tone="soft">
-            {label}
-          </Text>
-          <Text variant="small" tone={text ? 'ink' : 'soft'}>
-            {text || EMPTY_CELL}
-          </Text>
-        </Column>
+    <Row top gap="md" style={styles.headerRow}>
+      {isWide && <Column style={styles.labelColumn} />}
+      {entries.map(({ profile }) => (
+        <Touchable key={profile.id} href={`/shortlists/${shortlistId}/${profile.id}`} style={styles.header}>
+          <Avatar party={profile} />
+          <PartyName party={profile} numberOfLines={2} />
+        </Touchable>
       ))}
     </Row>
   );
 }
 
-function ComparisonTable({ shortlistId, entries }) {
-  const { t } = useI18n();
-  const rows = useComparisonRows();
-  if (entries.length === 0) {
-    return (
-      <EmptyState
-        icon="git-compare-outline"
-        title={t('applications:none.status')}
-        message={t('errors:not_found')}
-      >
-        <Button outlined label={t('common:back')} onPress={navigateBack} />
-      </EmptyState>
-    );
-  }
+/** On a phone each cell repeats `label`, because a label column would scroll out of view. */
+function ComparisonRow({ label, cells }) {
+  const { isWide } = useLayout();
+  const labelText = <Text variant="caption" tone="soft">{label}</Text>;
   return (
-    <ScrollView horizontal contentContainerStyle={styles.table}>
-      <Row gap="md" style={styles.headers}>
-        {entries.map(({ profile }) => (
-          <Column key={profile.id} style={styles.column}>
-            <ColumnHeader shortlistId={shortlistId} profile={profile} />
+    <RowBody>
+      <Row top gap="md">
+        {isWide && <Column style={styles.labelColumn}>{labelText}</Column>}
+        {cells.map((cell, index) => (
+          <Column key={index} fill gap="xs">
+            {!isWide && labelText}
+            {cell ?? <Hint>{EMPTY_CELL}</Hint>}
           </Column>
         ))}
       </Row>
-      {rows.map(([label, getText]) => (
-        <ComparisonRow
-          key={label}
-          label={label}
-          texts={entries.map(({ profile, note }) => getText(profile, note))}
-        />
-      ))}
+    </RowBody>
+  );
+}
+
+/** The names stay in view while the rows scroll. */
+function ComparisonTable({ shortlistId, entries }) {
+  const { t } = useTranslation();
+  const rows = useComparisonRows()
+    .map(([label, renderCell]) => ({ label, cells: entries.map(({ profile, note }) => renderCell(profile, note)) }))
+    .filter(({ cells }) => cells.some(Boolean));
+  const inviteButtons = entries.map(({ profile }) => (
+    <Row key={profile.id}>
+      <InviteButton profile={profile} />
+    </Row>
+  ));
+  return (
+    <ScrollView horizontal contentContainerStyle={styles.grow}>
+      <Column style={[styles.grow, { width: entries.length * MIN_COLUMN_WIDTH }]}>
+        <HeaderRow shortlistId={shortlistId} entries={entries} />
+        <Body>
+          <RowGroup>
+            {rows.map((row) => <ComparisonRow key={row.label} {...row} />)}
+            <ComparisonRow label={t('common:nav.openings')} cells={inviteButtons} />
+          </RowGroup>
+        </Body>
+      </Column>
     </ScrollView>
   );
 }
 
-export const Comparison = ({ shortlistId, profileIds }) => (
-  <QueryBody query={useComparison(shortlistId, profileIds)}>
-    {(entries) => (
-      <Body>
-        <ComparisonTable shortlistId={shortlistId} entries={entries} />
-      </Body>
-    )}
+function EmptyComparison() {
+  const { t } = useTranslation();
+  return (
+    <Body>
+      <EmptyState icon="git-compare-outline" title={t('applications:none.status')} message={t('errors:not_found')}>
+        <Button outlined label={t('common:back')} onPress={navigateBack} />
+      </EmptyState>
+    </Body>
+  );
+}
+
+export const Comparison = ({ shortlistId, profileIds, skeleton }) => (
+  <QueryBody query={useComparison(shortlistId, profileIds)} skeleton={skeleton}>
+    {(entries) => entries.length === 0 ? <EmptyComparison /> : <ComparisonTable shortlistId={shortlistId} entries={entries} />}
   </QueryBody>
 );
 
 const styles = StyleSheet.create({
-  table: { flexGrow: 1, flexDirection: 'column' },
-  column: { width: MIN_COLUMN_WIDTH, flexGrow: 1 },
-  headers: { alignItems: 'stretch' },
-  header: {
-    flexGrow: 1,
-    justifyContent: 'flex-start',
-    gap: space.sm,
-    padding: space.md,
-    borderWidth: size.border,
-    borderRadius: radius.card,
-    borderColor: colors.line,
-    backgroundColor: colors.panel,
-  },
-  row: { paddingVertical: space.md, borderBottomWidth: size.border, borderColor: colors.line },
-  cell: { paddingHorizontal: space.md },
+  grow: { flexGrow: 1 },
+  // Aligns with the cells, which are inside the padding of both `Body` and `RowGroup`.
+  headerRow: { paddingHorizontal: 2 * space.lg - size.border, paddingBottom: space.sm },
+  header: { flex: 1, gap: space.xs },
+  labelColumn: { width: LABEL_COLUMN_WIDTH },
 });

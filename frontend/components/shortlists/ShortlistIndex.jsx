@@ -1,33 +1,55 @@
 import { useTranslation } from 'react-i18next';
-import { useShortlists } from '../../hooks/shortlists';
+import { useShortlistEntries, useShortlists } from '../../hooks/shortlists';
 import { useToggle } from '../../hooks/useToggle';
-import { Body, Footer } from '../layout';
-import { Button, EmptyState, LinkRow, Notice, QueryResult, RowGroup, RowsSkeleton } from '../ui';
+import { Footer } from '../layout';
+import { useOccupationLabel } from '../profile/PersonCard';
+import { Avatar, Button, Card, Column, Divider, EmptyState, Hint, Icon, LevelTag, Notice, PagedList, PartyName, Row, RowsSkeleton, Text } from '../ui';
 import { NewShortlistSheet } from './ShortlistNameSheet';
 
-function ShortlistRows({ shortlists }) {
-  const { t } = useTranslation();
-  if (shortlists.length === 0)
-    return (
-      <EmptyState
-        icon="bookmark-outline"
-        title={t('shortlists:none')}
-        message={t('shortlists:hint')}
-      />
-    );
+const PREVIEW_COUNT = 3;
+
+function EntryLine({ profile }) {
   return (
-    <RowGroup>
-      {shortlists.map(({ id, name, profileIds }) => (
-        <LinkRow
-          key={id}
-          icon="bookmark"
-          iconTone="brand"
-          title={name}
-          hint={t('finding:people', { count: profileIds.length })}
-          href={`/shortlists/${id}`}
-        />
+    <Row gap="md">
+      <Avatar party={profile} size="sm" />
+      <Column fill>
+        <PartyName party={profile} variant="action" numberOfLines={2} />
+        <Hint>{useOccupationLabel(profile)}</Hint>
+      </Column>
+      <LevelTag level={profile.level} />
+    </Row>
+  );
+}
+
+/** The newest entries. They are optional, so a failed request renders nothing. */
+function EntryPreview({ shortlist: { id, profileIds } }) {
+  const { data: entries, error } = useShortlistEntries(id);
+  if (!entries) return !error && <RowsSkeleton count={Math.min(profileIds.length, PREVIEW_COUNT)} />;
+  return (
+    <>
+      <Divider />
+      {entries.slice(0, PREVIEW_COUNT).map(({ profile }) => (
+        <EntryLine key={profile.id} profile={profile} />
       ))}
-    </RowGroup>
+    </>
+  );
+}
+
+function ShortlistCard({ shortlist }) {
+  const { t } = useTranslation();
+  const entryCount = shortlist.profileIds.length;
+  return (
+    <Card href={`/shortlists/${shortlist.id}`}>
+      <Row>
+        <Icon name="bookmark" tone="brand" />
+        <Row fill spread wrap gap={null}>
+          <Text variant="heading">{shortlist.name}</Text>
+          <Hint>{t('finding:people', { count: entryCount })}</Hint>
+        </Row>
+        <Icon name="chevron-forward" size="sm" tone="soft" />
+      </Row>
+      {entryCount > 0 ? <EntryPreview shortlist={shortlist} /> : <Hint>{t('shortlists:hint')}</Hint>}
+    </Card>
   );
 }
 
@@ -36,12 +58,12 @@ export function ShortlistIndex({ pageId }) {
   const newSheet = useToggle();
   return (
     <>
-      <Body>
-        <QueryResult query={useShortlists(pageId)} skeleton={<RowsSkeleton />}>
-          {(shortlists) => <ShortlistRows shortlists={shortlists} />}
-        </QueryResult>
-        <Notice icon="eye-off-outline" message={t('shortlists:notTold')} />
-      </Body>
+      <PagedList
+        list={useShortlists(pageId)}
+        header={<Notice icon="eye-off-outline" message={t('shortlists:notTold')} />}
+        renderItem={(shortlist) => <ShortlistCard shortlist={shortlist} />}
+        empty={<EmptyState icon="bookmark-outline" title={t('shortlists:none')} message={t('shortlists:hint')} />}
+      />
       <Footer>
         <Button icon="add" label={t('shortlists:new')} onPress={newSheet.open} />
       </Footer>

@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
-import { colors, radius, size, width } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, size, space, width } from '../../constants/theme';
 import { useI18n } from '../../hooks/useI18n';
 import { DirectionView, PITCH_RATIO, PitchMarkings, Text, toggleItem, Touchable } from '../ui';
 
+const MAP_WIDTH = 160;
 const [LEFT, CENTRE, RIGHT] = ['15%', '50%', '85%'];
 
 /** The team attacks to the right in every language. */
@@ -56,8 +57,27 @@ export function Pitch({ label: name, value, onChange, counts }) {
   );
 }
 
+/** A small pitch with a dot on each of `positions`. It is decorative, so name them beside it. */
+export const PositionMap = ({ positions }) => (
+  <DirectionView direction="ltr" aria-hidden style={[styles.pitch, styles.map]}>
+    <PitchMarkings />
+    {positions.map((position) => (
+      <View key={position} style={[styles.dot, POSITION_COORDINATES[position]]} />
+    ))}
+  </DirectionView>
+);
+
 const styles = StyleSheet.create({
   pitch: { width: '100%', maxWidth: width.form, aspectRatio: PITCH_RATIO },
+  map: { maxWidth: MAP_WIDTH, borderRadius: space.xs, backgroundColor: colors.canvas },
+  dot: {
+    position: 'absolute',
+    width: space.md,
+    height: space.md,
+    margin: -space.md / 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.brand,
+  },
   marker: {
     position: 'absolute',
     margin: -size.target / 2,
