@@ -12,6 +12,7 @@ export function FollowButton({ party }) {
 
   return (
     <Chip
+      tone={isFollowing ? 'soft' : 'brand'}
       label={t(isFollowing ? 'feed:follow.following' : 'feed:follow.action')}
       description={t(isFollowing ? 'feed:follow.followingName' : 'feed:follow.actionName', {
         name: party.name,

@@ -15,12 +15,13 @@ export function Chip({
   count,
   selected = false,
   removable,
+  tone: inactiveTone = 'ink',
   role,
   ...props
 }) {
   const { formatNumber } = useI18n();
   const isActive = selected || removable;
-  const tone = isActive ? 'canvas' : 'ink';
+  const tone = isActive ? 'canvas' : inactiveTone;
   return (
     <Touchable
       role={role}
