@@ -1,9 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { size } from '../../constants/theme';
 import { STATUS_TONES } from '../../constants/tones';
 import { useAnswerConfirmation } from '../../hooks/pages';
 import { useAction } from '../../hooks/useAction';
 import { useI18n } from '../../hooks/useI18n';
-import { ExperienceEntry } from '../profile/ExperienceEntry';
-import { Button, Divider, Hint, Panel, Row, Status, Text } from '../ui';
+import { usePeriodLabel } from '../profile/ExperienceEntry';
+import { Button, Column, Divider, Icon, LevelMeter, Panel, PartyLine, Row, Status, Text } from '../ui';
 
 function AnswerButton({ pageId, request, status }) {
   const { t } = useI18n();
@@ -29,17 +31,28 @@ function AnswerButton({ pageId, request, status }) {
   );
 }
 
+const ClaimRow = ({ mark, text }) => (
+  <Row gap="md">
+    <Column centered style={styles.mark}>{mark}</Column>
+    <Text>{text}</Text>
+  </Row>
+);
+
 export function ConfirmationRequest({ pageId, request }) {
-  const { t, formatTimeAgo } = useI18n();
+  const { t, getLabel, formatTimeAgo } = useI18n();
   const { checkedName, entry, status, createdAt } = request;
+  // Only a verified profile can ask. The club receives its checked name and never the profile.
+  const person = { kind: 'profile', name: checkedName, verified: true };
   return (
     <Panel>
-      <Row spread wrap>
-        <Text variant="heading">{checkedName}</Text>
-        <Hint>{formatTimeAgo(createdAt)}</Hint>
-      </Row>
-      <ExperienceEntry entry={entry} />
+      <PartyLine party={person} caption={formatTimeAgo(createdAt)} />
       <Divider />
+      <Column gap="sm">
+        <ClaimRow mark={<Icon name="briefcase-outline" tone="brand" />} text={entry.title} />
+        <ClaimRow mark={<Icon name="shield-outline" tone="brand" />} text={entry.organization} />
+        <ClaimRow mark={<LevelMeter level={entry.level} />} text={getLabel('level', entry.level)} />
+        <ClaimRow mark={<Icon name="calendar-outline" tone="brand" />} text={usePeriodLabel(entry)} />
+      </Column>
       {status === 'pending' ? (
         <Row wrap>
           <AnswerButton pageId={pageId} request={request} status="declined" />
@@ -51,3 +64,5 @@ export function ConfirmationRequest({ pageId, request }) {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ mark: { width: size.avatar.md } });
