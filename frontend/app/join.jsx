@@ -13,7 +13,20 @@ function JoinScreen({ account: { email, emailVerified } }) {
   useAccountSync();
   return (
     <Screen title={t('applications:invitations.title')}>
-      <Body>{emailVerified ? <ReceivedInvitations email={email} /> : <><Notice icon="mail-unread-outline" tone="warning" message={t('members:join.confirmFirst')} /><ConfirmEmailForm /></>}</Body>
+      <Body>
+        {emailVerified ? (
+          <ReceivedInvitations email={email} />
+        ) : (
+          <>
+            <Notice
+              icon="mail-unread-outline"
+              tone="warning"
+              message={t('members:join.confirmFirst')}
+            />
+            <ConfirmEmailForm />
+          </>
+        )}
+      </Body>
     </Screen>
   );
 }

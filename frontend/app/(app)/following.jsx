@@ -16,7 +16,11 @@ export default function Following() {
     { value: 'suggested', label: t('feed:follow.suggested') },
   ];
   const empty = (
-    <EmptyState icon="person-add-outline" title={t('feed:follow.none')} message={t('feed:empty.message')}>
+    <EmptyState
+      icon="person-add-outline"
+      title={t('feed:follow.none')}
+      message={t('feed:empty.message')}
+    >
       <Button label={t('chat:findPeople')} onPress={() => selectTab('suggested')} />
     </EmptyState>
   );

@@ -30,7 +30,12 @@ export function ApplicantCard({ application, selection }) {
       footer={footer}
     >
       <PersonSummary person={profile}>{selection && <CornerGap />}</PersonSummary>
-      {!selection && (<Row><Icon name="briefcase-outline" size="sm" tone="brand" /><Text variant="action">{opening.title}</Text></Row>)}
+      {!selection && (
+        <Row>
+          <Icon name="briefcase-outline" size="sm" tone="brand" />
+          <Text variant="action">{opening.title}</Text>
+        </Row>
+      )}
       {note && <Hint numberOfLines={2}>{note}</Hint>}
     </Card>
   );

@@ -25,4 +25,6 @@ export function SortControl() {
   );
 }
 
-const styles = StyleSheet.create({ control: { flexGrow: 1, minWidth: CONTROL_WIDTH.min, maxWidth: CONTROL_WIDTH.max } });
+const styles = StyleSheet.create({
+  control: { flexGrow: 1, minWidth: CONTROL_WIDTH.min, maxWidth: CONTROL_WIDTH.max },
+});

@@ -28,11 +28,13 @@ export function InboxPanes() {
         {selected ? (
           <Thread key={selected} id={selected} />
         ) : (
-          hasConversations && <EmptyState
-            icon="chatbubbles-outline"
-            title={t('chat:messages')}
-            message={t('chat:chooseConversation')}
-          />
+          hasConversations && (
+            <EmptyState
+              icon="chatbubbles-outline"
+              title={t('chat:messages')}
+              message={t('chat:chooseConversation')}
+            />
+          )
         )}
       </Column>
     </Column>

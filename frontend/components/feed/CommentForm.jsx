@@ -18,9 +18,9 @@ export function CommentForm({ postId, onCreated }) {
     values: EMPTY_COMMENT,
     onSubmit: useCreateComment(postId),
     onSuccess: () => {
- form.resetField('text');
- onCreated();
- },
+      form.resetField('text');
+      onCreated();
+    },
   });
   // The form is reused after each comment, so an earlier success must not disable the guard.
   useLeaveGuard({ ...form, isSuccess: false });

@@ -26,10 +26,13 @@ export function EditPostForm({ post }) {
   const buttons = isEditable ? (
     <SubmitButton label={t('common:save')} />
   ) : (
-    <><Notice
-      tone="warning"
-      message={t(post.isOwn ? 'errors:edit_window_closed' : 'errors:not_yours')}
-    /><Button outlined label={t('common:back')} onPress={returnToPost} /></>
+    <>
+      <Notice
+        tone="warning"
+        message={t(post.isOwn ? 'errors:edit_window_closed' : 'errors:not_yours')}
+      />
+      <Button outlined label={t('common:back')} onPress={returnToPost} />
+    </>
   );
   return (
     <FormBody form={form} buttons={buttons}>

@@ -90,7 +90,9 @@ function ChipFilter({ finder, filter, values, title }) {
   const label = title ?? control.label;
   if (control.options.length === 0) return null;
 
-  const options = ALPHABETICAL_FILTERS.includes(filter) ? sortByLabel(control.options, locale) : control.options;
+  const options = ALPHABETICAL_FILTERS.includes(filter)
+    ? sortByLabel(control.options, locale)
+    : control.options;
   return (
     <Section title={label}>
       <MultiSelect {...control} label={label} options={options} />

@@ -106,7 +106,9 @@ export function FindingScreen({
         </Column>
         {isWide && (
           <Column fill key={selected} style={styles.detail}>
-            {(Boolean(id) || finder.results.data?.length > 0) && <ResultDetail kind={kind} id={id} />}
+            {(Boolean(id) || finder.results.data?.length > 0) && (
+              <ResultDetail kind={kind} id={id} />
+            )}
           </Column>
         )}
       </Column>

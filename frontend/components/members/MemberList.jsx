@@ -4,7 +4,16 @@ import { useAction } from '../../hooks/useAction';
 import { joinDetails } from '../../hooks/useI18n';
 import { useToggle } from '../../hooks/useToggle';
 import { Body, Footer, navigateTo, QueryBody } from '../layout';
-import { Button, Hint, IconButton, InfoRow, LinkRow, RowGroup, RowGroupSkeleton, Section } from '../ui';
+import {
+  Button,
+  Hint,
+  IconButton,
+  InfoRow,
+  LinkRow,
+  RowGroup,
+  RowGroupSkeleton,
+  Section,
+} from '../ui';
 import { InviteMemberSheet } from './InviteMemberSheet';
 import { MemberSheet } from './MemberSheet';
 
@@ -38,7 +47,12 @@ function InvitationRow({ pageId, invitation: { id, email, role }, isEditable }) 
   return (
     <InfoRow icon="mail-outline" title={email} hint={t(`members:role.${role}.title`)}>
       {isEditable && (
-        <IconButton icon="close" tone="soft" label={t('members:revoke.label', { email })} onPress={revokeAction.run} />
+        <IconButton
+          icon="close"
+          tone="soft"
+          label={t('members:revoke.label', { email })}
+          onPress={revokeAction.run}
+        />
       )}
     </InfoRow>
   );

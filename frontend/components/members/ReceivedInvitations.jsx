@@ -10,7 +10,20 @@ import { useAction } from '../../hooks/useAction';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { navigateBack } from '../layout';
 import {
-  Avatar, Button, Column, DetailSkeleton, EmptyState, Hint, InfoRow, PartyName, PITCH_RATIO, PitchMarkings, QueryResult, Row, RowGroup, Text,
+  Avatar,
+  Button,
+  Column,
+  DetailSkeleton,
+  EmptyState,
+  Hint,
+  InfoRow,
+  PartyName,
+  PITCH_RATIO,
+  PitchMarkings,
+  QueryResult,
+  Row,
+  RowGroup,
+  Text,
 } from '../ui';
 
 const PITCH_WIDTH = 224;
@@ -26,7 +39,11 @@ function InvitationHeader({ page }) {
       <Column centered>
         <PartyName party={page} variant="heading" />
         <Hint centered>
-          {joinDetails(getLabel('pageType', page.type), getLabel('level', page.level), getLabel('country', page.country))}
+          {joinDetails(
+            getLabel('pageType', page.type),
+            getLabel('level', page.level),
+            getLabel('country', page.country),
+          )}
         </Hint>
         {!page.verified && <Hint tone="warning">{t('pages:unverified')}</Hint>}
       </Column>
@@ -60,11 +77,27 @@ function Invitation({ invitation: { id, page, role } }) {
           title={t(`members:role.${role}.title`)}
           hint={t(`members:role.${role}.hint`)}
         />
-        <InfoRow icon="eye-off-outline" iconTone="brand" title={t('privacy:title')} hint={t('members:hint')} />
+        <InfoRow
+          icon="eye-off-outline"
+          iconTone="brand"
+          title={t('privacy:title')}
+          hint={t('members:hint')}
+        />
       </RowGroup>
       <Row wrap>
-        <Button grow outlined label={declineLabel} onPress={declineAction.run} busy={declineAction.isBusy} />
-        <Button grow label={t('members:join.action')} onPress={acceptAction.run} busy={acceptAction.isBusy} />
+        <Button
+          grow
+          outlined
+          label={declineLabel}
+          onPress={declineAction.run}
+          busy={declineAction.isBusy}
+        />
+        <Button
+          grow
+          label={t('members:join.action')}
+          onPress={acceptAction.run}
+          busy={acceptAction.isBusy}
+        />
       </Row>
     </Column>
   );
@@ -85,7 +118,9 @@ export function ReceivedInvitations({ email }) {
             <Button label={t('common:done')} onPress={navigateBack} />
           </EmptyState>
         ) : (
-          invitations.map((invitation) => <Invitation key={invitation.id} invitation={invitation} />)
+          invitations.map((invitation) => (
+            <Invitation key={invitation.id} invitation={invitation} />
+          ))
         )
       }
     </QueryResult>

@@ -5,7 +5,18 @@ import { useAnswerConfirmation } from '../../hooks/pages';
 import { useAction } from '../../hooks/useAction';
 import { useI18n } from '../../hooks/useI18n';
 import { usePeriodLabel } from '../profile/ExperienceEntry';
-import { Button, Column, Divider, Icon, LevelMeter, Panel, PartyLine, Row, Status, Text } from '../ui';
+import {
+  Button,
+  Column,
+  Divider,
+  Icon,
+  LevelMeter,
+  Panel,
+  PartyLine,
+  Row,
+  Status,
+  Text,
+} from '../ui';
 
 function AnswerButton({ pageId, request, status }) {
   const { t } = useI18n();
@@ -33,7 +44,9 @@ function AnswerButton({ pageId, request, status }) {
 
 const ClaimRow = ({ mark, text }) => (
   <Row gap="md">
-    <Column centered style={styles.mark}>{mark}</Column>
+    <Column centered style={styles.mark}>
+      {mark}
+    </Column>
     <Text>{text}</Text>
   </Row>
 );
@@ -51,7 +64,10 @@ export function ConfirmationRequest({ pageId, request }) {
         <ClaimRow mark={<Icon name="briefcase-outline" tone="brand" />} text={entry.title} />
         <ClaimRow mark={<Icon name="shield-outline" tone="brand" />} text={entry.organization} />
         <ClaimRow mark={<LevelMeter level={entry.level} />} text={getLabel('level', entry.level)} />
-        <ClaimRow mark={<Icon name="calendar-outline" tone="brand" />} text={usePeriodLabel(entry)} />
+        <ClaimRow
+          mark={<Icon name="calendar-outline" tone="brand" />}
+          text={usePeriodLabel(entry)}
+        />
       </Column>
       {status === 'pending' ? (
         <Row wrap>

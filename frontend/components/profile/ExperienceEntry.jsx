@@ -15,9 +15,7 @@ export function ExperienceEntry({ entry }) {
       <Column fill>
         <Text variant="strong">{title}</Text>
         <Text>{organization}</Text>
-        <Hint>
-{usePeriodLabel(entry)}
-        </Hint>
+        <Hint>{usePeriodLabel(entry)}</Hint>
       </Column>
       <LevelTag level={level} />
     </Row>

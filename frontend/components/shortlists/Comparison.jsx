@@ -4,7 +4,19 @@ import { size, space } from '../../constants/theme';
 import { useComparison } from '../../hooks/shortlists';
 import { useLayout } from '../../hooks/useLayout';
 import { Body, navigateBack, QueryBody } from '../layout';
-import { Avatar, Button, Column, EmptyState, Hint, PartyName, Row, RowBody, RowGroup, Text, Touchable } from '../ui';
+import {
+  Avatar,
+  Button,
+  Column,
+  EmptyState,
+  Hint,
+  PartyName,
+  Row,
+  RowBody,
+  RowGroup,
+  Text,
+  Touchable,
+} from '../ui';
 import { InviteButton } from './InviteButton';
 import { useComparisonRows } from './useComparisonRows';
 
@@ -19,7 +31,11 @@ function HeaderRow({ shortlistId, entries }) {
     <Row top gap="md" style={styles.headerRow}>
       {isWide && <Column style={styles.labelColumn} />}
       {entries.map(({ profile }) => (
-        <Touchable key={profile.id} href={`/shortlists/${shortlistId}/${profile.id}`} style={styles.header}>
+        <Touchable
+          key={profile.id}
+          href={`/shortlists/${shortlistId}/${profile.id}`}
+          style={styles.header}
+        >
           <Avatar party={profile} />
           <PartyName party={profile} numberOfLines={2} />
         </Touchable>
@@ -31,7 +47,11 @@ function HeaderRow({ shortlistId, entries }) {
 /** On a phone each cell repeats `label`, because a label column would scroll out of view. */
 function ComparisonRow({ label, cells }) {
   const { isWide } = useLayout();
-  const labelText = <Text variant="caption" tone="soft">{label}</Text>;
+  const labelText = (
+    <Text variant="caption" tone="soft">
+      {label}
+    </Text>
+  );
   return (
     <RowBody>
       <Row top gap="md">
@@ -51,7 +71,10 @@ function ComparisonRow({ label, cells }) {
 function ComparisonTable({ shortlistId, entries }) {
   const { t } = useTranslation();
   const rows = useComparisonRows()
-    .map(([label, renderCell]) => ({ label, cells: entries.map(({ profile, note }) => renderCell(profile, note)) }))
+    .map(([label, renderCell]) => ({
+      label,
+      cells: entries.map(({ profile, note }) => renderCell(profile, note)),
+    }))
     .filter(({ cells }) => cells.some(Boolean));
   const inviteButtons = entries.map(({ profile }) => (
     <Row key={profile.id}>
@@ -64,7 +87,9 @@ function ComparisonTable({ shortlistId, entries }) {
         <HeaderRow shortlistId={shortlistId} entries={entries} />
         <Body>
           <RowGroup>
-            {rows.map((row) => <ComparisonRow key={row.label} {...row} />)}
+            {rows.map((row) => (
+              <ComparisonRow key={row.label} {...row} />
+            ))}
             <ComparisonRow label={t('common:nav.openings')} cells={inviteButtons} />
           </RowGroup>
         </Body>
@@ -77,7 +102,11 @@ function EmptyComparison() {
   const { t } = useTranslation();
   return (
     <Body>
-      <EmptyState icon="git-compare-outline" title={t('applications:none.status')} message={t('errors:not_found')}>
+      <EmptyState
+        icon="git-compare-outline"
+        title={t('applications:none.status')}
+        message={t('errors:not_found')}
+      >
         <Button outlined label={t('common:back')} onPress={navigateBack} />
       </EmptyState>
     </Body>
@@ -86,7 +115,13 @@ function EmptyComparison() {
 
 export const Comparison = ({ shortlistId, profileIds, skeleton }) => (
   <QueryBody query={useComparison(shortlistId, profileIds)} skeleton={skeleton}>
-    {(entries) => entries.length === 0 ? <EmptyComparison /> : <ComparisonTable shortlistId={shortlistId} entries={entries} />}
+    {(entries) =>
+      entries.length === 0 ? (
+        <EmptyComparison />
+      ) : (
+        <ComparisonTable shortlistId={shortlistId} entries={entries} />
+      )
+    }
   </QueryBody>
 );
 

@@ -3,7 +3,23 @@ import { useShortlistEntries, useShortlists } from '../../hooks/shortlists';
 import { useToggle } from '../../hooks/useToggle';
 import { Footer } from '../layout';
 import { useOccupationLabel } from '../profile/PersonCard';
-import { Avatar, Button, Card, Column, Divider, EmptyState, Hint, Icon, LevelTag, Notice, PagedList, PartyName, Row, RowsSkeleton, Text } from '../ui';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  Divider,
+  EmptyState,
+  Hint,
+  Icon,
+  LevelTag,
+  Notice,
+  PagedList,
+  PartyName,
+  Row,
+  RowsSkeleton,
+  Text,
+} from '../ui';
 import { NewShortlistSheet } from './ShortlistNameSheet';
 
 const PREVIEW_COUNT = 3;
@@ -24,7 +40,8 @@ function EntryLine({ profile }) {
 /** The newest entries. They are optional, so a failed request renders nothing. */
 function EntryPreview({ shortlist: { id, profileIds } }) {
   const { data: entries, error } = useShortlistEntries(id);
-  if (!entries) return !error && <RowsSkeleton count={Math.min(profileIds.length, PREVIEW_COUNT)} />;
+  if (!entries)
+    return !error && <RowsSkeleton count={Math.min(profileIds.length, PREVIEW_COUNT)} />;
   return (
     <>
       <Divider />
@@ -48,7 +65,11 @@ function ShortlistCard({ shortlist }) {
         </Row>
         <Icon name="chevron-forward" size="sm" tone="soft" />
       </Row>
-      {entryCount > 0 ? <EntryPreview shortlist={shortlist} /> : <Hint>{t('shortlists:hint')}</Hint>}
+      {entryCount > 0 ? (
+        <EntryPreview shortlist={shortlist} />
+      ) : (
+        <Hint>{t('shortlists:hint')}</Hint>
+      )}
     </Card>
   );
 }
@@ -62,7 +83,13 @@ export function ShortlistIndex({ pageId }) {
         list={useShortlists(pageId)}
         header={<Notice icon="eye-off-outline" message={t('shortlists:notTold')} />}
         renderItem={(shortlist) => <ShortlistCard shortlist={shortlist} />}
-        empty={<EmptyState icon="bookmark-outline" title={t('shortlists:none')} message={t('shortlists:hint')} />}
+        empty={
+          <EmptyState
+            icon="bookmark-outline"
+            title={t('shortlists:none')}
+            message={t('shortlists:hint')}
+          />
+        }
       />
       <Footer>
         <Button icon="add" label={t('shortlists:new')} onPress={newSheet.open} />

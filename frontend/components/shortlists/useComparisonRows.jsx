@@ -40,18 +40,31 @@ export function useComparisonRows() {
 
   return [
     [t('finding:filter.level'), renderLevel],
-    [t('finding:filter.readiness'), ({ readiness }) => readiness && <Readiness value={readiness} />],
+    [
+      t('finding:filter.readiness'),
+      ({ readiness }) => readiness && <Readiness value={readiness} />,
+    ],
     [t('profile:positions'), renderPositions],
     createTextRow('shortlists:privateNote', (_profile, note) => note),
     createTextRow('finding:filter.role', ({ role }) => getLabel('role', role)),
-    createTextRow('finding:filter.country', ({ area, country }) => joinDetails(area, getLabel('country', country))),
+    createTextRow('finding:filter.country', ({ area, country }) =>
+      joinDetails(area, getLabel('country', country)),
+    ),
     createTextRow('finding:filter.ageBand', ({ ageBand }) => getLabel('ageBand', ageBand)),
     createTextRow('finding:filter.foot', ({ foot }) => getLabel('foot', foot)),
     createTextRow('profile:field.licences', ({ licences }) => formatList('licence', licences)),
-    createTextRow('finding:filter.contractType', ({ expectations }) => formatList('contractType', expectations.contractTypes)),
-    createTextRow('finding:filter.movesTo', ({ expectations }) => formatList('movesTo', expectations.regions)),
+    createTextRow('finding:filter.contractType', ({ expectations }) =>
+      formatList('contractType', expectations.contractTypes),
+    ),
+    createTextRow('finding:filter.movesTo', ({ expectations }) =>
+      formatList('movesTo', expectations.regions),
+    ),
     createTextRow('openings:pay.title', ({ expectations }) => formatSalary(expectations)),
-    createTextRow('profile:field.experience', ({ experience }) => experience.map(formatEntry).join('\n')),
-    createTextRow('profile:field.highlights', ({ highlights }) => highlights.map(formatHighlight).join('\n')),
+    createTextRow('profile:field.experience', ({ experience }) =>
+      experience.map(formatEntry).join('\n'),
+    ),
+    createTextRow('profile:field.highlights', ({ highlights }) =>
+      highlights.map(formatHighlight).join('\n'),
+    ),
   ];
 }

@@ -18,7 +18,8 @@ export function MultiSelect({ options, previewCount = DEFAULT_PREVIEW_COUNT, ...
     ? [...options].sort((a, b) => (b.count ?? 0) - (a.count ?? 0))
     : options;
   const visibleOptions = sortedOptions.filter(
-    ({ value, count }, index) => !isLong || (index < previewCount && count !== 0) || groupProps.value.includes(value),
+    ({ value, count }, index) =>
+      !isLong || (index < previewCount && count !== 0) || groupProps.value.includes(value),
   );
   return (
     <ChipGroup multiple options={visibleOptions} {...groupProps}>

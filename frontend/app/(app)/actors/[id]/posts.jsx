@@ -16,7 +16,11 @@ export default function AuthorPosts() {
         list={useAuthorPosts(id)}
         empty={
           <EmptyState icon="newspaper-outline" title={t('feed:empty.title')}>
-            {isActiveActor ? <Button label={t('feed:empty.action')} href="/posts/new" /> : <Button outlined label={t('common:back')} onPress={navigateBack} />}
+            {isActiveActor ? (
+              <Button label={t('feed:empty.action')} href="/posts/new" />
+            ) : (
+              <Button outlined label={t('common:back')} onPress={navigateBack} />
+            )}
           </EmptyState>
         }
       />

@@ -9,7 +9,10 @@ export default function OpeningApplicants() {
   const { t } = useTranslation();
   const columnCount = useLayout().isWide ? FUNNEL_STATUSES.length : 1;
   return (
-    <OwnOpeningScreen title={t('applications:applicants')} skeleton={<ColumnsSkeleton count={columnCount} />}>
+    <OwnOpeningScreen
+      title={t('applications:applicants')}
+      skeleton={<ColumnsSkeleton count={columnCount} />}
+    >
       {(opening) => <Applicants opening={opening} />}
     </OwnOpeningScreen>
   );

@@ -14,7 +14,15 @@ export default function Confirmations() {
     <Screen title={t('pages:confirmations.title')}>
       <PagedList
         list={requests}
- header={hasPendingRequest ? <Notice icon="ribbon-outline" tone="good" message={t('pages:confirmations.confirmed.message')} /> : null}
+        header={
+          hasPendingRequest ? (
+            <Notice
+              icon="ribbon-outline"
+              tone="good"
+              message={t('pages:confirmations.confirmed.message')}
+            />
+          ) : null
+        }
         renderItem={(request) => <ConfirmationRequest pageId={id} request={request} />}
         empty={
           <EmptyState
