@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useActivateNewActor } from '../../hooks/account';
 import { useCreateProfile } from '../../hooks/profiles';
 import { useForm } from '../../hooks/useForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { FormBody } from '../form';
 import { CountryField } from '../vocabulary/fields';
 import { GuardianAliasField } from './GuardianFields';
@@ -17,6 +18,8 @@ export function NewGuardianForm({ children }) {
     onSubmit: useCreateProfile(),
     onSuccess: useActivateNewActor(() => '/my-youth'),
   });
+  useLeaveGuard(form);
+
   return (
     <FormBody form={form} submitLabel={t('profile:create')}>
       {children}
