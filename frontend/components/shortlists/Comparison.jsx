@@ -22,6 +22,7 @@ import { useComparisonRows } from './useComparisonRows';
 
 // Two columns fit in a 320 px window, and the edge of a third shows that the table scrolls.
 const MIN_COLUMN_WIDTH = 160;
+const MAX_COLUMN_WIDTH = 400;
 const LABEL_COLUMN_WIDTH = 160;
 const EMPTY_CELL = '–';
 
@@ -81,9 +82,13 @@ function ComparisonTable({ shortlistId, entries }) {
       <InviteButton profile={profile} />
     </Row>
   ));
+  const tableSize = {
+    width: entries.length * MIN_COLUMN_WIDTH,
+    maxWidth: entries.length * MAX_COLUMN_WIDTH,
+  };
   return (
     <ScrollView horizontal contentContainerStyle={styles.grow}>
-      <Column style={[styles.grow, { width: entries.length * MIN_COLUMN_WIDTH }]}>
+      <Column style={[styles.grow, tableSize]}>
         <HeaderRow shortlistId={shortlistId} entries={entries} />
         <Body>
           <RowGroup>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useShortlistEntries, useShortlists } from '../../hooks/shortlists';
+import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { useToggle } from '../../hooks/useToggle';
 import { Footer } from '../layout';
 import { useOccupationLabel } from '../profile/PersonCard';
@@ -12,7 +13,7 @@ import {
   EmptyState,
   Hint,
   Icon,
-  LevelTag,
+  LevelMeter,
   Notice,
   PagedList,
   PartyName,
@@ -25,14 +26,16 @@ import { NewShortlistSheet } from './ShortlistNameSheet';
 const PREVIEW_COUNT = 3;
 
 function EntryLine({ profile }) {
+  const { getLabel } = useI18n();
+  const caption = joinDetails(useOccupationLabel(profile), getLabel('level', profile.level));
   return (
     <Row gap="md">
       <Avatar party={profile} size="sm" />
       <Column fill>
         <PartyName party={profile} variant="action" numberOfLines={2} />
-        <Hint>{useOccupationLabel(profile)}</Hint>
+        <Hint>{caption}</Hint>
       </Column>
-      <LevelTag level={profile.level} />
+      {profile.level && <LevelMeter level={profile.level} />}
     </Row>
   );
 }

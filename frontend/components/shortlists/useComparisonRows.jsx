@@ -29,10 +29,10 @@ export function useComparisonRows() {
   }
 
   function renderPositions({ category, positions }) {
-    if (positions.length === 0) return null;
+    if (category !== 'player' || positions.length === 0) return null;
     return (
       <>
-        {category === 'player' && <PositionMap positions={positions} />}
+        <PositionMap positions={positions} />
         {renderText(formatList('position', positions))}
       </>
     );
@@ -47,6 +47,10 @@ export function useComparisonRows() {
     [t('profile:positions'), renderPositions],
     createTextRow('shortlists:privateNote', (_profile, note) => note),
     createTextRow('finding:filter.role', ({ role }) => getLabel('role', role)),
+    createTextRow(
+      'profile:specialisms',
+      ({ category, positions }) => category !== 'player' && formatList('position', positions),
+    ),
     createTextRow('finding:filter.country', ({ area, country }) =>
       joinDetails(area, getLabel('country', country)),
     ),
