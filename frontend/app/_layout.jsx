@@ -1,16 +1,17 @@
 import { DarkTheme, LocaleProvider, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ScreenStack } from '../components/layout/ScreenStack';
 import { ErrorState, Overlays } from '../components/ui';
-import { colors } from '../constants/theme';
+import { colors, space } from '../constants/theme';
 import { useLocale } from '../store/locale';
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.canvas } };
 const RENDER_ERROR = { code: 'server_fault', status: 500 };
 
 export const ErrorBoundary = ({ retry }) => (
-  <SafeAreaView>
+  <SafeAreaView style={styles.errorScreen}>
     <ErrorState error={RENDER_ERROR} onRetry={retry} />
   </SafeAreaView>
 );
@@ -27,3 +28,7 @@ export default function RootLayout() {
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  errorScreen: { flex: 1, justifyContent: 'center', padding: space.lg },
+});

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, space, width } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { LanguageChip } from '../account/Language';
@@ -18,15 +18,20 @@ import {
 import { LevelArtwork } from './LevelArtwork';
 
 const FADE_GRADIENT = { colors: [colors.clear, colors.canvas], locations: [0.25, 0.55] };
+// In a shorter window the form reaches the pitch, whose lines must not cross the text.
+const MIN_FULL_BACKDROP_HEIGHT = 720;
 
-const Backdrop = () => (
-  <View style={styles.backdrop}>
-    <View style={styles.pitch}>
-      <PitchMarkings />
+function Backdrop() {
+  const isCompact = useWindowDimensions().height < MIN_FULL_BACKDROP_HEIGHT;
+  return (
+    <View style={[styles.backdrop, isCompact && styles.compactBackdrop]}>
+      <View style={styles.pitch}>
+        <PitchMarkings />
+      </View>
+      <LinearGradient {...FADE_GRADIENT} style={StyleSheet.absoluteFill} />
     </View>
-    <LinearGradient {...FADE_GRADIENT} style={StyleSheet.absoluteFill} />
-  </View>
-);
+  );
+}
 
 /** Layout of the signed-out screens. `isFirst` shows the wordmark instead of a back button. */
 export function AuthScreen({ title, headlineKey, subtitle, isFirst, children }) {
@@ -64,6 +69,7 @@ export function AuthScreen({ title, headlineKey, subtitle, isFirst, children }) 
 
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: 0, alignItems: 'center', overflow: 'hidden' },
+  compactBackdrop: { height: '45%' },
   pitch: { height: '50%', aspectRatio: PITCH_RATIO, transform: [{ rotate: '-24deg' }] },
   panes: { alignItems: 'stretch' },
   bar: { padding: space.lg },

@@ -50,10 +50,14 @@ export function FollowSuggestions() {
   const { level, category } = useActor();
   return (
     <>
-      <SuggestionList title={t('feed:clubs')} list="board" search={{ level, kind: 'club' }} />
+      <SuggestionList
+        title={t(level ? 'feed:clubs' : 'finding:kind.club')}
+        list="board"
+        search={{ level, kind: 'club' }}
+      />
       {emailVerified && (
         <SuggestionList
-          title={t('feed:people')}
+          title={t(level ? 'feed:people' : 'common:nav.people')}
           list="people"
           search={{ level, category }}
           ItemCard={SuggestedPerson}

@@ -40,6 +40,8 @@ export function FindingScreen({
   const [selected, select] = useSelection();
   const [kind, id] = String(selected ?? '').split(':');
   const recentSearches = useToggle();
+  // Typing closes the list, or it would reappear when the submitted text becomes chips.
+  if (finder.text && recentSearches.isOpen) recentSearches.close();
   const fieldRef = useRef(null);
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -63,9 +65,7 @@ export function FindingScreen({
   );
   const listHeader = (
     <>
-      {recentSearches.isOpen && !finder.text && (
-        <RecentSearches finder={finder} onClose={recentSearches.close} />
-      )}
+      {recentSearches.isOpen && <RecentSearches finder={finder} />}
       {isShort && quickFilters}
       {summary}
     </>

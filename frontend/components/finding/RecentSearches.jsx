@@ -2,15 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { clearRecentSearches, useRecentSearches } from '../../store/recentSearches';
 import { Chip, ChipRow, Section, TextButton } from '../ui';
 
-export function RecentSearches({ finder, onClose }) {
+export function RecentSearches({ finder }) {
   const { t } = useTranslation();
   const recent = useRecentSearches((lists) => lists[finder.list]);
   if (recent.length === 0) return null;
 
-  function repeatSearch(text) {
-    finder.setText(text);
-    onClose();
-  }
   return (
     <Section
       title={t('finding:recent')}
@@ -24,7 +20,7 @@ export function RecentSearches({ finder, onClose }) {
     >
       <ChipRow>
         {recent.map((text) => (
-          <Chip key={text} icon="time-outline" label={text} onPress={() => repeatSearch(text)} />
+          <Chip key={text} icon="time-outline" label={text} onPress={() => finder.setText(text)} />
         ))}
       </ChipRow>
     </Section>

@@ -39,7 +39,7 @@ export function ProfileHeader({ profile, menu }) {
       </PartyHeader>
       <StatTiles>
         <StatTile
-          mark={<LevelMeter level={level} />}
+          mark={level && <LevelMeter level={level} />}
           value={getLabel('level', level) ?? t('common:notStated')}
           caption={t(confirmed ? 'profile:confirmedByClub' : 'finding:filter.level')}
         />

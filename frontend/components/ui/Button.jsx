@@ -83,7 +83,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   outlined: { borderWidth: size.border, borderColor: colors.chalk },
-  grow: { flexGrow: 1 },
+  // Less padding lets two buttons share a row in a 320 px window.
+  grow: { flexGrow: 1, paddingHorizontal: space.sm },
   content: { justifyContent: 'center' },
   textButton: { maxWidth: '100%' },
   icon: { alignItems: 'center' },

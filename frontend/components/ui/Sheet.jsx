@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     width: width.sheet,
     borderRadius: radius.card,
     borderWidth: size.border,
+    borderColor: colors.chalk,
   },
   handle: { backgroundColor: colors.chalk, marginBottom: space.xxs },
   content: { flexGrow: 1, flexShrink: 1, userSelect: 'text' },
