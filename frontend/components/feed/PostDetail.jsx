@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { size } from '../../constants/theme';
 import { useComments } from '../../hooks/posts';
 import { useImpressions } from '../../hooks/viewTracking';
 import { useAccount } from '../../store/session';
@@ -43,9 +44,12 @@ export function PostDetail({ post }) {
         onScroll={handleScroll}
         renderItem={(comment) => <Comment comment={comment} />}
         skeleton={<RowsSkeleton count={2} />}
-        empty={<Hint>{t('feed:comments.none')}</Hint>}
+        empty={<Hint style={styles.empty}>{t('feed:comments.none')}</Hint>}
       />
       {emailVerified && <CommentForm postId={post.id} onCreated={scrollToComments} />}
     </>
   );
 }
+
+// `scrollToComments` runs before the first comment is laid out, so its space is reserved.
+const styles = StyleSheet.create({ empty: { minHeight: size.textArea } });
