@@ -57,8 +57,10 @@ export const someOf = (values, limit = values.length) =>
     .max(limit);
 
 // Unlike the pattern of `z.httpUrl`, this accepts a Punycode top-level domain, such as that of `.рф`.
-const DOMAIN_NAME =
-  /^(?=.{1,253}$)([a-z\d]([a-z\d-]{0,61}[a-z\d])?\.)+([a-z]{2,63}|xn--[a-z\d-]{1,59})$/i;
+// It also accepts letters of any script, because `URL` on a phone does not convert to Punycode.
+const DOMAIN_LABEL = String.raw`[\p{L}\d]([\p{L}\p{M}\d-]{0,61}[\p{L}\p{M}\d])?`;
+const TOP_LEVEL_DOMAIN = String.raw`[\p{L}\p{M}]{2,63}|xn--[a-z\d-]{1,59}`;
+const DOMAIN_NAME = new RegExp(`^(?=.{1,253}$)(${DOMAIN_LABEL}\\.)+(${TOP_LEVEL_DOMAIN})$`, 'u');
 const webAddress = z.url({ protocol: z.regexes.httpProtocol, hostname: DOMAIN_NAME });
 
 export const link = line(MAX_LENGTH.link)
