@@ -1,3 +1,4 @@
+import { memoize } from '../memoize.js';
 import { confederationOf } from '../vocabulary/countries.js';
 import { levelsAbove } from '../vocabulary/levels.js';
 import { licencesMet } from '../vocabulary/licences.js';
@@ -37,9 +38,12 @@ function judgePay(salary, { unpaid, min, max, currency, period }) {
 
 const isStated = (value) => Boolean(value) && value.length !== 0;
 
+const getImpliedLicences = memoize((licence) => licencesMet([licence]));
+
 function judgeLicence(licences, required) {
   if (!required) return 'match';
-  return isStated(licences) ? verdict(licencesMet(licences).includes(required)) : 'unknown';
+  if (!isStated(licences)) return 'unknown';
+  return verdict(licences.some((licence) => getImpliedLicences(licence).includes(required)));
 }
 
 const check = (trait, demand, judge) => ({

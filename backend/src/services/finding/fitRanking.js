@@ -2,8 +2,14 @@ import { CHECKS, fitFrom, rankOfFit, VERDICTS } from '@levelpitch/domain/finding
 
 const NOT_COMPUTED = -1;
 
-// A row's verdicts are encoded as one number, with a digit for each of `CHECKS`.
-const DIGIT_WEIGHTS = CHECKS.map((_check, index) => VERDICTS.length ** index);
+// Their checks are slow or rule out few people, so the upper bound of a fit assumes that they match.
+const DEFERRED_TRAITS = ['category', 'game', 'licences', 'country', 'regions'];
+const canDefer = (check) => DEFERRED_TRAITS.includes(check.trait);
+
+// A row's verdicts are encoded as one number, with a digit for each of `CHECKS`. The deferred ones
+// have the high digits, so that all upper bounds are adjacent in `rankCache`.
+const CHECKS_BY_DIGIT = CHECKS.toSorted((a, b) => canDefer(a) - canDefer(b));
+const DIGIT_WEIGHTS = CHECKS.map((check) => VERDICTS.length ** CHECKS_BY_DIGIT.indexOf(check));
 const rankCache = new Int8Array(VERDICTS.length ** CHECKS.length).fill(NOT_COMPUTED);
 const MATCH_DIGIT = VERDICTS.indexOf('match');
 
@@ -32,18 +38,17 @@ function createDigitReader({ codes, values }, getVerdict) {
 
 /**
  * Scores a new `ranking` by fit, multiplied by `weight`. `bindCheck(check)` returns the `field` that
- * the check reads from a row, and `verdictOn(value)` for a value of that field. Every row gets an
- * upper bound, which assumes that the `deferredTraits` match. Only the rows that could then reach
- * the page get their exact fit.
+ * the check reads from a row, and `verdictOn(value)` for a value of that field. With
+ * `usesUpperBound`, only the rows whose upper bound could reach the page get their exact fit.
  */
-export function scoreByFit(ranking, bindCheck, { weight = 1, deferredTraits = [] } = {}) {
+export function scoreByFit(ranking, bindCheck, { weight = 1, usesUpperBound = false } = {}) {
   const checks = CHECKS.map((check, index) => {
     const { field, verdictOn } = bindCheck(check);
     return {
       field,
       verdictOn,
       digitWeight: DIGIT_WEIGHTS[index],
-      isDeferred: deferredTraits.includes(check.trait),
+      isDeferred: usesUpperBound && canDefer(check),
       getDigit: createDigitReader(ranking.table.columns[field], verdictOn),
     };
   });
@@ -65,5 +70,5 @@ export function scoreByFit(ranking, bindCheck, { weight = 1, deferredTraits = []
     else ranking.add(field, (value) => VERDICTS.indexOf(verdictOn(value)) * digitWeight);
   }
   ranking.mapScores((verdictCode) => getRank(verdictCode + deferredCode) * weight);
-  return deferredTraits.length > 0 ? ranking.setPenalty(getOverestimate) : ranking;
+  return usesUpperBound ? ranking.setPenalty(getOverestimate) : ranking;
 }

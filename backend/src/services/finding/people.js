@@ -8,9 +8,6 @@ import { Ranking } from './engine/ranking.js';
 import { scoreByFit } from './fitRanking.js';
 import { runSearch, searchList } from './search.js';
 
-// Their checks are slow or rule out few candidates.
-const DEFERRED_TRAITS = ['category', 'game', 'licences', 'country', 'regions'];
-
 /** How listed people fit an opening, as far as the viewer may know. */
 function candidatesFor(opening, viewer, table) {
   const sideOf = ({ trait, demand, judge }) => ({
@@ -23,8 +20,7 @@ function candidatesFor(opening, viewer, table) {
 
   return {
     among: (scope) => GATES.reduce((rows, gate) => rows.and(passing(sideOf(gate))), scope),
-    score: (ranking) =>
-      scoreByFit(ranking, sideOf, { weight: STANDINGS, deferredTraits: DEFERRED_TRAITS }),
+    score: (ranking) => scoreByFit(ranking, sideOf, { weight: STANDINGS, usesUpperBound: true }),
     fitAt: (row) => fitFrom((check) => verdictAt(row, sideOf(check))),
   };
 }

@@ -19,6 +19,10 @@ function addScores(scores, rows, codes, scoreByCode) {
   for (; index < rows.length; index++) scores[index] += scoreByCode[codes[rows[index]]];
 }
 
+function convertScores(scores, rowCount, convertScore) {
+  for (let index = 0; index < rowCount; index++) scores[index] = convertScore(scores[index]);
+}
+
 /** Orders rows of a table: by score, then time, then id, highest first. Scores are whole, from 0. */
 export class Ranking {
   #rows;
@@ -63,10 +67,7 @@ export class Ranking {
 
   /** Replaces each score with `convertScore(score)`. */
   mapScores(convertScore) {
-    const rowCount = this.#rows.length;
-    this.#scoringSteps.push((scores) => {
-      for (let index = 0; index < rowCount; index++) scores[index] = convertScore(scores[index]);
-    });
+    this.#scoringSteps.push((scores) => convertScores(scores, this.#rows.length, convertScore));
     return this;
   }
 

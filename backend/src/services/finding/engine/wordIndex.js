@@ -5,6 +5,8 @@ import { WordDictionary } from './wordDictionary.js';
 const SPACE_CODE = ' '.charCodeAt(0);
 const EXPECTED_WORDS_PER_ROW = 4;
 const OCCURRENCE_LENGTH = 2;
+// The row of a record that a later one has replaced.
+const NO_ROW = 0;
 
 /**
  * An inverted index over the `textCount` texts of every row. A query is `{ phrase, allowsTypo,
@@ -14,12 +16,12 @@ const OCCURRENCE_LENGTH = 2;
 export class WordIndex {
   #dictionary = new WordDictionary();
   #textCount;
-  // One record for each row, from offset 1: the negated row, then two numbers for each occurrence of
-  // a word. They are its token (the word's code with the text's index) and the offset of the word's
-  // previous occurrence. Millions of occurrences thus need no object each.
+  // One record for each row, from offset 1: `~row`, which is negative, then two numbers for each
+  // occurrence of a word: its token (the word's code with the text's index) and the offset of the
+  // word's previous occurrence. Millions of occurrences thus need no object each.
   #records;
   #recordsEnd = 1;
-  // The offset of the row's first occurrence. A record that no row refers to is outdated.
+  // The offset of the row's first occurrence.
   #firstOffsetByRow;
   #lastOffsetByCode = new Int32Array();
 
@@ -42,12 +44,10 @@ export class WordIndex {
     return offset > 0 && offset < this.#recordsEnd && this.#records[offset] >= 0;
   }
 
-  /** The row of the occurrence at `offset`, or 0 if its record is outdated. */
-  #findRow(offset) {
-    let firstOffset = offset;
-    while (this.#records[firstOffset - 1] >= 0) firstOffset -= OCCURRENCE_LENGTH;
-    const row = -this.#records[firstOffset - 1];
-    return this.#firstOffsetByRow[row] === firstOffset ? row : 0;
+  #findRow(occurrenceOffset) {
+    let offset = occurrenceOffset - 1;
+    while (this.#records[offset] >= 0) offset -= OCCURRENCE_LENGTH;
+    return ~this.#records[offset];
   }
 
   /** The texts of `row`, as they were given to `setCells`. */
@@ -81,9 +81,13 @@ export class WordIndex {
 
   /** Sets the texts of `row` to the cells in `entry.slice(start, end)`, each of folded words. */
   setCells(row, entry, start, end) {
-    if (this.#firstOffsetByRow[row] > 0 && this.#getCells(row) === entry.slice(start, end)) return;
+    const oldOffset = this.#firstOffsetByRow[row];
+    if (oldOffset > 0) {
+      if (this.#getCells(row) === entry.slice(start, end)) return;
+      this.#records[oldOffset - 1] = ~NO_ROW;
+    }
 
-    this.#appendNumber(-row);
+    this.#appendNumber(~row);
     this.#firstOffsetByRow = ensureCapacity(this.#firstOffsetByRow, row);
     this.#firstOffsetByRow[row] = this.#recordsEnd;
     let cellStart = start;
@@ -139,7 +143,7 @@ export class WordIndex {
       let offset = this.#lastOffsetByCode[code];
       for (; offset > 0; offset = this.#records[offset + 1]) {
         const row = this.#findRow(offset);
-        if (row > 0 && candidates.has(row) && testOccurrence(offset)) rows.push(row);
+        if (row !== NO_ROW && candidates.has(row) && testOccurrence(offset)) rows.push(row);
       }
     }
     return rows;
