@@ -1,4 +1,5 @@
 import { afterEach, beforeAll, describe, expect, jest, test } from '@jest/globals';
+import { link } from '@levelpitch/domain/inputs/fields.js';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@levelpitch/domain/languages.js';
 import appConfig from '@levelpitch/frontend/app.config';
 import { ProviderFlow } from '@levelpitch/frontend/components/verification/ProviderFlow';
@@ -68,6 +69,10 @@ test('the views chart draws its axis once it is measured', async () => {
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
 
   expect(await within(chart).findByText('0')).toBeTruthy();
+});
+
+test('a link may have an internationalized domain, which a phone’s URL does not encode', () => {
+  expect(link.parse('atlético.es')).toBe('https://atlético.es');
 });
 
 describe('the identity check’s web view', () => {
