@@ -5,13 +5,13 @@ import { Circle, Path, Rect, Svg } from './svg';
 export const PITCH_RATIO = 360 / 204;
 
 /** Landscape pitch lines that fill the parent view. */
-export function PitchMarkings() {
+export function PitchMarkings({ strokeWidth = 1 }) {
   return (
     <Svg
       viewBox="0 0 360 204"
       fill="none"
       stroke={colors.chalk}
-      strokeWidth={1}
+      strokeWidth={strokeWidth}
       style={StyleSheet.absoluteFill}
       aria-hidden
     >
