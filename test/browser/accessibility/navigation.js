@@ -13,7 +13,9 @@ export function trackLoading(page) {
   async function isLoaded() {
     const wasIdle = pendingRequests.size === 0;
     const hasContent = await page.evaluate(async () => {
-      await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
+      await new Promise(requestAnimationFrame);
+      // Without a timeout, the browser may postpone an idle callback indefinitely.
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }));
       const isShown = (selector) =>
         [...document.querySelectorAll(selector)].some((element) => element.checkVisibility());
       return isShown('main') && !isShown('[role=progressbar]:not([aria-valuenow])');
