@@ -23,7 +23,7 @@ function useSearchText(inUrl) {
     flushText: setParamsDebounced.flush,
     setText(text) {
       setPendingText(text);
-      setParamsDebounced({ q: text || undefined });
+      setParamsDebounced({ q: text || undefined, literal: undefined });
     },
     discardPendingText() {
       setParamsDebounced.cancel();
@@ -44,7 +44,8 @@ export function useFinder(list) {
   // Filters parsed from the previous text stay visible during typing, to avoid flicker.
   const parsedSearch =
     meta && inUrl.q && inUrl.q !== meta.text ? mergeParsedFilters(inUrl, meta) : inUrl;
-  const search = hasCurrentResults ? parsedSearch : { ...parsedSearch, q: text };
+  const literal = text === inUrl.q ? inUrl.literal : undefined;
+  const search = hasCurrentResults ? parsedSearch : { ...parsedSearch, q: text, literal };
 
   function replaceSearch(nextSearch) {
     if (text.trim()) addRecentSearch(list, text.trim());

@@ -8,7 +8,7 @@ import { isGuardianProfile } from '@levelpitch/domain/youth.js';
 
 const LIST_PATHS = { board: '/openings', people: '/people', youth: '/youth' };
 const FIXED_FILTERS = { youth: { category: ['player'] } };
-const NON_FILTER_PARAMS = ['q', 'sort', 'kind', 'openingId'];
+const NON_FILTER_PARAMS = ['q', 'literal', 'sort', 'kind', 'openingId'];
 
 const keepIfAllowed = (values, input) => (values.includes(input) ? input : undefined);
 
@@ -22,6 +22,8 @@ export function parseSearchParams(list, params) {
     ...Object.fromEntries(filters),
     ...FIXED_FILTERS[list],
     q: String(params.q ?? ''),
+    // Set by a nearest or saved search whose `q` must not be parsed into filters.
+    literal: params.literal === 'true' ? true : undefined,
     sort: keepIfAllowed(LISTS[list].sorts, params.sort),
     kind: keepIfAllowed(BOARD_KINDS, params.kind),
     openingId: params.openingId,

@@ -39,6 +39,15 @@ test('a typed position clears a category that excludes it', async ({ world, page
   await expect(page).toHaveURL('/people?position=LB');
 });
 
+test('keeps a literal query as text until it is edited', async ({ world, page }) => {
+  await openPeople(world, page, '/people?q=striker&literal=true');
+  await expect(getVisibleText(page, 'Nobody matches yet')).toBeVisible();
+
+  await fillField(page, 'Search', 'left back');
+
+  await expect(getButton(page, 'Remove Left-back')).toBeVisible();
+});
+
 test('suggests a filter for a partly typed word', async ({ world, page }) => {
   await openPeople(world, page);
   await page.getByRole('textbox', { name: 'Search' }).pressSequentially('denm');
