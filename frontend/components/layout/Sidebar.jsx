@@ -55,7 +55,7 @@ function SidebarItem({ name, icon, label, count }) {
         <Column fill>
           <Text tone={tone}>{label}</Text>
         </Column>
-        <CountBadge count={count} />
+        <CountBadge count={count} style={styles.count} />
       </Row>
     </Touchable>
   );
@@ -109,5 +109,7 @@ const styles = StyleSheet.create({
   wordmark: { padding: space.md, paddingBottom: space.xl },
   items: { gap: space.xs },
   item: { paddingHorizontal: space.md },
+  // Over the icon, so that a long label is not broken.
+  count: { position: 'absolute', top: -space.sm, start: space.md },
   current: { backgroundColor: colors.tint },
 });

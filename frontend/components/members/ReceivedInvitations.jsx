@@ -33,7 +33,7 @@ function InvitationHeader({ page }) {
   return (
     <Column centered gap="sm">
       <Column centered style={styles.pitch}>
-        <PitchMarkings />
+        <PitchMarkings strokeWidth={2} />
         <Avatar party={page} size="lg" ringed />
       </Column>
       <Column centered>

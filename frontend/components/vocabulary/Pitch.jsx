@@ -60,7 +60,7 @@ export function Pitch({ label: name, value, onChange, counts }) {
 /** A small pitch with a dot on each of `positions`. It is decorative, so name them beside it. */
 export const PositionMap = ({ positions }) => (
   <DirectionView direction="ltr" aria-hidden style={[styles.pitch, styles.map]}>
-    <PitchMarkings />
+    <PitchMarkings strokeWidth={3} />
     {positions.map((position) => (
       <View key={position} style={[styles.dot, POSITION_COORDINATES[position]]} />
     ))}
