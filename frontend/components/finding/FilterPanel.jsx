@@ -1,5 +1,6 @@
 import { filterValues, LISTS } from '@levelpitch/domain/finding/filters.js';
 import { getBirthYearRange, listYears } from '@levelpitch/domain/youth.js';
+import { useMemo } from 'react';
 import { useI18n } from '../../hooks/useI18n';
 import { useOptimisticValue } from '../../hooks/useOptimisticValue';
 import { ChipGroup, Row, Section, TextButton, toggleItem } from '../ui';
@@ -79,23 +80,21 @@ function PitchFilter({ finder }) {
   );
 }
 
-function sortByLabel(options, locale) {
-  const { compare } = new Intl.Collator(locale);
-  return [...options].sort((a, b) => compare(a.label, b.label));
-}
-
 function ChipFilter({ finder, filter, values, title }) {
-  const { locale } = useI18n();
-  const control = useFilter(finder, filter, values);
+  const { getSortedOptions } = useI18n();
+  const orderedValues = useMemo(
+    () =>
+      ALPHABETICAL_FILTERS.includes(filter)
+        ? getSortedOptions(filter, filterValues(filter)).map(({ value }) => value)
+        : values,
+    [filter, values, getSortedOptions],
+  );
+  const control = useFilter(finder, filter, orderedValues);
   const label = title ?? control.label;
   if (control.options.length === 0) return null;
-
-  const options = ALPHABETICAL_FILTERS.includes(filter)
-    ? sortByLabel(control.options, locale)
-    : control.options;
   return (
     <Section title={label}>
-      <MultiSelect {...control} label={label} options={options} />
+      <MultiSelect {...control} label={label} />
     </Section>
   );
 }
