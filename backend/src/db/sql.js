@@ -14,9 +14,3 @@ export const update = (table, id, changes) => sql`
   UPDATE ${identifier(table)}
   SET ${join(Object.entries(changes).map(([key, value]) => sql`${identifier(key)} = ${value}`))}
   WHERE id = ${id}`;
-
-/**
- * SQL for `column = …`. The subquery hides the length of `ids` from PostgreSQL, which for a short
- * list would otherwise plan the statement again on every call.
- */
-export const matchAnyId = (ids) => sql`ANY((SELECT ${ids}::uuid[])::uuid[])`;

@@ -1,7 +1,7 @@
 import { completionOf } from '@levelpitch/domain/completion.js';
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { SHAREABLE_FIELDS, getVisibleProfile } from '@levelpitch/domain/visibility.js';
-import { matchAnyId, sql } from '../../db/sql.js';
+import { sql } from '../../db/sql.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
 import { WHOLE_PROFILE } from './store.js';
@@ -72,9 +72,7 @@ const buildCard = (ctx, stored, audience) =>
 
 /** Stored profiles by id, for `serializeProfile`. The caller has checked that the viewer may reach them. */
 export async function findProfilesForViewer(ctx, viewer, ids) {
-  const rows = await ctx.db.many(
-    sql`${selectProfilesForViewer(viewer)} WHERE id = ${matchAnyId(ids)}`,
-  );
+  const rows = await ctx.db.many(sql`${selectProfilesForViewer(viewer)} WHERE id = ANY(${ids})`);
   return new Map(rows.map((stored) => [stored.id, stored]));
 }
 
@@ -129,7 +127,7 @@ export async function getProfile(ctx, viewer, id) {
 export async function getProfileCards(ctx, viewer, ids) {
   if (ids.length === 0) return new Map();
   const rows = await ctx.db.many(sql`
-    SELECT ${CARD_COLUMNS}, ${unlockedBy(viewer)} AS unlocked FROM profiles WHERE id = ${matchAnyId(ids)}`);
+    SELECT ${CARD_COLUMNS}, ${unlockedBy(viewer)} AS unlocked FROM profiles WHERE id = ANY(${ids})`);
   return new Map(
     rows.map((stored) => [stored.id, buildCard(ctx, stored, audienceOf(viewer, stored))]),
   );

@@ -1,7 +1,7 @@
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { toYouthCard } from '@levelpitch/domain/youth.js';
 import { listNewestFirst } from '../../db/paging.js';
-import { matchAnyId, sql } from '../../db/sql.js';
+import { sql } from '../../db/sql.js';
 import { findYouth, isVisibleToPage, selectYouth } from './store.js';
 
 export function requireVerifiedPage(viewer) {
@@ -23,7 +23,7 @@ export async function getYouthCards(ctx, viewer, ids) {
       SELECT * FROM contact_requests WHERE youth_profile_id = youth.id AND page_id = ${viewer.actorId}
       ORDER BY created_at DESC LIMIT 1
     ) AS request ON true
-    WHERE youth.id = ${matchAnyId(ids)} AND ${isVisibleToPage(viewer)}`);
+    WHERE youth.id = ANY(${ids}) AND ${isVisibleToPage(viewer)}`);
 
   return new Map(
     rows.map((row) => {
