@@ -71,4 +71,4 @@ const createOpeningSchema = (today) =>
 const getOpeningSchema = memoize(createOpeningSchema);
 
 /** The schema of a whole opening at the date `now`. Only a draft may lack its description. */
-export const createOpeningInput = (now) => getOpeningSchema(earliestToday(now));
+export const getOpeningInput = (now) => getOpeningSchema(earliestToday(now));

@@ -46,10 +46,10 @@ const getYouthSchemas = memoize((year) => {
 });
 
 /** The schema of a youth profile's editable values at the date `now`. */
-export const createYouthInput = (now) => getYouthSchemas(now.getUTCFullYear()).edit;
+export const getYouthInput = (now) => getYouthSchemas(now.getUTCFullYear()).edit;
 
 /** `academyPageId` selects the club when the account is a member of several. */
-export const createNewYouthInput = (now) => getYouthSchemas(now.getUTCFullYear()).create;
+export const getNewYouthInput = (now) => getYouthSchemas(now.getUTCFullYear()).create;
 
 export const contactRequestInput = z.object({ message: paragraphs(MAX_LENGTH.note).min(1) });
 export const contactAnswerInput = z.object({ status: z.enum(['accepted', 'declined']) });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getRemainingEditMs } from '@levelpitch/domain/editWindow.js';
 import { applicationInput } from '@levelpitch/domain/inputs/hiring.js';
-import { createOpeningInput } from '@levelpitch/domain/inputs/opening.js';
+import { getOpeningInput } from '@levelpitch/domain/inputs/opening.js';
 import { postInput } from '@levelpitch/domain/inputs/post.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 
@@ -19,7 +19,7 @@ export function createMemoryPublishing({ actors, now }) {
   const routes = {
     'POST /pages/{id}/openings'({ account, id: pageId, body }) {
       requireOwner(account, pageId);
-      const opening = createRow({ ...accept(createOpeningInput(now()), body), pageId });
+      const opening = createRow({ ...accept(getOpeningInput(now()), body), pageId });
       openings.set(opening.id, opening);
       return { status: 201, data: opening };
     },
@@ -28,7 +28,7 @@ export function createMemoryPublishing({ actors, now }) {
       const opening = found(openings.get(id));
       requireOwner(account, opening.pageId);
       return {
-        data: Object.assign(opening, accept(createOpeningInput(now()), { ...opening, ...body })),
+        data: Object.assign(opening, accept(getOpeningInput(now()), { ...opening, ...body })),
       };
     },
 

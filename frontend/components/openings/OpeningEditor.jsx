@@ -1,4 +1,4 @@
-import { createOpeningInput } from '@levelpitch/domain/inputs/opening.js';
+import { getOpeningInput } from '@levelpitch/domain/inputs/opening.js';
 import { createPatch, patched } from '@levelpitch/domain/inputs/patch.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +50,7 @@ function EditorForm({ page, opening, draftKey, restoredPatch = {}, notice, onSub
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const form = useForm({
-    schema: createOpeningInput(new Date()),
+    schema: getOpeningInput(new Date()),
     values: patched(opening, restoredPatch),
     onSubmit,
     onSuccess(result, { status }) {

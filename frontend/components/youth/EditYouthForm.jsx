@@ -1,5 +1,5 @@
 import { createPatch } from '@levelpitch/domain/inputs/patch.js';
-import { createYouthInput } from '@levelpitch/domain/inputs/youth.js';
+import { getYouthInput } from '@levelpitch/domain/inputs/youth.js';
 import { useForm } from '../../hooks/useForm';
 import { useI18n } from '../../hooks/useI18n';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -13,7 +13,7 @@ export function EditYouthForm({ youth }) {
   const { t, formatDay } = useI18n();
   const updateYouth = useUpdateYouth(youth.id);
   const form = useForm({
-    schema: createYouthInput(new Date()),
+    schema: getYouthInput(new Date()),
     values: youth,
     onSubmit: (edited) => updateYouth(createPatch(youth, edited)),
     successMessage: t('profile:saved'),

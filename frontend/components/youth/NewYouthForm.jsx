@@ -1,4 +1,4 @@
-import { createNewYouthInput } from '@levelpitch/domain/inputs/youth.js';
+import { getNewYouthInput } from '@levelpitch/domain/inputs/youth.js';
 import { isVerifiedClub } from '@levelpitch/domain/pages.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -56,7 +56,7 @@ export function NewYouthForm() {
   const { t } = useTranslation();
   const country = useOwnProfile().data?.country ?? null;
   const form = useForm({
-    schema: createNewYouthInput(new Date()),
+    schema: getNewYouthInput(new Date()),
     values: { ...INITIAL_VALUES, country },
     onSubmit: useCreateYouth(),
     successMessage: t('youth:form.added'),

@@ -1,5 +1,5 @@
 import { check } from '@levelpitch/domain/inputs/check.js';
-import { createYouthInput } from '@levelpitch/domain/inputs/youth.js';
+import { getYouthInput } from '@levelpitch/domain/inputs/youth.js';
 import { FEET, GAMES } from '@levelpitch/domain/vocabulary/people.js';
 import { getBirthYearRange, listYears } from '@levelpitch/domain/youth.js';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { YouthSummary } from './YouthSummary';
 /** Renders the form's values as a page will see them, once they are valid. */
 export function YouthPreview({ alias }) {
   const { t } = useTranslation();
-  const { data } = check(createYouthInput(new Date()), useValue());
+  const { data } = check(getYouthInput(new Date()), useValue());
   if (!data) return null;
   return (
     <Section title={t('youth:form.preview')}>

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { CHECKS } from '@levelpitch/domain/finding/fit.js';
-import { createOpeningInput } from '@levelpitch/domain/inputs/opening.js';
+import { getOpeningInput } from '@levelpitch/domain/inputs/opening.js';
 import { patched } from '@levelpitch/domain/inputs/patch.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
@@ -18,7 +18,7 @@ const NEXT_STATUS = { draft: 'open', open: 'closed', closed: 'open' };
 const UNWRITTEN = { status: 'draft', publishedAt: null };
 
 function columnsOf(ctx, viewer, stored, input) {
-  const values = accept(createOpeningInput(ctx.now()), input);
+  const values = accept(getOpeningInput(ctx.now()), input);
   if (![stored.status, NEXT_STATUS[stored.status]].includes(values.status))
     throw new Refusal('status_not_allowed');
   if (values.status === 'draft') return values;

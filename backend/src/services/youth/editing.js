@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { patched } from '@levelpitch/domain/inputs/patch.js';
-import { createNewYouthInput, createYouthInput } from '@levelpitch/domain/inputs/youth.js';
+import { getNewYouthInput, getYouthInput } from '@levelpitch/domain/inputs/youth.js';
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
 import { accept, found, Refusal, requireBelowLimit } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
@@ -60,7 +60,7 @@ export async function createYouth(ctx, viewer, input) {
   if (viewer.kycStatus !== 'verified') throw new Refusal('identity_unchecked');
   if (viewer.actorKind !== 'profile') throw new Refusal('representative_needed');
   const now = ctx.now();
-  const { consent, academyPageId, ...values } = accept(createNewYouthInput(now), input);
+  const { consent, academyPageId, ...values } = accept(getNewYouthInput(now), input);
 
   return transaction(ctx, async (ctx) => {
     await Promise.all([lockAccount(ctx, viewer.accountId), requireCapacity(ctx, viewer)]);
@@ -81,7 +81,7 @@ export const updateYouth = (ctx, viewer, id, patch) =>
   transaction(ctx, async (ctx) => {
     await lockAccount(ctx, viewer.accountId);
     const stored = toOwnYouth(await requireOwnYouth(ctx, viewer, id));
-    const values = accept(createYouthInput(ctx.now()), patched(stored, patch));
+    const values = accept(getYouthInput(ctx.now()), patched(stored, patch));
     await ctx.db.run(update('youth_profiles', id, toColumns(values)));
     return toOwnYouth(found(await relistYouth(ctx, id)));
   });
