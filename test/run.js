@@ -58,6 +58,8 @@ mkdirSync(RESULTS_DIRECTORY);
 // Copying a migrated database is faster than migrating one for each test server.
 await migrateDatabase(await ensureDatabase(TEMPLATE_DATABASE), console);
 process.env.TEST_DATABASE_TEMPLATE = TEMPLATE_DATABASE;
+// A test's commits need not wait for the disk.
+process.env.PGOPTIONS ??= '-c synchronous_commit=off';
 
 await Promise.all([
   runInOrder({ script: 'build' }, NODE_TESTS),
