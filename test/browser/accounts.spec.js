@@ -73,6 +73,16 @@ test('signs in with an e-mailed code', async ({ world, page }) => {
   await expect(page).toHaveURL('/feed');
 });
 
+test('keeps the typed e-mail when the password is forgotten', async ({ page }) => {
+  await page.goto('/welcome');
+  await fillField(page, 'E-mail', 'iria@example.test');
+  await page.getByRole('link', { name: 'Forgot password?' }).click();
+
+  await expect(page).toHaveURL('/reset-password');
+  await expect(getButton(page, 'Send the code')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue('iria@example.test');
+});
+
 test('resets the password with an e-mailed code', async ({ world, page }) => {
   const { email } = await world.person();
   const password = 'a brand new password';

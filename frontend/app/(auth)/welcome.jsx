@@ -1,10 +1,13 @@
 import { signInInput } from '@levelpitch/domain/inputs/account.js';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AuthScreen } from '../../components/auth/AuthScreen';
 import { Form, FormError, PasswordField, SubmitButton, TextField } from '../../components/form';
 import { Button, Row, TextButton } from '../../components/ui';
 import { completeSignIn, useAccountService } from '../../hooks/account';
 import { useForm } from '../../hooks/useForm';
+import { useSignInEmail } from '../../store/signInEmail';
 
 export default function Welcome() {
   const { t } = useTranslation();
@@ -15,6 +18,11 @@ export default function Welcome() {
     onSubmit: signIn,
     onSuccess: completeSignIn,
   });
+  const email = useWatch({ control: form.control, name: 'email' });
+  useEffect(() => {
+    useSignInEmail.setState({ email });
+    return () => useSignInEmail.setState({ email: '' });
+  }, [email]);
 
   return (
     <AuthScreen

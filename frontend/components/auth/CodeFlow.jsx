@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { completeSignIn } from '../../hooks/account';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
+import { useSignInEmail } from '../../store/signInEmail';
 import { Form, FormError, SubmitButton, TextField } from '../form';
 import { Row, TextButton } from '../ui';
 import { AuthScreen } from './AuthScreen';
@@ -12,7 +13,7 @@ function AddressStep({ sendCode, onSuccess }) {
   const { t } = useTranslation();
   const form = useForm({
     schema: emailInput,
-    values: { email: '' },
+    values: { email: useSignInEmail.getState().email },
     onSubmit: sendCode,
     onSuccess: (_, { email }) => onSuccess(email),
   });
