@@ -5,7 +5,7 @@ import { viewerOf } from '../services/accounts/sessions.js';
 import { revealIdentity } from '../services/chat/reveal.js';
 import { sendMessage } from '../services/chat/sending.js';
 import { markMessagesRead } from '../services/chat/unread.js';
-import { getAccountRoom, getSessionRoom } from './events.js';
+import { flushEvents, getAccountRoom, getSessionRoom } from './events.js';
 
 export const SERVICE_BY_EVENT = new Map([
   ['message:send', sendMessage],
@@ -54,8 +54,7 @@ export function handleConnection(ctx, socket) {
     eventQueue = eventQueue.then(async () => {
       if (!socket.connected) return;
       const response = await handleEvent(ctx, socket, event, args[0]);
-      // If this process dies before it publishes, the client gets no acknowledgement and retries.
-      if (!response.error) await ctx.flushEvents();
+      if (!response.error) await flushEvents(ctx);
       acknowledge?.(response);
     });
   });

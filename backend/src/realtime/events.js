@@ -21,6 +21,12 @@ export function emitToAccounts(ctx, accountIds, event, payload) {
 }
 
 /**
+ * Resolves when the events emitted so far have been published. Await it before acknowledging a chat
+ * message: if this process dies before it publishes, the client gets no response and retries.
+ */
+export const flushEvents = (ctx) => ctx.flushEvents?.();
+
+/**
  * Closes the sockets of `sessionId` or, without one, of `accountId`, on every process, after the
  * current transaction commits. A client whose session is still valid reconnects and refetches.
  */

@@ -23,18 +23,6 @@ const LIST_QUERY = [
   optionalQuery('sort').isIn(APPLICANT_SORTS),
 ];
 
-/**
- * Wraps a `service` that can send a chat message, so that the response follows the publishing of
- * its events. If this process dies before it publishes, the client gets no response and retries.
- */
-const flushEventsAfter =
-  (ctx, service) =>
-  async ({ viewer, params, body }) => {
-    const result = await service(ctx, viewer, params.id, body);
-    await ctx.flushEvents();
-    return result;
-  };
-
 export const createApplicationRouter = (ctx) =>
   Router()
     .post(
@@ -48,7 +36,10 @@ export const createApplicationRouter = (ctx) =>
         LIST_QUERY,
       ),
     )
-    .patch('/openings/:id/applications', ok(flushEventsAfter(ctx, setApplicantStatuses)))
+    .patch(
+      '/openings/:id/applications',
+      ok(({ viewer, params, body }) => setApplicantStatuses(ctx, viewer, params.id, body)),
+    )
     .get(
       '/openings/:id/application-preview',
       ok(
@@ -67,8 +58,14 @@ export const createApplicationRouter = (ctx) =>
       '/applications/:id',
       ok(({ viewer, params }) => openApplication(ctx, viewer, params.id)),
     )
-    .patch('/applications/:id', ok(flushEventsAfter(ctx, setApplicationStatus)))
-    .post('/applications/:id/replies', created(flushEventsAfter(ctx, replyToApplicant)))
+    .patch(
+      '/applications/:id',
+      ok(({ viewer, params, body }) => setApplicationStatus(ctx, viewer, params.id, body)),
+    )
+    .post(
+      '/applications/:id/replies',
+      created(({ viewer, params, body }) => replyToApplicant(ctx, viewer, params.id, body)),
+    )
     .post(
       '/openings/:id/invitations',
       created(({ viewer, params, body }) => inviteToApply(ctx, viewer, params.id, body)),

@@ -4,7 +4,7 @@ import { listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { getOpeningCards } from '../openings/reading.js';
 import { findProfilesForViewer, serializeProfile, toProfileCard } from '../profiles/reading.js';
-import { getSide, requireApplication, selectApplications } from './access.js';
+import { getSide, selectApplications } from './access.js';
 import { getApplicantFit } from './fit.js';
 import { getTimeline } from './timeline.js';
 
@@ -47,11 +47,11 @@ export async function serializeApplications(ctx, viewer, rows) {
   }));
 }
 
-export async function getApplication(ctx, viewer, id) {
-  const row = await requireApplication(ctx, viewer, id);
+/** The whole application for a `row` of `selectApplications`. */
+export async function loadApplication(ctx, viewer, row) {
   const [[application], timeline] = await Promise.all([
     serializeWithProfiles(ctx, viewer, [row]),
-    getTimeline(ctx, id),
+    getTimeline(ctx, row.id),
   ]);
   return { ...found(application), timeline };
 }

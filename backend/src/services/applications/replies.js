@@ -2,6 +2,7 @@ import { messageInput } from '@levelpitch/domain/inputs/chat.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
+import { flushEvents } from '../../realtime/events.js';
 import { ensureConversation } from '../chat/conversations.js';
 import { sendMessage } from '../chat/sending.js';
 import { lockPage } from '../pages/revise.js';
@@ -29,7 +30,7 @@ export async function replyToApplicant(ctx, viewer, id, input) {
   const values = accept(messageInput, input);
   const { pageId, profileId } = application;
 
-  return transaction(ctx, async (ctx) => {
+  const message = await transaction(ctx, async (ctx) => {
     await Promise.all([
       lockPage(ctx, pageId),
       ctx.db.run(sql`
@@ -38,4 +39,6 @@ export async function replyToApplicant(ctx, viewer, id, input) {
     ]);
     return sendReply(ctx, viewer, application, values);
   });
+  await flushEvents(ctx);
+  return message;
 }

@@ -4,12 +4,13 @@ import { DECISION_STATUSES, isStatusAllowed } from '@levelpitch/domain/statuses.
 import { transaction } from '../../db/database.js';
 import { empty, sql } from '../../db/sql.js';
 import { digest } from '../../digest.js';
+import { flushEvents } from '../../realtime/events.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { requireOwnOpening } from '../openings/reading.js';
 import { lockPage } from '../pages/revise.js';
 import { getSide, requireApplication, selectApplications } from './access.js';
 import { emitHiringChange } from './events.js';
-import { getApplication } from './reading.js';
+import { loadApplication } from './reading.js';
 import { sendReply, setFirstAnswer } from './replies.js';
 import { addTimelineEvents, countTimelineEvents } from './timeline.js';
 
@@ -35,26 +36,29 @@ function buildNotification({ id, pageId, profileId, title }, status) {
   };
 }
 
-/** Stores `status` on locked `applications` of one opening, skipping those that already have it. */
+/**
+ * Stores `status` on locked `applications` of one opening, skipping those that already have it.
+ * Returns the rows that it changed.
+ */
 async function writeStatus(ctx, applications, status) {
   const changed = applications.filter((application) => application.status !== status);
-  if (changed.length === 0) return;
+  if (changed.length === 0) return [];
   const ids = changed.map(({ id }) => id);
   const isAnswer = DECISION_STATUSES.includes(status);
-
-  await ctx.db.run(sql`
-    UPDATE applications SET status = ${status}, updated_at = ${ctx.now()},
-      share_details = share_details AND ${status !== 'withdrawn'}
-      ${isAnswer ? sql`, ${setFirstAnswer(ctx, changed[0].pageId)}` : empty}
-    WHERE id = ANY(${ids})`);
-  await addTimelineEvents(ctx, ids, status);
-
   const notifications = changed.map((application) => buildNotification(application, status));
   const recipientIds = notifications.map(({ actorId }) => actorId);
-  await Promise.all([
+
+  const [changedRows] = await Promise.all([
+    ctx.db.many(sql`
+      UPDATE applications SET status = ${status}, updated_at = ${ctx.now()},
+        share_details = share_details AND ${status !== 'withdrawn'}
+        ${isAnswer ? sql`, ${setFirstAnswer(ctx, changed[0].pageId)}` : empty}
+      WHERE id = ANY(${ids}) RETURNING *`),
+    addTimelineEvents(ctx, ids, status),
     sendNotifications(ctx, notifications),
     emitHiringChange(ctx, notifications[0].sourceId, recipientIds),
   ]);
+  return changedRows;
 }
 
 async function sendStatusMessages(ctx, viewer, applications, { status, message }) {
@@ -70,33 +74,35 @@ async function sendStatusMessages(ctx, viewer, applications, { status, message }
 
 /** Returns the application. A member's first read marks it viewed. */
 export async function openApplication(ctx, viewer, id) {
-  const application = await getApplication(ctx, viewer, id);
-  if (application.side !== 'page' || application.status !== 'submitted') return application;
+  const row = await requireApplication(ctx, viewer, id);
+  const isFirstView = getSide(viewer, row) === 'page' && row.status === 'submitted';
+  if (!isFirstView) return loadApplication(ctx, viewer, row);
 
-  const { openingId, opening } = application;
-  await transaction(ctx, async (ctx) => {
-    const rows = await lockApplications(ctx, viewer, { pageId: opening.pageId, openingId }, [id]);
+  return transaction(ctx, async (ctx) => {
+    const rows = await lockApplications(ctx, viewer, row, [id]);
     const unviewedRows = rows.filter(({ status }) => status === 'submitted');
-    await writeStatus(ctx, unviewedRows, 'viewed');
+    const [changedRow] = await writeStatus(ctx, unviewedRows, 'viewed');
+    return loadApplication(ctx, viewer, { ...found(rows[0]), ...changedRow });
   });
-  return getApplication(ctx, viewer, id);
 }
 
 export async function setApplicationStatus(ctx, viewer, id, input) {
   const { status, message } = accept(applicationStatusInput, input);
-  const { pageId, openingId } = await requireApplication(ctx, viewer, id);
+  const row = await requireApplication(ctx, viewer, id);
 
-  await transaction(ctx, async (ctx) => {
-    const rows = await lockApplications(ctx, viewer, { pageId, openingId }, [id]);
+  const application = await transaction(ctx, async (ctx) => {
+    const rows = await lockApplications(ctx, viewer, row, [id]);
     const current = found(rows[0]);
     const side = getSide(viewer, current);
     if (!isStatusAllowed(current.status, status, side)) throw new Refusal('status_not_allowed');
     if (message && side !== 'page') throw invalidField('message', 'invalid');
 
-    await writeStatus(ctx, rows, status);
+    const [changedRow] = await writeStatus(ctx, rows, status);
     if (message) await sendStatusMessages(ctx, viewer, rows, { status, message });
+    return loadApplication(ctx, viewer, { ...current, ...changedRow });
   });
-  return getApplication(ctx, viewer, id);
+  if (message) await flushEvents(ctx);
+  return application;
 }
 
 /** Sets one decision on many applicants. Withdrawn, hidden and unknown ids are skipped alike. */
@@ -104,12 +110,13 @@ export async function setApplicantStatuses(ctx, viewer, openingId, input) {
   const { pageId } = await requireOwnOpening(ctx, viewer, openingId);
   const { ids, status, message } = accept(bulkStatusInput, input);
 
-  return transaction(ctx, async (ctx) => {
+  const updatedCount = await transaction(ctx, async (ctx) => {
     const rows = await lockApplications(ctx, viewer, { pageId, openingId }, ids);
     const allowedRows = rows.filter((row) => isStatusAllowed(row.status, status, 'page'));
     await writeStatus(ctx, allowedRows, status);
     if (message) await sendStatusMessages(ctx, viewer, allowedRows, { status, message });
-    const updatedCount = allowedRows.length;
-    return { updatedCount, skippedCount: new Set(ids).size - updatedCount };
+    return allowedRows.length;
   });
+  if (message) await flushEvents(ctx);
+  return { updatedCount, skippedCount: new Set(ids).size - updatedCount };
 }

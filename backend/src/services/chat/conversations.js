@@ -60,11 +60,13 @@ export async function openConversation(ctx, viewer, input) {
     await awaitInOrder([requireNotYouth(ctx, recipientId), reachParty(ctx, viewer, recipientId)]);
   }
 
-  const conversationId = await transaction(ctx, async (ctx) => {
+  return transaction(ctx, async (ctx) => {
     const { id, isNew } = await findOrCreateConversation(ctx, actorId, recipientId);
-    if (isNew) await createRateLimiter(ctx, 'newConversations', viewer.accountId).consumeQuota();
     await addToInboxes(ctx, id, [actorId]);
-    return id;
+    const [conversation] = await awaitInOrder([
+      getConversation(ctx, viewer, id),
+      isNew && createRateLimiter(ctx, 'newConversations', viewer.accountId).consumeQuota(),
+    ]);
+    return conversation;
   });
-  return getConversation(ctx, viewer, conversationId);
 }

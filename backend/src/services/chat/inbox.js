@@ -1,3 +1,4 @@
+import { found } from '@levelpitch/domain/refusals.js';
 import { getRevealedIdentity } from '@levelpitch/domain/chat/identity.js';
 import { listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
@@ -71,12 +72,16 @@ export async function listConversations(ctx, viewer, paging) {
 
 /** A conversation of any of the account's actors. An unlock applies only while its page acts. */
 export async function getConversation(ctx, viewer, id) {
-  const { actorId, actorKind } = await requireReader(ctx, viewer, id);
+  const [{ actorId, actorKind }, sides] = await Promise.all([
+    requireReader(ctx, viewer, id),
+    ctx.db.many(
+      sql`SELECT ${CONVERSATION_COLUMNS} FROM participants WHERE conversation_id = ${id}`,
+    ),
+  ]);
   const isVerifiedPage = viewer.isVerifiedPage && actorId === viewer.actorId;
   const reader = { ...viewer, actorId, actorKind, isVerifiedPage };
-  const rows = await ctx.db.many(sql`
-    SELECT ${CONVERSATION_COLUMNS} FROM participants WHERE conversation_id = ${id} AND actor_id = ${actorId}`);
-  const [conversation] = await formatConversations(ctx, reader, rows);
+  const ownSide = found(sides.find((side) => side.actorId === actorId));
+  const [conversation] = await formatConversations(ctx, reader, [ownSide]);
   return conversation;
 }
 

@@ -16,16 +16,20 @@ export async function fileReport(ctx, viewer, input) {
   const reporterId = viewer.accountId;
 
   return transaction(ctx, async (ctx) => {
-    await lockAccount(ctx, reporterId);
-    const filed = await ctx.db.one(sql`
-      SELECT id, status FROM reports
-      WHERE status = 'open' AND reporter_id = ${reporterId} AND target_id = ${report.targetId}
-        AND reason = ${report.reason} AND details IS NOT DISTINCT FROM ${report.details}`);
+    const [, filed] = await Promise.all([
+      lockAccount(ctx, reporterId),
+      ctx.db.one(sql`
+        SELECT id, status FROM reports
+        WHERE status = 'open' AND reporter_id = ${reporterId} AND target_id = ${report.targetId}
+          AND reason = ${report.reason} AND details IS NOT DISTINCT FROM ${report.details}`),
+    ]);
     if (filed) return filed;
 
-    await createRateLimiter(ctx, 'reports', reporterId).consumeQuota();
     const row = { ...report, authorId, reporterId, createdAt: ctx.now() };
-    const inserted = await ctx.db.one(sql`${insert('reports', row)} RETURNING id, status`);
+    const [inserted] = await Promise.all([
+      ctx.db.one(sql`${insert('reports', row)} RETURNING id, status`),
+      createRateLimiter(ctx, 'reports', reporterId).consumeQuota(),
+    ]);
     await saveSnapshot(ctx, { ...report, id: inserted.id });
     return inserted;
   });
