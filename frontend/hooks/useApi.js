@@ -2,7 +2,7 @@ import { createContext, use, useMemo } from 'react';
 import { createApi } from '../services';
 import { queryClient } from '../services/cache';
 import { createClient } from '../services/client';
-import { endSession, useActorId, useSession } from '../store/session';
+import { endRevokedSession, useActorId, useSession } from '../store/session';
 
 export const ConnectionsContext = createContext(null);
 
@@ -13,7 +13,7 @@ export function useApiAs(actorId) {
 
   return useMemo(() => {
     function onError({ code }) {
-      if (code === 'signed_out' && token === useSession.getState().token) endSession();
+      if (code === 'signed_out' && token === useSession.getState().token) endRevokedSession();
       if (code === 'unknown_actor') queryClient.invalidateQueries({ queryKey: ['account'] });
     }
     return createApi(createClient(http, { token, actorId, onError }));

@@ -3,7 +3,7 @@ import { use, useEffect } from 'react';
 import { startLiveSync } from '../services/liveSync';
 import { keepSocketConnected } from '../services/socket';
 import { useOutbox } from '../store/outbox';
-import { endSession, useSession } from '../store/session';
+import { endRevokedSession, useSession } from '../store/session';
 import { ConnectionsContext } from './useApi';
 import { useWindowEvent } from './useWindowEvent';
 
@@ -19,7 +19,7 @@ export function useLiveSync() {
     if (!token || isRestoring) return undefined;
     const socket = connectChat(token);
     const stopLiveSync = startLiveSync(socket, accountId);
-    const closeSocket = keepSocketConnected(socket, endSession);
+    const closeSocket = keepSocketConnected(socket, endRevokedSession);
     return () => {
       stopLiveSync();
       closeSocket();

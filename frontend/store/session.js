@@ -1,7 +1,9 @@
 import { Image } from 'expo-image';
 import { createContext, use } from 'react';
+import { getI18n } from 'react-i18next';
 import { clearCache } from '../services/cache';
 import { deleteExportFile } from '../services/exportFile';
+import { showToast } from './overlays';
 import { createPersistedStore, clearPersistedStores } from './persisted';
 
 export const useSession = createPersistedStore('session', {
@@ -26,6 +28,12 @@ export function startSession({ token, account }) {
 
 export const endSession = () =>
   Promise.all([clearPersistedStores(), clearCache(), deleteExportFile(), Image.clearDiskCache()]);
+
+/** For a session that the server has ended, which the user did not ask for on this device. */
+export function endRevokedSession() {
+  showToast(getI18n().t('errors:signed_out'), 'warning');
+  return endSession();
+}
 
 export const useAccount = () => useSession(({ account }) => account);
 

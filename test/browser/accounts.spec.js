@@ -124,7 +124,20 @@ test('returns to Welcome on a 401 response', async ({ world, page }) => {
 
   await openTab(page, 'Openings');
 
+  await expect(
+    getVisibleText(page, 'Your session has ended. Sign in again.').first(),
+  ).toBeVisible();
   await expect(page).toHaveURL('/welcome');
+});
+
+test('asks before another account type replaces a typed form', async ({ world, page }) => {
+  await signIn(page, await world.account(), '/onboarding');
+  await fillField(page, 'Alias', 'Overlap 3');
+
+  await page.getByRole('radio', { name: /young player/ }).click();
+  await getButton(getDialog(page), 'Cancel').click();
+
+  await expect(page.getByRole('textbox', { name: 'Alias' })).toHaveValue('Overlap 3');
 });
 
 test('changes the language from Welcome', async ({ page }) => {

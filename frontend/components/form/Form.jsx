@@ -25,6 +25,8 @@ export function useField(name) {
 /** Returns the current value of the field `name`, or of the whole form if `name` is omitted. */
 export const useValue = (name) => useWatch({ name, control: use(FormContext).control });
 
+export const useIsDirty = () => use(FormContext).isDirty;
+
 export const useFieldList = (name) => useFieldArray({ name, control: use(FormContext).control });
 
 /** Returns a function that sets `{ name: value }` pairs and marks those fields dirty. */

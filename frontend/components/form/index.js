@@ -13,6 +13,7 @@ export {
   SubmitButton,
   useField,
   useFieldList,
+  useIsDirty,
   useSetValues,
   useValue,
 } from './Form';
