@@ -60,6 +60,8 @@ await migrateDatabase(await ensureDatabase(TEMPLATE_DATABASE), console);
 process.env.TEST_DATABASE_TEMPLATE = TEMPLATE_DATABASE;
 // A test's commits need not wait for the disk.
 process.env.PGOPTIONS ??= '-c synchronous_commit=off';
+// With a larger young generation, Babel and ESLint spend less time collecting garbage.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 await Promise.all([
   runInOrder({ script: 'build' }, NODE_TESTS),
