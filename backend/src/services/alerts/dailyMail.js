@@ -7,13 +7,12 @@ import { sendMail } from '../mail.js';
 import { STILL_THEIRS, UNSEEN_MATCHES } from './matches.js';
 
 const NOT_YET_MAILED = sql`SELECT listing_id ${UNSEEN_MATCHES} AND state = 'told'`;
-const WITH_NEWS = sql`
-  FROM saved_searches WHERE daily_email AND ${STILL_THEIRS} AND EXISTS (${NOT_YET_MAILED})`;
+const DAILY_SEARCHES = sql`FROM saved_searches WHERE daily_email AND ${STILL_THEIRS}`;
 
 export const planDailyMail = (ctx) =>
   ctx.db.run(sql`
     WITH due AS (
-      SELECT DISTINCT account_id ${WITH_NEWS}
+      SELECT DISTINCT account_id ${DAILY_SEARCHES} AND EXISTS (${NOT_YET_MAILED})
         -- Lets the plan start from the searches with matches, instead of scanning all of them.
         AND id = ANY(ARRAY(SELECT DISTINCT search_id FROM search_matches WHERE state = 'told'))
     ), batch AS (
@@ -30,9 +29,11 @@ export const planDailyMail = (ctx) =>
 /** One e-mail for all of an account's searches. It outlives a change of privacy, so it names nobody. */
 export async function mailMatches(ctx, { accountId }) {
   const viewer = await findViewer(ctx, accountId);
-  const searches = await ctx.db.many(sql`
-    SELECT id, name, ARRAY(${NOT_YET_MAILED}) AS listing_ids ${WITH_NEWS} AND account_id = ${accountId}
-    ORDER BY since`);
+  const dailySearches = await ctx.db.many(sql`
+    SELECT id, name, ARRAY(${NOT_YET_MAILED}) AS listing_ids
+    ${DAILY_SEARCHES} AND account_id = ${accountId} ORDER BY since`);
+  // With this condition in the SQL, the plan could start from the matches of all accounts.
+  const searches = dailySearches.filter(({ listingIds }) => listingIds.length > 0);
   if (!viewer?.emailVerified || searches.length === 0) return;
 
   const { appUrl, publicUrl } = ctx.config;
