@@ -28,7 +28,8 @@ async function scrollToPost(page, text) {
   await page.getByRole('main').last().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 400);
-    await expect(getPost(page, text)).toBeVisible({ timeout: 100 });
+    // The list renders rows beyond the viewport, which count as visible.
+    await expect(getPost(page, text)).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0] });
 }
 
