@@ -12,7 +12,7 @@ export default {
       ignoreDependencies: ['@levelpitch/admin-panel'],
     },
     frontend: {
-      entry: ['app/**/*.jsx', 'plugins/*.js', '**/*.{web,ios,android}.{js,jsx}'],
+      entry: ['app/**/*.jsx', 'plugins/*.js', 'metro.config.js', '**/*.{web,ios,android}.{js,jsx}'],
       // knip assumes that every Expo app uses over-the-air updates.
       ignoreDependencies: ['expo-updates'],
     },
