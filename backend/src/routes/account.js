@@ -1,11 +1,10 @@
-import { Router } from 'express';
 import { getAccount, updateAccount } from '../services/accounts/account.js';
 import { confirmEmail, resendConfirmation } from '../services/accounts/email.js';
 import { endSession } from '../services/accounts/sessions.js';
 import { ok } from './answers.js';
 
-export const accountRoutes = (ctx) =>
-  Router()
+export const addAccountRoutes = (router, ctx) =>
+  router
     .post(
       '/auth/logout',
       ok(({ viewer }) => endSession(ctx, viewer)),

@@ -1,5 +1,4 @@
 import { PERIOD_DAYS, VIEW_SUBJECTS } from '@levelpitch/domain/analytics.js';
-import { Router } from 'express';
 import { listOpeningStatistics, listPostStatistics } from '../services/analytics/content.js';
 import { isValidTimeZone } from '../services/analytics/days.js';
 import { recordImpressions } from '../services/analytics/recording.js';
@@ -12,8 +11,8 @@ const SUMMARY_QUERY = [
   optionalQuery('timeZone').custom(isValidTimeZone),
 ];
 
-export const createAnalyticsRouter = (ctx) =>
-  Router()
+export const addAnalyticsRoutes = (router, ctx) =>
+  router
     .get(
       '/analytics/views',
       paged(({ viewer, query }) => summarizeViews(ctx, viewer, query), SUMMARY_QUERY),

@@ -1,5 +1,6 @@
 import { id as uuid } from '@levelpitch/domain/inputs/fields.js';
 import { PAGE_SIZE } from '@levelpitch/domain/limits.js';
+import { memoize } from '@levelpitch/domain/memoize.js';
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { matchedData, query, validationResult } from 'express-validator';
 
@@ -37,12 +38,15 @@ const parsePathIds = (params) =>
     Object.entries(params).map(([name, value]) => [name, found(uuid.safeParse(value).data)]),
   );
 
+const getParameterName = memoize((rule) => rule.builder.build().fields[0]);
+
 async function parseQuery(query, queryRules) {
   // Every rule is optional, and slow even without a value.
-  if (Object.keys(query).length === 0) return {};
+  const applicableRules = queryRules.filter((rule) => query[getParameterName(rule)] !== undefined);
+  if (applicableRules.length === 0) return {};
 
   const request = { query };
-  for (const rule of queryRules) await rule.run(request);
+  for (const rule of applicableRules) await rule.run(request);
   const errors = validationResult(request).array({ onlyFirstError: true });
   if (errors.length > 0) {
     const fields = Object.fromEntries(errors.map(({ path, msg }) => [path, msg]));

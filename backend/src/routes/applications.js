@@ -1,6 +1,5 @@
 import { APPLICANT_SORTS } from '@levelpitch/domain/hiring.js';
 import { APPLICATION_STATUSES } from '@levelpitch/domain/statuses.js';
-import { Router } from 'express';
 import { listOpeningApplicants, listPageApplicants } from '../services/applications/applicants.js';
 import { previewApplication, submitApplication } from '../services/applications/applying.js';
 import {
@@ -23,8 +22,8 @@ const LIST_QUERY = [
   optionalQuery('sort').isIn(APPLICANT_SORTS),
 ];
 
-export const createApplicationRouter = (ctx) =>
-  Router()
+export const addApplicationRoutes = (router, ctx) =>
+  router
     .post(
       '/openings/:id/applications',
       created(({ viewer, params, body }) => submitApplication(ctx, viewer, params.id, body)),

@@ -1,12 +1,11 @@
-import { Router } from 'express';
 import { ipKeyGenerator } from 'express-rate-limit';
 import { askForCode } from '../services/accounts/codes.js';
 import { resetPassword, signIn, signInWithCode, signUp } from '../services/accounts/signIn.js';
 import { created, ok } from './answers.js';
 
 // ipKeyGenerator maps an IPv6 address to its subnet, because one client owns a whole subnet.
-export const createAuthRouter = (ctx) =>
-  Router()
+export const addAuthRoutes = (router, ctx) =>
+  router
     .post(
       '/auth/signup',
       created(({ body, ip, userAgent }) => signUp(ctx, body, ipKeyGenerator(ip), userAgent)),

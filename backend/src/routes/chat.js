@@ -1,11 +1,10 @@
-import { Router } from 'express';
 import { openConversation } from '../services/chat/conversations.js';
 import { listMessages } from '../services/chat/history.js';
 import { countUnreadMessages, getConversation, listConversations } from '../services/chat/inbox.js';
 import { created, ok, paged } from './answers.js';
 
-export const createChatRouter = (ctx) =>
-  Router()
+export const addChatRoutes = (router, ctx) =>
+  router
     .post(
       '/conversations',
       created(({ viewer, body }) => openConversation(ctx, viewer, body)),

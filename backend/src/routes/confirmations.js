@@ -1,10 +1,9 @@
-import { Router } from 'express';
 import { answerConfirmation, listConfirmations } from '../services/confirmations/answering.js';
 import { askForConfirmation } from '../services/confirmations/asking.js';
 import { created, ok, paged } from './answers.js';
 
-export const confirmationRoutes = (ctx) =>
-  Router()
+export const addConfirmationRoutes = (router, ctx) =>
+  router
     .post(
       '/profiles/:id/experience/:entryId/confirmation',
       created(({ viewer, params, body }) => askForConfirmation(ctx, viewer, params, body)),

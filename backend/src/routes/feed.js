@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import {
   createComment,
   deleteComment,
@@ -18,8 +17,8 @@ import { getPost, listAuthorPosts } from '../services/feed/reading.js';
 import { listFeed } from '../services/feed/timeline.js';
 import { created, ok, paged } from './answers.js';
 
-export const createFeedRouter = (ctx) =>
-  Router()
+export const addFeedRoutes = (router, ctx) =>
+  router
     .get(
       '/feed',
       paged(({ viewer, query }) => listFeed(ctx, viewer, query)),

@@ -1,9 +1,8 @@
-import { Router } from 'express';
 import { sql } from '../db/sql.js';
 import { ok } from './answers.js';
 
-export const createHealthRouter = (ctx) =>
-  Router().get(
+export const addHealthRoute = (router, ctx) =>
+  router.get(
     '/healthz',
     ok(() => ctx.db.one(sql`SELECT 'ok' AS status`)),
   );

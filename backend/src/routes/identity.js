@@ -1,10 +1,9 @@
-import { Router } from 'express';
 import { reportError } from '../errors.js';
 import { finishCheck, startCheck } from '../services/identity/checks.js';
 import { ok } from './answers.js';
 
-export const identityRoutes = (ctx) =>
-  Router()
+export const addIdentityRoutes = (router, ctx) =>
+  router
     .post(
       '/account/kyc',
       ok(({ viewer }) => startCheck(ctx, viewer)),
@@ -15,8 +14,8 @@ export const identityRoutes = (ctx) =>
     );
 
 /** A browser arrives here with no session, and is led back to the app whatever happens. */
-export const createIdentityCallbackRouter = (ctx) =>
-  Router().get('/kyc/callback', async (req, res) => {
+export const addIdentityCallbackRoute = (router, ctx) =>
+  router.get('/kyc/callback', async (req, res) => {
     const { searchParams } = new URL(req.originalUrl, ctx.config.publicUrl);
     await finishCheck(ctx, searchParams).catch((error) => reportError(ctx.log, error, req.id));
     res.redirect(`${ctx.config.appUrl}/verification`);

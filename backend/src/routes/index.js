@@ -3,62 +3,76 @@ import { json, Router } from 'express';
 import { neverCached } from '../middleware/securityHeaders.js';
 import { createAddressLimiter } from '../middleware/requestLimits.js';
 import { requireSession } from '../middleware/requireSession.js';
-import { accountRoutes } from './account.js';
-import { createAnalyticsRouter } from './analytics.js';
-import { createApplicationRouter } from './applications.js';
-import { createAuthRouter } from './auth.js';
-import { createChatRouter } from './chat.js';
-import { confirmationRoutes } from './confirmations.js';
-import { createFeedRouter } from './feed.js';
-import { createFindingRouter } from './finding.js';
-import { createHealthRouter } from './health.js';
-import { createIdentityCallbackRouter, identityRoutes } from './identity.js';
-import { mediaFileRoutes, createUploadRouter } from './media.js';
-import { createMemberRouter } from './members.js';
-import { moderationRoutes } from './moderation.js';
-import { createNotificationRouter } from './notifications.js';
-import { createOpeningRouter } from './openings.js';
-import { createPageRouter } from './pages.js';
-import { privacyRoutes } from './privacy.js';
-import { createProfileRouter } from './profiles.js';
-import { savedSearchRoutes, unsubscribeRoutes } from './savedSearches.js';
-import { createPublicRouter } from './sharing.js';
-import { createShortlistRouter } from './shortlists.js';
-import { createOperatorRouter, createSettingsRouter } from './settings.js';
-import { verificationRoutes } from './verification.js';
-import { createYouthRouter } from './youth.js';
+import { addAccountRoutes } from './account.js';
+import { addAnalyticsRoutes } from './analytics.js';
+import { addApplicationRoutes } from './applications.js';
+import { addAuthRoutes } from './auth.js';
+import { addChatRoutes } from './chat.js';
+import { addConfirmationRoutes } from './confirmations.js';
+import { addFeedRoutes } from './feed.js';
+import { addFindingRoutes } from './finding.js';
+import { addHealthRoute } from './health.js';
+import { addIdentityCallbackRoute, addIdentityRoutes } from './identity.js';
+import { createIndexedRouter } from './indexedRouter.js';
+import { addMediaFileRoute, addUploadRoute } from './media.js';
+import { addMemberRoutes } from './members.js';
+import { addModerationRoutes } from './moderation.js';
+import { addNotificationRoutes } from './notifications.js';
+import { addOpeningRoutes } from './openings.js';
+import { addPageRoutes } from './pages.js';
+import { addPrivacyRoutes } from './privacy.js';
+import { addProfileRoutes } from './profiles.js';
+import { addSavedSearchRoutes, addUnsubscribeRoute } from './savedSearches.js';
+import { addPublicRoutes } from './sharing.js';
+import { addShortlistRoutes } from './shortlists.js';
+import { addOperatorRoute, addSettingsRoutes } from './settings.js';
+import { addVerificationRoutes } from './verification.js';
+import { addYouthRoutes } from './youth.js';
 
-export const createApiRouter = (ctx) =>
-  Router()
-    .use(neverCached, json({ limit: MAX_JSON_BYTES }))
-    .use(createHealthRouter(ctx))
-    .use(['/auth', '/kyc', '/public', '/unsubscribe'], createAddressLimiter(ctx))
-    .use(createAuthRouter(ctx))
-    .use(createOperatorRouter(ctx))
-    .use(unsubscribeRoutes(ctx))
-    .use(createIdentityCallbackRouter(ctx))
-    .use(mediaFileRoutes(ctx))
-    .use(createPublicRouter(ctx))
-    // Everything below needs a session.
-    .use(requireSession(ctx))
-    .use(createFindingRouter(ctx))
-    .use(savedSearchRoutes(ctx))
-    .use(accountRoutes(ctx))
-    .use(createSettingsRouter(ctx))
-    .use(identityRoutes(ctx))
-    .use(createProfileRouter(ctx))
-    .use(privacyRoutes(ctx))
-    .use(confirmationRoutes(ctx))
-    .use(createPageRouter(ctx))
-    .use(verificationRoutes(ctx))
-    .use(createOpeningRouter(ctx))
-    .use(createApplicationRouter(ctx))
-    .use(createMemberRouter(ctx))
-    .use(createShortlistRouter(ctx))
-    .use(createFeedRouter(ctx))
-    .use(createAnalyticsRouter(ctx))
-    .use(createChatRouter(ctx))
-    .use(createNotificationRouter(ctx))
-    .use(createYouthRouter(ctx))
-    .use(moderationRoutes(ctx))
-    .use(createUploadRouter(ctx));
+const GUEST_ROUTES = [
+  addAuthRoutes,
+  addHealthRoute,
+  addIdentityCallbackRoute,
+  addMediaFileRoute,
+  addOperatorRoute,
+  addPublicRoutes,
+  addUnsubscribeRoute,
+];
+
+const SESSION_ROUTES = [
+  addAccountRoutes,
+  addAnalyticsRoutes,
+  addApplicationRoutes,
+  addChatRoutes,
+  addConfirmationRoutes,
+  addFeedRoutes,
+  addFindingRoutes,
+  addIdentityRoutes,
+  addMemberRoutes,
+  addModerationRoutes,
+  addNotificationRoutes,
+  addOpeningRoutes,
+  addPageRoutes,
+  addPrivacyRoutes,
+  addProfileRoutes,
+  addSavedSearchRoutes,
+  addSettingsRoutes,
+  addShortlistRoutes,
+  addUploadRoute,
+  addVerificationRoutes,
+  addYouthRoutes,
+];
+
+const ADDRESS_LIMITED_PATHS = ['/auth', '/kyc', '/public', '/unsubscribe'];
+
+export function createApiRouter(ctx) {
+  const guestRouter = createIndexedRouter();
+  for (const path of ADDRESS_LIMITED_PATHS) guestRouter.use(path, createAddressLimiter(ctx));
+  for (const addRoutes of GUEST_ROUTES) addRoutes(guestRouter, ctx);
+
+  const sessionRouter = createIndexedRouter();
+  for (const addRoutes of SESSION_ROUTES) addRoutes(sessionRouter, ctx);
+
+  const parseBody = json({ limit: MAX_JSON_BYTES });
+  return Router().use(neverCached, parseBody, guestRouter, requireSession(ctx), sessionRouter);
+}

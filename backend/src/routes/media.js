@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { createFileReceiver } from '../middleware/receiveFile.js';
 import { openMedia } from '../services/media/links.js';
 import { storeUpload } from '../services/media/uploads.js';
@@ -6,16 +5,16 @@ import { created, optionalQuery, readRequest } from './answers.js';
 
 const SIGNED = [optionalQuery('expires').toInt(), optionalQuery('signature')];
 
-export const createUploadRouter = (ctx) =>
-  Router().post(
+export const addUploadRoute = (router, ctx) =>
+  router.post(
     '/media',
     createFileReceiver(ctx.mediaFiles.temporaryDirectory),
     created(({ viewer, file }) => storeUpload(ctx, viewer, file)),
   );
 
 /** An image element sends no bearer header, so the signature in the URL is the permission. */
-export const mediaFileRoutes = (ctx) =>
-  Router().get('/media/:id', async (req, res) => {
+export const addMediaFileRoute = (router, ctx) =>
+  router.get('/media/:id', async (req, res) => {
     const { params, query } = await readRequest(req, SIGNED);
     const { contentType, secondsLeft } = await openMedia(ctx, params.id, query);
     res.sendFile(params.id, {

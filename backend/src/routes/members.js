@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import {
   acceptMemberInvitation,
   declineMemberInvitation,
@@ -9,8 +8,8 @@ import {
 import { listMembers, removeMember, setMemberRole } from '../services/members/members.js';
 import { created, ok } from './answers.js';
 
-export const createMemberRouter = (ctx) =>
-  Router()
+export const addMemberRoutes = (router, ctx) =>
+  router
     .get(
       '/pages/:id/members',
       ok(({ viewer, params }) => listMembers(ctx, viewer, params.id)),

@@ -61,8 +61,8 @@ function createAdminRouter(ctx) {
     .get('/audit', listing(listAudit));
 }
 
-export const moderationRoutes = (ctx) =>
-  Router()
+export const addModerationRoutes = (router, ctx) =>
+  router
     .post(
       '/reports',
       created(({ viewer, body }) => fileReport(ctx, viewer, body)),

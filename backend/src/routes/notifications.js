@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { listNotifications, markNotificationsRead } from '../services/notifications/reading.js';
 import {
   getNotificationSettings,
@@ -6,8 +5,8 @@ import {
 } from '../services/notifications/settings.js';
 import { ok, paged } from './answers.js';
 
-export const createNotificationRouter = (ctx) =>
-  Router()
+export const addNotificationRoutes = (router, ctx) =>
+  router
     .get(
       '/notifications',
       paged(({ viewer, query }) => listNotifications(ctx, viewer, query)),

@@ -1,14 +1,13 @@
 import { OPENING_STATUSES } from '@levelpitch/domain/statuses.js';
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
-import { Router } from 'express';
 import { viewOpening } from '../services/analytics/recording.js';
 import { createOpening, deleteDraft, updateOpening } from '../services/openings/editing.js';
 import { listPageOpenings } from '../services/openings/reading.js';
 import { listSavedOpenings, saveOpening, unsaveOpening } from '../services/openings/saved.js';
 import { created, listQuery, ok, paged } from './answers.js';
 
-export const createOpeningRouter = (ctx) =>
-  Router()
+export const addOpeningRoutes = (router, ctx) =>
+  router
     .post(
       '/pages/:id/openings',
       created(({ viewer, params, body }) => createOpening(ctx, viewer, params.id, body)),

@@ -1,10 +1,9 @@
-import { Router } from 'express';
 import { viewPage } from '../services/analytics/recording.js';
 import { createPage, updatePage } from '../services/pages/editing.js';
 import { created, ok, optionalQuery } from './answers.js';
 
-export const createPageRouter = (ctx) =>
-  Router()
+export const addPageRoutes = (router, ctx) =>
+  router
     .post(
       '/pages',
       created(({ viewer, body }) => createPage(ctx, viewer, body)),

@@ -1,5 +1,4 @@
 import { AUDIENCES } from '@levelpitch/domain/visibility.js';
-import { Router } from 'express';
 import { listBlockedMessages } from '../services/chat/moderation.js';
 import { block, listBlocked, unblock } from '../services/privacy/blocks.js';
 import { hideFrom, listHiddenFrom, stopHidingFrom } from '../services/privacy/hiding.js';
@@ -7,8 +6,8 @@ import { listUnlocks, revokeUnlock, unlock } from '../services/privacy/unlocks.j
 import { previewProfile } from '../services/profiles/reading.js';
 import { created, ok, optionalQuery, paged } from './answers.js';
 
-export const privacyRoutes = (ctx) =>
-  Router()
+export const addPrivacyRoutes = (router, ctx) =>
+  router
     .get(
       '/profiles/:id/preview',
       ok(

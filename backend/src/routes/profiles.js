@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { viewProfile } from '../services/analytics/recording.js';
 import { createProfile, updateProfile } from '../services/profiles/editing.js';
 import {
@@ -8,8 +7,8 @@ import {
 } from '../services/profiles/experience.js';
 import { created, ok, optionalQuery } from './answers.js';
 
-export const createProfileRouter = (ctx) =>
-  Router()
+export const addProfileRoutes = (router, ctx) =>
+  router
     .post(
       '/profiles',
       created(({ viewer, body }) => createProfile(ctx, viewer, body)),

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { unsubscribe } from '../services/alerts/dailyMail.js';
 import {
   deleteSavedSearch,
@@ -9,8 +8,8 @@ import {
 } from '../services/alerts/savedSearches.js';
 import { created, ok, optionalQuery, paged } from './answers.js';
 
-export const savedSearchRoutes = (ctx) =>
-  Router()
+export const addSavedSearchRoutes = (router, ctx) =>
+  router
     .post(
       '/saved-searches',
       created(({ viewer, body }) => saveSearch(ctx, viewer, body)),
@@ -32,8 +31,8 @@ export const savedSearchRoutes = (ctx) =>
       ok(({ viewer, params }) => deleteSavedSearch(ctx, viewer, params.id)),
     );
 
-export const unsubscribeRoutes = (ctx) =>
-  Router().post(
+export const addUnsubscribeRoute = (router, ctx) =>
+  router.post(
     '/unsubscribe',
     ok(({ query }) => unsubscribe(ctx, query.token), [optionalQuery('token')]),
   );

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { deleteAccount } from '../services/accountData/deletion.js';
 import { exportAccount } from '../services/accountData/export.js';
 import { listSessions } from '../services/accounts/devices.js';
@@ -7,14 +6,14 @@ import { changePassword } from '../services/accounts/password.js';
 import { endOtherSessions, endOwnSession } from '../services/accounts/sessions.js';
 import { ok, paged } from './answers.js';
 
-export const createOperatorRouter = (ctx) =>
-  Router().get(
+export const addOperatorRoute = (router, ctx) =>
+  router.get(
     '/operator',
     ok(() => ctx.config.operator),
   );
 
-export const createSettingsRouter = (ctx) =>
-  Router()
+export const addSettingsRoutes = (router, ctx) =>
+  router
     .delete(
       '/account',
       ok(({ viewer, body }) => deleteAccount(ctx, viewer, body)),

@@ -14,8 +14,8 @@ import { ok, paged, readRequest } from './answers.js';
 const TITLE_ELEMENT = /<title>[^<]*<\/title>/;
 
 /** The API routes that need no session. */
-export const createPublicRouter = (ctx) =>
-  Router()
+export const addPublicRoutes = (router, ctx) =>
+  router
     .get(
       '/public/openings/:id',
       ok(({ params }) => getPublicOpening(ctx, params.id)),

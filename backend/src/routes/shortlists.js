@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import {
   addEntry,
   compareEntries,
@@ -15,8 +14,8 @@ import {
 } from '../services/shortlists/shortlists.js';
 import { created, ok, optionalQuery, paged } from './answers.js';
 
-export const createShortlistRouter = (ctx) =>
-  Router()
+export const addShortlistRoutes = (router, ctx) =>
+  router
     .get(
       '/pages/:id/shortlists',
       ok(({ viewer, params }) => listShortlists(ctx, viewer, params.id)),

@@ -1,9 +1,8 @@
-import { Router } from 'express';
 import { getVerification, requestVerification } from '../services/pages/verification.js';
 import { ok } from './answers.js';
 
-export const verificationRoutes = (ctx) =>
-  Router()
+export const addVerificationRoutes = (router, ctx) =>
+  router
     .post(
       '/pages/:id/verification',
       ok(({ viewer, params, body }) => requestVerification(ctx, viewer, params.id, body)),

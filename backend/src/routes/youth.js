@@ -1,5 +1,4 @@
 import { LISTS } from '@levelpitch/domain/finding/filters.js';
-import { Router } from 'express';
 import { answerContactRequest } from '../services/youth/answering.js';
 import { createYouth, deleteYouth, updateYouth } from '../services/youth/editing.js';
 import { getYouth, listOwnYouth } from '../services/youth/reading.js';
@@ -9,8 +8,8 @@ import { searchYouth } from '../services/youth/search.js';
 import { created, ok, optionalQuery, paged } from './answers.js';
 import { createSearchRules } from './finding.js';
 
-export const createYouthRouter = (ctx) =>
-  Router()
+export const addYouthRoutes = (router, ctx) =>
+  router
     .post(
       '/youth',
       created(({ viewer, body }) => createYouth(ctx, viewer, body)),
