@@ -2,6 +2,7 @@ import { beforeEach, expect, jest, test } from '@jest/globals';
 import { awaitInOrder } from '@levelpitch/backend/src/db/database.js';
 import { sql } from '@levelpitch/backend/src/db/sql.js';
 import { useWorld } from '../support/useWorld.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const UNIQUE_VIOLATION = { code: '23505' };
 const SELECT_NUMBERS = sql`SELECT value FROM numbers`;
@@ -68,6 +69,35 @@ test('a statement that follows the end of its transaction is rejected', async ()
   const endedTransaction = await world.ctx.db.begin((db) => db);
 
   await expect(endedTransaction.run(sql`SELECT 1`)).rejects.toThrow('transaction has ended');
+});
+
+test('the rows of a statement that was not awaited are handled before the commit', async () => {
+  const callback = jest.fn();
+
+  await world.ctx.db.begin((db) =>
+    db.run(sql`SELECT 7 AS value`, (rows) => db.afterCommit(() => callback(rows))),
+  );
+
+  expect(callback.mock.calls).toEqual([[[{ value: 7 }]]]);
+});
+
+test('two transactions that deadlock each commit once', async () => {
+  const committedIds = [];
+  let lockHolderCount = 0;
+  const lockInOrder = (firstId, secondId) =>
+    world.ctx.db.begin(async (db) => {
+      await insertNumber(db, firstId);
+      db.afterCommit(() => committedIds.push(firstId));
+      await db.one(sql`SELECT pg_advisory_xact_lock(${firstId})`);
+      lockHolderCount += 1;
+      await waitUntil(() => lockHolderCount >= 2);
+      await db.one(sql`SELECT pg_advisory_xact_lock(${secondId})`);
+    });
+
+  await Promise.all([lockInOrder(1, 2), lockInOrder(2, 1)]);
+
+  expect(committedIds.sort()).toEqual([1, 2]);
+  expect(await world.ctx.db.many(SELECT_NUMBERS)).toHaveLength(2);
 });
 
 test('awaitInOrder rejects with the error of the lowest index, although it comes later', async () => {

@@ -20,7 +20,7 @@ const WRITTEN_TABLES = sql`
 function createNestedDatabase(outer, many) {
   const methods = {
     many,
-    run: many,
+    run: (query, handleRows) => many(query).then(handleRows),
     one: async (query) => (await many(query))[0],
     afterCommit() {},
   };

@@ -1,6 +1,8 @@
 import { memoize } from '@levelpitch/domain/memoize.js';
 import { camelCase } from 'change-case';
-import { isConnectionUnusable, throwDatabaseError } from './errors.js';
+import { isConnectionUnusable, isDeadlockError, throwDatabaseError } from './errors.js';
+
+const MAX_DEADLOCK_ATTEMPTS = 3;
 
 const propertyOf = memoize((column) => camelCase(column));
 // Named statements are planned once per connection. SQL text never holds input, so they are few.
@@ -22,8 +24,9 @@ const createQueryMethods = (many) => ({ many, one: async (query) => (await many(
 
 /**
  * Calls `work(db)` inside the open transaction of `client`, and waits for all of its statements.
- * They are pipelined: each is sent at once, and PostgreSQL runs them in that order. `db.run`
- * therefore does not wait for its statement, whose failure rejects the later ones and this call.
+ * They are pipelined: each is sent at once, and PostgreSQL runs them in that order.
+ * `db.run(query, handleRows)` therefore does not wait for its statement, whose failure rejects the
+ * later ones and this call. The optional `handleRows` is called before the commit.
  */
 async function runStatements(client, work, afterCommit) {
   const deferredResults = [];
@@ -40,8 +43,8 @@ async function runStatements(client, work, afterCommit) {
     });
   }
 
-  async function deferStatement(query) {
-    const result = sendStatement(query);
+  async function deferStatement(query, handleRows) {
+    const result = sendStatement(query).then(handleRows);
     deferredResults.push(result);
     // It is awaited below, so an earlier failure is not an unhandled rejection.
     result.catch(() => {});
@@ -81,18 +84,32 @@ async function runTransaction(pool, work) {
   return result;
 }
 
+/** PostgreSQL ends a deadlock by rolling back one side, which can then run again. */
+async function retryOnDeadlock(operation) {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await operation();
+    } catch (error) {
+      if (!isDeadlockError(error) || attempt === MAX_DEADLOCK_ATTEMPTS) throw error;
+    }
+  }
+}
+
 /** Runs `sql` templates on a pool, and gives rows with camelCase keys. */
 export function createDatabase(pool) {
-  const many = (query) => queryRows(pool, query);
+  const many = (query) => retryOnDeadlock(() => queryRows(pool, query));
   return {
     ...createQueryMethods(many),
-    run: many,
-    begin: (work) => runTransaction(pool, work),
+    run: (query, handleRows) => many(query).then(handleRows),
+    begin: (work) => retryOnDeadlock(() => runTransaction(pool, work)),
     afterCommit: (callback) => callback(),
   };
 }
 
-/** Hands `work` a context whose queries share one transaction. Inside one, it joins it. */
+/**
+ * Calls `work` with a context whose queries share one transaction, or joins the current one. After a
+ * deadlock `work` runs again, so its effects outside the database belong in `db.afterCommit`.
+ */
 export const transaction = (ctx, work) => ctx.db.begin((db) => work({ ...ctx, db }));
 
 /**

@@ -1,11 +1,12 @@
 import pg from 'pg';
 
+const DEADLOCK_DETECTED = '40P01';
 // SQLSTATE codes, or their two-character classes, after which a retry on a new connection can work.
 const TRANSIENT_CODES = [
   '08', // connection_exception
   '0A000', // feature_not_supported: a migration changed the columns of a prepared statement
   '25006', // read_only_sql_transaction: the server became a standby
-  '40P01', // deadlock_detected
+  DEADLOCK_DETECTED,
   '53', // insufficient_resources
   '57', // operator_intervention, which includes statement_timeout
 ];
@@ -37,6 +38,8 @@ export function throwDatabaseError(error) {
 /** After a TypeError for a bad parameter, pg has closed the prepared statement but still uses it. */
 export const isConnectionUnusable = (error) =>
   error instanceof DatabaseUnavailableError || error instanceof TypeError;
+
+export const isDeadlockError = (error) => error.cause?.code === DEADLOCK_DETECTED;
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
