@@ -126,17 +126,20 @@ describe('a provider', () => {
     expect(await statusOf(account)).toBe('verified');
   });
 
-  test('that is down stops nothing else', async () => {
-    await connectProvider({ pushedRequests: false });
-    const [halfway, newcomer] = [await world.account(), await world.account()];
-    const callback = await answered(halfway);
-    await stopProvider();
+  test.each([true, false])(
+    'that is down stops nothing else (pushed requests: %s)',
+    async (pushedRequests) => {
+      await connectProvider({ pushedRequests });
+      const [halfway, newcomer] = [await world.account(), await world.account()];
+      const callback = await answered(halfway);
+      await stopProvider();
 
-    const { status, error } = await newcomer.post('/account/kyc');
-    expect([status, error.code]).toEqual([503, 'identity_unavailable']);
-    expect((await callBack(callback)).status).toBe(302);
-    expect([await statusOf(halfway), await statusOf(newcomer)]).toEqual(['pending', 'none']);
-  });
+      const { status, error } = await newcomer.post('/account/kyc');
+      expect([status, error.code]).toEqual([503, 'identity_unavailable']);
+      expect((await callBack(callback)).status).toBe(302);
+      expect([await statusOf(halfway), await statusOf(newcomer)]).toEqual(['pending', 'none']);
+    },
+  );
 });
 
 describe('a callback changes nothing when it is', () => {

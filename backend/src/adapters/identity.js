@@ -1,6 +1,9 @@
+import { HOUR } from '@levelpitch/domain/time.js';
+import { LRUCache } from 'lru-cache';
 import * as oidc from 'openid-client';
 
 const TIMEOUT_SECONDS = 6;
+const CONFIGURATION_TTL = HOUR;
 
 // A provider sends only what is asked for, so no document or evidence ever arrives.
 const WANTED = {
@@ -32,7 +35,6 @@ export function createIdentityClient({ publicUrl, identity }) {
   const issuer = new URL(identity.issuer);
   const redirectUri = `${publicUrl}/api/kyc/callback`;
 
-  // Asked anew for each step, so that nobody is sent to a provider that is down.
   const discover = () =>
     oidc.discovery(issuer, identity.clientId, undefined, secretAsOffered(identity.clientSecret), {
       timeout: TIMEOUT_SECONDS,
@@ -42,14 +44,34 @@ export function createIdentityClient({ publicUrl, identity }) {
       ],
     });
 
+  // A configuration also caches the provider's signing keys.
+  const configurations = new LRUCache({
+    max: 1,
+    ttl: CONFIGURATION_TTL,
+    fetchMethod: discover,
+    ignoreFetchAbort: true,
+  });
+  const getProvider = () => configurations.fetch(issuer.href);
+
+  /** The cause of `error` may be that the provider's endpoints or keys have changed. */
+  function invalidateAndThrow(error) {
+    configurations.clear();
+    throw error;
+  }
+
+  async function buildAuthorizationUrl(parameters) {
+    const provider = await getProvider();
+    if (provider.serverMetadata().pushed_authorization_request_endpoint) {
+      return oidc.buildAuthorizationUrlWithPAR(provider, parameters).catch(invalidateAndThrow);
+    }
+    // Without a pushed request, only a new discovery shows that the provider is not down.
+    return oidc.buildAuthorizationUrl(await discover(), parameters);
+  }
+
   return {
     /** The address at which a person takes the check. */
     async begin({ state, nonce, verifier }, language) {
-      const provider = await discover();
-      const build = provider.serverMetadata().pushed_authorization_request_endpoint
-        ? oidc.buildAuthorizationUrlWithPAR
-        : oidc.buildAuthorizationUrl;
-      const url = await build(provider, {
+      const url = await buildAuthorizationUrl({
         redirect_uri: redirectUri,
         scope: identity.scopes,
         claims: JSON.stringify({ id_token: WANTED, userinfo: WANTED }),
@@ -66,7 +88,7 @@ export function createIdentityClient({ publicUrl, identity }) {
 
     /** `{ subject, verifiedClaims }` or `{ declined }`. Throws on any answer that is no result. */
     async finish({ state, nonce, verifier }, parameters) {
-      const provider = await discover();
+      const provider = await getProvider();
       try {
         const tokens = await oidc.authorizationCodeGrant(
           provider,
@@ -79,8 +101,7 @@ export function createIdentityClient({ publicUrl, identity }) {
           verifiedClaims: claims.verified_claims ?? (await claimsAtUserinfo(provider, tokens)),
         };
       } catch (error) {
-        if (isDenial(error)) return { declined: true };
-        throw error;
+        return isDenial(error) ? { declined: true } : invalidateAndThrow(error);
       }
     },
   };

@@ -1,13 +1,16 @@
 import { id as uuid } from '@levelpitch/domain/inputs/fields.js';
+import { memoize } from '@levelpitch/domain/memoize.js';
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { DAY, later } from '@levelpitch/domain/time.js';
 import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
 import { insert, sql } from '../../db/sql.js';
 import { disconnectSockets } from '../../realtime/events.js';
 import { parseUserAgent } from './devices.js';
 import { findViewer } from './viewer.js';
 
 const LIFETIME = 90 * DAY;
+const TOKEN_CACHE_SIZE = 10_000;
 
 /** The token only references a session row, so deleting the row revokes it immediately. */
 export async function startSession(ctx, account, userAgent) {
@@ -23,23 +26,28 @@ export async function startSession(ctx, account, userAgent) {
   return jwt.sign({}, ctx.key, { subject: account.authId, jwtid: id });
 }
 
-function sessionIdIn(ctx, token) {
+function verifyToken(key, token) {
   try {
-    return jwt.verify(token, ctx.key, { algorithms: ['HS256'] }).jti;
+    return jwt.verify(token, key, { algorithms: ['HS256'] }).jti;
   } catch {
     throw new Refusal('signed_out');
   }
 }
 
+/** Session ids by verified token. It saves the signature check only: every request reads the row. */
+const getSessionIdCache = memoize(
+  (key) => new LRUCache({ max: TOKEN_CACHE_SIZE, memoMethod: (token) => verifyToken(key, token) }),
+);
+
 /** Who holds a token, acting as `actorId` or else as their active profile or page. */
 export async function viewerOf(ctx, token, actorId) {
-  const sessionId = sessionIdIn(ctx, token);
-  const actor = uuid.safeParse(actorId);
+  const sessionId = getSessionIdCache(ctx.key).memo(token);
+  const parsedActorId = actorId ? uuid.safeParse(actorId).data : undefined;
   const holder = sql`(SELECT account_id FROM sessions WHERE id = ${sessionId} AND expires_at > ${ctx.now()})`;
 
-  const viewer = await findViewer(ctx, holder, actor.data);
+  const viewer = await findViewer(ctx, holder, parsedActorId);
   if (!viewer) throw new Refusal('signed_out');
-  if (actorId && viewer.actorId !== actor.data) throw new Refusal('unknown_actor');
+  if (actorId && viewer.actorId !== parsedActorId) throw new Refusal('unknown_actor');
   return { ...viewer, sessionId };
 }
 

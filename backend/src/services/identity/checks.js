@@ -28,28 +28,26 @@ const warn = (ctx) => (fault) => {
   ctx.log.warn(`Identity provider: ${fault.message} ${JSON.stringify(code ?? fault.name)}`);
 };
 
-function requireUnchecked({ kycStatus }) {
-  if (kycStatus === 'verified') throw new Refusal('already_verified');
-}
-
 export async function startCheck(ctx, viewer) {
   requireConfirmedEmail(viewer);
-  requireUnchecked(viewer);
+  if (viewer.kycStatus === 'verified') throw new Refusal('already_verified');
 
   const state = randomBytes(STATE_BYTES).toString('base64url');
   const url = await ctx.identity.begin(secretsOf(ctx, state), viewer.language).catch(warn(ctx));
   if (!url) throw new Refusal('identity_unavailable');
 
-  await transaction(ctx, async (ctx) => {
-    // An earlier check may have passed while the provider was answering.
-    requireUnchecked(await lockAccount(ctx, viewer.accountId));
-    await ctx.db.run(sql`
-      INSERT INTO identity_checks
-      VALUES (${viewer.accountId}, ${stateDigest(ctx, state)}, ${later(ctx.now(), LIFETIME)})
-      ON CONFLICT (account_id)
-      DO UPDATE SET state_digest = excluded.state_digest, expires_at = excluded.expires_at`);
-    await changeStanding(ctx, viewer.accountId, { kycStatus: 'pending' });
-  });
+  // An earlier check may have passed while the provider was answering.
+  const check = await ctx.db.one(sql`
+    WITH account AS (
+      UPDATE accounts SET kyc_status = 'pending'
+      WHERE id = ${viewer.accountId} AND kyc_status <> 'verified' RETURNING id
+    )
+    INSERT INTO identity_checks
+    SELECT id, ${stateDigest(ctx, state)}, ${later(ctx.now(), LIFETIME)} FROM account
+    ON CONFLICT (account_id)
+    DO UPDATE SET state_digest = excluded.state_digest, expires_at = excluded.expires_at
+    RETURNING account_id`);
+  if (!check) throw new Refusal('already_verified');
   return { url };
 }
 
@@ -80,8 +78,10 @@ export async function finishCheck(ctx, parameters) {
   if (!answer) return;
 
   await transaction(ctx, async (ctx) => {
-    await lockAccount(ctx, check.accountId);
-    const isFirst = await ctx.db.one(sql`DELETE FROM ${live} RETURNING account_id`);
+    const [, isFirst] = await Promise.all([
+      lockAccount(ctx, check.accountId),
+      ctx.db.one(sql`DELETE FROM ${live} RETURNING account_id`),
+    ]);
     if (isFirst) await keepResult(ctx, check.accountId, answer);
   });
 }
