@@ -18,7 +18,7 @@ export async function startServer(config, dependencies) {
   await once(http, 'listening');
   const socketServer = startSocketServer(ctx, http);
   ctx.io = socketServer.io;
-  ctx.flushEvents = socketServer.flushEvents;
+  ctx.eventRelay = socketServer.eventRelay;
   const worker = await startWorker(ctx, TASKS, SCHEDULE);
 
   async function close() {

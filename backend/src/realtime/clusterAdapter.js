@@ -67,18 +67,14 @@ export function attachClusterAdapter({ config, log }, io) {
   );
   io.on(RESYNC_EVENT, closeLocalSockets);
 
-  /** Resolves when every event emitted so far has been published, or has failed. */
-  async function flushEvents() {
+  async function waitForQueries() {
     await Promise.allSettled([lastQuery]);
     // An event that is too long for NOTIFY starts a second query when its first has finished.
     await setImmediate();
     await Promise.allSettled([lastQuery]);
   }
 
-  async function close() {
-    // `end` discards queued queries.
-    await flushEvents();
-    await Promise.all([publisherPool.end(), listenerPool.end()]);
-  }
-  return { flushEvents, close };
+  /** Discards queued queries, so call `waitForQueries` first. */
+  const close = () => Promise.all([publisherPool.end(), listenerPool.end()]);
+  return { waitForQueries, close };
 }

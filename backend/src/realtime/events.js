@@ -1,11 +1,6 @@
 export const getAccountRoom = (accountId) => `account:${accountId}`;
 export const getSessionRoom = (sessionId) => `session:${sessionId}`;
 
-export const RELAY_EVENT = 'relay';
-
-export const emitToLocalSockets = (io, accountIds, event, payload) =>
-  io.local.to(accountIds.map(getAccountRoom)).emit(event, payload);
-
 /**
  * Emits `event` to every socket of `accountIds`, on every process, after the current transaction
  * commits. `ctx.io` is undefined outside a server, as in a command-line script.
@@ -13,18 +8,14 @@ export const emitToLocalSockets = (io, accountIds, event, payload) =>
 export function emitToAccounts(ctx, accountIds, event, payload) {
   // Socket.IO broadcasts to every socket when the list of rooms is empty.
   if (!ctx.io || accountIds.length === 0) return;
-  // A cluster-wide broadcast would make this process's sockets wait for the NOTIFY.
-  ctx.db.afterCommit(() => {
-    emitToLocalSockets(ctx.io, accountIds, event, payload);
-    ctx.io.serverSideEmit(RELAY_EVENT, accountIds, event, payload);
-  });
+  ctx.db.afterCommit(() => ctx.eventRelay.emit({ accountIds, event, payload }));
 }
 
 /**
  * Resolves when the events emitted so far have been published. Await it before acknowledging a chat
  * message: if this process dies before it publishes, the client gets no response and retries.
  */
-export const flushEvents = (ctx) => ctx.flushEvents?.();
+export const flushEvents = (ctx) => ctx.eventRelay?.flush();
 
 /**
  * Closes the sockets of `sessionId` or, without one, of `accountId`, on every process, after the

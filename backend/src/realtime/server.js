@@ -2,7 +2,7 @@ import { MAX_JSON_BYTES } from '@levelpitch/domain/limits.js';
 import { Server } from 'socket.io';
 import { attachClusterAdapter } from './clusterAdapter.js';
 import { authenticateSocket, handleConnection } from './connection.js';
-import { emitToLocalSockets, RELAY_EVENT } from './events.js';
+import { createEventRelay } from './eventRelay.js';
 
 /** Serves Socket.IO on `httpServer`. `close` also closes `httpServer`. */
 export function startSocketServer(ctx, httpServer) {
@@ -14,13 +14,14 @@ export function startSocketServer(ctx, httpServer) {
   // Otherwise each socket retains the HTTP request of its handshake.
   io.engine.on('connection', (connection) => (connection.request = null));
   const clusterAdapter = attachClusterAdapter(ctx, io);
+  const eventRelay = createEventRelay(io, clusterAdapter);
   io.use((socket, next) => authenticateSocket(ctx, socket, next));
-  io.on(RELAY_EVENT, (...args) => emitToLocalSockets(io, ...args));
   io.on('connection', (socket) => handleConnection(ctx, socket));
 
   async function close() {
     await io.close();
+    await eventRelay.flush();
     await clusterAdapter.close();
   }
-  return { io, flushEvents: clusterAdapter.flushEvents, close };
+  return { io, eventRelay, close };
 }

@@ -1,0 +1,34 @@
+import { getAccountRoom } from './events.js';
+
+const RELAY_EVENT = 'relay';
+
+/**
+ * Emits events on every process. This process's sockets get one at once. The other processes get
+ * all of those from one turn of the event loop in one NOTIFY.
+ */
+export function createEventRelay(io, clusterAdapter) {
+  const unpublishedEvents = [];
+
+  const emitToLocalSockets = ({ accountIds, event, payload }) =>
+    io.local.to(accountIds.map(getAccountRoom)).emit(event, payload);
+
+  function publishEvents() {
+    if (unpublishedEvents.length > 0) io.serverSideEmit(RELAY_EVENT, unpublishedEvents.splice(0));
+  }
+
+  io.on(RELAY_EVENT, (events) => events.forEach(emitToLocalSockets));
+
+  return {
+    emit(event) {
+      emitToLocalSockets(event);
+      if (unpublishedEvents.length === 0) setImmediate(publishEvents);
+      unpublishedEvents.push(event);
+    },
+
+    /** Resolves when every event emitted so far has been published, or has failed. */
+    flush() {
+      publishEvents();
+      return clusterAdapter.waitForQueries();
+    },
+  };
+}
