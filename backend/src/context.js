@@ -7,6 +7,7 @@ import { createVideoRemuxer } from './adapters/videos.js';
 import { createDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
 import { createPool } from './db/pool.js';
+import { createOutboxFlusher } from './jobs/outbox.js';
 import { createRequestCounts } from './services/accounts/requestCounts.js';
 import { openCatalogue } from './services/finding/catalogue.js';
 import { signedMediaUrl } from './services/media/links.js';
@@ -34,10 +35,14 @@ export async function openContext(config, dependencies) {
     mediaUrl: (id) => signedMediaUrl(ctx, id),
     ...dependencies,
   };
+  ctx.outboxFlusher = createOutboxFlusher(ctx);
   ctx.requestCounts = createRequestCounts(ctx);
   ctx.catalogue.buildCommonBitmaps(ctx.now());
   return ctx;
 }
 
-export const closeContext = (ctx) =>
-  Promise.all([ctx.pool.end(), ctx.passwords.close(), ctx.videos.close()]);
+export async function closeContext(ctx) {
+  await ctx.outboxFlusher.close();
+  ctx.mailer.close();
+  await Promise.all([ctx.pool.end(), ctx.passwords.close(), ctx.videos.close()]);
+}

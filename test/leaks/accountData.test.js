@@ -17,6 +17,7 @@ const UNEXPORTED_TABLES = {
   codes: 'credentials',
   conversations: 'ids only',
   identity_checks: 'credentials',
+  job_outbox: 'transient',
   listing_changes: 'derived',
   listings: 'derived',
   migrations: 'no personal data',
@@ -32,6 +33,7 @@ const UNEXPORTED_TABLES = {
 /** Deleting the owner must change every other table, so the fixture must give the owner a row in it. */
 const UNCHANGED_TABLES = {
   identity_checks: 'a checked account cannot start one',
+  job_outbox: 'transient',
   listing_changes: 'emptied by the alerts job',
   migrations: 'no personal data',
   report_suspensions: 'a suspended account cannot sign in',

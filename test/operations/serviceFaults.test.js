@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect, test } from '@jest/globals';
+import { sql } from '@levelpitch/backend/src/db/sql.js';
+import { dataOf } from '../support/client.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { useDeployment } from './useDeployment.js';
 
@@ -17,6 +19,21 @@ test('an e-mail is delivered once after an SMTP outage, with a valid code', asyn
   expect(deployment.getMails(account.email)).toHaveLength(1);
   const code = await deployment.waitForCode(account.email);
   expect((await account.post('/account/email/confirm', { code })).status).toBe(200);
+});
+
+test('the e-mail of a notification is delivered once after an SMTP outage', async () => {
+  const club = await deployment.club({ verified: true });
+  const person = await deployment.person({ verified: true, realName: 'Iria Couto' });
+  deployment.smtpProxy.refuseConnections();
+  await dataOf(club.post(`/profiles/${person.id}/unlocks`));
+  await waitUntil(() =>
+    deployment.ctx.db.one(sql`SELECT FROM graphile_worker.jobs WHERE last_error IS NOT NULL`),
+  );
+
+  deployment.smtpProxy.resumeForwarding();
+  await deployment.waitForJobs('mailNotification');
+
+  expect(deployment.getMails(person.email)).toHaveLength(1);
 });
 
 test('an identity provider that never answers times out with 503', async () => {

@@ -4,6 +4,7 @@ import { createPasswordHasher } from '@levelpitch/backend/src/adapters/passwords
 import { readConfig } from '@levelpitch/backend/src/config.js';
 import { closeContext, openContext } from '@levelpitch/backend/src/context.js';
 import { sql } from '@levelpitch/backend/src/db/sql.js';
+import { flushOutbox } from '@levelpitch/backend/src/jobs/outbox.js';
 import { startServer } from '@levelpitch/backend/src/server.js';
 import { castOf } from './cast.js';
 import { createClient } from './client.js';
@@ -21,10 +22,14 @@ const passwords = { ...createPasswordHasher(LOWEST_BCRYPT_COST), close() {} };
 /** A request that a closed page abandoned can still be running when the server ends its pool. */
 const isAbandonedRequest = (fault) => /Database unavailable: Cannot use a pool after/.test(fault);
 
-async function jobsDone({ db }) {
-  const due = sql`SELECT last_error FROM graphile_worker.jobs WHERE run_at <= now() OR last_error IS NOT NULL`;
-  for (let job; (job = await db.one(due)); await setTimeout(POLL_MILLISECONDS)) {
+const UNFINISHED_JOBS = sql`
+  SELECT last_error, false AS is_in_outbox FROM graphile_worker.jobs WHERE run_at <= now() OR last_error IS NOT NULL
+  UNION ALL SELECT NULL, true FROM job_outbox`;
+
+async function jobsDone(ctx) {
+  for (let job; (job = await ctx.db.one(UNFINISHED_JOBS)); await setTimeout(POLL_MILLISECONDS)) {
     if (job.lastError) throw new Error(`A job failed: ${job.lastError}`);
+    if (job.isInOutbox) await flushOutbox(ctx);
   }
 }
 

@@ -1,5 +1,8 @@
 import { sql } from '../db/sql.js';
 
-/** Queues a task of `tasks.js`. Inside a transaction, it runs only if that commits. */
+/**
+ * Queues a task of `tasks.js` to run at once; inside a transaction, only if that commits. For a job
+ * that can wait a second, `addOutboxJob` is cheaper.
+ */
 export const enqueue = (ctx, task, payload) =>
   ctx.db.run(sql`SELECT FROM graphile_worker.add_job(${task}, ${payload}::json)`);

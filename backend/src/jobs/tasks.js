@@ -11,12 +11,14 @@ import { closeExpiredOpenings } from '../services/openings/closing.js';
 import { unlockAbandonedJobs } from './abandonedJobs.js';
 import { mailContactRequest } from '../services/youth/moderation.js';
 import { deleteExpiredData } from './expiredData.js';
+import { flushOutbox } from './outbox.js';
 
 /** Each task is called with the context and its payload, and is retried if it throws. */
 export const TASKS = {
   checkReadiness,
   closeExpiredOpenings,
   deleteExpiredData,
+  flushOutbox,
   lapseConfirmations,
   mailCode,
   mailContactRequest,
@@ -41,6 +43,7 @@ export const SCHEDULE = {
   checkReadiness: '10 9 * * *',
   closeExpiredOpenings: '0 * * * *',
   deleteExpiredData: '30 * * * *',
+  flushOutbox: '* * * * *',
   lapseConfirmations: '10 0 * * *',
   planAlerts: '* * * * *',
   planDailyMail: '10 7 * * *',

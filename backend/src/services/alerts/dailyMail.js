@@ -2,6 +2,7 @@ import { notificationPath, notificationText } from '@levelpitch/domain/notificat
 import { invalidField } from '@levelpitch/domain/refusals.js';
 import { sql } from '../../db/sql.js';
 import { digest, isDigestOf } from '../../digest.js';
+import { addOutboxJobs, JOB_PRIORITY } from '../../jobs/outbox.js';
 import { findViewer } from '../accounts/viewer.js';
 import { sendMail } from '../mail.js';
 import { STILL_THEIRS, UNSEEN_MATCHES } from './matches.js';
@@ -9,22 +10,14 @@ import { STILL_THEIRS, UNSEEN_MATCHES } from './matches.js';
 const NOT_YET_MAILED = sql`SELECT listing_id ${UNSEEN_MATCHES} AND state = 'told'`;
 const DAILY_SEARCHES = sql`FROM saved_searches WHERE daily_email AND ${STILL_THEIRS}`;
 
+const DAILY_MAIL_PAYLOADS = sql`
+  SELECT json_build_object('accountId', account_id) ${DAILY_SEARCHES} AND EXISTS (${NOT_YET_MAILED})
+    -- Lets the plan start from the searches with matches, instead of scanning all of them.
+    AND id = ANY(ARRAY(SELECT DISTINCT search_id FROM search_matches WHERE state = 'told'))
+  GROUP BY account_id`;
+
 export const planDailyMail = (ctx) =>
-  ctx.db.run(sql`
-    WITH due AS (
-      SELECT DISTINCT account_id ${DAILY_SEARCHES} AND EXISTS (${NOT_YET_MAILED})
-        -- Lets the plan start from the searches with matches, instead of scanning all of them.
-        AND id = ANY(ARRAY(SELECT DISTINCT search_id FROM search_matches WHERE state = 'told'))
-    ), batch AS (
-      SELECT array_agg(json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
-        'identifier', 'mailMatches',
-        'payload', json_build_object('accountId', account_id),
-        -- Behind every other job, so that no sign-in code waits for these.
-        'priority', 1
-      ))) AS job_specs
-      FROM due HAVING count(*) > 0
-    )
-    SELECT count(*) FROM batch, graphile_worker.add_jobs(job_specs)`);
+  addOutboxJobs(ctx, 'mailMatches', DAILY_MAIL_PAYLOADS, JOB_PRIORITY.low);
 
 /** One e-mail for all of an account's searches. It outlives a change of privacy, so it names nobody. */
 export async function mailMatches(ctx, { accountId }) {

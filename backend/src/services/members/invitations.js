@@ -5,7 +5,7 @@ import { accept, found, Refusal, requireBelowLimit } from '@levelpitch/domain/re
 import { later } from '@levelpitch/domain/time.js';
 import { awaitInOrder, transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
-import { enqueue } from '../../jobs/queue.js';
+import { addOutboxJob } from '../../jobs/outbox.js';
 import { activateFirstActor, requireActorCapacity } from '../accounts/actors.js';
 import { createRateLimiter } from '../accounts/rates.js';
 import { findAccountByEmail } from '../accounts/store.js';
@@ -35,7 +35,7 @@ export function inviteMember(ctx, viewer, pageId, input) {
       ${insert('member_invitations', { pageId, email, role, expiresAt })}
       ON CONFLICT (page_id, email) DO UPDATE SET role = excluded.role, expires_at = excluded.expires_at
       RETURNING id`);
-    await enqueue(ctx, 'mailMemberInvitation', { id, language: viewer.language });
+    await addOutboxJob(ctx, 'mailMemberInvitation', { id, language: viewer.language });
     await emitHiringChange(ctx, pageId);
     return { id, email, role };
   });

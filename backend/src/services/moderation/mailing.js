@@ -1,14 +1,14 @@
 import { sql } from '../../db/sql.js';
-import { enqueue } from '../../jobs/queue.js';
+import { addOutboxJobs } from '../../jobs/outbox.js';
 import { findAccount } from '../accounts/store.js';
 import { sendMail } from '../mail.js';
 
 /** Queues `task` once for each moderator, so that one bad address repeats nobody's mail. */
-export async function alertModerators(ctx, task, payload) {
-  const moderators = await ctx.db.many(
-    sql`SELECT id FROM accounts WHERE moderator AND NOT suspended`,
-  );
-  for (const { id } of moderators) await enqueue(ctx, task, { ...payload, accountId: id });
+export function alertModerators(ctx, task, payload) {
+  const payloadQuery = sql`
+    SELECT (${payload}::jsonb || jsonb_build_object('accountId', id))::json
+    FROM accounts WHERE moderator AND NOT suspended`;
+  return addOutboxJobs(ctx, task, payloadQuery);
 }
 
 /** Tells the moderator `accountId` that a request of `pageId` waits at `path` of the admin panel. */

@@ -2,27 +2,25 @@ import { noteInput, reasonInput } from '@levelpitch/domain/inputs/moderation.js'
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
-import { enqueue } from '../../jobs/queue.js';
+import { addOutboxJob } from '../../jobs/outbox.js';
 import { endAllSessions } from '../accounts/sessions.js';
 import { changeStanding } from '../accounts/standing.js';
 import { lockAccount } from '../accounts/store.js';
 import { audit } from './audit.js';
 
-const detachFromReport = (ctx, accountId) =>
-  ctx.db.one(
-    sql`DELETE FROM report_suspensions WHERE account_id = ${accountId} RETURNING report_id`,
-  );
+const deleteReportSuspension = (accountId) =>
+  sql`DELETE FROM report_suspensions WHERE account_id = ${accountId} RETURNING report_id`;
 
 export async function shutOut(ctx, accountId, auditId) {
   await changeStanding(ctx, accountId, { suspended: true });
   await endAllSessions(ctx, accountId);
-  await enqueue(ctx, 'mailStanding', { accountId, auditId, change: 'suspended' });
+  await addOutboxJob(ctx, 'mailStanding', { accountId, auditId, change: 'suspended' });
 }
 
 export async function letBackIn(ctx, accountId, auditId) {
   await changeStanding(ctx, accountId, { suspended: false });
-  await detachFromReport(ctx, accountId);
-  await enqueue(ctx, 'mailStanding', { accountId, auditId, change: 'restored' });
+  await ctx.db.run(deleteReportSuspension(accountId));
+  await addOutboxJob(ctx, 'mailStanding', { accountId, auditId, change: 'restored' });
 }
 
 export async function suspendAccount(ctx, viewer, accountId, input) {
@@ -32,7 +30,7 @@ export async function suspendAccount(ctx, viewer, accountId, input) {
   await transaction(ctx, async (ctx) => {
     const { suspended } = found(await lockAccount(ctx, accountId));
     // This takes over from a report's suspension, so that undoing the report does not lift it.
-    if (suspended && !(await detachFromReport(ctx, accountId)))
+    if (suspended && !(await ctx.db.one(deleteReportSuspension(accountId))))
       throw new Refusal('already_decided');
     const auditId = await audit(ctx, viewer, 'account_suspended', { accountId, note });
     await shutOut(ctx, accountId, auditId);
