@@ -1,12 +1,12 @@
 import { transaction } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
 import { lockAccountPages, refreshPage } from '../pages/revise.js';
-import { refreshProfile } from '../profiles/revise.js';
+import { refreshProfiles } from '../profiles/revise.js';
 import { findAccountProfiles } from '../profiles/store.js';
 import { relistRepresentedYouth } from '../youth/relisting.js';
 
 /**
- * The one way to change `emailVerified`, `kycStatus`, `checkedName` or `suspended`, because the
+ * The one way to change `emailVerified`, `suspended` or the result of the identity check, because the
  * badges and listings of the account's profiles and pages follow from them.
  */
 export const changeStanding = (ctx, accountId, changes) =>
@@ -16,7 +16,7 @@ export const changeStanding = (ctx, accountId, changes) =>
       lockAccountPages(ctx, accountId),
       findAccountProfiles(ctx, accountId),
     ]);
-    for (const profile of profiles) await refreshProfile(ctx, account, profile);
+    await refreshProfiles(ctx, account, profiles);
     for (const page of pages) await refreshPage(ctx, page);
     const profileIds = profiles.map(({ id }) => id);
     await relistRepresentedYouth(ctx, profileIds);

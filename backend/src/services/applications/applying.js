@@ -11,6 +11,7 @@ import { actAsPage } from '../pages/reading.js';
 import { lockPage } from '../pages/revise.js';
 import { requireNotHiding } from '../privacy/hidden.js';
 import { findProfilesForViewer, requireOwnProfile, serializeProfile } from '../profiles/reading.js';
+import { findProfile } from '../profiles/store.js';
 import { emitHiringChange } from './events.js';
 import { getApplicantFit } from './fit.js';
 import { serializeApplication } from './reading.js';
@@ -43,9 +44,10 @@ export async function submitApplication(ctx, viewer, openingId, input) {
 
   return transaction(ctx, async (ctx) => {
     // Profile edits take the account's lock; editing and closing an opening take the page's.
-    const [, profile, page, opening] = await awaitInOrder([
+    const [, , profile, page, opening] = await awaitInOrder([
       lockAccount(ctx, viewer.accountId),
       requireOwnProfile(ctx, viewer, profileId),
+      findProfile(ctx, profileId),
       lockPage(ctx, pageId),
       reachOpening(ctx, candidate, openingId),
     ]);

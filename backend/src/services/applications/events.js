@@ -8,13 +8,15 @@ const RECIPIENT = { accountId: sql`recipient.account_id`, actorId: sql`recipient
  * Emits `hiring:changed` to the accounts of `sourceId`, the actor that made a change, and of
  * `recipientIds`. The event has no content: clients refetch what they may see.
  */
-export async function emitHiringChange(ctx, sourceId, recipientIds = []) {
-  const recipients = await ctx.db.many(sql`
+export function emitHiringChange(ctx, sourceId, recipientIds = []) {
+  const query = sql`
     SELECT DISTINCT account_id FROM actor_accounts AS recipient
     WHERE actor_id = ANY(${sourceId}::uuid || ${recipientIds}::uuid[])
-      AND ${notHiddenFrom(RECIPIENT, sourceId)}`);
-  const accountIds = recipients.map(({ accountId }) => accountId);
-  emitToAccounts(ctx, accountIds, 'hiring:changed', {});
+      AND ${notHiddenFrom(RECIPIENT, sourceId)}`;
+  return ctx.db.run(query, (recipients) => {
+    const accountIds = recipients.map(({ accountId }) => accountId);
+    emitToAccounts(ctx, accountIds, 'hiring:changed', {});
+  });
 }
 
 /** Emits `hiring:changed` to the members of `pageId` and the applicants of `openingId`. */

@@ -1,6 +1,7 @@
 import { fitOf, rankOfFit } from '@levelpitch/domain/finding/fit.js';
 import { publicValues } from '@levelpitch/domain/visibility.js';
 import { sql } from '../../db/sql.js';
+import { FIT_COLUMNS } from '../finding/ownFit.js';
 
 /** The fit that `page` is shown for a stored `profile`. As in search, it reads public values only. */
 export function getApplicantFit(ctx, profile, opening, page) {
@@ -18,7 +19,7 @@ async function updateFitRanks(ctx, condition) {
   if (lockedRows.length === 0) return;
 
   const rows = await ctx.db.many(sql`
-    SELECT profiles.*, applications.id AS application_id, opening_id
+    SELECT ${FIT_COLUMNS}, anonymous, field_visibility, applications.id AS application_id, opening_id
     FROM applications JOIN profiles ON profiles.id = profile_id WHERE ${condition}`);
   const openings = await ctx.db.many(sql`
     SELECT openings.*, pages.verified AS is_page_verified

@@ -5,8 +5,7 @@ import { sql } from '../../db/sql.js';
 import { flushEvents } from '../../realtime/events.js';
 import { ensureConversation } from '../chat/conversations.js';
 import { sendMessage } from '../chat/sending.js';
-import { lockPage } from '../pages/revise.js';
-import { requireApplication } from './access.js';
+import { lockApplication } from './access.js';
 import { emitHiringChange } from './events.js';
 import { addTimelineEvents } from './timeline.js';
 
@@ -25,18 +24,18 @@ export async function sendReply(ctx, viewer, { id, pageId, profileId }, { body, 
 
 /** The sender is the opening's page, whichever actor the member has active. */
 export async function replyToApplicant(ctx, viewer, id, input) {
-  const application = await requireApplication(ctx, viewer, id);
-  if (!application.isMember) throw new Refusal('not_yours');
-  const values = accept(messageInput, input);
-  const { pageId, profileId } = application;
-
   const message = await transaction(ctx, async (ctx) => {
-    await Promise.all([
-      lockPage(ctx, pageId),
-      ctx.db.run(sql`
-        UPDATE applications SET ${setFirstAnswer(ctx, pageId)} WHERE id = ${id} AND answered_at IS NULL`),
-      emitHiringChange(ctx, pageId, [profileId]),
-    ]);
+    const application = await lockApplication(ctx, viewer, id);
+    if (!application.isMember) throw new Refusal('not_yours');
+    const values = accept(messageInput, input);
+
+    const { pageId, profileId, answeredAt } = application;
+    if (!answeredAt) {
+      await ctx.db.run(
+        sql`UPDATE applications SET ${setFirstAnswer(ctx, pageId)} WHERE id = ${id}`,
+      );
+    }
+    await emitHiringChange(ctx, pageId, [profileId]);
     return sendReply(ctx, viewer, application, values);
   });
   await flushEvents(ctx);

@@ -2,28 +2,17 @@ import { applicationStatusInput, bulkStatusInput } from '@levelpitch/domain/inpu
 import { accept, found, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
 import { DECISION_STATUSES, isStatusAllowed } from '@levelpitch/domain/statuses.js';
 import { transaction } from '../../db/database.js';
-import { empty, sql } from '../../db/sql.js';
+import { buildAssignments, empty, sql } from '../../db/sql.js';
 import { digest } from '../../digest.js';
 import { flushEvents } from '../../realtime/events.js';
 import { sendNotifications } from '../notifications/notify.js';
-import { requireOwnOpening } from '../openings/reading.js';
+import { getOwnOpeningPageId } from '../openings/reading.js';
 import { lockPage } from '../pages/revise.js';
-import { getSide, requireApplication, selectApplications } from './access.js';
+import { getSide, lockApplication, lockApplications, requireApplication } from './access.js';
 import { emitHiringChange } from './events.js';
 import { loadApplication } from './reading.js';
 import { sendReply, setFirstAnswer } from './replies.js';
 import { addTimelineEvents, countTimelineEvents } from './timeline.js';
-
-/** Locks the page, then those of `ids` that the viewer may see, and returns their current rows. */
-async function lockApplications(ctx, viewer, { pageId, openingId }, ids) {
-  const [, rows] = await Promise.all([
-    lockPage(ctx, pageId),
-    ctx.db.many(sql`
-      ${selectApplications(viewer)} AND opening_id = ${openingId} AND applications.id = ANY(${ids})
-      ORDER BY applications.id FOR NO KEY UPDATE OF applications`),
-  ]);
-  return rows;
-}
 
 function buildNotification({ id, pageId, profileId, title }, status) {
   const isFromCandidate = status === 'withdrawn';
@@ -44,21 +33,23 @@ async function writeStatus(ctx, applications, status) {
   const changed = applications.filter((application) => application.status !== status);
   if (changed.length === 0) return [];
   const ids = changed.map(({ id }) => id);
+  const changes = {
+    status,
+    updatedAt: ctx.now(),
+    ...(status === 'withdrawn' && { shareDetails: false }),
+  };
   const isAnswer = DECISION_STATUSES.includes(status);
+  await ctx.db.run(sql`
+    UPDATE applications SET ${buildAssignments(changes)}
+      ${isAnswer ? sql`, ${setFirstAnswer(ctx, changed[0].pageId)}` : empty}
+    WHERE id = ANY(${ids})`);
+  await addTimelineEvents(ctx, ids, status);
+
   const notifications = changed.map((application) => buildNotification(application, status));
   const recipientIds = notifications.map(({ actorId }) => actorId);
-
-  const [changedRows] = await Promise.all([
-    ctx.db.many(sql`
-      UPDATE applications SET status = ${status}, updated_at = ${ctx.now()},
-        share_details = share_details AND ${status !== 'withdrawn'}
-        ${isAnswer ? sql`, ${setFirstAnswer(ctx, changed[0].pageId)}` : empty}
-      WHERE id = ANY(${ids}) RETURNING *`),
-    addTimelineEvents(ctx, ids, status),
-    sendNotifications(ctx, notifications),
-    emitHiringChange(ctx, notifications[0].sourceId, recipientIds),
-  ]);
-  return changedRows;
+  await sendNotifications(ctx, notifications);
+  await emitHiringChange(ctx, notifications[0].sourceId, recipientIds);
+  return changed.map((application) => ({ ...application, ...changes }));
 }
 
 async function sendStatusMessages(ctx, viewer, applications, { status, message }) {
@@ -79,27 +70,29 @@ export async function openApplication(ctx, viewer, id) {
   if (!isFirstView) return loadApplication(ctx, viewer, row);
 
   return transaction(ctx, async (ctx) => {
-    const rows = await lockApplications(ctx, viewer, row, [id]);
-    const unviewedRows = rows.filter(({ status }) => status === 'submitted');
-    const [changedRow] = await writeStatus(ctx, unviewedRows, 'viewed');
-    return loadApplication(ctx, viewer, { ...found(rows[0]), ...changedRow });
+    const [, lockedRow] = await Promise.all([
+      lockPage(ctx, row.pageId),
+      ctx.db.one(sql`SELECT * FROM applications WHERE id = ${id} FOR NO KEY UPDATE`),
+    ]);
+    const current = { ...row, ...found(lockedRow) };
+    if (current.status !== 'submitted') return loadApplication(ctx, viewer, current);
+    const [viewedRow] = await writeStatus(ctx, [current], 'viewed');
+    return loadApplication(ctx, viewer, viewedRow);
   });
 }
 
 export async function setApplicationStatus(ctx, viewer, id, input) {
   const { status, message } = accept(applicationStatusInput, input);
-  const row = await requireApplication(ctx, viewer, id);
 
   const application = await transaction(ctx, async (ctx) => {
-    const rows = await lockApplications(ctx, viewer, row, [id]);
-    const current = found(rows[0]);
+    const current = await lockApplication(ctx, viewer, id);
     const side = getSide(viewer, current);
     if (!isStatusAllowed(current.status, status, side)) throw new Refusal('status_not_allowed');
     if (message && side !== 'page') throw invalidField('message', 'invalid');
 
-    const [changedRow] = await writeStatus(ctx, rows, status);
-    if (message) await sendStatusMessages(ctx, viewer, rows, { status, message });
-    return loadApplication(ctx, viewer, { ...current, ...changedRow });
+    const [changedRow] = await writeStatus(ctx, [current], status);
+    if (message) await sendStatusMessages(ctx, viewer, [current], { status, message });
+    return loadApplication(ctx, viewer, changedRow ?? current);
   });
   if (message) await flushEvents(ctx);
   return application;
@@ -107,11 +100,12 @@ export async function setApplicationStatus(ctx, viewer, id, input) {
 
 /** Sets one decision on many applicants. Withdrawn, hidden and unknown ids are skipped alike. */
 export async function setApplicantStatuses(ctx, viewer, openingId, input) {
-  const { pageId } = await requireOwnOpening(ctx, viewer, openingId);
+  const pageId = await getOwnOpeningPageId(ctx, viewer, openingId);
   const { ids, status, message } = accept(bulkStatusInput, input);
 
   const updatedCount = await transaction(ctx, async (ctx) => {
-    const rows = await lockApplications(ctx, viewer, { pageId, openingId }, ids);
+    const condition = sql`opening_id = ${openingId} AND applications.id = ANY(${ids})`;
+    const rows = await lockApplications(ctx, viewer, pageId, condition);
     const allowedRows = rows.filter((row) => isStatusAllowed(row.status, status, 'page'));
     await writeStatus(ctx, allowedRows, status);
     if (message) await sendStatusMessages(ctx, viewer, allowedRows, { status, message });

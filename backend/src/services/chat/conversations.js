@@ -14,25 +14,33 @@ const findParticipant = (ctx, actorId, peerId) =>
   ctx.db.one(sql`
     SELECT conversation_id, listed_at FROM participants WHERE actor_id = ${actorId} AND peer_id = ${peerId}`);
 
-/** Must run in a transaction. The lock keeps concurrent calls from creating two. */
-async function findOrCreateConversation(ctx, actorId, peerId) {
-  const pairKey = [actorId, peerId].sort().join();
-  await ctx.db.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${pairKey}, 0))`);
-  const existing = await findParticipant(ctx, actorId, peerId);
-  if (existing) return { id: existing.conversationId, isNew: false };
-
-  const id = randomUUID();
-  await ctx.db.run(sql`
-    WITH conversation AS (INSERT INTO conversations (id) VALUES (${id}))
-    INSERT INTO participants (conversation_id, actor_id, peer_id)
-    VALUES (${id}, ${actorId}, ${peerId}), (${id}, ${peerId}, ${actorId})`);
-  return { id, isNew: true };
-}
-
 const addToInboxes = (ctx, conversationId, actorIds) =>
   ctx.db.run(sql`
     UPDATE participants SET listed_at = ${ctx.now()}
     WHERE conversation_id = ${conversationId} AND actor_id = ANY(${actorIds}) AND listed_at IS NULL`);
+
+/**
+ * Finds or creates the conversation, and lists it in the inbox of each of `listedActorIds`. Must run
+ * in a transaction. The lock keeps concurrent calls from creating two.
+ */
+async function upsertConversation(ctx, actorId, peerId, listedActorIds) {
+  const pairKey = [actorId, peerId].sort().join();
+  await ctx.db.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${pairKey}, 0))`);
+  const existing = await findParticipant(ctx, actorId, peerId);
+  if (existing) {
+    await addToInboxes(ctx, existing.conversationId, listedActorIds);
+    return { id: existing.conversationId, isNew: false };
+  }
+
+  const id = randomUUID();
+  const getListedAt = (participantId) =>
+    listedActorIds.includes(participantId) ? ctx.now() : null;
+  await ctx.db.run(sql`
+    WITH conversation AS (INSERT INTO conversations (id) VALUES (${id}))
+    INSERT INTO participants (conversation_id, actor_id, peer_id, listed_at)
+    VALUES (${id}, ${actorId}, ${peerId}, ${getListedAt(actorId)}), (${id}, ${peerId}, ${actorId}, ${getListedAt(peerId)})`);
+  return { id, isNew: true };
+}
 
 /**
  * Returns the id of the one conversation between two actors, and lists it in both inboxes. The
@@ -40,8 +48,7 @@ const addToInboxes = (ctx, conversationId, actorIds) =>
  */
 export const ensureConversation = (ctx, actorId, peerId) =>
   transaction(ctx, async (ctx) => {
-    const { id } = await findOrCreateConversation(ctx, actorId, peerId);
-    await addToInboxes(ctx, id, [actorId, peerId]);
+    const { id } = await upsertConversation(ctx, actorId, peerId, [actorId, peerId]);
     return id;
   });
 
@@ -61,8 +68,7 @@ export async function openConversation(ctx, viewer, input) {
   }
 
   return transaction(ctx, async (ctx) => {
-    const { id, isNew } = await findOrCreateConversation(ctx, actorId, recipientId);
-    await addToInboxes(ctx, id, [actorId]);
+    const { id, isNew } = await upsertConversation(ctx, actorId, recipientId, [actorId]);
     const [conversation] = await awaitInOrder([
       getConversation(ctx, viewer, id),
       isNew && createRateLimiter(ctx, 'newConversations', viewer.accountId).consumeQuota(),

@@ -20,25 +20,27 @@ export const SUBSCRIBER_IDS = sql`
     WHERE ${notHiddenFrom({ accountId: sql`subscriber.account_id`, actorId: sql`side.actor_id` }, sql`side.peer_id`)}
   )`;
 
+const READER_COLUMNS = sql`conversation_id, actor_id, peer_id, own.kind AS actor_kind`;
+const SENDER_COLUMNS = sql`
+  ${READER_COLUMNS}, ${SUBSCRIBER_IDS} AS subscriber_ids,
+  EXISTS (SELECT FROM hidden_from WHERE profile_id = actor_id AND page_id = peer_id) AS hides_from_peer`;
+
 /** The viewer's sides of a conversation: none for an outsider, two if it owns both actors. */
-const findOwnParticipants = (ctx, { accountId }, conversationId) =>
+const findOwnParticipants = (ctx, { accountId }, conversationId, columns) =>
   ctx.db.many(sql`
-    SELECT conversation_id, actor_id, peer_id, own.kind AS actor_kind,
-      ${SUBSCRIBER_IDS} AS subscriber_ids,
-      EXISTS (SELECT FROM hidden_from WHERE profile_id = actor_id AND page_id = peer_id) AS hides_from_peer
-    FROM participants JOIN actor_accounts AS own USING (actor_id)
+    SELECT ${columns} FROM participants JOIN actor_accounts AS own USING (actor_id)
     WHERE conversation_id = ${conversationId} AND own.account_id = ${accountId}
       AND ${isVisibleTo(accountId)}`);
 
 /** The side from which the viewer reads: the acting actor's, if the account is on both. */
 export async function requireReader(ctx, viewer, conversationId) {
-  const participants = await findOwnParticipants(ctx, viewer, conversationId);
+  const participants = await findOwnParticipants(ctx, viewer, conversationId, READER_COLUMNS);
   return found(participants.find(({ actorId }) => actorId === viewer.actorId) ?? participants[0]);
 }
 
 /** The side as which the viewer writes. It never depends on the account's active profile. */
 export async function requireSender(ctx, viewer, { conversationId, senderId }) {
-  const participants = await findOwnParticipants(ctx, viewer, conversationId);
+  const participants = await findOwnParticipants(ctx, viewer, conversationId, SENDER_COLUMNS);
   if (senderId) return found(participants.find(({ actorId }) => actorId === senderId));
   if (participants.length > 1) throw invalidField('senderId', 'required');
   return found(participants[0]);

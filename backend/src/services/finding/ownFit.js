@@ -1,10 +1,12 @@
 import { fitOf } from '@levelpitch/domain/finding/fit.js';
 import { sql } from '../../db/sql.js';
 
-/** SQL: what fit reads of the profile that the viewer acts as; no row for a page. */
+/** SQL: the columns of `profiles` that fit reads. */
+export const FIT_COLUMNS = sql`category, game, level, role, licences, positions, country, expectations`;
+
+/** SQL: `FIT_COLUMNS` of the profile that the viewer acts as; no row for a page. */
 export const selectActingProfile = ({ actorId }) => sql`
-  SELECT category, game, level, role, licences, positions, country, expectations
-  FROM profiles WHERE id = ${actorId}`;
+  SELECT ${FIT_COLUMNS} FROM profiles WHERE id = ${actorId}`;
 
 /** The row of `selectActingProfile`; null for a page. */
 export const actingProfile = async (ctx, viewer) =>

@@ -45,8 +45,12 @@ export const buildOpeningRecord = (opening, page) => ({
   listing: openingListing(opening, page),
 });
 
-export const relistProfile = (ctx, profile) =>
-  saveListings(ctx, 'people', [buildProfileRecord(profile, ctx.now)]);
+export const relistProfiles = (ctx, profiles) =>
+  saveListings(
+    ctx,
+    'people',
+    profiles.map((profile) => buildProfileRecord(profile, ctx.now)),
+  );
 
 export const relistOpening = (ctx, opening, page) =>
   saveListings(ctx, 'board', [buildOpeningRecord(opening, page)]);

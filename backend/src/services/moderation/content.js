@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { sql, update } from '../../db/sql.js';
+import { insert, sql, update } from '../../db/sql.js';
 import { TARGETS } from './targets.js';
 
 const MEDIA_FIELDS = ['photoUrl', 'videoUrl'];
@@ -36,13 +36,14 @@ async function retainMedia(ctx, reportId, mediaId) {
   return copy.id;
 }
 
-/** Stores the target's content with the report, so that an edit or a deletion cannot erase it. */
-export async function saveSnapshot(ctx, report) {
-  const content = (await findCurrentContent(ctx, [report])).get(report.targetId);
-  if (!content) return;
+/** Inserts `report` with a snapshot of its target's `content`, which an edit then cannot erase. */
+export async function insertReport(ctx, report, content) {
+  await ctx.db.run(insert('reports', { ...report, snapshot: content && { content } }));
+  const mediaFields = content ? listMediaFields(content) : [];
+  if (mediaFields.length === 0) return;
 
   const retainedMedia = {};
-  for (const field of listMediaFields(content)) {
+  for (const field of mediaFields) {
     retainedMedia[field] = await retainMedia(ctx, report.id, content[field]);
   }
   await ctx.db.run(update('reports', report.id, { snapshot: { content, retainedMedia } }));

@@ -2,8 +2,7 @@ import { pageDecisionInput, reasonInput } from '@levelpitch/domain/inputs/modera
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
 import { awaitInOrder, transaction } from '../../db/database.js';
 import { sendNotifications } from '../notifications/notify.js';
-import { setVerificationStatus } from '../pages/badge.js';
-import { lockPage } from '../pages/revise.js';
+import { lockPage, refreshPage } from '../pages/revise.js';
 import { findPageWithVerification, verificationOf } from '../pages/verification.js';
 import { audit } from './audit.js';
 import { requireImpartial } from './moderators.js';
@@ -27,11 +26,15 @@ const decide = (ctx, viewer, id, kind, { note, requestId }) =>
     }
     if (page.verificationStatus !== MOVES[kind].from) throw new Refusal('already_decided');
 
-    await Promise.all([
-      audit(ctx, viewer, kind, { actorId: id, accountId: page.requesterId, note }),
-      sendNotifications(ctx, { kind, actorId: id, sourceId: id, subjectId: id, details: { note } }),
-      setVerificationStatus(ctx, id, MOVES[kind].to),
-    ]);
+    await audit(ctx, viewer, kind, { actorId: id, accountId: page.requesterId, note });
+    await sendNotifications(ctx, {
+      kind,
+      actorId: id,
+      sourceId: id,
+      subjectId: id,
+      details: { note },
+    });
+    await refreshPage(ctx, page, MOVES[kind].to);
     return verificationOf(await findPageWithVerification(ctx, id));
   });
 

@@ -1,11 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { reportInput } from '@levelpitch/domain/inputs/report.js';
 import { accept } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
-import { insert, sql } from '../../db/sql.js';
+import { sql } from '../../db/sql.js';
 import { createRateLimiter } from '../accounts/rates.js';
 import { lockAccount } from '../accounts/store.js';
 import { getPublicParties } from './audit.js';
-import { findCurrentContent, saveSnapshot, serializeContent } from './content.js';
+import { findCurrentContent, insertReport, serializeContent } from './content.js';
 import { listQueue } from './queues.js';
 import { TARGETS } from './targets.js';
 
@@ -16,22 +17,20 @@ export async function fileReport(ctx, viewer, input) {
   const reporterId = viewer.accountId;
 
   return transaction(ctx, async (ctx) => {
-    const [, filed] = await Promise.all([
+    const [, filed, contentById] = await Promise.all([
       lockAccount(ctx, reporterId),
       ctx.db.one(sql`
         SELECT id, status FROM reports
         WHERE status = 'open' AND reporter_id = ${reporterId} AND target_id = ${report.targetId}
           AND reason = ${report.reason} AND details IS NOT DISTINCT FROM ${report.details}`),
+      findCurrentContent(ctx, [report]),
     ]);
     if (filed) return filed;
 
-    const row = { ...report, authorId, reporterId, createdAt: ctx.now() };
-    const [inserted] = await Promise.all([
-      ctx.db.one(sql`${insert('reports', row)} RETURNING id, status`),
-      createRateLimiter(ctx, 'reports', reporterId).consumeQuota(),
-    ]);
-    await saveSnapshot(ctx, { ...report, id: inserted.id });
-    return inserted;
+    await createRateLimiter(ctx, 'reports', reporterId).consumeQuota();
+    const row = { ...report, id: randomUUID(), authorId, reporterId, createdAt: ctx.now() };
+    await insertReport(ctx, row, contentById.get(report.targetId));
+    return { id: row.id, status: 'open' };
   });
 }
 

@@ -11,7 +11,7 @@ import { updateOpeningFitRanks } from '../applications/fit.js';
 import { requireMember } from '../pages/reading.js';
 import { lockPage } from '../pages/revise.js';
 import { notifyWaitingApplicants } from './closing.js';
-import { getOpening, reachOpening, requireOwnOpening } from './reading.js';
+import { getOpening, getOwnOpeningPageId, reachOpening } from './reading.js';
 import { writeOpening } from './store.js';
 
 const NEXT_STATUS = { draft: 'open', open: 'closed', closed: 'open' };
@@ -47,7 +47,7 @@ const changesFit = (stored, edited) =>
   CHECKS.some(({ demand }) => !isDeepStrictEqual(stored[demand], edited[demand]));
 
 export async function updateOpening(ctx, viewer, id, patch) {
-  const { pageId } = await requireOwnOpening(ctx, viewer, id);
+  const pageId = await getOwnOpeningPageId(ctx, viewer, id);
 
   return transaction(ctx, async (ctx) => {
     const [page, stored] = await Promise.all([
@@ -67,7 +67,7 @@ export async function updateOpening(ctx, viewer, id, patch) {
 }
 
 export async function deleteDraft(ctx, viewer, id) {
-  const { pageId } = await requireOwnOpening(ctx, viewer, id);
+  const pageId = await getOwnOpeningPageId(ctx, viewer, id);
   const deleted = await ctx.db.one(
     sql`DELETE FROM openings WHERE id = ${id} AND status = 'draft' RETURNING id`,
   );

@@ -59,6 +59,15 @@ export async function requireOwnOpening(ctx, viewer, id) {
   return opening;
 }
 
+/** The `pageId` of `requireOwnOpening`, which a member gets from a much smaller query. */
+export async function getOwnOpeningPageId(ctx, viewer, id) {
+  const membership = await ctx.db.one(sql`
+    SELECT page_id FROM openings JOIN page_members USING (page_id)
+    WHERE id = ${id} AND account_id = ${viewer.accountId}`);
+  const { pageId } = membership ?? (await requireOwnOpening(ctx, viewer, id));
+  return pageId;
+}
+
 /** Adds `funnel` and `applicantCount` to `cards` of one page, for a member of it. */
 async function addFunnels(ctx, { accountId }, pageId, cards) {
   const condition = sql`openings.id = ANY(${cards.map(({ id }) => id)})`;

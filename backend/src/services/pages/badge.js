@@ -1,6 +1,6 @@
-import { update } from '../../db/sql.js';
-import { revisePage } from './revise.js';
+import { transaction } from '../../db/database.js';
+import { lockPage, refreshPage } from './revise.js';
 
-/** The one place that gives a page its badge or takes it away. It holds only with a checked admin. */
+/** For a caller that does not hold the page's lock. */
 export const setVerificationStatus = (ctx, id, verificationStatus) =>
-  revisePage(ctx, id, (ctx) => ctx.db.run(update('pages', id, { verificationStatus })));
+  transaction(ctx, async (ctx) => refreshPage(ctx, await lockPage(ctx, id), verificationStatus));

@@ -20,17 +20,21 @@ const hasMember = (condition) => sql`
     WHERE page_id = pages.id AND email_verified AND NOT suspended AND ${condition}
   )`;
 
-/** Stores the badge, activity and listings that follow from the page that was locked as `before`. */
-export async function refreshPage(ctx, before) {
+/**
+ * Stores the badge, activity and listings that follow from the page that was locked as `before`.
+ * `verificationStatus` replaces the stored one if it is given. Either holds only with a checked admin.
+ */
+export async function refreshPage(ctx, before, verificationStatus = null) {
   const { id } = before;
+  const status = sql`coalesce(${verificationStatus}::text, verification_status)`;
   const hasCheckedAdmin = hasMember(sql`role = 'admin' AND kyc_status = 'verified'`);
   const [page, openOpenings] = await Promise.all([
     ctx.db.one(sql`
       UPDATE pages SET
         active = ${hasMember(sql`true`)},
         verification_status = CASE
-          WHEN verification_status IN ('pending', 'verified') AND NOT ${hasCheckedAdmin} THEN 'none'
-          ELSE verification_status
+          WHEN ${status} IN ('pending', 'verified') AND NOT ${hasCheckedAdmin} THEN 'none'
+          ELSE ${status}
         END
       WHERE id = ${id} RETURNING *`),
     ctx.db.many(sql`SELECT * FROM openings WHERE page_id = ${id} AND status = 'open'`),

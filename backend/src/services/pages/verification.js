@@ -1,12 +1,11 @@
 import { pageVerificationInput } from '@levelpitch/domain/inputs/page.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
-import { awaitInOrder, transaction } from '../../db/database.js';
+import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { createRateLimiter } from '../accounts/rates.js';
 import { alertModerators } from '../moderation/mailing.js';
-import { setVerificationStatus } from './badge.js';
 import { requireAdmin, requireMember } from './reading.js';
-import { lockPage } from './revise.js';
+import { lockPage, refreshPage } from './revise.js';
 
 /** SQL: pages with their latest request and their latest decision. Add `WHERE …`. */
 export const PAGES_WITH_VERIFICATION = sql`
@@ -50,18 +49,15 @@ export async function requestVerification(ctx, viewer, pageId, input) {
   const { evidence } = accept(pageVerificationInput, input);
 
   return transaction(ctx, async (ctx) => {
-    await awaitInOrder([
-      lockPage(ctx, pageId).then(requireReadyToAsk),
-      createRateLimiter(ctx, 'pageRequests', viewer.accountId).consumeQuota(),
-    ]);
+    const page = await lockPage(ctx, pageId);
+    requireReadyToAsk(page);
+    await createRateLimiter(ctx, 'pageRequests', viewer.accountId).consumeQuota();
 
     const request = { pageId, requesterId: viewer.accountId, evidence, createdAt: ctx.now() };
     await ctx.db.run(sql`DELETE FROM page_requests WHERE page_id = ${pageId}`);
     await ctx.db.run(insert('page_requests', request));
-    await Promise.all([
-      setVerificationStatus(ctx, pageId, 'pending'),
-      alertModerators(ctx, 'mailPageRequest', { pageId }),
-    ]);
+    await alertModerators(ctx, 'mailPageRequest', { pageId });
+    await refreshPage(ctx, page, 'pending');
     return verificationOf(await findPageWithVerification(ctx, pageId));
   });
 }

@@ -3,33 +3,36 @@ import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { listParties } from '../parties.js';
-import { getProfile, requireVisibleProfile, requireOwnProfile } from '../profiles/reading.js';
+import {
+  requireOwnProfile,
+  requireVisibleProfile,
+  serializeAnyProfile,
+} from '../profiles/reading.js';
 
 /** Unlocks a profile for the acting page, tells the person, and returns it as the page now sees it. */
 export async function unlock(ctx, viewer, profileId) {
   const profile = await requireVisibleProfile(ctx, viewer, profileId);
   if (!viewer.isVerifiedPage) throw new Refusal('verified_pages_only');
   const pageId = viewer.actorId;
+  const row = { profileId, pageId, createdAt: ctx.now() };
 
   await transaction(ctx, async (ctx) => {
-    const earlier = await ctx.db.one(sql`
-      SELECT revoked FROM unlocks WHERE profile_id = ${profileId} AND page_id = ${pageId}`);
-    if (earlier?.revoked) throw new Refusal('unlock_revoked');
-    if (earlier) return;
+    const [inserted, stored] = await Promise.all([
+      ctx.db.one(sql`${insert('unlocks', row)} ON CONFLICT DO NOTHING RETURNING id`),
+      ctx.db.one(
+        sql`SELECT revoked FROM unlocks WHERE profile_id = ${profileId} AND page_id = ${pageId}`,
+      ),
+    ]);
+    if (found(stored).revoked) throw new Refusal('unlock_revoked');
+    if (!inserted) return;
     if (!profile.verified) throw new Refusal('profile_unverified');
-
-    const row = { profileId, pageId, createdAt: ctx.now() };
-    const added = await ctx.db.one(
-      sql`${insert('unlocks', row)} ON CONFLICT DO NOTHING RETURNING id`,
-    );
-    if (added)
-      await sendNotifications(ctx, {
-        kind: 'profile_unlocked',
-        actorId: profileId,
-        sourceId: pageId,
-      });
+    await sendNotifications(ctx, {
+      kind: 'profile_unlocked',
+      actorId: profileId,
+      sourceId: pageId,
+    });
   });
-  return getProfile(ctx, viewer, profileId);
+  return serializeAnyProfile(ctx, viewer, { ...profile, unlocked: true });
 }
 
 export async function revokeUnlock(ctx, viewer, profileId, pageId) {

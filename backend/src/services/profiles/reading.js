@@ -4,18 +4,10 @@ import { SHAREABLE_FIELDS, getVisibleProfile } from '@levelpitch/domain/visibili
 import { sql } from '../../db/sql.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
-import { WHOLE_PROFILE } from './store.js';
+import { findProfile, WHOLE_PROFILE } from './store.js';
 
 const unlockedBy = ({ actorId }) => sql`
   EXISTS (SELECT FROM unlocks WHERE profile_id = profiles.id AND page_id = ${actorId} AND NOT revoked)`;
-
-const appliedTo = ({ accountId }) => sql`
-  EXISTS (
-    SELECT FROM applications
-    JOIN openings ON openings.id = opening_id
-    JOIN page_members USING (page_id)
-    WHERE profile_id = profiles.id AND page_members.account_id = ${accountId}
-  )`;
 
 const sharesDetailsWith = ({ actorId }) => sql`
   (
@@ -29,28 +21,10 @@ const selectProfilesForViewer = (viewer) => sql`
     ${sharesDetailsWith(viewer)} AS shares_details
   FROM profiles`;
 
-const hasMessaged = ({ actorId }) => sql`
-  EXISTS (SELECT FROM participants WHERE peer_id = ${actorId} AND actor_id = profiles.id AND has_sent)`;
-
-const hasAcceptedContactFrom = ({ actorId }) => sql`
-  EXISTS (
-    SELECT FROM contact_requests JOIN youth_profiles ON youth_profiles.id = youth_profile_id
-    WHERE representative_profile_id = profiles.id AND contact_requests.page_id = ${actorId}
-      AND contact_requests.status = 'accepted'
-  )`;
-
-const HAS_PUBLISHED = sql`
-  (
-    SELECT true FROM posts WHERE author_id = profiles.id
-    UNION ALL SELECT true FROM comments WHERE author_id = profiles.id
-    LIMIT 1
-  ) IS TRUE`;
-
-/** An unsearchable profile is reached only through what it did itself, or an earlier unlock. */
+/** SQL: the viewer may know that another account's row of `profiles` exists. */
 export const isReachableBy = (viewer) => sql`
   profiles.active AND ${notHiddenFrom(viewer, sql`profiles.id`)}
-  AND (searchable OR ${unlockedBy(viewer)} OR ${appliedTo(viewer)} OR ${HAS_PUBLISHED}
-    OR ${hasMessaged(viewer)} OR ${hasAcceptedContactFrom(viewer)})`;
+  AND (searchable OR can_reach_unsearchable_profile(profiles.id, ${viewer.accountId}, ${viewer.actorId}))`;
 
 function audienceOf(viewer, { unlocked }) {
   if (!viewer.isVerifiedPage) return 'anyone';
@@ -109,16 +83,22 @@ export async function requireVisibleProfile(ctx, viewer, id) {
 }
 
 export async function requireOwnProfile(ctx, viewer, id) {
-  const stored = await requireVisibleProfile(ctx, viewer, id);
-  if (stored.accountId !== viewer.accountId) throw new Refusal('not_yours');
-  return stored;
+  const isOwn = await ctx.db.one(
+    sql`SELECT FROM profiles WHERE id = ${id} AND account_id = ${viewer.accountId}`,
+  );
+  if (isOwn) return;
+  await requireVisibleProfile(ctx, viewer, id);
+  throw new Refusal('not_yours');
 }
 
-export async function getProfile(ctx, viewer, id) {
-  const stored = await requireVisibleProfile(ctx, viewer, id);
-  if (stored.accountId === viewer.accountId) return ownProfile(ctx, viewer, stored);
-  return serializeProfile(ctx, viewer, stored);
-}
+/** Like `serializeProfile`, but its owner gets the whole profile. */
+export const serializeAnyProfile = (ctx, viewer, stored) =>
+  stored.accountId === viewer.accountId
+    ? ownProfile(ctx, viewer, stored)
+    : serializeProfile(ctx, viewer, stored);
+
+export const getProfile = async (ctx, viewer, id) =>
+  serializeAnyProfile(ctx, viewer, await requireVisibleProfile(ctx, viewer, id));
 
 /**
  * Cards by id, for profiles that the caller has already found the viewer may reach. The viewer's
@@ -144,5 +124,7 @@ export async function listOwnProfileCards(ctx, accountId) {
 }
 
 /** The viewer's own profile as one of `AUDIENCES` sees it. */
-export const previewProfile = async (ctx, viewer, id, audience = 'anyone') =>
-  getVisibleProfile(await requireOwnProfile(ctx, viewer, id), audience, ctx);
+export async function previewProfile(ctx, viewer, id, audience = 'anyone') {
+  await requireOwnProfile(ctx, viewer, id);
+  return getVisibleProfile(found(await findProfile(ctx, id)), audience, ctx);
+}

@@ -3,28 +3,48 @@ import { getConfirmedToDate, isClubConfirmed, isVerified } from '@levelpitch/dom
 import { found } from '@levelpitch/domain/refusals.js';
 import { publicValues } from '@levelpitch/domain/visibility.js';
 import { transaction } from '../../db/database.js';
-import { sql, update } from '../../db/sql.js';
+import { sql } from '../../db/sql.js';
 import { lockAccount } from '../accounts/store.js';
 import { updateProfileFitRanks } from '../applications/fit.js';
-import { relistProfile } from '../finding/relisting.js';
+import { relistProfiles } from '../finding/relisting.js';
 import { findProfile } from './store.js';
 
-/** Stores the badges, activity and listing that follow from `profile` and its locked `account`. */
-export async function refreshProfile(ctx, account, profile, updatedAt = profile.updatedAt) {
+function deriveColumns(ctx, account, profile) {
   const verified = isVerified(profile, account);
-  const derived = {
+  return {
     active: account.emailVerified && !account.suspended,
     verified,
     // A club vouched for the checked name, so the badge cannot pass to another one.
     confirmed: verified && isClubConfirmed(profile, ctx.now()),
     confirmedToDate: getConfirmedToDate(profile, ctx.now()),
-    updatedAt,
   };
-  const refreshed = { ...profile, ...derived };
-  if (!isDeepStrictEqual(refreshed, profile)) {
-    await ctx.db.run(update('profiles', profile.id, derived));
-  }
-  await relistProfile(ctx, refreshed);
+}
+
+function saveDerivedColumns(ctx, profiles) {
+  const listValues = (property) => profiles.map((profile) => profile[property]);
+  return ctx.db.run(sql`
+    UPDATE profiles SET (active, verified, confirmed, confirmed_to_date, updated_at) =
+      (input.active, input.verified, input.confirmed, input.confirmed_to_date, input.updated_at)
+    FROM unnest(
+      ${listValues('id')}::uuid[], ${listValues('active')}::boolean[], ${listValues('verified')}::boolean[],
+      ${listValues('confirmed')}::boolean[], ${listValues('confirmedToDate')}::date[],
+      ${listValues('updatedAt')}::timestamptz[]
+    ) AS input (id, active, verified, confirmed, confirmed_to_date, updated_at)
+    WHERE profiles.id = input.id`);
+}
+
+/**
+ * Stores the badges, activity and listings that follow from `profiles` and their locked `account`,
+ * and `updatedAt` if it is given. Returns the profiles as stored.
+ */
+export async function refreshProfiles(ctx, account, profiles, updatedAt) {
+  const refreshed = profiles.map((profile) => ({
+    ...profile,
+    ...deriveColumns(ctx, account, profile),
+    updatedAt: updatedAt ?? profile.updatedAt,
+  }));
+  if (!isDeepStrictEqual(refreshed, profiles)) await saveDerivedColumns(ctx, refreshed);
+  await relistProfiles(ctx, refreshed);
   return refreshed;
 }
 
@@ -42,10 +62,16 @@ export const reviseProfile = (ctx, id, change) =>
     await change?.(ctx, before);
     const after = change ? await findProfile(ctx, id) : before;
 
-    if (isDeepStrictEqual(publicValues(before, ctx.now), publicValues(after, ctx.now))) {
-      return refreshProfile(ctx, account, after);
-    }
-    const revised = await refreshProfile(ctx, account, after, ctx.now());
-    await updateProfileFitRanks(ctx, id);
+    const isPublicChange = !isDeepStrictEqual(
+      publicValues(before, ctx.now),
+      publicValues(after, ctx.now),
+    );
+    const [revised] = await refreshProfiles(
+      ctx,
+      account,
+      [after],
+      isPublicChange ? ctx.now() : null,
+    );
+    if (isPublicChange) await updateProfileFitRanks(ctx, id);
     return revised;
   });

@@ -35,16 +35,19 @@ export const reviewContactRequest = (ctx, viewer, id) =>
     await audit(ctx, viewer, 'contact_request_reviewed', { actorId: pageId });
   });
 
-async function markStopped(ctx, { id, pageId, alias, representativeProfileId }) {
+/** Tells the representative, and sends `otherNotifications` in the same statement. */
+async function markStopped(ctx, request, otherNotifications = []) {
+  const { id, pageId, alias, representativeProfileId } = request;
   const changes = { status: 'declined', stopped: true, reviewed: true, answeredAt: ctx.now() };
   await ctx.db.run(update('contact_requests', id, changes));
-  await sendNotifications(ctx, {
+  const notification = {
     kind: 'contact_intercepted',
     actorId: representativeProfileId,
     sourceId: pageId,
     subjectId: id,
     details: { title: alias },
-  });
+  };
+  await sendNotifications(ctx, [notification, ...otherNotifications]);
 }
 
 export async function stopContactRequest(ctx, viewer, id, input) {
@@ -57,15 +60,9 @@ export async function stopContactRequest(ctx, viewer, id, input) {
     if (request.status !== 'pending') throw new Refusal('already_answered');
 
     const subject = { actorId: pageId, accountId: authorAccountId, note };
-    await Promise.all([
-      markStopped(ctx, request),
-      audit(ctx, viewer, 'contact_request_stopped', subject),
-      sendNotifications(ctx, {
-        kind: 'contact_stopped',
-        actorId: pageId,
-        subjectId: id,
-        details: { title: alias, note },
-      }),
+    await audit(ctx, viewer, 'contact_request_stopped', subject);
+    await markStopped(ctx, request, [
+      { kind: 'contact_stopped', actorId: pageId, subjectId: id, details: { title: alias, note } },
     ]);
   });
 }

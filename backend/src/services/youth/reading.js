@@ -9,7 +9,8 @@ export function requireVerifiedPage(viewer) {
 }
 
 export async function requireNotYouth(ctx, id) {
-  if (await findYouth(ctx, id)) throw new Refusal('youth_not_messageable');
+  const isYouth = await ctx.db.one(sql`SELECT FROM youth_profiles WHERE id = ${id}`);
+  if (isYouth) throw new Refusal('youth_not_messageable');
 }
 
 /** Returns the cards that the viewer's page may see, by id, each with the page's latest request. */
