@@ -11,7 +11,7 @@ paths:
             application/json:
               schema:
                 properties:
-                  data: { type: array, items: { $ref: '#/Shortlist' } }
+                  data: { type: array, items: { $ref: '#/ShortlistCard' } }
         default: { $ref: 'common.yaml#/responses/refused' }
     post:
       summary: Create a shortlist, as a member
@@ -140,6 +140,15 @@ Shortlist:
     pageId: { $ref: 'common.yaml#/Id' }
     name: { type: string }
     profileIds: { type: array, items: { $ref: 'common.yaml#/Id' } }
+
+ShortlistCard:
+  allOf:
+    - { $ref: '#/Shortlist' }
+    - properties:
+        newestProfiles:
+          type: array
+          maxItems: 3
+          items: { $ref: 'profiles.yaml#/ProfileCard' }
 
 Entry:
   properties:

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useShortlistEntries, useShortlists } from '../../hooks/shortlists';
+import { useShortlists } from '../../hooks/shortlists';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { useToggle } from '../../hooks/useToggle';
 import { Footer } from '../layout';
@@ -18,12 +18,9 @@ import {
   PagedList,
   PartyName,
   Row,
-  RowsSkeleton,
   Text,
 } from '../ui';
 import { NewShortlistSheet } from './ShortlistNameSheet';
-
-const PREVIEW_COUNT = 3;
 
 function EntryLine({ profile }) {
   const { getLabel } = useI18n();
@@ -40,21 +37,6 @@ function EntryLine({ profile }) {
   );
 }
 
-/** The newest entries. They are optional, so a failed request renders nothing. */
-function EntryPreview({ shortlist: { id, profileIds } }) {
-  const { data: entries, error } = useShortlistEntries(id);
-  if (!entries)
-    return !error && <RowsSkeleton count={Math.min(profileIds.length, PREVIEW_COUNT)} />;
-  return (
-    <>
-      <Divider />
-      {entries.slice(0, PREVIEW_COUNT).map(({ profile }) => (
-        <EntryLine key={profile.id} profile={profile} />
-      ))}
-    </>
-  );
-}
-
 function ShortlistCard({ shortlist }) {
   const { t } = useTranslation();
   const entryCount = shortlist.profileIds.length;
@@ -68,11 +50,10 @@ function ShortlistCard({ shortlist }) {
         </Row>
         <Icon name="chevron-forward" size="sm" tone="soft" />
       </Row>
-      {entryCount > 0 ? (
-        <EntryPreview shortlist={shortlist} />
-      ) : (
-        <Hint>{t('shortlists:hint')}</Hint>
-      )}
+      {entryCount > 0 ? <Divider /> : <Hint>{t('shortlists:hint')}</Hint>}
+      {shortlist.newestProfiles.map((profile) => (
+        <EntryLine key={profile.id} profile={profile} />
+      ))}
     </Card>
   );
 }

@@ -32,11 +32,13 @@ describe('a shortlist', () => {
     path = await createShortlist(club, [person]);
   });
 
-  /** The names in the list of entries, followed by those in the comparison. */
+  /** The names in the list of entries, in the comparison, and on the shortlist's card. */
   async function getVisibleNames() {
     const entries = await dataOf(club.get(`${path}/entries`));
     const compared = await dataOf(club.get(`${path}/comparison?profileIds=${person.id}`));
-    return [...entries, ...compared].map(({ profile }) => profile.name);
+    const [{ newestProfiles }] = await dataOf(club.get(`/pages/${club.id}/shortlists`));
+    const profiles = [...entries, ...compared].map(({ profile }) => profile);
+    return [...profiles, ...newestProfiles].map(({ name }) => name);
   }
 
   test('is shared with other members, notes included', async () => {
@@ -64,6 +66,17 @@ describe('a shortlist', () => {
       await person.delete(path),
     ];
     for (const { status } of responses) expect(status).toBe(404);
+  });
+
+  test('has its three newest people on its card', async () => {
+    for (const alias of ['Second', 'Third', 'Fourth']) {
+      const { id } = await world.person({ alias });
+      await dataOf(club.put(`${path}/entries/${id}`));
+    }
+
+    const [{ newestProfiles }] = await dataOf(club.get(`/pages/${club.id}/shortlists`));
+
+    expect(newestProfiles.map(({ alias }) => alias)).toEqual(['Fourth', 'Third', 'Second']);
   });
 
   test('can be renamed', async () => {
@@ -104,9 +117,9 @@ describe('a shortlist', () => {
     ['the page loses its badge', () => setVerificationStatus(world.ctx, club.id, 'none')],
   ])('returns to the alias when %s', async (_name, endAccess) => {
     await club.post(`/profiles/${person.id}/unlocks`);
-    expect(await getVisibleNames()).toEqual(['Iria Couto', 'Iria Couto']);
+    expect(await getVisibleNames()).toEqual(['Iria Couto', 'Iria Couto', 'Iria Couto']);
     await endAccess();
-    expect(await getVisibleNames()).toEqual(['Overlap 3', 'Overlap 3']);
+    expect(await getVisibleNames()).toEqual(['Overlap 3', 'Overlap 3', 'Overlap 3']);
   });
 });
 

@@ -6,7 +6,9 @@ import { insert, sql, update } from '../../db/sql.js';
 import { emitHiringChange } from '../applications/events.js';
 import { actAsPage, requireMember } from '../pages/reading.js';
 import { lockPage } from '../pages/revise.js';
-import { isReachableBy } from '../profiles/reading.js';
+import { getProfileCards, isReachableBy } from '../profiles/reading.js';
+
+const PREVIEW_COUNT = 3;
 
 /** SQL: the entries whose profile the page may see now. `id` is the profile's. Add `AND …`. */
 export const selectVisibleEntries = (pageViewer, shortlistId) => sql`
@@ -16,7 +18,10 @@ export const selectVisibleEntries = (pageViewer, shortlistId) => sql`
 
 const selectShortlists = (pageViewer) => sql`
   SELECT id, page_id, name,
-    ARRAY(SELECT id FROM (${selectVisibleEntries(pageViewer, sql`shortlists.id`)}) AS entries) AS profile_ids
+    ARRAY(
+      SELECT id FROM (${selectVisibleEntries(pageViewer, sql`shortlists.id`)}) AS entries
+      ORDER BY sort_at DESC, id DESC
+    ) AS profile_ids
   FROM shortlists WHERE page_id = ${pageViewer.actorId}`;
 
 /** Returns the viewer acting as the shortlist's page. Anyone but a member gets `not_found`. */
@@ -28,9 +33,19 @@ export async function requireShortlistMember(ctx, viewer, shortlistId) {
   return actAsPage(viewer, found(page));
 }
 
+const listNewestProfileIds = ({ profileIds }) => profileIds.slice(0, PREVIEW_COUNT);
+
 export async function listShortlists(ctx, viewer, pageId) {
   const pageViewer = actAsPage(viewer, await requireMember(ctx, viewer, pageId));
-  return ctx.db.many(sql`${selectShortlists(pageViewer)} ORDER BY created_at DESC, id`);
+  const shortlists = await ctx.db.many(
+    sql`${selectShortlists(pageViewer)} ORDER BY created_at DESC, id`,
+  );
+  // Fields follow `viewer`, because an unlock holds only while the page is the acting actor.
+  const cards = await getProfileCards(ctx, viewer, shortlists.flatMap(listNewestProfileIds));
+  return shortlists.map((shortlist) => ({
+    ...shortlist,
+    newestProfiles: listNewestProfileIds(shortlist).flatMap((id) => cards.get(id) ?? []),
+  }));
 }
 
 export async function getShortlist(ctx, viewer, id) {
