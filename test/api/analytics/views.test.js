@@ -3,6 +3,7 @@ import { sql } from '@levelpitch/backend/src/db/sql.js';
 import { changeStanding } from '@levelpitch/backend/src/services/accounts/standing.js';
 import { DAY, MINUTE } from '@levelpitch/domain/time.js';
 import { dataOf } from '../../support/client.js';
+import { addMember, submitApplication } from '../../support/hiring.js';
 import { useWorld } from '../../support/useWorld.js';
 
 const NAMED = { anonymous: false, realName: 'Iria Couto' };
@@ -73,6 +74,39 @@ describe('counting', () => {
     const second = await person.get(`/analytics/views?cursor=${first.meta.nextCursor}`);
     expect(first.data.viewers).toMatchObject([{ name: 'anonymous profile' }]);
     expect(second.data.viewers).toMatchObject([{ name: 'CD Ribeira' }]);
+  });
+});
+
+describe('an employee whose account also has an anonymous profile', () => {
+  let employer;
+  beforeEach(async () => {
+    employer = await world.club({ name: 'SD Employer' });
+    await addMember(employer, person);
+  });
+
+  async function viewAsEmployer(owner, path) {
+    await dataOf(person.as(employer.id).get(path));
+    const { viewers } = await getSummary(owner);
+    return viewers.map(({ name }) => name);
+  }
+
+  test('is not named to a club that the profile applied to', async () => {
+    await submitApplication(person, await club.publish());
+    expect(await viewAsEmployer(club, `/pages/${club.id}`)).toEqual(['anonymous organization']);
+  });
+
+  test('is not named to a person with whom the profile has a conversation', async () => {
+    const scout = await world.person();
+    await dataOf(person.post('/conversations', { recipientId: scout.id }));
+    expect(await viewAsEmployer(scout, `/profiles/${scout.id}`)).toEqual([
+      'anonymous organization',
+    ]);
+  });
+
+  test('is named to any other club', async () => {
+    const otherClub = await world.club();
+    await submitApplication(person, await otherClub.publish());
+    expect(await viewAsEmployer(club, `/pages/${club.id}`)).toEqual(['SD Employer']);
   });
 });
 

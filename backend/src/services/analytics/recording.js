@@ -37,10 +37,17 @@ function isCountable({ accountId, actorId }) {
 }
 
 /**
- * Stores a view of each `{ id, ownerId }` in `targets` that counts, and returns the stored rows.
- * The SQL `namedViewer` selects the viewer's id if the owner may learn it.
+ * SQL: the id from `namedViewer`, or null if the account deals with the owner through an anonymous
+ * profile. A visit from its club or its named profile would suggest whose that profile is.
  */
-function insertViews(ctx, viewer, { subject, targets, namedViewer = sql`NULL::uuid` }) {
+const selectViewerId = ({ accountId }, namedViewer) => sql`
+  CASE WHEN NOT has_anonymous_contact(${accountId}, owner_id) THEN (${namedViewer}) END`;
+
+/**
+ * Stores a view of each `{ id, ownerId }` in `targets` that counts, and returns the stored rows.
+ * The SQL `namedViewer` selects the viewer's id if its settings let the owner learn it.
+ */
+function insertViews(ctx, viewer, { subject, targets, namedViewer }) {
   const now = ctx.now();
   const rows = targets.map(({ id, ownerId }) => ({
     id,
@@ -66,7 +73,7 @@ function insertViews(ctx, viewer, { subject, targets, namedViewer = sql`NULL::uu
     INSERT INTO views (owner_id, subject, post_id, opening_id, viewer_kind, viewer_id, created_at)
     SELECT owner_id, ${subject},
       CASE WHEN ${subject === 'post'} THEN id END, CASE WHEN ${subject === 'opening'} THEN id END,
-      ${viewer.actorKind ?? 'profile'}, (${namedViewer}), ${now}
+      ${viewer.actorKind ?? 'profile'}, ${namedViewer ? selectViewerId(viewer, namedViewer) : null}, ${now}
     FROM candidates JOIN counted USING (digest)
     RETURNING viewer_kind, viewer_id`);
 }
