@@ -9,8 +9,13 @@ const RELAY_EVENT = 'relay';
 export function createEventRelay(io, clusterAdapter) {
   const unpublishedEvents = [];
 
-  const emitToLocalSockets = ({ accountIds, event, payload }) =>
-    io.local.to(accountIds.map(getAccountRoom)).emit(event, payload);
+  function emitToLocalSockets({ accountIds, event, payload }) {
+    const rooms = accountIds
+      .map(getAccountRoom)
+      .filter((room) => io.of('/').adapter.rooms.has(room));
+    // Socket.IO broadcasts to every socket when the list of rooms is empty.
+    if (rooms.length > 0) io.local.to(rooms).emit(event, payload);
+  }
 
   function publishEvents() {
     if (unpublishedEvents.length > 0) io.serverSideEmit(RELAY_EVENT, unpublishedEvents.splice(0));

@@ -6,7 +6,6 @@ export const getSessionRoom = (sessionId) => `session:${sessionId}`;
  * commits. `ctx.io` is undefined outside a server, as in a command-line script.
  */
 export function emitToAccounts(ctx, accountIds, event, payload) {
-  // Socket.IO broadcasts to every socket when the list of rooms is empty.
   if (!ctx.io || accountIds.length === 0) return;
   ctx.db.afterCommit(() => ctx.eventRelay.emit({ accountIds, event, payload }));
 }

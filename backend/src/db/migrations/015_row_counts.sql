@@ -37,7 +37,6 @@ DECLARE
   old_status text := to_jsonb(OLD) ->> TG_ARGV[0];
   new_status text := to_jsonb(NEW) ->> TG_ARGV[0];
 BEGIN
-  IF old_status = new_status THEN RETURN NULL; END IF;
   PERFORM add_row_count(TG_TABLE_NAME, old_status, -1);
   IF TG_OP = 'UPDATE' THEN PERFORM add_row_count(TG_TABLE_NAME, new_status, 1); END IF;
   RETURN NULL;
@@ -48,7 +47,9 @@ BEGIN
   EXECUTE format(
     'CREATE TRIGGER count_inserted_rows AFTER INSERT ON %1$I REFERENCING NEW TABLE AS inserted_rows
       FOR EACH STATEMENT EXECUTE FUNCTION count_inserted_rows(%2$L);
-    CREATE TRIGGER count_changed_row AFTER DELETE OR UPDATE OF %2$I ON %1$I
+    CREATE TRIGGER count_updated_row AFTER UPDATE OF %2$I ON %1$I
+      FOR EACH ROW WHEN (OLD.%2$I <> NEW.%2$I) EXECUTE FUNCTION count_changed_row(%2$L);
+    CREATE TRIGGER count_deleted_row AFTER DELETE ON %1$I
       FOR EACH ROW EXECUTE FUNCTION count_changed_row(%2$L);
     SELECT add_row_count(%1$L, %2$I::text, count(*)) FROM %1$I GROUP BY %2$I',
     counted_table, status_column
