@@ -40,9 +40,9 @@ test('the request after the limit is the first to be refused, and the refusal na
 
 test('requests that another process served count after at most one batch', async () => {
   const account = await world.account();
-  await countRequests(createRequestCounts(world.ctx), account.accountId, limit);
+  await countRequests(createRequestCounts(world.ctx), account.accountId, limit + 1);
 
-  await countRequests(world.ctx.requestCounts, account.accountId, REQUEST_BATCH_SIZE - 1);
+  await countRequests(world.ctx.requestCounts, account.accountId, REQUEST_BATCH_SIZE);
 
   expect((await account.get('/account')).status).toBe(429);
 });

@@ -25,16 +25,24 @@ export function createRequestCounts(ctx) {
     return counts.get(accountId);
   }
 
-  async function increment(accountId) {
-    const count = getCount(accountId);
-    count.local += 1;
+  async function saveBatch(accountId, count) {
     const { local } = count;
-    if (local % REQUEST_BATCH_SIZE === 0) {
+    try {
       const key = digest(ctx, 'requests', accountId);
       const shared = await incrementCounter(ctx, key, REQUEST_BATCH_SIZE, resetTime);
       count.remote = Math.max(0, shared.count - local);
+    } catch (error) {
+      ctx.log.warn(`Request count was not saved: ${error.message}`);
     }
-    return { totalHits: local + count.remote, resetTime };
+  }
+
+  async function increment(accountId) {
+    const count = getCount(accountId);
+    // The request that completes a batch does not wait for its write. The next one does.
+    await count.lastSave;
+    count.local += 1;
+    if (count.local % REQUEST_BATCH_SIZE === 0) count.lastSave = saveBatch(accountId, count);
+    return { totalHits: count.local + count.remote, resetTime };
   }
 
   return {

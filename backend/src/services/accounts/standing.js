@@ -17,7 +17,9 @@ export const changeStanding = (ctx, accountId, changes) =>
       findAccountProfiles(ctx, accountId),
     ]);
     await refreshProfiles(ctx, account, profiles);
-    for (const page of pages) await refreshPage(ctx, page);
     const profileIds = profiles.map(({ id }) => id);
-    await relistRepresentedYouth(ctx, profileIds);
+    await Promise.all([
+      ...pages.map((page) => refreshPage(ctx, page)),
+      relistRepresentedYouth(ctx, profileIds),
+    ]);
   });
