@@ -5,6 +5,9 @@ import sql, { join, raw } from 'sql-template-tag';
 
 export { default as sql, empty } from 'sql-template-tag';
 
+/** Sorts before every id, so it starts an iteration by id. */
+export const MIN_UUID = '00000000-0000-0000-0000-000000000000';
+
 const identifier = memoize((name) => raw(pg.escapeIdentifier(snakeCase(name))));
 
 export const insert = (table, row) => sql`

@@ -4,6 +4,7 @@ import { mailPageRequest, mailStanding } from '../services/moderation/mailing.js
 import { checkReadiness, lapseConfirmations } from '../services/alerts/ageing.js';
 import { mailMatches, planDailyMail } from '../services/alerts/dailyMail.js';
 import { planAlerts, sendAlerts } from '../services/alerts/telling.js';
+import { updateRemainingApplicants } from '../services/applications/openingChanges.js';
 import { mailMemberInvitation } from '../services/members/invitations.js';
 import { mailUnreadMessages, planUnreadMail } from '../services/chat/mailing.js';
 import { mailNotification } from '../services/notifications/mailing.js';
@@ -36,6 +37,7 @@ export const TASKS = {
   removeMediaFile: (ctx, { id }) => ctx.mediaFiles.remove(id),
   sendAlerts,
   unlockAbandonedJobs,
+  updateRemainingApplicants,
 };
 
 /** Cron patterns, in UTC. A run happens once, however many processes there are. */

@@ -1,5 +1,5 @@
 import { transaction } from '../../db/database.js';
-import { sql } from '../../db/sql.js';
+import { MIN_UUID, sql } from '../../db/sql.js';
 import { emitToAccounts } from '../../realtime/events.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { IS_CURRENT, MAY_BE_TOLD, STILL_THEIRS, UNSEEN_MATCHES } from './matches.js';
@@ -7,7 +7,6 @@ import { detectMatches } from './spotting.js';
 
 const KIND = 'saved_search_matches';
 const SEARCHES_AT_ONCE = 500;
-const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 const SECONDS_OF_RUNS = [0, 20, 40];
 
 /** One notification for each search: an unread one is brought up to date. */
@@ -69,7 +68,7 @@ const tellSome = (ctx, after) =>
 export async function sendAlerts(ctx) {
   for (let hadChanges = true; hadChanges;) {
     hadChanges = await detectMatches(ctx);
-    for (let after = LOWEST_ID; after;) after = await tellSome(ctx, after);
+    for (let after = MIN_UUID; after;) after = await tellSome(ctx, after);
   }
 }
 

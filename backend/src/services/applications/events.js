@@ -18,9 +18,3 @@ export function emitHiringChange(ctx, sourceId, recipientIds = []) {
     emitToAccounts(ctx, accountIds, 'hiring:changed', {});
   });
 }
-
-/** Emits `hiring:changed` to the members of `pageId` and the applicants of `openingId`. */
-export function emitOpeningChange(ctx, pageId, openingId) {
-  const applicantIds = sql`ARRAY(SELECT profile_id FROM applications WHERE opening_id = ${openingId})`;
-  return emitHiringChange(ctx, pageId, applicantIds);
-}

@@ -41,8 +41,8 @@ async function updateFitRanks(ctx, condition) {
 export const updateProfileFitRanks = (ctx, profileId) =>
   updateFitRanks(ctx, sql`profile_id = ${profileId}`);
 
-export const updateOpeningFitRanks = (ctx, openingId) =>
-  updateFitRanks(ctx, sql`opening_id = ${openingId}`);
+export const updateApplicationFitRanks = (ctx, applicationIds) =>
+  updateFitRanks(ctx, sql`applications.id = ANY(${applicationIds})`);
 
 export const updatePageFitRanks = (ctx, pageId) =>
   updateFitRanks(ctx, sql`opening_id IN (SELECT id FROM openings WHERE page_id = ${pageId})`);

@@ -6,11 +6,10 @@ import { accept, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { insert, sql, update } from '../../db/sql.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
-import { emitHiringChange, emitOpeningChange } from '../applications/events.js';
-import { updateOpeningFitRanks } from '../applications/fit.js';
+import { emitHiringChange } from '../applications/events.js';
+import { updateApplicants } from '../applications/openingChanges.js';
 import { requireMember } from '../pages/reading.js';
 import { lockPage } from '../pages/revise.js';
-import { notifyWaitingApplicants } from './closing.js';
 import { getOpening, getOwnOpeningPageId, reachOpening } from './reading.js';
 import { writeOpening } from './store.js';
 
@@ -50,17 +49,19 @@ export async function updateOpening(ctx, viewer, id, patch) {
   const pageId = await getOwnOpeningPageId(ctx, viewer, id);
 
   return transaction(ctx, async (ctx) => {
-    const [page, stored] = await Promise.all([
+    const [page, stored, isMarkedOpen] = await Promise.all([
       lockPage(ctx, pageId),
       reachOpening(ctx, viewer, id),
+      // `stored.status` is already 'closed' after the closing date, before anyone has been told.
+      ctx.db.one(sql`SELECT FROM openings WHERE id = ${id} AND status = 'open'`),
     ]);
     const columns = columnsOf(ctx, viewer, stored, patched(stored, patch));
-    if (columns.status === 'closed') await notifyWaitingApplicants(ctx, id);
-    await writeOpening(ctx, page, update('openings', id, columns));
-    if (changesFit(stored, columns)) await updateOpeningFitRanks(ctx, id);
-    const [opening] = await Promise.all([
+    const closedAt = isMarkedOpen && columns.status === 'closed' ? ctx.now() : null;
+    const change = { openingId: id, pageId, closedAt, affectsFit: changesFit(stored, columns) };
+    const [, , opening] = await Promise.all([
+      writeOpening(ctx, page, update('openings', id, columns)),
+      updateApplicants(ctx, change),
       getOpening(ctx, viewer, id),
-      emitOpeningChange(ctx, pageId, id),
     ]);
     return opening;
   });

@@ -1,0 +1,68 @@
+import { WAITING_STATUSES } from '@levelpitch/domain/statuses.js';
+import { transaction } from '../../db/database.js';
+import { MIN_UUID, sql } from '../../db/sql.js';
+import { enqueue } from '../../jobs/queue.js';
+import { sendNotifications } from '../notifications/notify.js';
+import { emitHiringChange } from './events.js';
+import { updateApplicationFitRanks } from './fit.js';
+import { addTimelineEvents } from './timeline.js';
+
+export const APPLICANT_BATCH_SIZE = { request: 50, job: 500 };
+
+/** Skips those already told since `closedAt`, so that a job that runs twice tells nobody twice. */
+async function notifyWaitingApplicants(ctx, applicationIds, closedAt) {
+  const waiting = await ctx.db.many(sql`
+    SELECT applications.id, profile_id, page_id, title
+    FROM applications JOIN openings ON openings.id = opening_id
+    WHERE applications.id = ANY(${applicationIds}) AND openings.status = 'closed'
+      AND applications.status = ANY(${WAITING_STATUSES})
+      AND NOT EXISTS (
+        SELECT FROM application_events AS event
+        WHERE application_id = applications.id AND kind = 'closed' AND event.created_at >= ${closedAt}
+      )`);
+  if (waiting.length === 0) return;
+
+  const waitingIds = waiting.map(({ id }) => id);
+  const notifications = waiting.map(({ id, profileId, pageId, title }) => ({
+    kind: 'opening_closed',
+    actorId: profileId,
+    sourceId: pageId,
+    subjectId: id,
+    details: { title },
+  }));
+  await addTimelineEvents(ctx, waitingIds, 'closed');
+  await sendNotifications(ctx, notifications);
+}
+
+/** Must run in a transaction. Returns the `afterProfileId` of the next batch, or null after the last. */
+async function updateBatch(ctx, change, afterProfileId, batchSize) {
+  const applications = await ctx.db.many(sql`
+    SELECT id, profile_id FROM applications
+    WHERE opening_id = ${change.openingId} AND profile_id > ${afterProfileId}
+    ORDER BY profile_id LIMIT ${batchSize}`);
+  const ids = applications.map(({ id }) => id);
+  const profileIds = applications.map(({ profileId }) => profileId);
+
+  if (ids.length > 0 && change.closedAt) await notifyWaitingApplicants(ctx, ids, change.closedAt);
+  if (ids.length > 0 && change.affectsFit) await updateApplicationFitRanks(ctx, ids);
+  await emitHiringChange(ctx, change.pageId, profileIds);
+  return ids.length === batchSize ? profileIds.at(-1) : null;
+}
+
+/**
+ * Notifies and ranks the applicants of an opening after its `change`, which is
+ * `{ openingId, pageId, closedAt?, affectsFit? }`. Call it in the transaction that wrote the
+ * opening. That handles the first batch, and a job handles the others.
+ */
+export async function updateApplicants(ctx, change) {
+  const afterProfileId = await updateBatch(ctx, change, MIN_UUID, APPLICANT_BATCH_SIZE.request);
+  if (afterProfileId) await enqueue(ctx, 'updateRemainingApplicants', { change, afterProfileId });
+}
+
+export async function updateRemainingApplicants(ctx, { change, afterProfileId }) {
+  const nextProfileId = await transaction(ctx, (ctx) =>
+    updateBatch(ctx, change, afterProfileId, APPLICANT_BATCH_SIZE.job),
+  );
+  if (nextProfileId)
+    await updateRemainingApplicants(ctx, { change, afterProfileId: nextProfileId });
+}
