@@ -1,13 +1,13 @@
 import { listNewestFirst } from '../db/paging.js';
 import { sql } from '../db/sql.js';
 import { pageCards, reachPage } from './pages/reading.js';
-import { getProfileCards, requireVisibleProfile } from './profiles/reading.js';
+import { getProfileCards, requireReachableProfile } from './profiles/reading.js';
 
 /** Refuses unless the viewer may know that this profile or page exists. Returns its kind. */
 export async function reachParty(ctx, viewer, id) {
   const { kind = 'profile' } =
     (await ctx.db.one(sql`SELECT kind FROM actors WHERE id = ${id}`)) ?? {};
-  await (kind === 'page' ? reachPage : requireVisibleProfile)(ctx, viewer, id);
+  await (kind === 'page' ? reachPage : requireReachableProfile)(ctx, viewer, id);
   return kind;
 }
 

@@ -3,7 +3,6 @@ import { listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { requireActor } from '../accounts/viewer.js';
 import { partiesOf } from '../parties.js';
-import { isActorActive } from '../privacy/hidden.js';
 import { listDays } from './days.js';
 
 const ANONYMOUS_NAMES = { page: 'anonymous organization', profile: 'anonymous profile' };
@@ -20,23 +19,24 @@ const selectViews = ({ actorId }, subject, startTime) => sql`
 const isViewerExcluded = ({ accountId, actorId }) => sql`
   coalesce(
     viewer_id IN (SELECT id FROM hidden_actors(${accountId}, ${actorId}))
-      OR NOT ${isActorActive(sql`viewer_id`)},
+      OR NOT CASE viewer_kind
+        WHEN 'page' THEN (SELECT active FROM pages WHERE id = viewer_id)
+        ELSE (SELECT active FROM profiles WHERE id = viewer_id)
+      END,
     false
   )`;
 
 async function countViewsByDay(ctx, viewer, subject, days) {
   const startTimes = days.map(({ startTime }) => startTime);
-  const views = selectViews(viewer, subject, startTimes[0]);
-  const excludedIds = sql`
-    SELECT viewer_id FROM (SELECT DISTINCT viewer_id FROM (${views}) AS views OFFSET 0) AS viewers
-    WHERE ${isViewerExcluded(viewer)}`;
-  const rows = await ctx.db.many(sql`
-    SELECT width_bucket(created_at, ${startTimes}::timestamptz[]) - 1 AS day_index, count(*)
-    FROM (${views}) AS views
-    WHERE viewer_id IS NULL OR viewer_id NOT IN (${excludedIds})
-    GROUP BY 1`);
-  const counts = new Map(rows.map(({ dayIndex, count }) => [dayIndex, count]));
-  return days.map(({ date }, index) => ({ date, count: counts.get(index) ?? 0 }));
+  const viewGroups = sql`
+    SELECT viewer_id, viewer_kind, array_agg(width_bucket(created_at, ${startTimes}::timestamptz[]) - 1) AS day_indexes
+    FROM (${selectViews(viewer, subject, startTimes[0])}) AS views GROUP BY viewer_id, viewer_kind OFFSET 0`;
+  const { countByDayIndex } = await ctx.db.one(sql`
+    SELECT json_object_agg(day_index, count) AS count_by_day_index FROM (
+      SELECT unnest(day_indexes) AS day_index, count(*) FROM (${viewGroups}) AS view_groups
+      WHERE NOT ${isViewerExcluded(viewer)} GROUP BY day_index
+    ) AS counts`);
+  return days.map(({ date }, index) => ({ date, count: countByDayIndex?.[index] ?? 0 }));
 }
 
 const createAnonymousParty = (kind) => ({

@@ -3,7 +3,7 @@ import { PAGE_SIZE } from '@levelpitch/domain/limits.js';
 import { invalidField } from '@levelpitch/domain/refusals.js';
 import { APPLICATION_STATUSES } from '@levelpitch/domain/statuses.js';
 import { empty, sql } from '../../db/sql.js';
-import { requireOwnOpening } from '../openings/reading.js';
+import { getOwnOpeningPageId } from '../openings/reading.js';
 import { isApplicantVisible } from './access.js';
 import { buildFunnel, countApplications } from './counts.js';
 import { serializeApplications } from './reading.js';
@@ -65,7 +65,7 @@ async function listApplicants(ctx, viewer, { pageId, condition }, query) {
 }
 
 export async function listOpeningApplicants(ctx, viewer, openingId, query) {
-  const { pageId } = await requireOwnOpening(ctx, viewer, openingId);
+  const pageId = await getOwnOpeningPageId(ctx, viewer, openingId);
   return listApplicants(ctx, viewer, { pageId, condition: sql`openings.id = ${openingId}` }, query);
 }
 

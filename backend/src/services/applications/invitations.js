@@ -7,7 +7,7 @@ import { createRateLimiter } from '../accounts/rates.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { getOpeningCards, openingsShownTo, requireOwnOpening } from '../openings/reading.js';
 import { actAsPage, requireMember } from '../pages/reading.js';
-import { requireVisibleProfile } from '../profiles/reading.js';
+import { requireReachableProfile } from '../profiles/reading.js';
 import { emitHiringChange } from './events.js';
 
 const hasApplied = (profileId, openingId) => sql`
@@ -19,7 +19,7 @@ const hasApplied = (profileId, openingId) => sql`
 export async function inviteToApply(ctx, viewer, openingId, input) {
   const { page, pageId, status, title } = await requireOwnOpening(ctx, viewer, openingId);
   const { profileId } = accept(openingInvitationInput, input);
-  await requireVisibleProfile(ctx, actAsPage(viewer, page), profileId);
+  await requireReachableProfile(ctx, actAsPage(viewer, page), profileId);
   if (status !== 'open') throw new Refusal('opening_closed');
 
   await transaction(ctx, async (ctx) => {
@@ -49,7 +49,7 @@ export async function inviteToApply(ctx, viewer, openingId, input) {
 export async function listInvitationOptions(ctx, viewer, pageId, { cursor, limit, ...input }) {
   const page = await requireMember(ctx, viewer, pageId);
   const { profileId } = accept(openingInvitationInput, input);
-  await requireVisibleProfile(ctx, actAsPage(viewer, page), profileId);
+  await requireReachableProfile(ctx, actAsPage(viewer, page), profileId);
 
   const query = sql`
     SELECT id, title, created_at AS sort_at, ${hasApplied(profileId, sql`opening.id`)} AS applied,

@@ -1,13 +1,15 @@
 import { confirmationRequestInput } from '@levelpitch/domain/inputs/profile.js';
 import { accept, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
 import { levelsAbove } from '@levelpitch/domain/vocabulary/levels.js';
-import { awaitInOrder } from '../../db/database.js';
+import { awaitInOrder, transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
+import { lockAccount } from '../accounts/store.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { reachPage } from '../pages/reading.js';
 import { notHiddenFrom, requireNotHiding } from '../privacy/hidden.js';
-import { editOwnProfile } from '../profiles/editing.js';
 import { entryOf } from '../profiles/experience.js';
+import { ownProfile, requireOwnProfile } from '../profiles/reading.js';
+import { findProfile } from '../profiles/store.js';
 
 export function requireMayConfirm(page, level) {
   if (!page.verified || page.type !== 'club') throw new Refusal('verified_clubs_only');
@@ -40,8 +42,14 @@ async function saveRequest(ctx, experienceId, pageId) {
   if (!request) throw new Refusal('already_asked');
 }
 
+/** A pending request changes no badge or listing, so the profile needs no revision. */
 export const askForConfirmation = (ctx, viewer, { id, entryId }, input) =>
-  editOwnProfile(ctx, viewer, id, async (ctx, profile) => {
+  transaction(ctx, async (ctx) => {
+    const [, , profile] = await Promise.all([
+      lockAccount(ctx, viewer.accountId),
+      requireOwnProfile(ctx, viewer, id),
+      findProfile(ctx, id),
+    ]);
     const { pageId } = accept(confirmationRequestInput, input);
     const { level } = entryOf(profile, entryId);
     if (!level) throw invalidField('level', 'required');
@@ -54,4 +62,5 @@ export const askForConfirmation = (ctx, viewer, { id, entryId }, input) =>
       requireNotHiding(ctx, id, pageId),
     ]);
     await awaitInOrder([saveRequest(ctx, entryId, pageId), notifyMembers(ctx, pageId, id)]);
+    return ownProfile(ctx, viewer, await findProfile(ctx, id));
   });

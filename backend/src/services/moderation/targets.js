@@ -10,7 +10,7 @@ import { purgePost } from '../feed/editing.js';
 import { requireVisiblePost } from '../feed/reading.js';
 import { reachOpening } from '../openings/reading.js';
 import { reachPage } from '../pages/reading.js';
-import { requireVisibleProfile } from '../profiles/reading.js';
+import { requireReachableProfile } from '../profiles/reading.js';
 import { WHOLE_PROFILE } from '../profiles/store.js';
 import { CONTACT_REQUEST_TARGET } from '../youth/moderation.js';
 import { wholePage } from './pages.js';
@@ -28,7 +28,7 @@ const oneLine = (...parts) => parts.filter(Boolean).join(' · ');
  */
 export const TARGETS = {
   profile: {
-    reach: requireVisibleProfile,
+    reach: requireReachableProfile,
     author: 'id',
     rows: sql`SELECT ${WHOLE_PROFILE} FROM profiles`,
     show(ctx, stored) {

@@ -3,7 +3,7 @@ import { OPENING_STATUSES } from '@levelpitch/domain/statuses.js';
 import { earliestToday } from '@levelpitch/domain/time.js';
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { listNewestFirst } from '../../db/paging.js';
-import { sql } from '../../db/sql.js';
+import { empty, sql } from '../../db/sql.js';
 import { buildFunnel, countApplications, getAnswerRate } from '../applications/counts.js';
 import { actingProfile, withFit } from '../finding/ownFit.js';
 import {
@@ -19,15 +19,18 @@ const selectCurrentStatus = (ctx) => sql`
   CASE WHEN openings.status = 'open' AND closes_on < ${earliestToday(ctx.now())}
     THEN 'closed' ELSE openings.status END`;
 
-/** SQL: the openings that the viewer may see, drafts of their own pages included. Add `AND …`. */
-export const openingsShownTo = (ctx, viewer) => sql`
+/**
+ * SQL: the openings that the viewer may see, drafts of their own pages included, with the columns of
+ * a card. Add `AND …`.
+ */
+export const openingsShownTo = (ctx, viewer, { includesDescription = false } = {}) => sql`
   SELECT openings.id, page_id, title, category, openings.role, position, openings.level, game,
     licence, openings.country, openings.city, contract_type, pay, closes_on, published_at,
     openings.created_at, ${selectCurrentStatus(ctx)} AS status, ${memberRoleOf(viewer)} AS member_role,
     EXISTS (
       SELECT FROM saved_openings WHERE opening_id = openings.id AND account_id = ${viewer.accountId}
     ) AS saved,
-    ${PAGE_CARD_JSON} AS page
+    ${PAGE_CARD_JSON} AS page ${includesDescription ? sql`, description` : empty}
   FROM openings JOIN pages ON pages.id = page_id
   WHERE ${pageShownTo(viewer)} AND (status <> 'draft' OR ${memberRoleOf(viewer)} IS NOT NULL)`;
 
@@ -49,8 +52,7 @@ export async function getOpeningCards(ctx, viewer, ids) {
 export const reachOpening = async (ctx, viewer, id) =>
   found(
     await ctx.db.one(sql`
-      SELECT shown.*, description FROM (${openingsShownTo(ctx, viewer)}) AS shown JOIN openings USING (id)
-      WHERE id = ${id}`),
+      ${openingsShownTo(ctx, viewer, { includesDescription: true })} AND openings.id = ${id}`),
   );
 
 export async function requireOwnOpening(ctx, viewer, id) {

@@ -15,11 +15,9 @@ const sharesDetailsWith = ({ actorId }) => sql`
     WHERE profile_id = profiles.id AND page_id = ${actorId} AND share_details LIMIT 1
   ) IS TRUE`;
 
-/** SQL: whole profiles, with what each has granted to the viewer's acting page. Add `WHERE …`. */
-const selectProfilesForViewer = (viewer) => sql`
-  SELECT ${WHOLE_PROFILE}, ${unlockedBy(viewer)} AS unlocked,
-    ${sharesDetailsWith(viewer)} AS shares_details
-  FROM profiles`;
+/** SQL: the columns of a whole profile, with what it has granted to the viewer's acting page. */
+const selectColumnsForViewer = (viewer) => sql`
+  ${WHOLE_PROFILE}, ${unlockedBy(viewer)} AS unlocked, ${sharesDetailsWith(viewer)} AS shares_details`;
 
 /** SQL: the viewer may know that another account's row of `profiles` exists. */
 export const isReachableBy = (viewer) => sql`
@@ -46,7 +44,9 @@ const buildCard = (ctx, stored, audience) =>
 
 /** Stored profiles by id, for `serializeProfile`. The caller has checked that the viewer may reach them. */
 export async function findProfilesForViewer(ctx, viewer, ids) {
-  const rows = await ctx.db.many(sql`${selectProfilesForViewer(viewer)} WHERE id = ANY(${ids})`);
+  const rows = await ctx.db.many(
+    sql`SELECT ${selectColumnsForViewer(viewer)} FROM profiles WHERE id = ANY(${ids})`,
+  );
   return new Map(rows.map((stored) => [stored.id, stored]));
 }
 
@@ -73,21 +73,28 @@ export function ownProfile(ctx, viewer, stored) {
   };
 }
 
-/** The stored profile, if it is the viewer's own or they may know that it exists. */
-export async function requireVisibleProfile(ctx, viewer, id) {
+async function readVisibleProfile(ctx, viewer, id, columns) {
   const stored = await ctx.db.one(sql`
-    ${selectProfilesForViewer(viewer)}
+    SELECT ${columns} FROM profiles
     WHERE id = ${id} AND (account_id = ${viewer.accountId} OR ${isReachableBy(viewer)})`);
   if (stored?.accountId !== viewer.accountId) requireConfirmedEmail(viewer);
   return found(stored);
 }
+
+/** The stored profile, if it is the viewer's own or they may know that it exists. */
+export const requireVisibleProfile = (ctx, viewer, id) =>
+  readVisibleProfile(ctx, viewer, id, selectColumnsForViewer(viewer));
+
+/** `requireVisibleProfile` for a caller that needs only the check. */
+export const requireReachableProfile = (ctx, viewer, id) =>
+  readVisibleProfile(ctx, viewer, id, sql`id, account_id`);
 
 export async function requireOwnProfile(ctx, viewer, id) {
   const isOwn = await ctx.db.one(
     sql`SELECT FROM profiles WHERE id = ${id} AND account_id = ${viewer.accountId}`,
   );
   if (isOwn) return;
-  await requireVisibleProfile(ctx, viewer, id);
+  await requireReachableProfile(ctx, viewer, id);
   throw new Refusal('not_yours');
 }
 

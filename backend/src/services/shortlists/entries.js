@@ -8,7 +8,7 @@ import { emitHiringChange } from '../applications/events.js';
 import {
   findProfilesForViewer,
   getProfileCards,
-  requireVisibleProfile,
+  requireReachableProfile,
   serializeProfile,
 } from '../profiles/reading.js';
 import { requireShortlistMember, selectVisibleEntries } from './shortlists.js';
@@ -41,7 +41,7 @@ export async function compareEntries(ctx, viewer, shortlistId, input) {
 
 export async function addEntry(ctx, viewer, { id: shortlistId, profileId }) {
   const pageViewer = await requireShortlistMember(ctx, viewer, shortlistId);
-  await requireVisibleProfile(ctx, pageViewer, profileId);
+  await requireReachableProfile(ctx, pageViewer, profileId);
 
   await transaction(ctx, async (ctx) => {
     found(
@@ -61,7 +61,7 @@ export async function addEntry(ctx, viewer, { id: shortlistId, profileId }) {
 
 export async function setEntryNote(ctx, viewer, { id: shortlistId, profileId }, input) {
   const pageViewer = await requireShortlistMember(ctx, viewer, shortlistId);
-  await requireVisibleProfile(ctx, pageViewer, profileId);
+  await requireReachableProfile(ctx, pageViewer, profileId);
   const { note } = accept(shortlistNoteInput, input);
   found(
     await ctx.db.one(sql`
