@@ -63,16 +63,20 @@ BEGIN
   RETURNING id, sequence, created_at INTO stored;
   IF NOT FOUND THEN RETURN; END IF;
 
-  UPDATE participants SET listed_at = stored.created_at, has_sent = true
-  WHERE conversation_id = target_id AND actor_id = new_sender_id;
-
   RETURN QUERY
-  UPDATE participants SET
-    listed_at = stored.created_at,
-    unread_count = unread_count + 1,
-    unmailed_since = CASE WHEN unread_count = 0 THEN stored.created_at ELSE unmailed_since END
-  WHERE conversation_id = target_id AND actor_id <> new_sender_id
-  RETURNING stored.id, stored.sequence, stored.created_at, unread_count;
+  WITH updated AS (
+    UPDATE participants SET
+      listed_at = stored.created_at,
+      has_sent = has_sent OR actor_id = new_sender_id,
+      unread_count = unread_count + (actor_id <> new_sender_id)::integer,
+      unmailed_since = CASE
+        WHEN actor_id <> new_sender_id AND unread_count = 0 THEN stored.created_at ELSE unmailed_since
+      END
+    WHERE conversation_id = target_id
+    RETURNING actor_id, unread_count
+  )
+  SELECT stored.id, stored.sequence, stored.created_at, unread_count
+  FROM updated WHERE actor_id <> new_sender_id;
 END $$;
 
 -- A client chooses its own ids, so they could identify a deleted sender.
