@@ -3,6 +3,10 @@ import { transaction } from '@levelpitch/backend/src/db/database.js';
 import { insert, sql } from '@levelpitch/backend/src/db/sql.js';
 import { enqueue } from '@levelpitch/backend/src/jobs/queue.js';
 import { findViewer } from '@levelpitch/backend/src/services/accounts/viewer.js';
+import {
+  CHANGE_BATCH_SIZE,
+  detectMatches,
+} from '@levelpitch/backend/src/services/alerts/spotting.js';
 import { updateProfile } from '@levelpitch/backend/src/services/profiles/editing.js';
 import { MAX_COUNT } from '@levelpitch/domain/limits.js';
 import { DAY } from '@levelpitch/domain/time.js';
@@ -71,6 +75,24 @@ describe('a saved search', () => {
     expect((await save({ list: 'people' })).error.code).toBe('email_unconfirmed');
     for (let count = 0; count < MAX_COUNT.savedSearches; count++) await dataOf(save());
     expect((await save()).error.code).toBe('limit_reached');
+  });
+});
+
+describe('the alert job', () => {
+  test('reports no backlog after a batch that is not full, so the run ends', async () => {
+    await world.person({ country: 'TV' });
+
+    expect(await detectMatches(world.ctx)).toBe(false);
+  });
+
+  test('handles a backlog of more than one batch in one run', async () => {
+    const { id } = await world.person({ country: 'NR' });
+    await world.ctx.db.run(sql`
+      INSERT INTO listing_changes (listing_id) SELECT ${id} FROM generate_series(1, ${CHANGE_BATCH_SIZE})`);
+    const search = await watch(await world.club(), 'people', { country: ['NR'] });
+    await world.person({ country: 'NR' });
+
+    expect(await search.alerts()).toEqual([1]);
   });
 });
 

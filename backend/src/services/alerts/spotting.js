@@ -1,9 +1,12 @@
+import { setImmediate } from 'node:timers/promises';
 import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
 import { createMatchDetector } from './history.js';
 
-const CHANGES_AT_ONCE = 2000;
-const SEARCHES_AT_ONCE = 500;
+export const CHANGE_BATCH_SIZE = 2000;
+const SEARCH_BATCH_SIZE = 500;
+// About a millisecond of work, after which requests get the event loop.
+const SEARCHES_PER_TURN = 20;
 
 // All of an owner's listings go together, because a club matches by any of its openings.
 const CHANGED_LISTINGS = sql`
@@ -13,14 +16,14 @@ const CHANGED_LISTINGS = sql`
   ) AS changes
   FROM listings WHERE owner_id = ANY(ARRAY(
     SELECT (SELECT owner_id FROM listings WHERE id = listing_id)
-    FROM listing_changes ORDER BY number LIMIT ${CHANGES_AT_ONCE}
+    FROM listing_changes ORDER BY number LIMIT ${CHANGE_BATCH_SIZE}
   ))`;
 
 async function* searchesOf(ctx, list) {
   for (let after = 0; ;) {
     const searches = await ctx.db.many(sql`
       SELECT id, criteria, since FROM saved_searches WHERE list = ${list} AND since > ${after}
-      ORDER BY since LIMIT ${SEARCHES_AT_ONCE}`);
+      ORDER BY since LIMIT ${SEARCH_BATCH_SIZE}`);
     if (searches.length === 0) return;
     yield searches;
     after = searches.at(-1).since;
@@ -28,13 +31,17 @@ async function* searchesOf(ctx, list) {
 }
 
 /** What leaves the results is recorded too: it was there already, so its return is no news. */
-function recordMatches(ctx, searches, compare) {
-  const matches = searches.flatMap((search) => {
+async function recordMatches(ctx, searches, compare) {
+  const matches = [];
+  for (const [index, search] of searches.entries()) {
+    if (index % SEARCHES_PER_TURN === 0) await setImmediate();
     const { entered, left } = compare(search);
-    const as = (state) => (listing) => ({ saved: search.id, listing, state });
-    return [...entered.map(as('found')), ...left.map(as('past'))];
-  });
-  return ctx.db.run(sql`
+    for (const listing of entered) matches.push({ saved: search.id, listing, state: 'found' });
+    for (const listing of left) matches.push({ saved: search.id, listing, state: 'past' });
+  }
+  if (matches.length === 0) return;
+
+  await ctx.db.run(sql`
     INSERT INTO search_matches (search_id, listing_id, state)
     SELECT * FROM json_to_recordset(${JSON.stringify(matches)}) AS (saved uuid, listing uuid, state text)
     WHERE EXISTS (SELECT FROM saved_searches WHERE id = saved FOR NO KEY UPDATE)
@@ -55,8 +62,8 @@ async function matchChanges(ctx) {
 }
 
 /**
- * Runs every saved search over the oldest changes, and says whether there were any. The transaction
- * only keeps other runs out: matches are stored outside it, so that no user waits for its locks.
+ * Runs every saved search over the oldest changes, and returns whether they filled a batch. The
+ * transaction only keeps other runs out: matches are stored outside it, so no user waits for its locks.
  */
 export const detectMatches = (ctx) =>
   transaction(ctx, async ({ db }) => {
@@ -67,5 +74,5 @@ export const detectMatches = (ctx) =>
     );
     const numbers = isAlone ? await matchChanges(ctx) : [];
     await db.run(sql`DELETE FROM listing_changes WHERE number = ANY(${numbers})`);
-    return numbers.length > 0;
+    return numbers.length >= CHANGE_BATCH_SIZE;
   });

@@ -65,9 +65,13 @@ const tellSome = (ctx, after) =>
     return ids.at(-1);
   });
 
+/**
+ * Changes that arrive during a run wait for the next one, unless there is a backlog. Each pass reads
+ * every saved search, so following a steady stream of changes would keep a process busy.
+ */
 export async function sendAlerts(ctx) {
-  for (let hadChanges = true; hadChanges;) {
-    hadChanges = await detectMatches(ctx);
+  for (let hasBacklog = true; hasBacklog;) {
+    hasBacklog = await detectMatches(ctx);
     for (let after = MIN_UUID; after;) after = await tellSome(ctx, after);
   }
 }
