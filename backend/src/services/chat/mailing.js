@@ -1,5 +1,6 @@
 import { later, MINUTE } from '@levelpitch/domain/time.js';
 import { sql } from '../../db/sql.js';
+import { insertOutboxJobs, scheduleOutboxFlush } from '../../jobs/outbox.js';
 import { findViewer } from '../accounts/viewer.js';
 import { sendMail } from '../mail.js';
 import { getNotificationSettings } from '../notifications/settings.js';
@@ -8,9 +9,15 @@ import { isVisibleTo } from './participants.js';
 
 const UNREAD_MAIL_DELAY = 15 * MINUTE;
 
+const OVERDUE_MAIL_PAYLOADS = sql`
+  SELECT json_build_object('accountId', account_id, 'conversationId', min(conversation_id::text))
+  FROM overdue AS participants JOIN actor_accounts AS own USING (actor_id)
+  WHERE ${isVisibleTo(sql`own.account_id`)}
+  GROUP BY account_id`;
+
 /** Queues one e-mail per account. A conversation causes no other until it has been read. */
-export const planUnreadMail = (ctx) =>
-  ctx.db.run(sql`
+export async function planUnreadMail(ctx) {
+  await ctx.db.run(sql`
     WITH overdue AS (
       UPDATE participants SET unmailed_since = NULL
       -- PostgreSQL assumes that a third of the rows are due, for which a join scans the table.
@@ -20,13 +27,9 @@ export const planUnreadMail = (ctx) =>
       ))
       RETURNING conversation_id, actor_id, peer_id
     )
-    SELECT graphile_worker.add_job(
-      'mailUnreadMessages',
-      json_build_object('accountId', account_id, 'conversationId', min(conversation_id::text))
-    )
-    FROM overdue AS participants JOIN actor_accounts AS own USING (actor_id)
-    WHERE ${isVisibleTo(sql`own.account_id`)}
-    GROUP BY account_id`);
+    ${insertOutboxJobs('mailUnreadMessages', OVERDUE_MAIL_PAYLOADS)}`);
+  scheduleOutboxFlush(ctx);
+}
 
 /** Names nobody and quotes nothing, because the mailbox may be read at work. */
 export async function mailUnreadMessages(ctx, { accountId, conversationId }) {
