@@ -2,7 +2,7 @@ export default {
   workspaces: {
     '.': {
       entry: ['bench/suites/*.js', 'bench/routes/scenarios/*.js', 'test/leaks/areas/*.js'],
-      // Named in the `transform` options of `test/screens/jest.config.js`.
+      // Named in the Babel options of `test/screens/transformer.mjs`.
       ignoreDependencies: ['@babel/plugin-transform-dynamic-import'],
     },
     domain: { entry: ['locales/*/index.js'] },
