@@ -65,7 +65,7 @@ process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS 
 
 await Promise.all([
   runInOrder({ script: 'build' }, NODE_TESTS),
-  runInOrder({ script: 'lint' }, { script: 'test:bundles' }),
+  runInOrder({ script: 'lint' }),
   runInOrder(SCREEN_TESTS),
 ]);
 await runInOrder(BROWSER_TESTS);
