@@ -1,9 +1,11 @@
 import { beforeEach, describe, expect, test } from '@jest/globals';
 import { sql } from '@levelpitch/backend/src/db/sql.js';
 import { changeStanding } from '@levelpitch/backend/src/services/accounts/standing.js';
+import { sendMessage } from '@levelpitch/backend/src/services/chat/sending.js';
 import { DAY, MINUTE } from '@levelpitch/domain/time.js';
 import { dataOf } from '../../support/client.js';
 import { addMember, submitApplication } from '../../support/hiring.js';
+import { openConversation } from '../../support/sockets.js';
 import { useWorld } from '../../support/useWorld.js';
 
 const NAMED = { anonymous: false, realName: 'Iria Couto' };
@@ -84,23 +86,42 @@ describe('an employee whose account also has an anonymous profile', () => {
     await addMember(employer, person);
   });
 
+  async function writeMessage(sender, recipient) {
+    const conversationId = await openConversation(sender, recipient);
+    await sendMessage(world.ctx, sender, { conversationId, body: 'Hello', clientId: '1' });
+  }
+
   async function viewAsEmployer(owner, path) {
     await dataOf(person.as(employer.id).get(path));
     const { viewers } = await getSummary(owner);
     return viewers.map(({ name }) => name);
   }
 
-  test('is not named to a club that the profile applied to', async () => {
+  test('leaves no view at a club that the profile applied to', async () => {
     await submitApplication(person, await club.publish());
-    expect(await viewAsEmployer(club, `/pages/${club.id}`)).toEqual(['anonymous organization']);
+    expect(await viewAsEmployer(club, `/pages/${club.id}`)).toEqual([]);
   });
 
-  test('is not named to a person with whom the profile has a conversation', async () => {
+  test('leaves no view at a person to whom the profile wrote', async () => {
     const scout = await world.person();
-    await dataOf(person.post('/conversations', { recipientId: scout.id }));
-    expect(await viewAsEmployer(scout, `/profiles/${scout.id}`)).toEqual([
-      'anonymous organization',
-    ]);
+    await writeMessage(person, scout);
+    expect(await viewAsEmployer(scout, `/profiles/${scout.id}`)).toEqual([]);
+  });
+
+  test('is still named to a person who only wrote to the profile', async () => {
+    const scout = await world.person();
+    await writeMessage(scout, person);
+    expect(await viewAsEmployer(scout, `/profiles/${scout.id}`)).toEqual(['SD Employer']);
+  });
+
+  test('is still counted at a club that it viewed before the application', async () => {
+    await viewAsEmployer(club, `/pages/${club.id}`);
+    await submitApplication(person, await club.publish());
+    world.clock.advance(MINUTE);
+
+    await viewAsEmployer(club, `/pages/${club.id}`);
+
+    expect((await getSummary(club)).viewers).toMatchObject([{ name: 'SD Employer', viewCount: 2 }]);
   });
 
   test('is named to any other club', async () => {

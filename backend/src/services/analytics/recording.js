@@ -37,17 +37,10 @@ function isCountable({ accountId, actorId }) {
 }
 
 /**
- * SQL: the id from `namedViewer`, or null if the account deals with the owner through an anonymous
- * profile. A visit from its club or its named profile would suggest whose that profile is.
- */
-const selectViewerId = ({ accountId }, namedViewer) => sql`
-  CASE WHEN NOT has_anonymous_contact(${accountId}, owner_id) THEN (${namedViewer}) END`;
-
-/**
  * Stores a view of each `{ id, ownerId }` in `targets` that counts, and returns the stored rows.
  * The SQL `namedViewer` selects the viewer's id if its settings let the owner learn it.
  */
-function insertViews(ctx, viewer, { subject, targets, namedViewer }) {
+function insertViews(ctx, viewer, { subject, targets, namedViewer = sql`NULL::uuid` }) {
   const now = ctx.now();
   const rows = targets.map(({ id, ownerId }) => ({
     id,
@@ -58,6 +51,8 @@ function insertViews(ctx, viewer, { subject, targets, namedViewer }) {
     WITH candidates AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS target (id uuid, owner_id uuid, digest text)
       WHERE ${isCountable(viewer)}
+        -- Not stored as anonymous either, which an owner who expected the viewer would notice.
+        AND is_identifying_view(${viewer.accountId}, (${namedViewer}), owner_id) IS NOT TRUE
         -- OFFSET 0 keeps this an index lookup per target, not a scan of every counter.
         AND NOT EXISTS (
           SELECT FROM rate_counters WHERE digest = target.digest AND expires_at > ${now} OFFSET 0
@@ -73,7 +68,7 @@ function insertViews(ctx, viewer, { subject, targets, namedViewer }) {
     INSERT INTO views (owner_id, subject, post_id, opening_id, viewer_kind, viewer_id, created_at)
     SELECT owner_id, ${subject},
       CASE WHEN ${subject === 'post'} THEN id END, CASE WHEN ${subject === 'opening'} THEN id END,
-      ${viewer.actorKind ?? 'profile'}, ${namedViewer ? selectViewerId(viewer, namedViewer) : null}, ${now}
+      ${viewer.actorKind ?? 'profile'}, (${namedViewer}), ${now}
     FROM candidates JOIN counted USING (digest)
     RETURNING viewer_kind, viewer_id`);
 }
