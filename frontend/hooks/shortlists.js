@@ -8,6 +8,10 @@ import { useApiList, useApiQuery } from './useApiQuery';
 export const useShortlists = (pageId) =>
   useApiQuery(['shortlists', pageId], (api) => api.shortlists.list(pageId), { staleTime: MINUTE });
 
+// Its own key, so that it is refetched on focus: its names and photos depend on unlocks.
+export const useShortlistCards = (pageId) =>
+  useApiQuery(['shortlists', pageId, 'cards'], (api) => api.shortlists.list(pageId));
+
 export const useShortlist = (id) => useApiQuery(['shortlist', id], (api) => api.shortlists.get(id));
 export const useShortlistEntries = (id) =>
   useApiList(['shortlistEntries', id], (api, page) => api.shortlists.listEntries(id, page));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useShortlists } from '../../hooks/shortlists';
+import { useShortlistCards } from '../../hooks/shortlists';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
 import { useToggle } from '../../hooks/useToggle';
 import { Footer } from '../layout';
@@ -64,7 +64,7 @@ export function ShortlistIndex({ pageId }) {
   return (
     <>
       <PagedList
-        list={useShortlists(pageId)}
+        list={useShortlistCards(pageId)}
         header={<Notice icon="eye-off-outline" message={t('shortlists:notTold')} />}
         renderItem={(shortlist) => <ShortlistCard shortlist={shortlist} />}
         empty={
