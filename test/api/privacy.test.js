@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from '@jest/globals';
-import { setVerificationStatus } from '@levelpitch/backend/src/services/pages/badge.js';
 import { dataOf } from '../support/client.js';
+import { setVerificationStatus } from '../support/pages.js';
 import { useWorld } from '../support/useWorld.js';
 
 const world = useWorld();

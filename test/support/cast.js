@@ -2,8 +2,8 @@ import { transaction } from '@levelpitch/backend/src/db/database.js';
 import { sql } from '@levelpitch/backend/src/db/sql.js';
 import { signUp } from '@levelpitch/backend/src/services/accounts/signIn.js';
 import { changeStanding } from '@levelpitch/backend/src/services/accounts/standing.js';
-import { setVerificationStatus } from '@levelpitch/backend/src/services/pages/badge.js';
 import { dataOf } from './client.js';
+import { setVerificationStatus } from './pages.js';
 
 export const PASSWORD = 'correct horse battery';
 

@@ -1,18 +1,25 @@
 import { id as uuid } from '@levelpitch/domain/inputs/fields.js';
 import { PAGE_SIZE } from '@levelpitch/domain/limits.js';
-import { memoize } from '@levelpitch/domain/memoize.js';
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { matchedData, query, validationResult } from 'express-validator';
 
 const INVALID = { code: 'invalid' };
 
+const parameterNameByRule = new WeakMap();
+
+function createQueryRule(name) {
+  const rule = query(name, INVALID);
+  parameterNameByRule.set(rule, name);
+  return rule;
+}
+
 /** A query parameter that may be left out, and may not be repeated. */
 export const optionalQuery = (name) =>
-  query(name, INVALID).optional({ values: 'falsy' }).isString().bail();
+  createQueryRule(name).optional({ values: 'falsy' }).isString().bail();
 
 /** A query parameter that holds any of `values`, separated by commas. */
 export const listQuery = (name, values) =>
-  query(name, INVALID)
+  createQueryRule(name)
     .customSanitizer(
       (given) =>
         [given ?? []]
@@ -38,11 +45,11 @@ const parsePathIds = (params) =>
     Object.entries(params).map(([name, value]) => [name, found(uuid.safeParse(value).data)]),
   );
 
-const getParameterName = memoize((rule) => rule.builder.build().fields[0]);
-
 async function parseQuery(query, queryRules) {
   // Every rule is optional, and slow even without a value.
-  const applicableRules = queryRules.filter((rule) => query[getParameterName(rule)] !== undefined);
+  const applicableRules = queryRules.filter(
+    (rule) => query[parameterNameByRule.get(rule)] !== undefined,
+  );
   if (applicableRules.length === 0) return {};
 
   const request = { query };

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from '@jest/globals';
 import { changeStanding } from '@levelpitch/backend/src/services/accounts/standing.js';
-import { setVerificationStatus } from '@levelpitch/backend/src/services/pages/badge.js';
 import { dataOf } from '../../support/client.js';
 import { addMember, createShortlist, submitApplication } from '../../support/hiring.js';
+import { setVerificationStatus } from '../../support/pages.js';
 import { useWorld } from '../../support/useWorld.js';
 
 const world = useWorld();

@@ -2,10 +2,10 @@ import { createDatabase } from '@levelpitch/backend/src/db/database.js';
 import { insert, sql, update } from '@levelpitch/backend/src/db/sql.js';
 import { changeStanding } from '@levelpitch/backend/src/services/accounts/standing.js';
 import { createOpening, updateOpening } from '@levelpitch/backend/src/services/openings/editing.js';
-import { setVerificationStatus } from '@levelpitch/backend/src/services/pages/badge.js';
 import { updatePage } from '@levelpitch/backend/src/services/pages/editing.js';
 import { createProfile, updateProfile } from '@levelpitch/backend/src/services/profiles/editing.js';
 import { reviseProfile } from '@levelpitch/backend/src/services/profiles/revise.js';
+import { setVerificationStatus } from '../pages.js';
 
 const EXPERIENCE = { title: 'Player', organization: 'Club', level: 'pro', fromDate: '2020-01-01' };
 

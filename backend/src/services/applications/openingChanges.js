@@ -9,7 +9,7 @@ import { addTimelineEvents } from './timeline.js';
 
 export const APPLICANT_BATCH_SIZE = { request: 50, job: 500 };
 
-/** Skips those already told since `closedAt`, so that a job that runs twice tells nobody twice. */
+/** Skips those already notified since `closedAt`, so that the job can safely run twice. */
 async function notifyWaitingApplicants(ctx, applicationIds, closedAt) {
   const waiting = await ctx.db.many(sql`
     SELECT applications.id, profile_id, page_id, title

@@ -1,5 +1,5 @@
 import { applicationStatusInput, bulkStatusInput } from '@levelpitch/domain/inputs/hiring.js';
-import { accept, found, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
+import { accept, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
 import { DECISION_STATUSES, isStatusAllowed } from '@levelpitch/domain/statuses.js';
 import { transaction } from '../../db/database.js';
 import { buildAssignments, empty, sql } from '../../db/sql.js';
@@ -7,7 +7,6 @@ import { digest } from '../../digest.js';
 import { flushEvents } from '../../realtime/events.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { getOwnOpeningPageId } from '../openings/reading.js';
-import { lockPage } from '../pages/revise.js';
 import { getSide, lockApplication, lockApplications, requireApplication } from './access.js';
 import { emitHiringChange } from './events.js';
 import { loadApplication } from './reading.js';
@@ -70,11 +69,7 @@ export async function openApplication(ctx, viewer, id) {
   if (!isFirstView) return loadApplication(ctx, viewer, row);
 
   return transaction(ctx, async (ctx) => {
-    const [, lockedRow] = await Promise.all([
-      lockPage(ctx, row.pageId),
-      ctx.db.one(sql`SELECT * FROM applications WHERE id = ${id} FOR NO KEY UPDATE`),
-    ]);
-    const current = { ...row, ...found(lockedRow) };
+    const current = await lockApplication(ctx, viewer, id);
     if (current.status !== 'submitted') return loadApplication(ctx, viewer, current);
     const [viewedRow] = await writeStatus(ctx, [current], 'viewed');
     return loadApplication(ctx, viewer, viewedRow);

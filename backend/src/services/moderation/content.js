@@ -26,10 +26,9 @@ export async function findCurrentContent(ctx, reports) {
 
 /** Gives the report its own media row for the file `mediaId`, and returns that row's id. */
 async function retainMedia(ctx, reportId, mediaId) {
-  // FOR SHARE keeps the original from being deleted before its file is linked.
   const copy = await ctx.db.one(sql`
     INSERT INTO media (report_id, content_type, created_at)
-    SELECT ${reportId}, content_type, ${ctx.now()} FROM media WHERE id = ${mediaId} FOR SHARE
+    SELECT ${reportId}, content_type, ${ctx.now()} FROM media WHERE id = ${mediaId}
     RETURNING id`);
   if (!copy) return null;
   await ctx.mediaFiles.link(mediaId, copy.id);
@@ -42,6 +41,9 @@ export async function insertReport(ctx, report, content) {
   const mediaFields = content ? listMediaFields(content) : [];
   if (mediaFields.length === 0) return;
 
+  // The originals cannot then be deleted, and no deadlock can follow the first link and orphan it.
+  const mediaIds = mediaFields.map((field) => content[field]);
+  await ctx.db.run(sql`SELECT FROM media WHERE id = ANY(${mediaIds}) FOR SHARE`);
   const retainedMedia = {};
   for (const field of mediaFields) {
     retainedMedia[field] = await retainMedia(ctx, report.id, content[field]);

@@ -1,6 +1,5 @@
 import { sql, update } from '../../db/sql.js';
 import { sendNotifications } from '../notifications/notify.js';
-import { setVerificationStatus } from '../pages/badge.js';
 import { revisePage } from '../pages/revise.js';
 import { reviseProfile } from '../profiles/revise.js';
 
@@ -22,10 +21,9 @@ export async function clearProfile(ctx, id) {
 export async function clearPage(ctx, id) {
   await revisePage(ctx, id, async (ctx, stored) => {
     const blank = { name: blankName(id), city: null, about: null, website: null };
-    await ctx.db.run(update('pages', id, blank));
+    await ctx.db.run(update('pages', id, { ...blank, verificationStatus: 'none' }));
     await deletePhoto(ctx, stored);
   });
-  await setVerificationStatus(ctx, id, 'none');
 }
 
 /** Its applications go with it, as do the notifications that quote its title. */

@@ -52,16 +52,16 @@ export async function updateOpening(ctx, viewer, id, patch) {
     const [page, stored, isMarkedOpen] = await Promise.all([
       lockPage(ctx, pageId),
       reachOpening(ctx, viewer, id),
-      // `stored.status` is already 'closed' after the closing date, before anyone has been told.
+      // `stored.status` is already 'closed' after the closing date, before anyone is notified.
       ctx.db.one(sql`SELECT FROM openings WHERE id = ${id} AND status = 'open'`),
     ]);
     const columns = columnsOf(ctx, viewer, stored, patched(stored, patch));
     const closedAt = isMarkedOpen && columns.status === 'closed' ? ctx.now() : null;
     const change = { openingId: id, pageId, closedAt, affectsFit: changesFit(stored, columns) };
-    const [, , opening] = await Promise.all([
-      writeOpening(ctx, page, update('openings', id, columns)),
-      updateApplicants(ctx, change),
+    await writeOpening(ctx, page, update('openings', id, columns));
+    const [opening] = await Promise.all([
       getOpening(ctx, viewer, id),
+      updateApplicants(ctx, change),
     ]);
     return opening;
   });

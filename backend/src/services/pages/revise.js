@@ -22,7 +22,8 @@ const hasMember = (condition) => sql`
 
 /**
  * Stores the badge, activity and listings that follow from the page that was locked as `before`.
- * `verificationStatus` replaces the stored one if it is given. Either holds only with a checked admin.
+ * `verificationStatus`, if given, replaces the stored one. 'pending' and 'verified' become 'none' if
+ * no admin has passed the identity check.
  */
 export async function refreshPage(ctx, before, verificationStatus = null) {
   const { id } = before;
@@ -48,8 +49,8 @@ export async function refreshPage(ctx, before, verificationStatus = null) {
 }
 
 /**
- * Every write that bears on a page goes through here. It runs `change(ctx, stored)` under the
- * page's lock, then brings what follows from the page up to date in the same transaction.
+ * Runs `change(ctx, stored)` under the page's lock, then `refreshPage` in the same transaction. A
+ * write that takes the lock itself must call `refreshPage` itself.
  */
 export const revisePage = (ctx, id, change) =>
   transaction(ctx, async (ctx) => {

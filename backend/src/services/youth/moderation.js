@@ -35,7 +35,7 @@ export const reviewContactRequest = (ctx, viewer, id) =>
     await audit(ctx, viewer, 'contact_request_reviewed', { actorId: pageId });
   });
 
-/** Tells the representative, and sends `otherNotifications` in the same statement. */
+/** Notifies the representative, and sends `otherNotifications` in the same statement. */
 async function markStopped(ctx, request, otherNotifications = []) {
   const { id, pageId, alias, representativeProfileId } = request;
   const changes = { status: 'declined', stopped: true, reviewed: true, answeredAt: ctx.now() };
