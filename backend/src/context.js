@@ -18,7 +18,10 @@ import { signedMediaUrl } from './services/media/links.js';
  */
 export async function openContext(config, dependencies) {
   await migrateDatabase(config.databaseUrl, dependencies.log);
-  const pool = createPool(config.databaseUrl, dependencies.log, config.databasePool);
+  const pool = createPool(config.databaseUrl, dependencies.log, {
+    ...config.databasePool,
+    prefersIndexes: true,
+  });
 
   const ctx = {
     config,

@@ -1,6 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
 import { readConfig } from '@levelpitch/backend/src/config.js';
-import { sql } from '@levelpitch/backend/src/db/sql.js';
+import { MIN_UUID, sql } from '@levelpitch/backend/src/db/sql.js';
 import { useWorld } from '../support/useWorld.js';
 
 const world = useWorld();
@@ -37,6 +37,16 @@ describe('errors', () => {
     ]);
     expect(world.faults.splice(0)).toEqual([expect.stringContaining('saved_openings')]);
   });
+});
+
+test('a plan made for an empty table uses its index', async () => {
+  await world.ctx.db.run(sql`VACUUM ANALYZE follows`);
+
+  const plan = await world.ctx.db.many(
+    sql`EXPLAIN SELECT * FROM follows WHERE follower_id = ${MIN_UUID}`,
+  );
+
+  expect(JSON.stringify(plan)).toContain('Index Cond');
 });
 
 test('the health check answers without a session', async () => {

@@ -1,5 +1,4 @@
 import { setImmediate } from 'node:timers/promises';
-import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
 import { createMatchDetector } from './history.js';
 
@@ -61,18 +60,9 @@ async function matchChanges(ctx) {
   return changed.flatMap(({ changes }) => changes.map(({ until }) => until));
 }
 
-/**
- * Runs every saved search over the oldest changes, and returns whether they filled a batch. The
- * transaction only keeps other runs out: matches are stored outside it, so no user waits for its locks.
- */
-export const detectMatches = (ctx) =>
-  transaction(ctx, async ({ db }) => {
-    // This transaction is idle while the matching runs, which can outlast the pool's timeout.
-    await db.run(sql`SET LOCAL idle_in_transaction_session_timeout = '1h'`);
-    const { isAlone } = await db.one(
-      sql`SELECT pg_try_advisory_xact_lock(hashtext('alerts')) AS is_alone`,
-    );
-    const numbers = isAlone ? await matchChanges(ctx) : [];
-    await db.run(sql`DELETE FROM listing_changes WHERE number = ANY(${numbers})`);
-    return numbers.length >= CHANGE_BATCH_SIZE;
-  });
+/** Runs every saved search over the oldest changes, and returns whether they filled a batch. */
+export async function detectMatches(ctx) {
+  const numbers = await matchChanges(ctx);
+  await ctx.db.run(sql`DELETE FROM listing_changes WHERE number = ANY(${numbers})`);
+  return numbers.length >= CHANGE_BATCH_SIZE;
+}
