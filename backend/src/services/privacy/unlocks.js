@@ -3,11 +3,7 @@ import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { listParties } from '../parties.js';
-import {
-  requireOwnProfile,
-  requireVisibleProfile,
-  serializeAnyProfile,
-} from '../profiles/reading.js';
+import { getProfile, requireOwnProfile, requireVisibleProfile } from '../profiles/reading.js';
 
 /** Unlocks a profile for the acting page, tells the person, and returns it as the page now sees it. */
 export async function unlock(ctx, viewer, profileId) {
@@ -32,7 +28,8 @@ export async function unlock(ctx, viewer, profileId) {
       sourceId: pageId,
     });
   });
-  return serializeAnyProfile(ctx, viewer, { ...profile, unlocked: true });
+  // Read again, so that a privacy change made before the unlock committed applies to the response.
+  return getProfile(ctx, viewer, profileId);
 }
 
 export async function revokeUnlock(ctx, viewer, profileId, pageId) {

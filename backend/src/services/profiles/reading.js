@@ -98,14 +98,11 @@ export async function requireOwnProfile(ctx, viewer, id) {
   throw new Refusal('not_yours');
 }
 
-/** Like `serializeProfile`, but its owner gets the whole profile. */
-export const serializeAnyProfile = (ctx, viewer, stored) =>
-  stored.accountId === viewer.accountId
-    ? ownProfile(ctx, viewer, stored)
-    : serializeProfile(ctx, viewer, stored);
-
-export const getProfile = async (ctx, viewer, id) =>
-  serializeAnyProfile(ctx, viewer, await requireVisibleProfile(ctx, viewer, id));
+export async function getProfile(ctx, viewer, id) {
+  const stored = await requireVisibleProfile(ctx, viewer, id);
+  if (stored.accountId === viewer.accountId) return ownProfile(ctx, viewer, stored);
+  return serializeProfile(ctx, viewer, stored);
+}
 
 /**
  * Cards by id, for profiles that the caller has already found the viewer may reach. The viewer's
