@@ -2,8 +2,9 @@ import { memoize } from '@levelpitch/domain/memoize.js';
 import { CONFEDERATIONS } from '@levelpitch/domain/vocabulary/countries.js';
 import { PITCH_POSITIONS } from '@levelpitch/domain/vocabulary/positions.js';
 import moment from 'moment';
-import { getI18n, useTranslation } from 'react-i18next';
+import { getI18n } from 'react-i18next';
 import { isolateBidiText } from '../services/bidi';
+import { useLocale } from '../store/locale';
 
 const COUNTRY_GROUPS = ['country', 'movesTo'];
 
@@ -64,7 +65,7 @@ function createI18nHelpers(t) {
 const getI18nHelpers = memoize((language) => createI18nHelpers(getI18n().getFixedT(language)));
 
 /** Returns `t`, with vocabulary labels and formatters for the current language. */
-export const useI18n = () => getI18nHelpers(useTranslation().i18n.language);
+export const useI18n = () => getI18nHelpers(useLocale().language);
 
 /** Joins the non-empty `parts` with a middle dot. */
 export const joinDetails = (...parts) => parts.filter(Boolean).map(isolateBidiText).join(' · ');

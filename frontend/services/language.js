@@ -35,7 +35,7 @@ async function loadLanguage(language) {
   for (const [namespace, resources] of Object.entries({ ...domain, notices, ...app })) {
     i18n.addResourceBundle(language, namespace, resources);
   }
-  useLocale.setState({ script, direction: i18n.dir(language) });
+  useLocale.setState({ language, script, direction: i18n.dir(language) });
   await i18n.changeLanguage(language);
 }
 

@@ -1,4 +1,9 @@
+import { DEFAULT_LANGUAGE } from '@levelpitch/domain/languages.js';
 import { create } from 'zustand';
 
-/** The writing `direction` and `script` of the current language. */
-export const useLocale = create(() => ({ direction: 'ltr', script: 'latin' }));
+/** The current `language`, with its writing `direction` and `script`. */
+export const useLocale = create(() => ({
+  language: DEFAULT_LANGUAGE,
+  direction: 'ltr',
+  script: 'latin',
+}));

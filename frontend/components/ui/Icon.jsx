@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, size as sizes } from '../../constants/theme';
 import { useLocale } from '../../store/locale';
@@ -6,7 +7,7 @@ import { useLocale } from '../../store/locale';
 const DIRECTIONAL_ICON = /^((chevron|arrow)-(back|forward)|send|log-out)/;
 
 /** Hidden from screen readers unless it has a `label`. */
-export function Icon({ name, size = 'md', tone = 'ink', label }) {
+export const Icon = memo(function Icon({ name, size = 'md', tone = 'ink', label }) {
   const isMirrored = useLocale().direction === 'rtl' && DIRECTIONAL_ICON.test(name);
   const accessibilityProps = label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true };
   return (
@@ -18,6 +19,6 @@ export function Icon({ name, size = 'md', tone = 'ink', label }) {
       {...accessibilityProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -1,11 +1,12 @@
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/theme';
 
 const BAR = { width: 4, minHeight: 5, heightStep: 3, radius: 1.5 };
 
 /** Four bars, filled up to `level`. Decorative: callers render the level's name. */
-export function LevelMeter({ level }) {
+export const LevelMeter = memo(function LevelMeter({ level }) {
   const levelIndex = LEVELS.indexOf(level);
   return (
     <View style={styles.meter} aria-hidden>
@@ -17,7 +18,7 @@ export function LevelMeter({ level }) {
       ))}
     </View>
   );
-}
+});
 
 const heights = StyleSheet.create(
   Object.fromEntries(

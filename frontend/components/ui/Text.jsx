@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, Platform, StyleSheet } from 'react-native';
 import { colors, maxFontScale, textAlign } from '../../constants/theme';
 import { TYPOGRAPHY_BY_SCRIPT } from '../../constants/typography';
@@ -6,7 +7,13 @@ import { useLocale } from '../../store/locale';
 const TITLE_VARIANTS = ['hero', 'headline', 'title', 'figure'];
 
 /** `variant` is a text style of `typography.js`, and `tone` a key of the theme's `colors`. */
-export function Text({ variant = 'body', tone = 'ink', centered, style, ...props }) {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'ink',
+  centered,
+  style,
+  ...props
+}) {
   const { script } = useLocale();
   const variantStyle = variantsByScript[script][variant];
   return (
@@ -16,7 +23,7 @@ export function Text({ variant = 'body', tone = 'ink', centered, style, ...props
       {...props}
     />
   );
-}
+});
 
 /** Secondary text. */
 export const Hint = (props) => <Text variant="small" tone="soft" {...props} />;

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { Text } from './Text';
 
 /** Colours the `<accent>` part of the translation `textKey`. It interpolates no user input. */
-export function TwoToneTitle({ textKey, variant = 'title', ...props }) {
+export const TwoToneTitle = memo(function TwoToneTitle({ textKey, variant = 'title', ...props }) {
   const { t } = useTranslation();
   return (
     <Text variant={variant} role="heading" {...props}>
@@ -13,6 +14,6 @@ export function TwoToneTitle({ textKey, variant = 'title', ...props }) {
       />
     </Text>
   );
-}
+});
 
 export const Wordmark = () => <TwoToneTitle textKey="common:wordmark" role={undefined} />;
