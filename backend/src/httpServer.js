@@ -5,7 +5,6 @@ import { MINUTE, SECOND } from '@levelpitch/domain/time.js';
 const KEEP_ALIVE_TIMEOUT = 65 * SECOND;
 // Enough for the largest video at 2 Mbit/s.
 const REQUEST_TIMEOUT = 15 * MINUTE;
-const IDLE_CHECK_INTERVAL = 50;
 
 /**
  * Express sets the prototype of each request and response to `app.request` and `app.response`. That
@@ -22,14 +21,4 @@ function createMessageClasses(app) {
 export function createHttpServer(app) {
   const timeouts = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT, requestTimeout: REQUEST_TIMEOUT };
   return createServer({ ...timeouts, ...createMessageClasses(app) }, app);
-}
-
-/**
- * Closes each connection of `server` after its current response. Call it before `server.close`,
- * which alone would wait for as long as a client keeps a busy connection alive.
- */
-export function drainConnections(server) {
-  server.prependListener('request', (_req, res) => res.setHeader('Connection', 'close'));
-  const timer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL);
-  server.once('close', () => clearInterval(timer));
 }

@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { createApp } from './app.js';
+import { createConnectionDrainer } from './connectionDrainer.js';
 import { closeContext, openContext } from './context.js';
-import { createHttpServer, drainConnections } from './httpServer.js';
-import { SCHEDULE, TASKS } from './jobs/tasks.js';
+import { createHttpServer } from './httpServer.js';
+import { SCHEDULE } from './jobs/schedule.js';
+import { TASKS } from './jobs/tasks.js';
 import { startWorker } from './jobs/worker.js';
 import { startSocketServer } from './realtime/server.js';
 
@@ -14,6 +16,7 @@ const LISTEN_BACKLOG = 4096;
 export async function startServer(config, dependencies) {
   const ctx = await openContext(config, dependencies);
   const http = createHttpServer(createApp(ctx));
+  const drainConnections = createConnectionDrainer(http);
   http.listen({ port: config.port, host: config.host, backlog: LISTEN_BACKLOG });
   await once(http, 'listening');
   const socketServer = startSocketServer(ctx, http);

@@ -51,3 +51,18 @@ test('the job of a killed process is run by another once its lock has timed out'
 
   expect(deployment.getMails(email)).toHaveLength(1);
 });
+
+test('a running job stays locked when another lock of its process has timed out', async () => {
+  const { ctx } = deployment;
+  for (const lockAge of ['11 minutes', '1 second']) {
+    const { id } = await ctx.db.one(sql`SELECT id FROM graphile_worker.add_job('mailCode')`);
+    await ctx.db.run(sql`
+      UPDATE graphile_worker._private_jobs
+      SET locked_by = 'process', locked_at = now() - ${lockAge}::interval WHERE id = ${id}`);
+  }
+
+  await unlockAbandonedJobs(ctx);
+
+  const runningJob = await ctx.db.one(sql`SELECT * FROM graphile_worker.jobs ORDER BY id DESC`);
+  expect(runningJob.lockedBy).toBe('process');
+});

@@ -5,6 +5,7 @@ import { sql } from '@levelpitch/backend/src/db/sql.js';
 import { PASSWORD } from '../support/cast.js';
 import { connectSocket } from '../support/sockets.js';
 import { lockTable } from './tableLock.js';
+import { startTcpProxy } from './tcpProxy.js';
 import { useDeployment } from './useDeployment.js';
 
 const deployment = useDeployment({ processCount: 0 });
@@ -62,6 +63,18 @@ test('SIGTERM closes sockets in the way after which a client reconnects', async 
   const [reason] = await disconnectEvent;
   expect(reason).toBe('transport close');
   expect(await server.exitCode).toBe(0);
+});
+
+test('SIGTERM stops a server whose WebSocket client does not respond', async () => {
+  const server = await deployment.addServer();
+  const { data } = await server.guest.post('/auth/signup', createSignUpBody('idle@example.test'));
+  const proxy = await startTcpProxy({ host: '127.0.0.1', port: new URL(server.origin).port });
+  await connectSocket(`http://127.0.0.1:${proxy.port}`, data);
+  proxy.dropPackets();
+
+  await beginShutdown(server);
+
+  expect(await server.exitCode.finally(proxy.close)).toBe(0);
 });
 
 test('SIGTERM stops a server whose database is down', async () => {

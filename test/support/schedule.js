@@ -1,5 +1,5 @@
 import { sql } from '@levelpitch/backend/src/db/sql.js';
-import { SCHEDULE } from '@levelpitch/backend/src/jobs/tasks.js';
+import { SCHEDULE } from '@levelpitch/backend/src/jobs/schedule.js';
 
 /**
  * Records the next day's scheduled runs as made, so that no server on this database starts a job
