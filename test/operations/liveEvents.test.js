@@ -63,8 +63,6 @@ test('a message is not acknowledged if its process dies before publishing it', a
   const { club, conversationId } = await createChat();
   const server = await deployment.addServer();
   const sender = await connectSocket(server.origin, club);
-  // Only the first message waits for a notification, which would delay its acknowledgement.
-  await sendMessage(sender, conversationId, 'Hello');
   const lock = await lockTable(deployment.ctx, 'socket_io_attachments');
 
   const acknowledgement = sendMessage(sender, conversationId, LONGER_THAN_NOTIFY).catch(() => null);
@@ -73,6 +71,21 @@ test('a message is not acknowledged if its process dies before publishing it', a
   await lock.release();
 
   expect(await acknowledgement).toBeNull();
+});
+
+test('a message that is retried after its process died still notifies the recipient', async () => {
+  const { club, person, conversationId, connectSender } = await createChat();
+  const server = await deployment.addServer();
+  const sendGreeting = (socket) => sendMessage(socket, conversationId, 'Hello', { clientId: '1' });
+  const lock = await lockTable(deployment.ctx, 'notifications');
+  sendGreeting(await connectSocket(server.origin, club)).catch(() => {});
+  await lock.waitForBlockedWrite();
+  await server.kill();
+  await lock.release();
+
+  await sendGreeting(await connectSender());
+
+  expect(await dataOf(person.get('/notifications'))).toMatchObject([{ kind: 'message_received' }]);
 });
 
 test('a reply to an applicant gets no response if its process dies before publishing it', async () => {
@@ -135,4 +148,15 @@ describe('after a database outage', () => {
       return getMessage(socket);
     });
   });
+});
+
+test('a process whose LISTEN was rejected, as by a standby, listens once it is accepted', async () => {
+  await waitForListeners();
+  deployment.databaseProxy.replaceText('LISTEN', 'REJECT');
+  await deployment.ctx.db.run(sql`SELECT pg_terminate_backend(pid) ${LISTENERS}`);
+  await deployment.servers[0].waitForLog('cannot listen');
+
+  deployment.databaseProxy.resumeForwarding();
+
+  expect(await waitForListeners()).toBe(true);
 });

@@ -5,11 +5,12 @@ import { connect, createServer } from 'node:net';
 export async function startTcpProxy(target) {
   const sockets = new Set();
   let mode = 'forward';
+  let transformChunk = null;
 
   function forwardData(source, destination) {
     sockets.add(source);
     source.on('data', (chunk) => {
-      if (mode === 'forward') destination.write(chunk);
+      if (mode === 'forward') destination.write(transformChunk?.(chunk) ?? chunk);
     });
     source.on('error', () => destination.destroy());
     source.on('close', () => {
@@ -39,9 +40,15 @@ export async function startTcpProxy(target) {
     dropPackets() {
       mode = 'drop';
     },
+    /** Forwards `replacement`, which must be as long as `text`, in its place. */
+    replaceText(text, replacement) {
+      transformChunk = (chunk) =>
+        Buffer.from(chunk.toString('latin1').replaceAll(text, replacement), 'latin1');
+    },
     resumeForwarding() {
       if (mode === 'drop') destroySockets();
       mode = 'forward';
+      transformChunk = null;
     },
     close() {
       destroySockets();

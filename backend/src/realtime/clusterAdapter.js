@@ -25,7 +25,19 @@ export function attachClusterAdapter({ config, log }, io) {
   // Unlike `socket.disconnect`, closing the transport makes a client reconnect by itself.
   const closeLocalSockets = () => io.of('/').sockets.forEach((socket) => socket.conn.close());
 
+  // A standby accepts a connection but not LISTEN, after which the adapter would never release it.
+  async function checkListenSupport() {
+    try {
+      await listenerPool.query('LISTEN connection_check');
+    } catch (error) {
+      hasLostListener = true;
+      log.warn(`Socket.IO adapter cannot listen: ${error.message}`);
+      throw error;
+    }
+  }
+
   async function connectListener() {
+    await checkListenSupport();
     const client = await listenerPool.connect();
     // The first notification, a heartbeat at the latest, shows that this process listens again.
     if (hasLostListener) client.once('notification', closeLocalSockets);

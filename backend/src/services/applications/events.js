@@ -4,10 +4,11 @@ import { notHiddenFrom } from '../privacy/hidden.js';
 
 const RECIPIENT = { accountId: sql`recipient.account_id`, actorId: sql`recipient.actor_id` };
 
-/**
- * Emits `hiring:changed` to the accounts of `sourceId`, the actor that made a change, and of
- * `recipientIds`. The event has no content: clients refetch what they may see.
- */
+/** The event has no content: clients refetch what they may see. */
+export const emitHiringChangeToAccounts = (ctx, accountIds) =>
+  emitToAccounts(ctx, accountIds, 'hiring:changed', {});
+
+/** Emits to the accounts of `sourceId`, the actor that made a change, and of `recipientIds`. */
 export function emitHiringChange(ctx, sourceId, recipientIds = []) {
   const query = sql`
     SELECT DISTINCT account_id FROM actor_accounts AS recipient
@@ -15,6 +16,6 @@ export function emitHiringChange(ctx, sourceId, recipientIds = []) {
       AND ${notHiddenFrom(RECIPIENT, sourceId)}`;
   return ctx.db.run(query, (recipients) => {
     const accountIds = recipients.map(({ accountId }) => accountId);
-    emitToAccounts(ctx, accountIds, 'hiring:changed', {});
+    emitHiringChangeToAccounts(ctx, accountIds);
   });
 }

@@ -1,5 +1,6 @@
 import { sendEventInput } from '@levelpitch/domain/inputs/chat.js';
 import { accept, found, invalidField } from '@levelpitch/domain/refusals.js';
+import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
 import { emitToAccounts } from '../../realtime/events.js';
 import { MESSAGE_ROWS } from './history.js';
@@ -17,10 +18,11 @@ async function acknowledgeDuplicate(ctx, { conversationId, actorId, subscriberId
   return message;
 }
 
-/** Stores a message once per sender and `clientId`, emits it after commit, and returns it. */
-export async function sendMessage(ctx, viewer, input) {
-  const { body, clientId, ...target } = accept(sendEventInput, input);
-  const sender = await requireSender(ctx, viewer, target);
+/**
+ * Stores a message once per `clientId` and `sender`, a row from `requireSender`. Emits it after
+ * commit, and returns it. Must run in a transaction.
+ */
+export async function storeMessage(ctx, sender, { body, clientId }) {
   requireReachablePeer(sender);
 
   const { conversationId, actorId: senderId } = sender;
@@ -42,4 +44,10 @@ export async function sendMessage(ctx, viewer, input) {
   emitToAccounts(ctx, sender.subscriberIds, 'message:new', message);
   if (recipientUnreadCount === 1) await notifyRecipient(ctx, sender);
   return message;
+}
+
+export async function sendMessage(ctx, viewer, input) {
+  const { body, clientId, ...target } = accept(sendEventInput, input);
+  const sender = await requireSender(ctx, viewer, target);
+  return transaction(ctx, (ctx) => storeMessage(ctx, sender, { body, clientId }));
 }

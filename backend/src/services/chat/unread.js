@@ -16,20 +16,18 @@ const lockParticipant = (ctx, conversationId, actorId) =>
     SELECT read_sequence, unread_count FROM participants
     WHERE conversation_id = ${conversationId} AND actor_id = ${actorId} FOR NO KEY UPDATE`);
 
-/** Replaces the conversation's one notification, unless the recipient has read it meanwhile. */
-export const notifyRecipient = (ctx, { conversationId, actorId: senderId, peerId: recipientId }) =>
-  transaction(ctx, async (ctx) => {
-    const recipient = await lockParticipant(ctx, conversationId, recipientId);
-    if (!recipient?.unreadCount) return;
-    await ctx.db.run(sql`
-      DELETE FROM notifications WHERE ${isNotificationFor(conversationId, recipientId)}`);
-    await sendNotifications(ctx, {
-      kind: NOTIFICATION_KIND,
-      actorId: recipientId,
-      sourceId: senderId,
-      subjectId: conversationId,
-    });
+/** Replaces the conversation's one notification. Call it in the transaction of `append_message`. */
+export async function notifyRecipient(ctx, sender) {
+  const { conversationId, actorId: senderId, peerId: recipientId } = sender;
+  await ctx.db.run(sql`
+    DELETE FROM notifications WHERE ${isNotificationFor(conversationId, recipientId)}`);
+  await sendNotifications(ctx, {
+    kind: NOTIFICATION_KIND,
+    actorId: recipientId,
+    sourceId: senderId,
+    subjectId: conversationId,
   });
+}
 
 /** Marks the peer's messages read, up to `sequence`, and returns the read receipt. */
 export async function markMessagesRead(ctx, viewer, input) {
