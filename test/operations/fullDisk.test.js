@@ -25,6 +25,7 @@ const getStoredMedia = async ({ config, db }) => ({
 test.each([
   ['received', () => readVideo('portrait.mov')],
   ['re-encoded', createExpandingPhoto],
+  ['remuxed', () => readVideo('180-seconds.mp4')],
 ])(
   'an upload that fills the disk while it is %s gets 503 and leaves nothing',
   async (_, create) => {

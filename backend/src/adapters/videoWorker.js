@@ -1,15 +1,16 @@
+import { open } from 'node:fs/promises';
 import { SECOND } from '@levelpitch/domain/time.js';
 import { isVideoTooLong } from '@levelpitch/domain/videoLimits.js';
 import {
   Conversion,
   FilePathSource,
-  FilePathTarget,
   Input,
   MATROSKA,
   MP4,
   Mp4OutputFormat,
   Output,
   QTFF,
+  StreamTarget,
   WEBM,
   WebMOutputFormat,
 } from 'mediabunny';
@@ -28,10 +29,21 @@ async function selectOutputFormat(tracks) {
     : new Mp4OutputFormat({ fastStart: 'reserve' });
 }
 
+/** mediabunny's `FilePathTarget` ignores a partial write, so a full disk would truncate the video. */
+function createFileTarget(file) {
+  async function write({ data, position }) {
+    const { bytesWritten } = await file.write(data, { position });
+    if (bytesWritten === data.length) return;
+    await write({ data: data.subarray(bytesWritten), position: position + bytesWritten });
+  }
+  const options = { chunked: true, chunkSize: BUFFER_BYTES };
+  return new StreamTarget(new WritableStream({ write }), options);
+}
+
 /** Copies the primary tracks' packets and nothing else. Returns false if a track would be lost. */
 async function copyTracks(input, format, outputPath) {
-  const target = new FilePathTarget(outputPath, { chunkSize: BUFFER_BYTES });
-  const output = new Output({ format, target });
+  const file = await open(outputPath, 'w');
+  const output = new Output({ format, target: createFileTarget(file) });
   try {
     const conversion = await Conversion.init({
       input,
@@ -48,7 +60,7 @@ async function copyTracks(input, format, outputPath) {
     await conversion.execute();
     return true;
   } finally {
-    if (output.state === 'pending') await output.cancel();
+    await file.close();
   }
 }
 
@@ -77,15 +89,17 @@ async function validateAndCopy(input, outputPath) {
   };
 }
 
-/** Rewrites the video at `inputPath` to `outputPath`. Returns `{ metadata }` or `{ errorCode }`. */
+/**
+ * Rewrites the video at `inputPath` to `outputPath`. Returns `{ metadata }`, `{ errorCode }` for a bad
+ * upload, or `{ systemError }`, because a thrown error loses its `code` between threads.
+ */
 export default async function remuxVideo({ inputPath, outputPath }) {
   const source = new FilePathSource(inputPath, { maxCacheSize: BUFFER_BYTES });
   const input = new Input({ formats: INPUT_FORMATS, source });
   try {
     return await validateAndCopy(input, outputPath);
   } catch (error) {
-    // A file-system error is the server's fault; any other comes from parsing the upload.
-    if (error.syscall) throw error;
+    if (error.syscall) return { systemError: { message: error.message, code: error.code } };
     return { errorCode: 'unreadable_video' };
   } finally {
     input.dispose();

@@ -9,8 +9,11 @@ export function createVideoRemuxer() {
     maxThreads: 1,
     idleTimeout: MINUTE,
   });
-  return {
-    remux: (inputPath, outputPath) => pool.run({ inputPath, outputPath }),
-    close: () => pool.destroy(),
-  };
+
+  async function remux(inputPath, outputPath) {
+    const { systemError, ...result } = await pool.run({ inputPath, outputPath });
+    if (systemError) throw Object.assign(new Error(systemError.message), systemError);
+    return result;
+  }
+  return { remux, close: () => pool.destroy() };
 }
