@@ -2,6 +2,7 @@ import { SECOND } from '@levelpitch/domain/time.js';
 import { createTransport } from 'nodemailer';
 
 const IDLE_TIMEOUT = 5 * SECOND;
+const TIMEOUT_CODES = ['ETIMEDOUT', 'EDNS'];
 
 /** The SMTP server's reply can quote the recipient or the message, so only its code is kept. */
 function throwSmtpError({ command, response, responseCode, message }) {
@@ -24,9 +25,23 @@ export function createMailer({ url, from, timeout }) {
     },
     { from },
   );
-  return {
-    send: ({ to, subject, text, headers }) =>
-      transport.sendMail({ to: { address: to }, subject, text, headers }).catch(throwSmtpError),
-    close: () => transport.close(),
-  };
+  let hasTimedOut = false;
+  let pendingCount = 0;
+
+  async function send({ to, subject, text, headers }) {
+    // Otherwise every job slot would wait for a server that does not respond.
+    if (hasTimedOut && pendingCount > 0)
+      throw new Error('SMTP skipped: the last attempt timed out');
+    pendingCount += 1;
+    try {
+      await transport.sendMail({ to: { address: to }, subject, text, headers });
+      hasTimedOut = false;
+    } catch (error) {
+      hasTimedOut = TIMEOUT_CODES.includes(error.code);
+      throwSmtpError(error);
+    } finally {
+      pendingCount -= 1;
+    }
+  }
+  return { send, close: () => transport.close() };
 }

@@ -5,7 +5,7 @@ import { checkReadiness, lapseConfirmations } from '../services/alerts/ageing.js
 import { mailMatches, planDailyMail } from '../services/alerts/dailyMail.js';
 import { planAlerts, sendAlerts } from '../services/alerts/telling.js';
 import { updateRemainingApplicants } from '../services/applications/openingChanges.js';
-import { mailMemberInvitation } from '../services/members/invitations.js';
+import { mailMemberInvitation, notifyInvitedMember } from '../services/members/invitations.js';
 import { mailUnreadMessages, planUnreadMail } from '../services/chat/mailing.js';
 import { mailNotification } from '../services/notifications/mailing.js';
 import { closeExpiredOpenings } from '../services/openings/closing.js';
@@ -31,6 +31,7 @@ export const TASKS = {
   mailPasswordChange,
   mailStanding,
   mailUnreadMessages,
+  notifyInvitedMember,
   planAlerts,
   planDailyMail,
   planUnreadMail,
@@ -38,17 +39,4 @@ export const TASKS = {
   sendAlerts,
   unlockAbandonedJobs,
   updateRemainingApplicants,
-};
-
-/** Cron patterns, in UTC. A run happens once, however many processes there are. */
-export const SCHEDULE = {
-  checkReadiness: '10 9 * * *',
-  closeExpiredOpenings: '0 * * * *',
-  deleteExpiredData: '30 * * * *',
-  flushOutbox: '* * * * *',
-  lapseConfirmations: '10 0 * * *',
-  planAlerts: '* * * * *',
-  planDailyMail: '10 7 * * *',
-  planUnreadMail: '*/5 * * * *',
-  unlockAbandonedJobs: '* * * * *',
 };

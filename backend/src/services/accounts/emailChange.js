@@ -4,7 +4,7 @@ import { transaction } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
 import { enqueue } from '../../jobs/queue.js';
 import { getAccount } from './account.js';
-import { redeemCode } from './codes.js';
+import { enqueueCodeMail, redeemCode } from './codes.js';
 import { runWithPassword } from './password.js';
 import { createRateLimiter } from './rates.js';
 import { changeStanding } from './standing.js';
@@ -20,7 +20,8 @@ export async function requestEmailChange(ctx, viewer, input) {
     await createRateLimiter(ctx, 'codesSent', email).consumeQuota();
     const isTaken = await findAccountByEmail(ctx, email);
     await ctx.db.run(update('accounts', id, { pendingEmail: email }));
-    await enqueue(ctx, 'mailCode', { accountId: isTaken ? null : id, purpose: 'change_email' });
+    const accountId = isTaken ? null : id;
+    await enqueueCodeMail(ctx, { accountId, purpose: 'change_email', email: viewer.email });
   });
 }
 

@@ -4,6 +4,7 @@ import { HOUR, later } from '@levelpitch/domain/time.js';
 import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { digest } from '../../digest.js';
+import { IdentityProviderError } from '../../errors.js';
 import { changeStanding } from '../accounts/standing.js';
 import { lockAccount } from '../accounts/store.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
@@ -14,7 +15,7 @@ const LIFETIME = HOUR;
 const STATE_BYTES = 32;
 
 /** Derived from the state with the server's key, so the database holds none of them. */
-const secretsOf = (ctx, state) => ({
+const deriveSecrets = (ctx, state) => ({
   state,
   nonce: digest(ctx, 'identity nonce', state),
   verifier: digest(ctx, 'identity verifier', state),
@@ -22,19 +23,18 @@ const secretsOf = (ctx, state) => ({
 
 const stateDigest = (ctx, state) => digest(ctx, 'identity state', state);
 
-/** Logs the kind of fault alone: the rest of such an error can hold a person's claims. */
-const warn = (ctx) => (fault) => {
-  const code = fault.error ?? fault.code ?? fault.cause?.code;
-  ctx.log.warn(`Identity provider: ${fault.message} ${JSON.stringify(code ?? fault.name)}`);
-};
+function throwProviderError(cause) {
+  throw new IdentityProviderError(cause);
+}
 
 export async function startCheck(ctx, viewer) {
   requireConfirmedEmail(viewer);
   if (viewer.kycStatus === 'verified') throw new Refusal('already_verified');
 
   const state = randomBytes(STATE_BYTES).toString('base64url');
-  const url = await ctx.identity.begin(secretsOf(ctx, state), viewer.language).catch(warn(ctx));
-  if (!url) throw new Refusal('identity_unavailable');
+  const url = await ctx.identity
+    .begin(deriveSecrets(ctx, state), viewer.language)
+    .catch(throwProviderError);
 
   // An earlier check may have passed while the provider was answering.
   const check = await ctx.db.one(sql`
@@ -51,7 +51,7 @@ export async function startCheck(ctx, viewer) {
   return { url };
 }
 
-async function keepResult(ctx, accountId, answer) {
+async function saveResult(ctx, accountId, answer) {
   const now = ctx.now();
   const { assuranceLevels } = ctx.config.identity;
   const { outcome, checkedName = null } = getVerdict(answer, assuranceLevels, now);
@@ -62,8 +62,10 @@ async function keepResult(ctx, accountId, answer) {
   await ctx.db.run(
     insert('identity_results', { accountId, outcome, subjectDigest, createdAt: now }),
   );
-  await changeStanding(ctx, accountId, { kycStatus, checkedName });
-  await sendNotifications(ctx, { kind: `identity_${kycStatus}`, accountId });
+  await Promise.all([
+    changeStanding(ctx, accountId, { kycStatus, checkedName }),
+    sendNotifications(ctx, { kind: `identity_${kycStatus}`, accountId }),
+  ]);
 }
 
 /** Takes the provider's callback. Anything but the result of a live check changes nothing. */
@@ -74,14 +76,15 @@ export async function finishCheck(ctx, parameters) {
   const check = await ctx.db.one(sql`SELECT account_id FROM ${live}`);
   if (!check) return;
 
-  const answer = await ctx.identity.finish(secretsOf(ctx, state), parameters).catch(warn(ctx));
-  if (!answer) return;
+  const answer = await ctx.identity
+    .finish(deriveSecrets(ctx, state), parameters)
+    .catch(throwProviderError);
 
   await transaction(ctx, async (ctx) => {
     const [, isFirst] = await Promise.all([
       lockAccount(ctx, check.accountId),
       ctx.db.one(sql`DELETE FROM ${live} RETURNING account_id`),
     ]);
-    if (isFirst) await keepResult(ctx, check.accountId, answer);
+    if (isFirst) await saveResult(ctx, check.accountId, answer);
   });
 }

@@ -3,6 +3,7 @@ import { MAX_LENGTH } from '@levelpitch/domain/limits.js';
 import { ADULT_AGE } from '@levelpitch/domain/vocabulary/people.js';
 
 const YEAR_ALONE = /^\d{4}$/;
+const TEXT_CLAIM = line(MAX_LENGTH.note);
 
 /** The standard allows a year alone, read here as its last day, and year 0000 for "withheld". */
 const birthDateIn = ({ birthdate }) =>
@@ -14,7 +15,7 @@ function isAdult(birthDate, now) {
   return comesOfAge <= now;
 }
 
-const textOf = (claim) => line(MAX_LENGTH.note).safeParse(claim).data;
+const textOf = (claim) => TEXT_CLAIM.safeParse(claim).data;
 
 const nameIn = (claims) =>
   textOf(claims.name) ||

@@ -36,6 +36,7 @@ export function inviteMember(ctx, viewer, pageId, input) {
       ON CONFLICT (page_id, email) DO UPDATE SET role = excluded.role, expires_at = excluded.expires_at
       RETURNING id`);
     await addOutboxJob(ctx, 'mailMemberInvitation', { id, language: viewer.language });
+    await addOutboxJob(ctx, 'notifyInvitedMember', { id });
     await emitHiringChange(ctx, pageId);
     return { id, email, role };
   });
@@ -44,11 +45,11 @@ export function inviteMember(ctx, viewer, pageId, input) {
 /** A job. `language` is the inviter's, used if the address has no account. */
 export async function mailMemberInvitation(ctx, { id, language }) {
   const invitation = await ctx.db.one(sql`
-    SELECT email, page_id, name FROM member_invitations AS invitation
+    SELECT email, name FROM member_invitations AS invitation
     JOIN pages ON pages.id = page_id WHERE invitation.id = ${id}`);
   if (!invitation) return;
 
-  const { email, pageId, name } = invitation;
+  const { email, name } = invitation;
   const account = await findAccountByEmail(ctx, email);
   await sendMail(ctx, account ?? { email, language }, (t) => ({
     subject: t('memberInvitation.subject'),
@@ -58,12 +59,15 @@ export async function mailMemberInvitation(ctx, { id, language }) {
       t('memberInvitation.advice', { days: MEMBER_INVITATION_DAYS }),
     ],
   }));
-  if (account?.emailVerified)
-    await sendNotifications(ctx, {
-      kind: 'member_invited',
-      accountId: account.id,
-      sourceId: pageId,
-    });
+}
+
+/** A job, so that the time of the request does not show whether the address has an account. */
+export async function notifyInvitedMember(ctx, { id }) {
+  const recipient = await ctx.db.one(sql`
+    SELECT accounts.id AS account_id, page_id AS source_id
+    FROM member_invitations AS invitation JOIN accounts USING (email)
+    WHERE invitation.id = ${id} AND email_verified`);
+  if (recipient) await sendNotifications(ctx, { kind: 'member_invited', ...recipient });
 }
 
 export async function revokeMemberInvitation(ctx, viewer, { id: pageId, invitationId }) {
