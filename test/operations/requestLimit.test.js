@@ -5,6 +5,7 @@ import {
   REQUEST_BATCH_SIZE,
 } from '@levelpitch/backend/src/services/accounts/requestCounts.js';
 import { RATES } from '@levelpitch/domain/limits.js';
+import { connectSocket } from '../support/sockets.js';
 import { useWorld } from '../support/useWorld.js';
 
 const CLIENT_ADDRESS = '127.0.0.1';
@@ -45,6 +46,20 @@ test('requests that another process served count after at most one batch', async
   await countRequests(world.ctx.requestCounts, account.accountId, REQUEST_BATCH_SIZE);
 
   expect((await account.get('/account')).status).toBe(429);
+});
+
+test('a request for an unknown actor is limited', async () => {
+  const account = await createAccountAtLimit();
+
+  expect((await account.as(randomUUID()).get('/account')).status).toBe(429);
+});
+
+test('a socket handshake is limited', async () => {
+  const account = await createAccountAtLimit();
+
+  await expect(connectSocket(world.origin, account)).rejects.toMatchObject({
+    data: { code: 'too_many_requests' },
+  });
 });
 
 test('the count restarts in the next window', async () => {

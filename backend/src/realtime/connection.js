@@ -1,7 +1,7 @@
 import { RATES } from '@levelpitch/domain/limits.js';
 import { Refusal } from '@levelpitch/domain/refusals.js';
 import { reportError } from '../errors.js';
-import { viewerOf } from '../services/accounts/sessions.js';
+import { authenticateToken } from '../services/accounts/sessions.js';
 import { revealIdentity } from '../services/chat/reveal.js';
 import { sendMessage } from '../services/chat/sending.js';
 import { markMessagesRead } from '../services/chat/unread.js';
@@ -13,12 +13,19 @@ export const SERVICE_BY_EVENT = new Map([
   ['identity:reveal', revealIdentity],
 ]);
 
-const getViewer = (ctx, socket) => viewerOf(ctx, socket.handshake.auth.token);
+const getViewer = (ctx, socket) => authenticateToken(ctx, socket.handshake.auth.token);
+
+async function consumeRequestQuota(ctx, accountId) {
+  const { limit } = RATES.requests;
+  const { totalHits } = await ctx.requestCounts.increment(accountId);
+  if (totalHits > limit) throw new Refusal('too_many_requests', { limit });
+}
 
 /** Socket.IO middleware. A refusal reaches the client as the `data` of `connect_error`. */
 export async function authenticateSocket(ctx, socket, next) {
   try {
     const { accountId, sessionId } = await getViewer(ctx, socket);
+    await consumeRequestQuota(ctx, accountId);
     socket.data = { accountId, sessionId };
     next();
   } catch (error) {
@@ -30,10 +37,7 @@ export async function authenticateSocket(ctx, socket, next) {
 /** Returns the event's acknowledgement, `{ data }` or `{ error }`. Never rejects. */
 async function handleEvent(ctx, socket, event, input) {
   try {
-    const { limit } = RATES.requests;
-    const { totalHits } = await ctx.requestCounts.increment(socket.data.accountId);
-    if (totalHits > limit) throw new Refusal('too_many_requests', { limit });
-
+    await consumeRequestQuota(ctx, socket.data.accountId);
     const service = SERVICE_BY_EVENT.get(event);
     if (!service) throw new Refusal('not_found');
     return { data: await service(ctx, await getViewer(ctx, socket), input) };

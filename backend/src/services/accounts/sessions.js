@@ -1,4 +1,3 @@
-import { id as uuid } from '@levelpitch/domain/inputs/fields.js';
 import { memoize } from '@levelpitch/domain/memoize.js';
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { DAY, later } from '@levelpitch/domain/time.js';
@@ -39,15 +38,16 @@ const getSessionIdCache = memoize(
   (key) => new LRUCache({ max: TOKEN_CACHE_SIZE, memoMethod: (token) => verifyToken(key, token) }),
 );
 
-/** Who holds a token, acting as `actorId` or else as their active profile or page. */
-export async function viewerOf(ctx, token, actorId) {
+/**
+ * Who holds `token`, acting as `actorId` or else as their active profile or page. The viewer has no
+ * actor if `actorId` is not theirs.
+ */
+export async function authenticateToken(ctx, token, actorId) {
   const sessionId = getSessionIdCache(ctx.key).memo(token);
-  const parsedActorId = actorId ? uuid.safeParse(actorId).data : undefined;
   const holder = sql`(SELECT account_id FROM sessions WHERE id = ${sessionId} AND expires_at > ${ctx.now()})`;
 
-  const viewer = await findViewer(ctx, holder, parsedActorId);
+  const viewer = await findViewer(ctx, holder, actorId);
   if (!viewer) throw new Refusal('signed_out');
-  if (actorId && viewer.actorId !== parsedActorId) throw new Refusal('unknown_actor');
   return { ...viewer, sessionId };
 }
 
