@@ -51,6 +51,8 @@ export async function submitApplication(ctx, viewer, openingId, input) {
       lockPage(ctx, pageId),
       reachOpening(ctx, candidate, openingId),
     ]);
+    // The account was suspended while this request waited for its lock.
+    if (!profile.active) throw new Refusal('signed_out');
     if (opening.status !== 'open') throw new Refusal('opening_closed');
 
     const fitRank = rankOfFit(getApplicantFit(ctx, profile, opening, page));

@@ -6,14 +6,14 @@ import { sendNotifications } from '../notifications/notify.js';
 import { audit } from './audit.js';
 import { deleteSnapshots, findCurrentContent } from './content.js';
 import { requireImpartial } from './moderators.js';
-import { letBackIn, shutOut } from './suspension.js';
+import { applySuspension, liftSuspension } from './suspension.js';
 import { TARGETS } from './targets.js';
 
-/** Decisions on one author take turns, because one of them can settle several reports. */
-async function takeUp(ctx, viewer, id) {
+/** Locks the report's author, because one decision can resolve several of their reports. */
+async function lockReport(ctx, viewer, id) {
   const authorId = sql`(SELECT author_id FROM reports WHERE id = ${id})`;
-  await ctx.db.run(sql`SELECT FROM actors WHERE id = ${authorId} FOR NO KEY UPDATE`);
-  const [report] = await Promise.all([
+  const [, report] = await Promise.all([
+    ctx.db.run(sql`SELECT FROM actors WHERE id = ${authorId} FOR NO KEY UPDATE`),
     ctx.db.one(sql`SELECT * FROM reports WHERE id = ${id}`),
     requireImpartial(ctx, viewer, authorId),
   ]);
@@ -27,15 +27,15 @@ const lockAccounts = (ctx, ids) =>
 
 /** The audit row names the author and no account, or it would tie an alias to an e-mail. */
 async function suspendAuthor(ctx, viewer, { id: reportId, authorId }, note) {
-  const answerable = await lockAccounts(
+  const accounts = await lockAccounts(
     ctx,
     sql`
       SELECT account_id FROM profiles WHERE id = ${authorId}
       UNION SELECT account_id FROM page_members WHERE page_id = ${authorId} AND role = 'admin'`,
   );
   const auditId = await audit(ctx, viewer, 'author_suspended', { actorId: authorId, note });
-  for (const { id: accountId } of answerable.filter(({ suspended }) => !suspended)) {
-    await shutOut(ctx, accountId, auditId);
+  for (const { id: accountId } of accounts.filter(({ suspended }) => !suspended)) {
+    await applySuspension(ctx, accountId, auditId);
     await ctx.db.run(insert('report_suspensions', { accountId, reportId }));
   }
 }
@@ -56,30 +56,36 @@ async function dismissReport(ctx, viewer, { id, authorId }, note) {
   await deleteSnapshots(ctx, sql`id = ${id}`);
 }
 
+async function applyDecision(ctx, viewer, report, { remove, suspend, note }) {
+  if (suspend) await suspendAuthor(ctx, viewer, report, note);
+  if (remove) await removeContent(ctx, viewer, report, note);
+  if (!remove && !suspend) await dismissReport(ctx, viewer, report, note);
+}
+
+/** A removal also resolves the other reports of its target. Notifies each reporter once. */
+async function resolveReports(ctx, { id, targetId }, { remove, suspend }) {
+  const rows = await ctx.db.many(sql`
+    UPDATE reports
+    SET status = 'resolved', resolved_at = ${ctx.now()}, removed = ${remove}, suspended = ${suspend}
+    WHERE status = 'open' AND ${remove ? sql`target_id = ${targetId}` : sql`id = ${id}`}
+    RETURNING reporter_id`);
+  const kind = remove || suspend ? 'report_upheld' : 'report_dismissed';
+  const reporterIds = new Set(rows.map(({ reporterId }) => reporterId));
+  const notifications = [...reporterIds].map((accountId) => ({ kind, accountId }));
+  await sendNotifications(ctx, notifications);
+}
+
 /** With neither `remove` nor `suspend`, the report is dismissed. */
 export async function decideReport(ctx, viewer, id, input) {
-  const { remove, suspend, note } = accept(reportDecisionInput, input);
+  const decision = accept(reportDecisionInput, input);
 
   await transaction(ctx, async (ctx) => {
-    const report = await takeUp(ctx, viewer, id);
+    const report = await lockReport(ctx, viewer, id);
     if (report.status !== 'open') throw new Refusal('already_decided');
-
-    const upheld = remove || suspend;
-    if (suspend) await suspendAuthor(ctx, viewer, report, note);
-    if (remove) await removeContent(ctx, viewer, report, note);
-    if (!upheld) await dismissReport(ctx, viewer, report, note);
-
-    const settled = await ctx.db.many(sql`
-      UPDATE reports
-      SET status = 'resolved', resolved_at = ${ctx.now()}, removed = ${remove}, suspended = ${suspend}
-      WHERE status = 'open' AND ${remove ? sql`target_id = ${report.targetId}` : sql`id = ${id}`}
-      RETURNING reporter_id`);
-    const kind = upheld ? 'report_upheld' : 'report_dismissed';
-    const reporters = new Set(settled.map(({ reporterId }) => reporterId));
-    await sendNotifications(
-      ctx,
-      [...reporters].map((accountId) => ({ kind, accountId })),
-    );
+    await Promise.all([
+      applyDecision(ctx, viewer, report, decision),
+      resolveReports(ctx, report, decision),
+    ]);
   });
 }
 
@@ -88,12 +94,16 @@ export async function restoreAuthor(ctx, viewer, id, input) {
   const { note } = accept(noteInput, input);
 
   await transaction(ctx, async (ctx) => {
-    const { authorId } = await takeUp(ctx, viewer, id);
-    const held = sql`SELECT account_id FROM report_suspensions WHERE report_id = ${id}`;
-    const accounts = (await lockAccounts(ctx, held)).filter(({ suspended }) => suspended);
-    if (accounts.length === 0) throw new Refusal('already_decided');
+    const accountIds = sql`SELECT account_id FROM report_suspensions WHERE report_id = ${id}`;
+    const [{ authorId }, , suspensions] = await Promise.all([
+      lockReport(ctx, viewer, id),
+      lockAccounts(ctx, accountIds),
+      // Read under the lock, because a direct suspension can have taken over in the meantime.
+      ctx.db.many(accountIds),
+    ]);
+    if (suspensions.length === 0) throw new Refusal('already_decided');
 
     const auditId = await audit(ctx, viewer, 'author_restored', { actorId: authorId, note });
-    for (const account of accounts) await letBackIn(ctx, account.id, auditId);
+    for (const { accountId } of suspensions) await liftSuspension(ctx, accountId, auditId);
   });
 }

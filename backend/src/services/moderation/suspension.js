@@ -11,16 +11,20 @@ import { audit } from './audit.js';
 const deleteReportSuspension = (accountId) =>
   sql`DELETE FROM report_suspensions WHERE account_id = ${accountId} RETURNING report_id`;
 
-export async function shutOut(ctx, accountId, auditId) {
-  await changeStanding(ctx, accountId, { suspended: true });
-  await endAllSessions(ctx, accountId);
-  await addOutboxJob(ctx, 'mailStanding', { accountId, auditId, change: 'suspended' });
+export async function applySuspension(ctx, accountId, auditId) {
+  await Promise.all([
+    changeStanding(ctx, accountId, { suspended: true }),
+    endAllSessions(ctx, accountId),
+    addOutboxJob(ctx, 'mailStanding', { accountId, auditId, change: 'suspended' }),
+  ]);
 }
 
-export async function letBackIn(ctx, accountId, auditId) {
-  await changeStanding(ctx, accountId, { suspended: false });
-  await ctx.db.run(deleteReportSuspension(accountId));
-  await addOutboxJob(ctx, 'mailStanding', { accountId, auditId, change: 'restored' });
+export async function liftSuspension(ctx, accountId, auditId) {
+  await Promise.all([
+    changeStanding(ctx, accountId, { suspended: false }),
+    ctx.db.run(deleteReportSuspension(accountId)),
+    addOutboxJob(ctx, 'mailStanding', { accountId, auditId, change: 'restored' }),
+  ]);
 }
 
 export async function suspendAccount(ctx, viewer, accountId, input) {
@@ -33,7 +37,7 @@ export async function suspendAccount(ctx, viewer, accountId, input) {
     if (suspended && !(await ctx.db.one(deleteReportSuspension(accountId))))
       throw new Refusal('already_decided');
     const auditId = await audit(ctx, viewer, 'account_suspended', { accountId, note });
-    await shutOut(ctx, accountId, auditId);
+    await applySuspension(ctx, accountId, auditId);
   });
 }
 
@@ -43,6 +47,6 @@ export async function restoreAccount(ctx, viewer, accountId, input) {
   await transaction(ctx, async (ctx) => {
     if (!found(await lockAccount(ctx, accountId)).suspended) throw new Refusal('already_decided');
     const auditId = await audit(ctx, viewer, 'account_restored', { accountId, note });
-    await letBackIn(ctx, accountId, auditId);
+    await liftSuspension(ctx, accountId, auditId);
   });
 }

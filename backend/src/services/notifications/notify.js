@@ -20,7 +20,13 @@ const insertNotifications = (ctx, rows) => sql`
     )
     -- PostgreSQL assumes 100 input rows, for which plain joins can scan every member and account.
     LEFT JOIN LATERAL (
-      SELECT account_id FROM actor_accounts WHERE actor_id = "actorId" AND "accountId" IS NULL OFFSET 0
+      SELECT account_id FROM profiles WHERE id = "actorId" AND "accountId" IS NULL
+      UNION ALL
+      -- The lock keeps a member's removal from missing this notification.
+      SELECT * FROM (
+        SELECT account_id FROM page_members WHERE page_id = "actorId" AND "accountId" IS NULL FOR KEY SHARE
+      ) AS locked_members
+      OFFSET 0
     ) AS member ON true
     CROSS JOIN LATERAL (
       SELECT id, notification_settings FROM accounts
