@@ -44,6 +44,7 @@ export const REFUSALS = {
   already_member: [409, 'This address already belongs to a member'],
   last_admin: [409, 'A page must keep at least one admin'],
   already_applied: [409, 'Already applied'],
+  already_saved: [409, 'Another request was already saved with this Idempotency-Key'],
   too_large: [413, 'The request is over the size limit'],
   above_club_level: [422, 'A club cannot confirm a level above its own'],
   level_needed: [422, 'Give the club a level first'],

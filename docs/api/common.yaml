@@ -8,6 +8,13 @@ parameters:
     in: query
     description: Reads without counting a view.
     schema: { type: boolean, default: false }
+  idempotencyKey:
+    name: Idempotency-Key
+    in: header
+    description: >-
+      Any unique text. A repeat of a request with its key creates nothing, and returns what the first
+      created. A different request with that key gets 409 `already_saved`.
+    schema: { type: string }
 
 responses:
   done:
@@ -38,6 +45,7 @@ Error:
     message: { type: string }
     limit: { type: number, description: The limit that was passed. }
     retryInMinutes: { type: integer }
+    id: { type: string, description: 'What was created, with `already_saved`.' }
     contact: { type: string, description: "The operator's contact, with `suspended`." }
     fields:
       description: The fault of each field, by its path, such as `pay.max`.

@@ -11,6 +11,7 @@ paths:
   /posts:
     post:
       summary: Publish as the acting profile or page. A post needs text, a file or a link.
+      parameters: [{ $ref: 'common.yaml#/parameters/idempotencyKey' }]
       requestBody:
         content: { application/json: { schema: { $ref: '#/PostInput' } } }
       responses:
@@ -59,6 +60,7 @@ paths:
         default: { $ref: 'common.yaml#/responses/refused' }
     post:
       summary: Comment as the acting profile or page
+      parameters: [{ $ref: 'common.yaml#/parameters/idempotencyKey' }]
       requestBody:
         content: { application/json: { schema: { $ref: '#/CommentInput' } } }
       responses:

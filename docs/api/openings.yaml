@@ -3,6 +3,7 @@ paths:
     parameters: [{ $ref: 'common.yaml#/parameters/id' }]
     post:
       summary: Draft or publish an opening, as a member
+      parameters: [{ $ref: 'common.yaml#/parameters/idempotencyKey' }]
       requestBody:
         content:
           {

@@ -3,6 +3,7 @@ paths:
     get: { $ref: 'finding.yaml#/findPages' }
     post:
       summary: Create a page, with you as its admin
+      parameters: [{ $ref: 'common.yaml#/parameters/idempotencyKey' }]
       requestBody:
         content:
           {

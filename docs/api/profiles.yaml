@@ -2,6 +2,7 @@ paths:
   /profiles:
     post:
       summary: Create a profile. It starts searchable and anonymous.
+      parameters: [{ $ref: 'common.yaml#/parameters/idempotencyKey' }]
       requestBody:
         content:
           {
@@ -54,6 +55,7 @@ paths:
     parameters: [{ $ref: 'common.yaml#/parameters/id' }]
     post:
       summary: Add an experience entry
+      parameters: [{ $ref: 'common.yaml#/parameters/idempotencyKey' }]
       requestBody:
         content:
           {

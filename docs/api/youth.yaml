@@ -2,6 +2,7 @@ paths:
   /youth:
     post:
       summary: Create a youth profile, represented by the acting profile. Needs the identity check.
+      parameters: [{ $ref: 'common.yaml#/parameters/idempotencyKey' }]
       requestBody:
         content: { application/json: { schema: { $ref: '#/NewYouth' } } }
       responses:

@@ -16,6 +16,7 @@ const UNEXPORTED_TABLES = {
   application_counts: 'derived',
   codes: 'credentials',
   conversations: 'ids only',
+  idempotency_keys: 'keyed digests',
   identity_checks: 'credentials',
   job_outbox: 'transient',
   listing_changes: 'derived',
@@ -53,7 +54,8 @@ async function useRemainingFeatures({ viewers, profiles, ownerPage, opening }) {
   await dataOf(owner.post('/saved-searches', { name: 'All', list: 'board', search: {} }));
   await verifiedPage.publish();
   await enqueue(world.ctx, 'sendAlerts', {});
-  await dataOf(owner.post(`/pages/${ownerPage.id}/openings`, OPENING));
+  const keyedOwner = owner.withHeaders({ 'Idempotency-Key': 'key' });
+  await dataOf(keyedOwner.post(`/pages/${ownerPage.id}/openings`, OPENING));
   await dataOf(owner.put(`/saved-openings/${opening.id}`));
   await dataOf(
     owner.post('/reports', { targetType: 'page', targetId: verifiedPage.id, reason: 'spam' }),

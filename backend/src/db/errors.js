@@ -41,6 +41,10 @@ export const isConnectionUnusable = (error) =>
 
 export const isDeadlockError = (error) => error.cause?.code === DEADLOCK_DETECTED;
 
+const UNIQUE_VIOLATION = '23505';
+
+export const isUniqueViolation = ({ code }) => code === UNIQUE_VIOLATION;
+
 const FOREIGN_KEY_VIOLATION = '23503';
 
 /**

@@ -7,6 +7,7 @@ export async function deleteExpiredData(ctx) {
   const now = ctx.now();
   await endExpiredSessions(ctx);
   await ctx.db.run(sql`DELETE FROM codes WHERE expires_at <= ${now}`);
+  await ctx.db.run(sql`DELETE FROM idempotency_keys WHERE expires_at <= ${now}`);
   await ctx.db.run(sql`DELETE FROM member_invitations WHERE expires_at <= ${now}`);
   await ctx.db.run(sql`DELETE FROM rate_counters WHERE expires_at <= ${now}`);
   await ctx.db.run(

@@ -2,6 +2,7 @@ import { id as uuid } from '@levelpitch/domain/inputs/fields.js';
 import { PAGE_SIZE } from '@levelpitch/domain/limits.js';
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { matchedData, query, validationResult } from 'express-validator';
+import { createOnce } from '../services/idempotency.js';
 
 const INVALID = { code: 'invalid' };
 
@@ -77,6 +78,22 @@ const answering = (status) => (serve, queryRules) => async (req, res) => {
 
 export const ok = answering(200);
 export const created = answering(201);
+
+/**
+ * `created` for a route that takes an `Idempotency-Key`. `create(ctx, request)` must use the context
+ * that it is given. `read(ctx, viewer, id)` answers a repeated request.
+ */
+export const createdOnce = (ctx, read, create) => async (req, res) => {
+  const request = await readRequest(req);
+  const { viewer, params, body } = request;
+  const key = req.get('Idempotency-Key');
+  const data = await createOnce(
+    ctx,
+    { accountId: viewer.accountId, key, request: [req.route.path, params, body] },
+    { create: (ctx) => create(ctx, request), read: (id) => read(ctx, viewer, id) },
+  );
+  res.status(201).json({ data });
+};
 
 /** For a service that returns `{ data, meta }`; its query gains `cursor` and `limit`. */
 export const paged =

@@ -1,6 +1,7 @@
 import {
   createComment,
   deleteComment,
+  getComment,
   listComments,
   updateComment,
 } from '../services/feed/comments.js';
@@ -15,7 +16,7 @@ import {
 import { addReaction, removeReaction } from '../services/feed/reactions.js';
 import { getPost, listAuthorPosts } from '../services/feed/reading.js';
 import { listFeed } from '../services/feed/timeline.js';
-import { created, ok, paged } from './answers.js';
+import { createdOnce, ok, paged } from './answers.js';
 
 export const addFeedRoutes = (router, ctx) =>
   router
@@ -25,7 +26,7 @@ export const addFeedRoutes = (router, ctx) =>
     )
     .post(
       '/posts',
-      created(({ viewer, body }) => createPost(ctx, viewer, body)),
+      createdOnce(ctx, getPost, (ctx, { viewer, body }) => createPost(ctx, viewer, body)),
     )
     .get(
       '/posts/:id',
@@ -53,7 +54,9 @@ export const addFeedRoutes = (router, ctx) =>
     )
     .post(
       '/posts/:id/comments',
-      created(({ viewer, params, body }) => createComment(ctx, viewer, params.id, body)),
+      createdOnce(ctx, getComment, (ctx, { viewer, params, body }) =>
+        createComment(ctx, viewer, params.id, body),
+      ),
     )
     .patch(
       '/comments/:id',

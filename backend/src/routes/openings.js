@@ -2,15 +2,17 @@ import { OPENING_STATUSES } from '@levelpitch/domain/statuses.js';
 import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { viewOpening } from '../services/analytics/recording.js';
 import { createOpening, deleteDraft, updateOpening } from '../services/openings/editing.js';
-import { listPageOpenings } from '../services/openings/reading.js';
+import { getOpening, listPageOpenings } from '../services/openings/reading.js';
 import { listSavedOpenings, saveOpening, unsaveOpening } from '../services/openings/saved.js';
-import { created, listQuery, ok, paged } from './answers.js';
+import { createdOnce, listQuery, ok, paged } from './answers.js';
 
 export const addOpeningRoutes = (router, ctx) =>
   router
     .post(
       '/pages/:id/openings',
-      created(({ viewer, params, body }) => createOpening(ctx, viewer, params.id, body)),
+      createdOnce(ctx, getOpening, (ctx, { viewer, params, body }) =>
+        createOpening(ctx, viewer, params.id, body),
+      ),
     )
     .get(
       '/pages/:id/openings',

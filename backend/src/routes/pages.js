@@ -1,12 +1,13 @@
 import { viewPage } from '../services/analytics/recording.js';
 import { createPage, updatePage } from '../services/pages/editing.js';
-import { created, ok, optionalQuery } from './answers.js';
+import { getPage } from '../services/pages/reading.js';
+import { createdOnce, ok, optionalQuery } from './answers.js';
 
 export const addPageRoutes = (router, ctx) =>
   router
     .post(
       '/pages',
-      created(({ viewer, body }) => createPage(ctx, viewer, body)),
+      createdOnce(ctx, getPage, (ctx, { viewer, body }) => createPage(ctx, viewer, body)),
     )
     .get(
       '/pages/:id',

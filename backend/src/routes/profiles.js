@@ -5,13 +5,14 @@ import {
   removeExperience,
   updateExperience,
 } from '../services/profiles/experience.js';
-import { created, ok, optionalQuery } from './answers.js';
+import { getProfile } from '../services/profiles/reading.js';
+import { createdOnce, ok, optionalQuery } from './answers.js';
 
 export const addProfileRoutes = (router, ctx) =>
   router
     .post(
       '/profiles',
-      created(({ viewer, body }) => createProfile(ctx, viewer, body)),
+      createdOnce(ctx, getProfile, (ctx, { viewer, body }) => createProfile(ctx, viewer, body)),
     )
     .get(
       '/profiles/:id',
@@ -26,7 +27,9 @@ export const addProfileRoutes = (router, ctx) =>
     )
     .post(
       '/profiles/:id/experience',
-      created(({ viewer, params, body }) => addExperience(ctx, viewer, params.id, body)),
+      createdOnce(ctx, getProfile, (ctx, { viewer, params, body }) =>
+        addExperience(ctx, viewer, params.id, body),
+      ),
     )
     .patch(
       '/profiles/:id/experience/:entryId',

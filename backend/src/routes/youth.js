@@ -5,14 +5,14 @@ import { getYouth, listOwnYouth } from '../services/youth/reading.js';
 import { requestContact } from '../services/youth/requesting.js';
 import { listReceivedRequests, listSentRequests } from '../services/youth/requestLists.js';
 import { searchYouth } from '../services/youth/search.js';
-import { created, ok, optionalQuery, paged } from './answers.js';
+import { created, createdOnce, ok, optionalQuery, paged } from './answers.js';
 import { createSearchRules } from './finding.js';
 
 export const addYouthRoutes = (router, ctx) =>
   router
     .post(
       '/youth',
-      created(({ viewer, body }) => createYouth(ctx, viewer, body)),
+      createdOnce(ctx, getYouth, (ctx, { viewer, body }) => createYouth(ctx, viewer, body)),
     )
     .get(
       '/youth',

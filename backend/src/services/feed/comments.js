@@ -47,6 +47,9 @@ async function serializeComment(ctx, viewer, row) {
   return found(comment);
 }
 
+export const getComment = async (ctx, viewer, id) =>
+  serializeComment(ctx, viewer, await requireVisibleComment(ctx, viewer, id));
+
 export async function listComments(ctx, viewer, postId, paging) {
   requireConfirmedEmail(viewer);
   await requireVisiblePost(ctx, viewer, postId);

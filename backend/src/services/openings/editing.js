@@ -3,7 +3,7 @@ import { CHECKS } from '@levelpitch/domain/finding/fit.js';
 import { getOpeningInput } from '@levelpitch/domain/inputs/opening.js';
 import { patched } from '@levelpitch/domain/inputs/patch.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
-import { transaction } from '../../db/database.js';
+import { awaitInOrder, transaction } from '../../db/database.js';
 import { insert, sql, update } from '../../db/sql.js';
 import { requireConfirmedEmail } from '../accounts/viewer.js';
 import { emitHiringChange } from '../applications/events.js';
@@ -27,12 +27,10 @@ function columnsOf(ctx, viewer, stored, input) {
   return { ...values, publishedAt: stored.publishedAt ?? ctx.now() };
 }
 
-export async function createOpening(ctx, viewer, pageId, input) {
-  await requireMember(ctx, viewer, pageId);
-  const row = { pageId, ...columnsOf(ctx, viewer, UNWRITTEN, input), createdAt: ctx.now() };
-
+export function createOpening(ctx, viewer, pageId, input) {
   return transaction(ctx, async (ctx) => {
-    const page = await lockPage(ctx, pageId);
+    const [page] = await awaitInOrder([lockPage(ctx, pageId), requireMember(ctx, viewer, pageId)]);
+    const row = { pageId, ...columnsOf(ctx, viewer, UNWRITTEN, input), createdAt: ctx.now() };
     const { id } = await writeOpening(ctx, page, insert('openings', row));
     const [opening] = await Promise.all([
       getOpening(ctx, viewer, id),
