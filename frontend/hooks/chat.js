@@ -19,9 +19,14 @@ const getCachedInbox = (actorId) =>
 /** Starts from the inbox's copy, so that a thread opens without a request, offline too. */
 export function useConversation(id) {
   const actor = useActor();
-  return useApiQuery(['conversation', id], (api) => api.chat.get(id), {
-    initialData: () => getCachedInbox(actor.id).find((conversation) => conversation.id === id),
-  });
+  const queryKey = ['conversation', id];
+
+  function findInboxCopy() {
+    // `initialData` would otherwise also refill a query whose data the server has denied.
+    if (queryClient.getQueriesData({ queryKey }).some(([, data]) => !data)) return undefined;
+    return getCachedInbox(actor.id).find((conversation) => conversation.id === id);
+  }
+  return useApiQuery(queryKey, (api) => api.chat.get(id), { initialData: findInboxCopy });
 }
 
 /** Returns the number of unread messages by actor id. */

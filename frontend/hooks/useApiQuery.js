@@ -1,7 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { waitForFetches } from '../services/cache';
-import { isClientError } from '../services/client';
 import { useActorId, useSession } from '../store/session';
 import { useApi } from './useApi';
 
@@ -20,14 +19,11 @@ function useQueryOptions(key, { keepPrevious, ...options } = {}) {
   };
 }
 
-// Cached data must not stay visible once the server denies access to it.
-const getVisibleData = ({ data, error }) => (isClientError(error) ? undefined : data);
-
 /** Caches the result of `fetchData(api)` under `key`. */
 export function useApiQuery(key, fetchData, options) {
   const api = useApi();
   const query = useQuery({ ...useQueryOptions(key, options), queryFn: () => fetchData(api) });
-  return { data: getVisibleData(query), error: query.error, refetch: query.refetch };
+  return { data: query.data, error: query.error, refetch: query.refetch };
 }
 
 const mergePages = ({ pages }) => ({
@@ -46,7 +42,7 @@ export function useApiList(key, fetchData, options) {
     getNextPageParam: (page) => page.meta.nextCursor,
     select: mergePages,
   });
-  const { items, meta } = getVisibleData(query) ?? {};
+  const { items, meta } = query.data ?? {};
 
   async function loadMore() {
     if (!query.hasNextPage || query.isFetchingNextPage) return;

@@ -1,7 +1,7 @@
 import { DAY } from '@levelpitch/domain/time.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { version } from '../package.json';
 import { isClientError } from './client';
 
@@ -9,7 +9,13 @@ const CACHE_MAX_AGE = 7 * DAY;
 // Android cannot read back a stored value of more than 2 MB.
 const MAX_STORED_CHARACTERS = 900_000;
 
+/** Data that was only hidden would show again after the next error of another kind. */
+function clearDeniedData(error, query) {
+  if (isClientError(error)) query.setState({ data: undefined });
+}
+
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: clearDeniedData }),
   defaultOptions: {
     // The HTTP client rejects immediately when offline, so requests must not be paused.
     queries: {
@@ -37,17 +43,26 @@ function serializeCache({ clientState, ...metadata }) {
   return JSON.stringify({ ...metadata, clientState: { queries, mutations: [] } });
 }
 
+/** `maxAge` applies only to the cache as a whole, whose age restarts each time it is stored. */
+const hasRecentData = ({ state }) =>
+  state.data !== undefined && Date.now() - state.dataUpdatedAt < CACHE_MAX_AGE;
+
+function deserializeCache(text) {
+  const cache = JSON.parse(text);
+  cache.clientState.queries = cache.clientState.queries.filter(hasRecentData);
+  return cache;
+}
+
 export const persistOptions = {
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: 'levelpitch.cache',
     serialize: serializeCache,
+    deserialize: deserializeCache,
   }),
   maxAge: CACHE_MAX_AGE,
   buster: version,
-  dehydrateOptions: {
-    shouldDehydrateQuery: ({ state }) => state.data !== undefined && !isClientError(state.error),
-  },
+  dehydrateOptions: { shouldDehydrateQuery: hasRecentData },
 };
 
 /** Query filters for the keys that start with one of `queryNames`. */

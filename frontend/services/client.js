@@ -11,8 +11,9 @@ export class ApiError extends Error {
   }
 }
 
-/** True for a 4xx response other than rate limiting. */
-export const isClientError = (error) => error?.status >= 400 && error.status < 429;
+/** True for a 4xx response of the API, not of a proxy, other than rate limiting. */
+export const isClientError = (error) =>
+  error?.status >= 400 && error.status < 429 && error.code !== 'unavailable';
 
 function toApiError({ response, code }) {
   if (response)
@@ -58,11 +59,13 @@ export function createClient(http, { token, actorId, onError }) {
   const list = (url, query) => sendRequest({ url, params: serializeQuery(query) });
   const createWriteMethod = (method) => async (url, data, options) =>
     (await sendRequest({ method, url, data, ...options })).data;
+  const post = createWriteMethod('post');
 
   return {
     list,
     get: async (url, query) => (await list(url, query)).data,
-    post: createWriteMethod('post'),
+    post,
+    create: (url, data, key) => post(url, data, { headers: { 'Idempotency-Key': key } }),
     put: createWriteMethod('put'),
     patch: createWriteMethod('patch'),
     delete: createWriteMethod('delete'),
