@@ -4,8 +4,9 @@ import { id, line, optional, paragraphs } from './fields.js';
 
 export const conversationInput = z.object({ recipientId: id });
 
-export const messageInput = z.object({
-  body: paragraphs(MAX_LENGTH.message).min(1),
+export const messageDraftInput = z.object({ body: paragraphs(MAX_LENGTH.message).min(1) });
+
+export const messageInput = messageDraftInput.extend({
   clientId: line(MAX_LENGTH.clientId).min(1),
 });
 

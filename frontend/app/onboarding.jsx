@@ -1,15 +1,15 @@
 import { Redirect } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Onboarding } from '../components/account/Onboarding';
 import { OnboardingMenu } from '../components/account/OnboardingMenu';
 import { Screen, TitleHeader } from '../components/layout';
-import { useAccount, useActor } from '../store/session';
+import { useHadActorOnMount } from '../hooks/account';
+import { useAccount } from '../store/session';
 
 export default function FirstProfile() {
   const { t } = useTranslation();
   const account = useAccount();
-  const [hadActorOnMount] = useState(Boolean(useActor()));
+  const hadActorOnMount = useHadActorOnMount();
   if (!account || hadActorOnMount) return <Redirect href="/" />;
 
   const header = (

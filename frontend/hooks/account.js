@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { setLanguage } from '../services/language';
 import { usePendingRedirect } from '../store/pendingRedirect';
 import { startSession, endSession, storeAccount, useAccount } from '../store/session';
@@ -21,6 +22,24 @@ export function useAccountSync() {
       return null;
     },
   });
+}
+
+/** Also asks the server, because the response that created the first actor may have been lost. */
+export function useHadActorOnMount() {
+  const service = useAccountService();
+  const account = useAccount();
+  const [hadActor, setHadActor] = useState(account?.actors.length > 0);
+  const isSignedIn = Boolean(account);
+
+  useEffect(() => {
+    function applyAccount(currentAccount) {
+      storeAccount(currentAccount);
+      setHadActor(currentAccount.actors.length > 0);
+    }
+    // After a failure the stored account stands.
+    if (isSignedIn) service.get().then(applyAccount, () => {});
+  }, [service, isSignedIn]);
+  return hadActor;
 }
 
 export async function completeSignIn(session) {

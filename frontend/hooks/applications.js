@@ -1,5 +1,8 @@
+import { memoize } from '@levelpitch/domain/memoize.js';
 import { UNDECIDED_STATUSES } from '@levelpitch/domain/statuses.js';
+import { useState } from 'react';
 import { HIRING_QUERY_NAMES } from '../services/applications';
+import { createClientId } from '../services/clientId';
 import { useApiQuery, useApiList } from './useApiQuery';
 import { useApiMutation } from './useApiMutation';
 
@@ -27,8 +30,14 @@ export const useSetApplicationStatus = (id) =>
   useHiringMutation((api, input) => api.applications.setStatus(id, input));
 export const useSetApplicantStatuses = (openingId) =>
   useHiringMutation((api, input) => api.applications.setStatuses(openingId, input));
-export const useSendReply = (id) =>
-  useHiringMutation((api, input) => api.applications.sendReply(id, input));
+
+/** Each text has one `clientId`, so that a retry is not sent twice and a correction is not dropped. */
+export function useSendReply(id) {
+  const [getClientId] = useState(() => memoize(createClientId));
+  return useHiringMutation((api, { body }) =>
+    api.applications.sendReply(id, { body, clientId: getClientId(body) }),
+  );
+}
 
 export const useInvitations = () =>
   useApiList(['invitations'], (api, page) => api.applications.listInvitations(page));

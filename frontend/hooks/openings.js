@@ -1,6 +1,7 @@
 import { updateCachedItem } from '../services/cache';
 import { useApiQuery, useApiList } from './useApiQuery';
 import { useApiMutation } from './useApiMutation';
+import { useCreateMutation } from './useCreateMutation';
 
 export const useOpening = (id) => useApiQuery(['opening', id], (api) => api.openings.get(id));
 
@@ -12,7 +13,7 @@ export const usePageOpenings = (pageId, query) =>
   );
 
 export const useCreateOpening = (pageId) =>
-  useApiMutation((api, input) => api.openings.create(pageId, input));
+  useCreateMutation((api, input, key) => api.openings.create(pageId, input, key));
 export const useUpdateOpening = (id) =>
   useApiMutation((api, changes) => api.openings.update(id, changes));
 export const useDeleteDraft = (id) =>

@@ -1,8 +1,10 @@
 import { useApiQuery, useApiList } from './useApiQuery';
 import { useApiMutation } from './useApiMutation';
+import { useCreateMutation } from './useCreateMutation';
 
 export const usePage = (id) => useApiQuery(['page', id], (api) => api.pages.get(id));
-export const useCreatePage = () => useApiMutation((api, input) => api.pages.create(input));
+export const useCreatePage = () =>
+  useCreateMutation((api, input, key) => api.pages.create(input, key));
 export const useUpdatePage = (id) =>
   useApiMutation((api, changes) => api.pages.update(id, changes));
 

@@ -2,6 +2,7 @@ import { updateCachedItem } from '../services/cache';
 import { useApi } from './useApi';
 import { useApiMutation } from './useApiMutation';
 import { useApiList, useApiQuery } from './useApiQuery';
+import { useCreateMutation } from './useCreateMutation';
 
 const POST_LIST_QUERIES = ['feed', 'authorPosts'];
 const POST_QUERIES = [...POST_LIST_QUERIES, 'post', 'actorStats'];
@@ -17,7 +18,7 @@ export const useAuthorPosts = (actorId, limit) =>
 export const usePost = (id) => useApiQuery(['post', id], (api) => api.feed.getPost(id));
 
 export const useCreatePost = () =>
-  useApiMutation((api, input) => api.feed.createPost(input), POST_QUERIES);
+  useCreateMutation((api, input, key) => api.feed.createPost(input, key), POST_QUERIES);
 export const useUpdatePost = (id) =>
   useApiMutation((api, changes) => api.feed.updatePost(id, changes), POST_QUERIES);
 /** `onDeleted` runs before the refetch, so that the post's own screen can close first. */
@@ -58,7 +59,10 @@ export const useComments = (postId) =>
   useApiList(['comments', postId], (api, page) => api.feed.listComments(postId, page));
 
 export const useCreateComment = (postId) =>
-  useApiMutation((api, input) => api.feed.createComment(postId, input), COMMENT_QUERIES);
+  useCreateMutation(
+    (api, input, key) => api.feed.createComment(postId, input, key),
+    COMMENT_QUERIES,
+  );
 export const useUpdateComment = (id) =>
   useApiMutation((api, input) => api.feed.updateComment(id, input), COMMENT_QUERIES);
 export const useDeleteComment = (id) =>

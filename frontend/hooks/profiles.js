@@ -1,6 +1,7 @@
 import { useActor } from '../store/session';
 import { useApiQuery } from './useApiQuery';
 import { useApiMutation } from './useApiMutation';
+import { useCreateMutation } from './useCreateMutation';
 
 export const useProfile = (id) =>
   useApiQuery(['profile', id], (api) => api.profiles.get(id), { enabled: Boolean(id) });
@@ -11,13 +12,14 @@ export function useOwnProfile() {
   return useProfile(actor.kind === 'profile' ? actor.id : null);
 }
 
-export const useCreateProfile = () => useApiMutation((api, input) => api.profiles.create(input));
+export const useCreateProfile = () =>
+  useCreateMutation((api, input, key) => api.profiles.create(input, key));
 export const useUpdateProfile = (id) =>
   useApiMutation((api, changes) => api.profiles.update(id, changes));
 
 export const useSaveEntry = (id, entryId) =>
-  useApiMutation((api, entry) =>
-    entryId ? api.profiles.updateEntry(id, entryId, entry) : api.profiles.addEntry(id, entry),
+  useCreateMutation((api, entry, key) =>
+    entryId ? api.profiles.updateEntry(id, entryId, entry) : api.profiles.addEntry(id, entry, key),
   );
 
 export const useRemoveEntry = (id, entryId) =>

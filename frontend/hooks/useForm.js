@@ -36,14 +36,17 @@ export function useForm({ schema, values, getConfirmDialog, onSubmit, successMes
   const [submitState, setSubmitState] = useState({});
   const [isUploading, setUploading] = useState(false);
   const isBusyRef = useRef(false);
+  const isSavedRef = useRef(false);
 
   async function submitValidInput(input) {
     const confirmDialog = getConfirmDialog?.(input);
     if (confirmDialog && !(await showDialog(confirmDialog))) return;
 
+    isSavedRef.current = false;
     setSubmitState({ isSubmitting: true });
     try {
       const result = await onSubmit(input);
+      isSavedRef.current = true;
       if (successMessage) showToast(successMessage);
       await onSuccess?.(result, input);
       setSubmitState({ isSuccess: true });
@@ -69,6 +72,7 @@ export function useForm({ schema, values, getConfirmDialog, onSubmit, successMes
     ...submitState,
     error,
     isDirty: isDirty || isUploading,
+    isSavedRef,
     isUploading,
     setUploading,
     submit,

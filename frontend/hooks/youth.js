@@ -1,12 +1,13 @@
 import { useApiMutation } from './useApiMutation';
 import { useApiList, useApiQuery } from './useApiQuery';
+import { useCreateMutation } from './useCreateMutation';
 
 export const useYouthProfile = (id) =>
   useApiQuery(['youthProfile', id], (api) => api.youth.get(id));
 export const useOwnYouth = () => useApiList(['ownYouth'], (api, page) => api.youth.listOwn(page));
 
 export const useCreateYouth = () =>
-  useApiMutation((api, input) => api.youth.create(input), ['ownYouth']);
+  useCreateMutation((api, input, key) => api.youth.create(input, key), ['ownYouth']);
 export const useUpdateYouth = (id) =>
   useApiMutation((api, changes) => api.youth.update(id, changes), ['ownYouth', 'youthProfile']);
 export const useDeleteYouth = (id) =>

@@ -20,7 +20,7 @@ export const createFeedService = (client) => ({
   listAuthorPosts: (actorId, query) =>
     addEditDeadlines(client.list(encodePath`/actors/${actorId}/posts`, query)),
   getPost: (id) => addEditDeadlines(client.get(encodePath`/posts/${id}`)),
-  createPost: (input) => client.post('/posts', input),
+  createPost: (input, key) => client.create('/posts', input, key),
   updatePost: (id, changes) => client.patch(encodePath`/posts/${id}`, changes),
   deletePost: (id) => client.delete(encodePath`/posts/${id}`),
   setReaction: (id, hasReacted) =>
@@ -28,7 +28,8 @@ export const createFeedService = (client) => ({
 
   listComments: (postId, query) =>
     addEditDeadlines(client.list(encodePath`/posts/${postId}/comments`, query)),
-  createComment: (postId, input) => client.post(encodePath`/posts/${postId}/comments`, input),
+  createComment: (postId, input, key) =>
+    client.create(encodePath`/posts/${postId}/comments`, input, key),
   updateComment: (id, input) => client.patch(encodePath`/comments/${id}`, input),
   deleteComment: (id) => client.delete(encodePath`/comments/${id}`),
 

@@ -1,7 +1,7 @@
 import { encodePath } from './client';
 
 export const createOpeningService = (client) => ({
-  create: (pageId, input) => client.post(encodePath`/pages/${pageId}/openings`, input),
+  create: (pageId, input, key) => client.create(encodePath`/pages/${pageId}/openings`, input, key),
   listForPage: (pageId, query) => client.list(encodePath`/pages/${pageId}/openings`, query),
   get: (id) => client.get(encodePath`/openings/${id}`),
   update: (id, changes) => client.patch(encodePath`/openings/${id}`, changes),

@@ -3,10 +3,10 @@ import { encodePath } from './client';
 const buildEntryPath = (id, entryId) => encodePath`/profiles/${id}/experience/${entryId}`;
 
 export const createProfileService = (client) => ({
-  create: (input) => client.post('/profiles', input),
+  create: (input, key) => client.create('/profiles', input, key),
   get: (id) => client.get(encodePath`/profiles/${id}`, { skipView: true }),
   update: (id, changes) => client.patch(encodePath`/profiles/${id}`, changes),
-  addEntry: (id, entry) => client.post(encodePath`/profiles/${id}/experience`, entry),
+  addEntry: (id, entry, key) => client.create(encodePath`/profiles/${id}/experience`, entry, key),
   updateEntry: (id, entryId, entry) => client.patch(buildEntryPath(id, entryId), entry),
   removeEntry: (id, entryId) => client.delete(buildEntryPath(id, entryId)),
   requestConfirmation: (id, entryId, pageId) =>

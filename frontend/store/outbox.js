@@ -1,16 +1,11 @@
-import { getRandomBytes } from 'expo-crypto';
-import { v4 as createUuid } from 'uuid';
+import { createClientId } from '../services/clientId';
 import { createPersistedStore } from './persisted';
-
-const UUID_BYTES = 16;
 
 /** Unsent messages, oldest first. One that the server refused has an `error`. */
 export const useOutbox = createPersistedStore('outbox', { messages: [] });
 
 const updateMessages = (update) =>
   useOutbox.setState(({ messages }) => ({ messages: update(messages) }));
-
-export const createClientId = () => createUuid({ random: getRandomBytes(UUID_BYTES) });
 
 export function enqueueMessage({ conversationId, senderId, body }) {
   const createdAt = new Date().toISOString();

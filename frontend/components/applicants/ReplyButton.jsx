@@ -1,20 +1,16 @@
-import { messageInput } from '@levelpitch/domain/inputs/chat.js';
-import { useState } from 'react';
+import { messageDraftInput } from '@levelpitch/domain/inputs/chat.js';
 import { useTranslation } from 'react-i18next';
 import { useSendReply } from '../../hooks/applications';
 import { useForm } from '../../hooks/useForm';
 import { useToggle } from '../../hooks/useToggle';
-import { createClientId } from '../../store/outbox';
 import { FormSheet, TextField } from '../form';
 import { PartyLine, TextButton } from '../ui';
 
 function ReplySheet({ application: { id, profile, opening }, onClose }) {
   const { t } = useTranslation();
-  // One id per sheet, so that a retry after a timeout cannot send the message twice.
-  const [clientId] = useState(createClientId);
   const form = useForm({
-    schema: messageInput,
-    values: { body: '', clientId },
+    schema: messageDraftInput,
+    values: { body: '' },
     onSubmit: useSendReply(id),
     onSuccess: onClose,
   });

@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/theme';
 import { ConnectionsContext } from '../../hooks/useApi';
+import { useSharedSession } from '../../hooks/useSharedSession';
 import { persistOptions, queryClient } from '../../services/cache';
 import { subscribeToDeviceState } from '../../services/device';
 import { restoreLanguage } from '../../services/language';
@@ -20,6 +21,7 @@ const restoreState = () =>
 /** Provides `connections` and the query cache. Renders `children` once stored state is loaded. */
 export function AppProvider({ connections, children }) {
   const [isRestored, setRestored] = useState(false);
+  useSharedSession();
 
   useEffect(() => {
     restoreState().then(() => setRestored(true));
