@@ -16,6 +16,7 @@ const UNEXPORTED_TABLES = {
   application_counts: 'derived',
   codes: 'credentials',
   conversations: 'ids only',
+  hidden_conversations: 'what a deleted account chose',
   idempotency_keys: 'keyed digests',
   identity_checks: 'credentials',
   job_outbox: 'transient',

@@ -1,8 +1,9 @@
 import { describe, expect, test } from '@jest/globals';
+import { PASSWORD } from '../support/cast.js';
 import { dataOf } from '../support/client.js';
 import { requestConfirmation } from '../support/confirmations.js';
 import { addMember, submitApplication } from '../support/hiring.js';
-import { followActor, publishPost } from '../support/posts.js';
+import { addComment, followActor, publishPost } from '../support/posts.js';
 import { useWorld } from '../support/useWorld.js';
 
 const world = useWorld();
@@ -12,6 +13,14 @@ const hideFromPage = (person, page) =>
   dataOf(person.put(`/profiles/${person.id}/hidden-from/${page.id}`));
 const createVerifiedPerson = () => world.person({ verified: true, realName: 'Iria Couto' });
 const listConfirmations = (club) => dataOf(club.get(`/pages/${club.id}/confirmations`));
+const listConversations = (user) => dataOf(user.get('/conversations'));
+const deleteAccount = (user) => dataOf(user.delete('/account', { password: PASSWORD }));
+
+async function startConversation(person, club) {
+  const application = await submitApplication(person, await club.publish());
+  const reply = { body: 'Thank you for applying, Iria.', clientId: 'reply-1' };
+  await dataOf(club.post(`/applications/${application.id}/replies`, reply));
+}
 
 describe('blocking a profile does not reveal', () => {
   test('whom it follows', async () => {
@@ -24,6 +33,14 @@ describe('blocking a profile does not reveal', () => {
     await blockActor(club, person);
 
     expect((await club.get(`/actors/${otherClub.id}/stats`)).data.followerCount).toBe(1);
+  });
+
+  test('whether it follows the blocker', async () => {
+    const [person, club] = [await world.person(), await world.club()];
+    await followActor(person, club);
+    await blockActor(club, person);
+
+    expect((await club.get(`/actors/${club.id}/stats`)).data.followerCount).toBe(1);
   });
 
   test('which posts it liked', async () => {
@@ -67,6 +84,31 @@ test('the answer rate does not reveal that two pages have one owner', async () =
   expect(answerRate).toEqual({ percent: 0, usualDays: null });
 });
 
+test("a member's comment under an alias notifies the page like any other", async () => {
+  const [club, member] = [await world.club(), await world.person()];
+  await addMember(club, member);
+
+  await addComment(member, await publishPost(club));
+
+  expect(await dataOf(club.get('/notifications'))).toMatchObject([{ kind: 'post_commented' }]);
+});
+
+test.each([
+  ['hid from', hideFromPage],
+  ['blocked', blockActor],
+])(
+  'deleting an account gives no conversation back to a page that it %s',
+  async (_name, conceal) => {
+    const [person, club] = [await world.person(), await world.club()];
+    await startConversation(person, club);
+    await conceal(person, club);
+
+    await deleteAccount(person);
+
+    expect(await listConversations(club)).toEqual([]);
+  },
+);
+
 describe('a member of two pages, from one of which a person hides,', () => {
   async function createHiddenPerson() {
     const [employer, club] = [await world.club(), await world.club({ verified: true })];
@@ -78,11 +120,20 @@ describe('a member of two pages, from one of which a person hides,', () => {
 
   test('exports no message that the other page sent to that person', async () => {
     const { person, employer, club } = await createHiddenPerson();
-    const application = await submitApplication(person, await club.publish());
-    const reply = { body: 'Thank you for applying, Iria.', clientId: 'reply-1' };
-    await dataOf(club.post(`/applications/${application.id}/replies`, reply));
+    await startConversation(person, club);
 
     expect((await club.get('/account/export')).data.messages).toHaveLength(1);
+    expect((await employer.get('/account/export')).data.messages).toEqual([]);
+  });
+
+  test("still sees none of that person's conversations after their deletion", async () => {
+    const { person, employer, club } = await createHiddenPerson();
+    await startConversation(person, club);
+
+    await deleteAccount(person);
+
+    expect(await listConversations(club)).toHaveLength(1);
+    expect(await listConversations(employer.as(club.id))).toEqual([]);
     expect((await employer.get('/account/export')).data.messages).toEqual([]);
   });
 

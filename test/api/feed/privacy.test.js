@@ -63,17 +63,17 @@ describe.each([
     expect(await dataOf(club.get(`/posts/${post.id}/comments`))).toEqual([]);
     expect((await club.get(`/posts/${post.id}`)).data.commentCount).toBe(0);
   });
-
-  test('is not in its follower count', async () => {
-    const [author, club] = [await world.person(), await world.club()];
-    await followActor(author, club);
-    await conceal(author, club);
-
-    expect((await club.get(`/actors/${club.id}/stats`)).data.followerCount).toBe(0);
-  });
 });
 
-// The page's own block changes no like count: see test/leaks/inference.test.js.
+// The page's own block changes neither of these counts: see test/leaks/inference.test.js.
+test.each(EXCLUSIONS)('an author who %s is not in its follower count', async (_name, conceal) => {
+  const [author, club] = [await world.person(), await world.club()];
+  await followActor(author, club);
+  await conceal(author, club);
+
+  expect((await club.get(`/actors/${club.id}/stats`)).data.followerCount).toBe(0);
+});
+
 test.each(EXCLUSIONS)('an author who %s is not in its like counts', async (_name, conceal) => {
   const [author, club] = [await world.person(), await world.club()];
   const post = await publishPost(club);

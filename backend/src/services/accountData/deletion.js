@@ -3,6 +3,7 @@ import { accept } from '@levelpitch/domain/refusals.js';
 import { sql } from '../../db/sql.js';
 import { runWithPassword } from '../accounts/password.js';
 import { endAllSessions } from '../accounts/sessions.js';
+import { keepConversationsHidden } from '../chat/deletedPeers.js';
 import { eraseAuthoredTexts, eraseNotes } from './notes.js';
 import { leavePage } from './pages.js';
 
@@ -18,8 +19,9 @@ export async function deleteAccount(ctx, viewer, input) {
 
     await eraseNotes(ctx, account, pageIds);
     await eraseAuthoredTexts(ctx, id);
-    await ctx.db.run(sql`
-      DELETE FROM actors WHERE id IN (SELECT id FROM profiles WHERE account_id = ${id})`);
+    const profileIds = sql`SELECT id FROM profiles WHERE account_id = ${id}`;
+    await keepConversationsHidden(ctx, profileIds);
+    await ctx.db.run(sql`DELETE FROM actors WHERE id IN (${profileIds})`);
     for (const pageId of pageIds) await leavePage(ctx, id, pageId);
 
     // An upload that a remaining page uses stays with that page.

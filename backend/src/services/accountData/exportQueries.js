@@ -1,4 +1,5 @@
 import { sql } from '../../db/sql.js';
+import { notHiddenByDeletedPeer } from '../chat/deletedPeers.js';
 import { SHOWN_NOTIFICATIONS } from '../notifications/reading.js';
 import { pageShownTo } from '../pages/reading.js';
 import { notHiddenFrom } from '../privacy/hidden.js';
@@ -30,6 +31,10 @@ export function buildExportQueries(ctx, { accountId, emailVerified, email }) {
   }
   const isNotHidden = (partyColumn, actorColumn) =>
     notHiddenFrom({ accountId, actorId: actorColumn }, partyColumn);
+
+  const isPeerVisible = sql`(
+    ${isNotHidden(sql`own.peer_id`, sql`own.actor_id`)} AND ${notHiddenByDeletedPeer(accountId, sql`own`)}
+  )`;
 
   return {
     accounts: sql`
@@ -89,7 +94,7 @@ export function buildExportQueries(ctx, { accountId, emailVerified, email }) {
     follows: sql`
       SELECT follower_id, ${selectParty(sql`own.followee_id`, sql`own.follower_id`)}, created_at
       FROM follows AS own
-      WHERE follower_id IN ${ownActors} AND ${isNotHidden(sql`own.followee_id`, sql`own.follower_id`)}`,
+      WHERE NOT is_ended AND follower_id IN ${ownActors} AND ${isNotHidden(sql`own.followee_id`, sql`own.follower_id`)}`,
     views: sql`
       SELECT 'received' AS direction, owner_id AS actor_id, subject, post_id, opening_id, created_at,
         ${selectParty(NAMED_VIEWER_ID, sql`own.owner_id`)}
@@ -104,13 +109,13 @@ export function buildExportQueries(ctx, { accountId, emailVerified, email }) {
     participants: sql`
       SELECT conversation_id, actor_id, revealed, ${selectParty(sql`own.peer_id`, sql`own.actor_id`)}
       FROM participants AS own
-      WHERE actor_id IN ${ownActors} AND listed_at IS NOT NULL AND ${isNotHidden(sql`own.peer_id`, sql`own.actor_id`)}`,
+      WHERE actor_id IN ${ownActors} AND listed_at IS NOT NULL AND ${isPeerVisible}`,
     // A page's message may be another member's, to someone who hides from this account.
     messages: sql`
       SELECT conversation_id, sender_id, body, created_at
       FROM participants AS own JOIN messages USING (conversation_id)
       WHERE actor_id IN ${ownActors} AND sender_id = actor_id
-        AND (actor_id IN ${ownProfiles} OR ${isNotHidden(sql`own.peer_id`, sql`own.actor_id`)})
+        AND (actor_id IN ${ownProfiles} OR ${isPeerVisible})
       ORDER BY conversation_id, sequence`,
     notifications: sql`
       SELECT kind, actor_id, source_id AS party_id, details, read_at, created_at

@@ -1,4 +1,5 @@
 import { sql, update } from '../../db/sql.js';
+import { keepConversationsHidden } from '../chat/deletedPeers.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { lockPage, revisePage } from '../pages/revise.js';
 import { reviseProfile } from '../profiles/revise.js';
@@ -22,6 +23,7 @@ async function deletePage(ctx, pageId) {
     SELECT DISTINCT profile_id FROM confirmations JOIN experiences ON experiences.id = experience_id
     WHERE page_id = ${pageId} AND status = 'confirmed' ORDER BY profile_id`);
 
+  await keepConversationsHidden(ctx, pageId);
   await ctx.db.run(sql`DELETE FROM actors WHERE id = ${pageId}`);
   // The "Club-confirmed" badge depends on the confirmations that were just deleted.
   for (const { profileId } of confirmedProfiles) await reviseProfile(ctx, profileId);

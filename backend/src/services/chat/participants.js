@@ -1,14 +1,16 @@
 import { found, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
 import { sql } from '../../db/sql.js';
 import { isActorActive, notHiddenFrom } from '../privacy/hidden.js';
+import { notHiddenByDeletedPeer } from './deletedPeers.js';
 
 /**
- * SQL: `accountId` may see the row of `participants`: its peer is deleted, or is active and
- * neither hidden from the account nor in a block with the row's actor.
+ * SQL: `accountId` may see the row of `participants`: its peer is active or deleted, and is neither
+ * hidden from the account nor in a block with the row's actor.
  */
 export const isVisibleTo = (accountId) => sql`
   ${isActorActive(sql`participants.peer_id`)} IS NOT FALSE
-  AND ${notHiddenFrom({ accountId, actorId: sql`participants.actor_id` }, sql`participants.peer_id`)}`;
+  AND ${notHiddenFrom({ accountId, actorId: sql`participants.actor_id` }, sql`participants.peer_id`)}
+  AND ${notHiddenByDeletedPeer(accountId, sql`participants`)}`;
 
 // Computed for each event, so a hide, a block or a member's removal applies to the next one.
 export const SUBSCRIBER_IDS = sql`
@@ -18,6 +20,7 @@ export const SUBSCRIBER_IDS = sql`
       AS side (actor_id, peer_id)
     JOIN actor_accounts AS subscriber USING (actor_id)
     WHERE ${notHiddenFrom({ accountId: sql`subscriber.account_id`, actorId: sql`side.actor_id` }, sql`side.peer_id`)}
+      AND ${notHiddenByDeletedPeer(sql`subscriber.account_id`, sql`participants`)}
   )`;
 
 const READER_COLUMNS = sql`conversation_id, actor_id, peer_id, own.kind AS actor_kind`;

@@ -75,7 +75,8 @@ export async function createComment(ctx, viewer, postId, input) {
     const [comment] = await awaitInOrder([
       serializeComment(ctx, viewer, { ...row, isOwn: true }),
       requireNotHiding(ctx, authorId, post.authorId),
-      !post.isOwn && sendNotifications(ctx, notification),
+      // Also for a member's own profile, which a missing notification would link to the page.
+      authorId !== post.authorId && sendNotifications(ctx, notification),
       ctx.db.run(insert('comments', row)),
     ]);
     return comment;

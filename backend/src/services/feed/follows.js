@@ -14,11 +14,13 @@ export async function followActor(ctx, viewer, followeeId) {
 
   const { followCount } = await ctx.db.one(sql`
     SELECT count(*) AS follow_count FROM follows
-    WHERE follower_id = ${followerId} AND followee_id <> ${followeeId}`);
+    WHERE follower_id = ${followerId} AND followee_id <> ${followeeId} AND NOT is_ended`);
   requireBelowLimit(followCount, MAX_COUNT.follows);
 
   const row = { followerId, followeeId, createdAt: ctx.now() };
-  await ctx.db.run(sql`${insert('follows', row)} ON CONFLICT DO NOTHING`);
+  await ctx.db.run(sql`
+    ${insert('follows', row)} ON CONFLICT (follower_id, followee_id)
+    DO UPDATE SET is_ended = false, created_at = excluded.created_at WHERE follows.is_ended`);
 }
 
 export async function unfollowActor(ctx, { actorId }, followeeId) {
@@ -30,7 +32,7 @@ export async function unfollowActor(ctx, { actorId }, followeeId) {
 /** A follow does not keep a profile reachable once it has become unsearchable. */
 const selectFollowees = (viewer) => sql`
   SELECT followee_id AS id, created_at AS sort_at FROM follows
-  WHERE follower_id = ${viewer.actorId} AND coalesce(
+  WHERE follower_id = ${viewer.actorId} AND NOT is_ended AND coalesce(
     (
       SELECT account_id = ${viewer.accountId} OR ${isReachableBy(viewer)}
       FROM profiles WHERE profiles.id = followee_id

@@ -15,7 +15,7 @@ function selectFeedPostIds(viewer, cursor, rowCount) {
   const authorsByLatestPost = sql`
     SELECT author.id, latest.sort_at, latest.id AS post_id
     FROM (
-      SELECT followee_id AS id FROM follows WHERE follower_id = ${viewer.actorId}
+      SELECT followee_id AS id FROM follows WHERE follower_id = ${viewer.actorId} AND NOT is_ended
       UNION ALL SELECT ${viewer.actorId}::uuid
     ) AS author,
     LATERAL (${buildPageQuery(AUTHOR_POSTS, cursor, sql`1`)}) AS latest
