@@ -210,6 +210,18 @@ describe('alerts', () => {
   });
 });
 
+test('the daily e-mail is not sent while alerts are set to the app only', async () => {
+  const club = await world.club();
+  const saved = await watch(club, 'people', { country: ['MN'] }, { dailyEmail: true });
+  await dataOf(club.patch('/notifications/settings', { alerts: 'app' }));
+  await world.person({ country: 'MN' });
+
+  await runJob('sendAlerts');
+  await runJob('planDailyMail');
+
+  expect(await world.findMails(club.email, saved.path)).toEqual([]);
+});
+
 test('the daily e-mail tells of each match once, names nobody, and stops with one click', async () => {
   const club = await world.club();
   const saved = await watch(club, 'people', { country: ['LV'] }, { dailyEmail: true });

@@ -1,5 +1,5 @@
 import { beforeAll, beforeEach, expect, test } from '@jest/globals';
-import { MIN_UUID, sql } from '@levelpitch/backend/src/db/sql.js';
+import { MIN_UUID, sql, update } from '@levelpitch/backend/src/db/sql.js';
 import {
   APPLICANT_BATCH_SIZE,
   updateRemainingApplicants,
@@ -72,6 +72,15 @@ test('a closing job that runs again notifies nobody twice', async () => {
   await updateOpening({ status: 'closed' });
 
   await runClosingJob(closedAt);
+
+  expect(await countClosingNotifications()).toMatchObject({ totalCount: APPLICANT_COUNT });
+});
+
+test('two concurrent closing jobs notify nobody twice', async () => {
+  const closedAt = world.ctx.now();
+  await world.ctx.db.run(update('openings', opening.id, { status: 'closed' }));
+
+  await Promise.all([runClosingJob(closedAt), runClosingJob(closedAt)]);
 
   expect(await countClosingNotifications()).toMatchObject({ totalCount: APPLICANT_COUNT });
 });

@@ -2,6 +2,7 @@ import { codeInput, emailChangeInput } from '@levelpitch/domain/inputs/account.j
 import { accept, invalidField, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
+import { digest } from '../../digest.js';
 import { enqueue } from '../../jobs/queue.js';
 import { getAccount } from './account.js';
 import { enqueueCodeMail, redeemCode } from './codes.js';
@@ -37,11 +38,12 @@ export async function confirmEmailChange(ctx, viewer, input) {
       emailVerified: true,
       pendingEmail: null,
       // An unconfirmed address may be a stranger's.
-      previousEmail: viewer.emailVerified ? viewer.email : null,
+      previousEmails: sql`previous_emails || ${viewer.emailVerified ? [viewer.email] : []}::text[]`,
     });
     // Codes that were sent to the previous address must stop working.
     await ctx.db.run(sql`DELETE FROM codes WHERE account_id = ${accountId}`);
-    await enqueue(ctx, 'mailEmailChange', { accountId });
+    const jobKey = digest(ctx, 'email change job', accountId);
+    await enqueue(ctx, 'mailEmailChange', { accountId }, { jobKey });
   });
   return getAccount(ctx, accountId);
 }

@@ -1,4 +1,4 @@
-import { update } from '../../db/sql.js';
+import { sql, update } from '../../db/sql.js';
 import { sendMail } from '../mail.js';
 import { findAccount } from './store.js';
 
@@ -13,10 +13,12 @@ export async function mailPasswordChange(ctx, { accountId }) {
   if (account?.emailVerified) await sendSecurityMail(ctx, account, 'password');
 }
 
-/** Notifies the previous address, then erases it. */
+/** Notifies each previous address, then erases it. */
 export async function mailEmailChange(ctx, { accountId }) {
   const account = await findAccount(ctx, accountId);
-  if (!account?.previousEmail) return;
-  await sendSecurityMail(ctx, { ...account, email: account.previousEmail }, 'email');
-  await ctx.db.run(update('accounts', accountId, { previousEmail: null }));
+  for (const email of account?.previousEmails ?? []) {
+    await sendSecurityMail(ctx, { ...account, email }, 'email');
+    const previousEmails = sql`array_remove(previous_emails, ${email})`;
+    await ctx.db.run(update('accounts', accountId, { previousEmails }));
+  }
 }

@@ -5,6 +5,7 @@ import { digest, isDigestOf } from '../../digest.js';
 import { addOutboxJobs, JOB_PRIORITY } from '../../jobs/outbox.js';
 import { findViewer } from '../accounts/viewer.js';
 import { sendMail } from '../mail.js';
+import { allowsMail } from '../notifications/settings.js';
 import { STILL_THEIRS, UNSEEN_MATCHES } from './matches.js';
 
 const NOT_YET_MAILED = sql`SELECT listing_id ${UNSEEN_MATCHES} AND state = 'told'`;
@@ -28,6 +29,7 @@ export async function mailMatches(ctx, { accountId }) {
   // With this condition in the SQL, the plan could start from the matches of all accounts.
   const searches = dailySearches.filter(({ listingIds }) => listingIds.length > 0);
   if (!viewer?.emailVerified || searches.length === 0) return;
+  if (!(await allowsMail(ctx, viewer, 'alerts'))) return;
 
   const { appUrl, publicUrl } = ctx.config;
   const leaving = `/unsubscribe?token=${accountId}.${digest(ctx, 'unsubscribe', accountId)}`;

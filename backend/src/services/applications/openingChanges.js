@@ -60,9 +60,11 @@ export async function updateApplicants(ctx, change) {
 }
 
 export async function updateRemainingApplicants(ctx, { change, afterProfileId }) {
-  const nextProfileId = await transaction(ctx, (ctx) =>
-    updateBatch(ctx, change, afterProfileId, APPLICANT_BATCH_SIZE.job),
-  );
+  const nextProfileId = await transaction(ctx, async (ctx) => {
+    // Two concurrent jobs for one opening would both notify.
+    await ctx.db.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${change.openingId}, 0))`);
+    return updateBatch(ctx, change, afterProfileId, APPLICANT_BATCH_SIZE.job);
+  });
   if (nextProfileId)
     await updateRemainingApplicants(ctx, { change, afterProfileId: nextProfileId });
 }

@@ -3,7 +3,7 @@ import { sql } from '../../db/sql.js';
 import { insertOutboxJobs, scheduleOutboxFlush } from '../../jobs/outbox.js';
 import { findViewer } from '../accounts/viewer.js';
 import { sendMail } from '../mail.js';
-import { getNotificationSettings } from '../notifications/settings.js';
+import { allowsMail } from '../notifications/settings.js';
 import { countUnreadMessages } from './inbox.js';
 import { isVisibleTo } from './participants.js';
 
@@ -34,10 +34,9 @@ export async function planUnreadMail(ctx) {
 /** Names nobody and quotes nothing, because the mailbox may be read at work. */
 export async function mailUnreadMessages(ctx, { accountId, conversationId }) {
   const viewer = await findViewer(ctx, accountId);
-  if (!viewer?.emailVerified) return;
-  const { messages: mode } = await getNotificationSettings(ctx, viewer);
+  if (!viewer?.emailVerified || !(await allowsMail(ctx, viewer, 'messages'))) return;
   const unreadCounts = await countUnreadMessages(ctx, viewer);
-  if (mode !== 'all' || Object.keys(unreadCounts).length === 0) return;
+  if (Object.keys(unreadCounts).length === 0) return;
 
   const { appUrl } = ctx.config;
   await sendMail(ctx, viewer, (t) => ({

@@ -15,7 +15,7 @@ export function alertModerators(ctx, task, payload) {
 export async function mailModerator(ctx, { accountId, pageId, template, path }) {
   const account = await findAccount(ctx, accountId);
   const page = await ctx.db.one(sql`SELECT name FROM pages WHERE id = ${pageId}`);
-  if (!account || !page) return;
+  if (!account?.moderator || account.suspended || !page) return;
 
   await sendMail(ctx, account, (t) => ({
     subject: t(`${template}.subject`),
@@ -30,6 +30,8 @@ export const mailPageRequest = (ctx, { accountId, pageId }) =>
 export async function mailStanding(ctx, { accountId, change, auditId }) {
   const account = await findAccount(ctx, accountId);
   if (!account?.emailVerified) return;
+  const isCurrent = account.suspended === (change === 'suspended');
+  if (!isCurrent) return;
 
   const { note } = await ctx.db.one(sql`SELECT note FROM audit_log WHERE id = ${auditId}`);
   await sendMail(ctx, account, (t) => ({

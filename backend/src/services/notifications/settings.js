@@ -12,6 +12,11 @@ export const getNotificationSettings = async (ctx, { accountId }) =>
     await ctx.db.one(sql`SELECT notification_settings FROM accounts WHERE id = ${accountId}`),
   );
 
+export async function allowsMail(ctx, viewer, topic) {
+  const modeByTopic = await getNotificationSettings(ctx, viewer);
+  return modeByTopic[topic] === 'all';
+}
+
 export async function updateNotificationSettings(ctx, { accountId }, input) {
   const changes = accept(notificationSettingsInput, input);
   return applyDefaults(
