@@ -18,13 +18,15 @@ async function updateFitRanks(ctx, condition) {
   );
   if (lockedRows.length === 0) return;
 
-  const rows = await ctx.db.many(sql`
-    SELECT ${FIT_COLUMNS}, anonymous, field_visibility, applications.id AS application_id, opening_id
-    FROM applications JOIN profiles ON profiles.id = profile_id WHERE ${condition}`);
-  const openings = await ctx.db.many(sql`
-    SELECT openings.*, pages.verified AS is_page_verified
-    FROM openings JOIN pages ON pages.id = page_id
-    WHERE openings.id IN (SELECT opening_id FROM applications WHERE ${condition})`);
+  const [rows, openings] = await Promise.all([
+    ctx.db.many(sql`
+      SELECT ${FIT_COLUMNS}, anonymous, field_visibility, applications.id AS application_id, opening_id
+      FROM applications JOIN profiles ON profiles.id = profile_id WHERE ${condition}`),
+    ctx.db.many(sql`
+      SELECT openings.*, pages.verified AS is_page_verified
+      FROM openings JOIN pages ON pages.id = page_id
+      WHERE openings.id IN (SELECT opening_id FROM applications WHERE ${condition})`),
+  ]);
   const openingsById = new Map(openings.map((opening) => [opening.id, opening]));
 
   const ids = rows.map(({ applicationId }) => applicationId);

@@ -6,7 +6,9 @@ import { reviseProfile } from '../profiles/revise.js';
 /** A profile or page must have a name, so it gets one that says nothing in any language. */
 const blankName = (id) => id.split('-')[0].toUpperCase();
 
-const deletePhoto = (ctx, { photoId }) => ctx.db.run(sql`DELETE FROM media WHERE id = ${photoId}`);
+async function deletePhoto(ctx, { photoId }) {
+  if (photoId) await ctx.db.run(sql`DELETE FROM media WHERE id = ${photoId}`);
+}
 
 /** Hidden fields go too, or hiding one until the decision had passed would save it. */
 export async function clearProfile(ctx, id) {

@@ -4,7 +4,7 @@ import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { audit } from './audit.js';
-import { deleteSnapshots, findCurrentContent } from './content.js';
+import { deleteSnapshots } from './content.js';
 import { requireImpartial } from './moderators.js';
 import { applySuspension, liftSuspension } from './suspension.js';
 import { TARGETS } from './targets.js';
@@ -40,15 +40,19 @@ async function suspendAuthor(ctx, viewer, { id: reportId, authorId }, note) {
   }
 }
 
+/** Returns the notifications for the author: none if the content is already gone. */
 async function removeContent(ctx, viewer, report, note) {
   const { targetType, targetId, authorId } = report;
   const kind = `${targetType}_removed`;
   await audit(ctx, viewer, kind, { actorId: authorId, note });
   await deleteSnapshots(ctx, sql`target_id = ${targetId}`);
-  if (!(await findCurrentContent(ctx, [report])).has(targetId)) return;
 
-  const details = { ...(await TARGETS[targetType].remove(ctx, targetId)), note };
-  await sendNotifications(ctx, { kind, actorId: authorId, subjectId: authorId, details });
+  const { rows, remove } = TARGETS[targetType];
+  const target = await ctx.db.one(sql`SELECT FROM (${rows}) AS target WHERE id = ${targetId}`);
+  if (!target) return [];
+
+  const details = { ...(await remove(ctx, targetId)), note };
+  return [{ kind, actorId: authorId, subjectId: authorId, details }];
 }
 
 async function dismissReport(ctx, viewer, { id, authorId }, note) {
@@ -56,13 +60,14 @@ async function dismissReport(ctx, viewer, { id, authorId }, note) {
   await deleteSnapshots(ctx, sql`id = ${id}`);
 }
 
+/** Returns the notifications for the author. */
 async function applyDecision(ctx, viewer, report, { remove, suspend, note }) {
   if (suspend) await suspendAuthor(ctx, viewer, report, note);
-  if (remove) await removeContent(ctx, viewer, report, note);
   if (!remove && !suspend) await dismissReport(ctx, viewer, report, note);
+  return remove ? removeContent(ctx, viewer, report, note) : [];
 }
 
-/** A removal also resolves the other reports of its target. Notifies each reporter once. */
+/** A removal also resolves the other reports of its target. Returns one notification per reporter. */
 async function resolveReports(ctx, { id, targetId }, { remove, suspend }) {
   const rows = await ctx.db.many(sql`
     UPDATE reports
@@ -71,8 +76,7 @@ async function resolveReports(ctx, { id, targetId }, { remove, suspend }) {
     RETURNING reporter_id`);
   const kind = remove || suspend ? 'report_upheld' : 'report_dismissed';
   const reporterIds = new Set(rows.map(({ reporterId }) => reporterId));
-  const notifications = [...reporterIds].map((accountId) => ({ kind, accountId }));
-  await sendNotifications(ctx, notifications);
+  return [...reporterIds].map((accountId) => ({ kind, accountId }));
 }
 
 /** With neither `remove` nor `suspend`, the report is dismissed. */
@@ -82,10 +86,11 @@ export async function decideReport(ctx, viewer, id, input) {
   await transaction(ctx, async (ctx) => {
     const report = await lockReport(ctx, viewer, id);
     if (report.status !== 'open') throw new Refusal('already_decided');
-    await Promise.all([
+    const notifications = await Promise.all([
       applyDecision(ctx, viewer, report, decision),
       resolveReports(ctx, report, decision),
     ]);
+    await sendNotifications(ctx, notifications.flat());
   });
 }
 

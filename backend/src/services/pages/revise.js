@@ -43,7 +43,8 @@ export async function refreshPage(ctx, before, verificationStatus = null) {
   await Promise.all([
     relistPage(ctx, page, openOpenings),
     page.verified !== before.verified && updatePageFitRanks(ctx, id),
-    relistAcademyYouth(ctx, id),
+    // Only a verified club's youth profiles are listed.
+    (page.verified || before.verified) && relistAcademyYouth(ctx, id),
   ]);
   return page;
 }
