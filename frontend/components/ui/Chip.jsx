@@ -3,12 +3,13 @@ import { colors, radius, size, space } from '../../constants/theme';
 import { useI18n } from '../../hooks/useI18n';
 import { Row } from './Box';
 import { Icon } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { Text } from './Text';
 import { toggleItem } from './toggleItem';
 import { Touchable } from './Touchable';
 
 /** `selected` applies when `role` is `checkbox` or `radio`. `removable` adds a close icon. */
-export function Chip({
+export const Chip = memoizeControl(function Chip({
   label,
   description,
   icon,
@@ -44,7 +45,7 @@ export function Chip({
       </Row>
     </Touchable>
   );
-}
+});
 
 /** Wraps its chips, or scrolls horizontally if `scrollable`. */
 export function ChipRow({ scrollable, children, ...props }) {

@@ -11,6 +11,7 @@ export { controlStyles, Input } from './Input';
 export { LevelMeter } from './LevelMeter';
 export { LinkedText } from './LinkedText';
 export { ErrorText, LiveText } from './LiveText';
+export { memoizeControl } from './memoizeControl';
 export { Notice } from './Notice';
 export { Overlays } from './Overlays';
 export { InlineList, PagedList } from './PagedList';

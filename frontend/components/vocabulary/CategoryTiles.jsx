@@ -1,8 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { CATEGORY_ICONS } from '../../constants/icons';
-import { CountTile, CountTileGroup, Icon, toggleItem } from '../ui';
+import { CountTile, CountTileGroup, Icon, memoizeControl, toggleItem } from '../ui';
 
 const MIN_TILE_WIDTH = 108;
+
+const CategoryTile = memoizeControl(function CategoryTile({ category, ...props }) {
+  const icon = <Icon name={CATEGORY_ICONS[category]} tone="brand" />;
+  return <CountTile mark={icon} style={styles.tile} {...props} />;
+});
 
 /** Selects one of the category `options`, or any number of them if `multiple`. */
 export function CategoryTiles({ label, options, value, onChange, multiple }) {
@@ -10,15 +15,14 @@ export function CategoryTiles({ label, options, value, onChange, multiple }) {
   return (
     <CountTileGroup label={label} role={multiple ? 'group' : 'radiogroup'}>
       {options.map((option) => (
-        <CountTile
+        <CategoryTile
           key={option.value}
           role={multiple ? 'checkbox' : 'radio'}
           label={option.label}
-          mark={<Icon name={CATEGORY_ICONS[option.value]} tone="brand" />}
+          category={option.value}
           count={option.count}
           selected={selectedValues.includes(option.value)}
           onPress={() => onChange(multiple ? toggleItem(value, option.value) : option.value)}
-          style={styles.tile}
         />
       ))}
     </CountTileGroup>

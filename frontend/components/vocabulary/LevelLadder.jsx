@@ -2,10 +2,14 @@ import { LEVELS } from '@levelpitch/domain/vocabulary/levels.js';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { useI18n } from '../../hooks/useI18n';
-import { CountTile, CountTileGroup, LevelMeter, Row } from '../ui';
+import { CountTile, CountTileGroup, LevelMeter, memoizeControl, Row } from '../ui';
 
 // With long labels the ladder wraps into two rows of two, never three and one.
 const LEVEL_PAIRS = [LEVELS.slice(0, 2), LEVELS.slice(2)];
+
+const LevelTile = memoizeControl(function LevelTile({ level, ...props }) {
+  return <CountTile mark={<LevelMeter level={level} />} {...props} />;
+});
 
 /** The four levels as toggle tiles, with optional `counts`. */
 export function LevelLadder({ selected, onToggle, counts }) {
@@ -15,10 +19,10 @@ export function LevelLadder({ selected, onToggle, counts }) {
       {LEVEL_PAIRS.map((pair) => (
         <Row key={pair[0]} style={styles.pair}>
           {pair.map((level) => (
-            <CountTile
+            <LevelTile
               key={level}
               label={getLabel('level', level)}
-              mark={<LevelMeter level={level} />}
+              level={level}
               count={counts && (counts[level] ?? 0)}
               selected={selected.includes(level)}
               onPress={() => onToggle(level)}

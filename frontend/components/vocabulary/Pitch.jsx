@@ -1,7 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space, width } from '../../constants/theme';
 import { useI18n } from '../../hooks/useI18n';
-import { DirectionView, PITCH_RATIO, PitchMarkings, Text, toggleItem, Touchable } from '../ui';
+import {
+  DirectionView,
+  memoizeControl,
+  PITCH_RATIO,
+  PitchMarkings,
+  Text,
+  toggleItem,
+  Touchable,
+} from '../ui';
 
 const MAP_WIDTH = 160;
 const [LEFT, CENTRE, RIGHT] = ['15%', '50%', '85%'];
@@ -24,35 +32,48 @@ const POSITION_COORDINATES = StyleSheet.create({
   ST: { left: '87%', top: CENTRE },
 });
 
-/** Multi-select of pitch positions, with optional `counts`. */
-export function Pitch({ label: name, value, onChange, counts }) {
+const PositionMarker = memoizeControl(function PositionMarker({
+  position,
+  count,
+  selected,
+  onPress,
+}) {
   const { getLabel, getShortPosition, formatNumber } = useI18n();
+  const countLabel = count === undefined ? null : formatNumber(count);
   return (
-    <DirectionView direction="ltr" role="group" aria-label={name} style={styles.pitch}>
+    <Touchable
+      role="checkbox"
+      aria-checked={selected}
+      label={[getLabel('position', position), countLabel].join(' ').trim()}
+      onPress={onPress}
+      style={[styles.marker, POSITION_COORDINATES[position], selected && styles.selected]}
+    >
+      <Text variant="tile" tone={selected ? 'canvas' : 'ink'} allowFontScaling={false}>
+        {getShortPosition(position)}
+      </Text>
+      {countLabel && (
+        <Text variant="micro" tone={selected ? 'canvas' : 'soft'} allowFontScaling={false}>
+          {countLabel}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
+/** Multi-select of pitch positions, with optional `counts`. */
+export function Pitch({ label, value, onChange, counts }) {
+  return (
+    <DirectionView direction="ltr" role="group" aria-label={label} style={styles.pitch}>
       <PitchMarkings />
-      {Object.entries(POSITION_COORDINATES).map(([position, coordinates]) => {
-        const isSelected = value.includes(position);
-        const count = counts && formatNumber(counts[position] ?? 0);
-        return (
-          <Touchable
-            key={position}
-            role="checkbox"
-            aria-checked={isSelected}
-            label={[getLabel('position', position), count].join(' ').trim()}
-            onPress={() => onChange(toggleItem(value, position))}
-            style={[styles.marker, coordinates, isSelected && styles.selected]}
-          >
-            <Text variant="tile" tone={isSelected ? 'canvas' : 'ink'} allowFontScaling={false}>
-              {getShortPosition(position)}
-            </Text>
-            {count && (
-              <Text variant="micro" tone={isSelected ? 'canvas' : 'soft'} allowFontScaling={false}>
-                {count}
-              </Text>
-            )}
-          </Touchable>
-        );
-      })}
+      {Object.keys(POSITION_COORDINATES).map((position) => (
+        <PositionMarker
+          key={position}
+          position={position}
+          count={counts && (counts[position] ?? 0)}
+          selected={value.includes(position)}
+          onPress={() => onChange(toggleItem(value, position))}
+        />
+      ))}
     </DirectionView>
   );
 }
