@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getConfirmedToDate, isClubConfirmed, isVerified } from '@levelpitch/domain/badges.js';
+import { traitsOf } from '@levelpitch/domain/finding/fit.js';
 import { found } from '@levelpitch/domain/refusals.js';
 import { publicValues } from '@levelpitch/domain/visibility.js';
 import { transaction } from '../../db/database.js';
@@ -62,16 +63,18 @@ export const reviseProfile = (ctx, id, change) =>
     await change?.(ctx, before);
     const after = change ? await findProfile(ctx, id) : before;
 
-    const isPublicChange = !isDeepStrictEqual(
-      publicValues(before, ctx.now),
-      publicValues(after, ctx.now),
-    );
+    const publicBefore = publicValues(before, ctx.now);
+    const publicAfter = publicValues(after, ctx.now);
+    const isPublicChange = !isDeepStrictEqual(publicBefore, publicAfter);
+    const affectsFit =
+      before.anonymous !== after.anonymous ||
+      !isDeepStrictEqual(traitsOf(publicBefore), traitsOf(publicAfter));
     const [revised] = await refreshProfiles(
       ctx,
       account,
       [after],
       isPublicChange ? ctx.now() : null,
     );
-    if (isPublicChange) await updateProfileFitRanks(ctx, id);
+    if (affectsFit) await updateProfileFitRanks(ctx, id);
     return revised;
   });
