@@ -32,12 +32,17 @@ export function useHadActorOnMount() {
   const isSignedIn = Boolean(account);
 
   useEffect(() => {
+    let isCancelled = false;
     function applyAccount(currentAccount) {
+      if (isCancelled) return;
       storeAccount(currentAccount);
       setHadActor(currentAccount.actors.length > 0);
     }
-    // After a failure the stored account stands.
+    // After a failure the stored account is unchanged.
     if (isSignedIn) service.get().then(applyAccount, () => {});
+    return () => {
+      isCancelled = true;
+    };
   }, [service, isSignedIn]);
   return hadActor;
 }

@@ -62,6 +62,7 @@ export const useCreateComment = (postId) =>
   useCreateMutation(
     (api, input, key) => api.feed.createComment(postId, input, key),
     COMMENT_QUERIES,
+    { isRepeatable: true },
   );
 export const useUpdateComment = (id) =>
   useApiMutation((api, input) => api.feed.updateComment(id, input), COMMENT_QUERIES);

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
-import { showDialog } from '../store/overlays';
+import { showDialog, showToast } from '../store/overlays';
 import { useWindowEvent } from './useWindowEvent';
 
 /** Returns a function that shows the dialog for discarding unsaved changes. */
@@ -16,16 +16,21 @@ export function useConfirmDiscard() {
     });
 }
 
-/** Requires confirmation before leaving a form with unsaved changes, also while it submits them. */
+/**
+ * Requires confirmation before leaving a form with unsaved changes. While they are being submitted
+ * it stays open, because that request can neither be cancelled nor be relied on.
+ */
 export function useLeaveGuard({ isDirty, isSubmitting, isSuccess, isSavedRef }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isUnsaved = isDirty && !isSuccess;
 
   usePreventRemove(isUnsaved, async ({ data }) => {
     // A form's `onSuccess` navigates before `isSuccess` has rendered.
-    const isSaved = isSubmitting && isSavedRef.current;
-    if (isSaved || (await confirmDiscard())) navigation.dispatch(data.action);
+    const canLeave = isSubmitting ? isSavedRef.current : await confirmDiscard();
+    if (canLeave) navigation.dispatch(data.action);
+    else if (isSubmitting) showToast(t('common:saving'), 'warning');
   });
   useWindowEvent('beforeunload', (event) => isUnsaved && event.preventDefault());
 }

@@ -65,7 +65,8 @@ export function createClient(http, { token, actorId, onError }) {
     list,
     get: async (url, query) => (await list(url, query)).data,
     post,
-    create: (url, data, key) => post(url, data, { headers: { 'Idempotency-Key': key } }),
+    create: (url, data, idempotencyKey) =>
+      post(url, data, { headers: { 'Idempotency-Key': idempotencyKey } }),
     put: createWriteMethod('put'),
     patch: createWriteMethod('patch'),
     delete: createWriteMethod('delete'),

@@ -20,7 +20,7 @@ export const createFeedService = (client) => ({
   listAuthorPosts: (actorId, query) =>
     addEditDeadlines(client.list(encodePath`/actors/${actorId}/posts`, query)),
   getPost: (id) => addEditDeadlines(client.get(encodePath`/posts/${id}`)),
-  createPost: (input, key) => client.create('/posts', input, key),
+  createPost: (input, idempotencyKey) => client.create('/posts', input, idempotencyKey),
   updatePost: (id, changes) => client.patch(encodePath`/posts/${id}`, changes),
   deletePost: (id) => client.delete(encodePath`/posts/${id}`),
   setReaction: (id, hasReacted) =>
@@ -28,8 +28,8 @@ export const createFeedService = (client) => ({
 
   listComments: (postId, query) =>
     addEditDeadlines(client.list(encodePath`/posts/${postId}/comments`, query)),
-  createComment: (postId, input, key) =>
-    client.create(encodePath`/posts/${postId}/comments`, input, key),
+  createComment: (postId, input, idempotencyKey) =>
+    client.create(encodePath`/posts/${postId}/comments`, input, idempotencyKey),
   updateComment: (id, input) => client.patch(encodePath`/comments/${id}`, input),
   deleteComment: (id) => client.delete(encodePath`/comments/${id}`),
 

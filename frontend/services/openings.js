@@ -1,7 +1,8 @@
 import { encodePath } from './client';
 
 export const createOpeningService = (client) => ({
-  create: (pageId, input, key) => client.create(encodePath`/pages/${pageId}/openings`, input, key),
+  create: (pageId, input, idempotencyKey) =>
+    client.create(encodePath`/pages/${pageId}/openings`, input, idempotencyKey),
   listForPage: (pageId, query) => client.list(encodePath`/pages/${pageId}/openings`, query),
   get: (id) => client.get(encodePath`/openings/${id}`),
   update: (id, changes) => client.patch(encodePath`/openings/${id}`, changes),

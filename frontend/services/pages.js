@@ -1,7 +1,7 @@
 import { encodePath } from './client';
 
 export const createPageService = (client) => ({
-  create: (input, key) => client.create('/pages', input, key),
+  create: (input, idempotencyKey) => client.create('/pages', input, idempotencyKey),
   find: (query) => client.list('/pages', query),
   get: (id) => client.get(encodePath`/pages/${id}`, { skipView: true }),
   update: (id, changes) => client.patch(encodePath`/pages/${id}`, changes),

@@ -74,7 +74,7 @@ test('a reply that is corrected after a lost response is sent', async ({ world, 
   await expect(getVisibleText(page.getByRole('main'), 'Tuesday?')).toBeVisible();
 });
 
-test('leaving a form while it is being saved asks first', async ({ world, page }) => {
+test('a form stays open while it is being saved', async ({ world, page }) => {
   const user = await world.person();
   await signIn(page, user, '/me');
   await page.getByRole('link', { name: 'Edit profile' }).click();
@@ -85,7 +85,8 @@ test('leaving a form while it is being saved asks first', async ({ world, page }
 
   await getButton(page, 'Back').click();
 
-  await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
+  await expect(getVisibleText(page, 'Still saving').first()).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Bio' })).toHaveValue('Unsaved text');
 });
 
 test('a sign-out that does not reach the server signs out the other tabs', async ({

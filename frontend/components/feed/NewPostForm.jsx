@@ -40,7 +40,8 @@ export function NewPostForm() {
     successMessage: t('feed:composer.published'),
     onSuccess: () => navigateBack(),
   });
-  useLeaveGuard(form);
+  // Leaving cancels an upload, so until that has finished the draft can be discarded.
+  useLeaveGuard({ ...form, isSubmitting: form.isSubmitting && !upload.isUploading });
 
   const canRetry = form.error && form.error.code !== 'invalid_input';
   const buttons = upload.isUploading ? (

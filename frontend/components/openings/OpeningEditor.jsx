@@ -53,8 +53,9 @@ function EditorForm({ page, opening, draftKey, restoredPatch = {}, notice, onSub
     schema: getOpeningInput(new Date()),
     values: patched(opening, restoredPatch),
     onSubmit,
-    onSuccess(result, { status }) {
-      showToast(t(status === opening.status ? 'openings:saved' : 'openings:published'));
+    onSuccess(result) {
+      const { status } = result;
+      if (status) showToast(t(status === opening.status ? 'openings:saved' : 'openings:published'));
       return onSuccess(result);
     },
   });
