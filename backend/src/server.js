@@ -25,7 +25,7 @@ export async function startServer(config, dependencies) {
   const worker = await startWorker(ctx, TASKS, SCHEDULE);
 
   async function close() {
-    drainConnections(http);
+    drainConnections();
     await Promise.all([socketServer.close(), worker.stop()]);
     await closeContext(ctx);
   }

@@ -12,9 +12,9 @@ const POST = { text: 'Clean sheet.' };
 
 const world = useWorld();
 
-const withKey = (client, key = 'key') => client.withHeaders({ 'Idempotency-Key': key });
+const addKey = (client, key = 'key') => client.withHeaders({ 'Idempotency-Key': key });
 
-const createId = async (client, path, body) => (await dataOf(client.post(path, body))).id;
+const postAndGetId = async (client, path, body) => (await dataOf(client.post(path, body))).id;
 
 describe('a request that is repeated with its Idempotency-Key', () => {
   test.each([
@@ -22,15 +22,23 @@ describe('a request that is repeated with its Idempotency-Key', () => {
     ['page', () => '/pages', PAGE],
     ['youth profile', () => '/youth', YOUTH_INPUT],
     ['post', () => '/posts', POST],
-    ['comment', async (user) => `/posts/${await createId(user, '/posts', POST)}/comments`, POST],
-    ['opening', async (user) => `/pages/${await createId(user, '/pages', PAGE)}/openings`, OPENING],
+    [
+      'comment',
+      async (user) => `/posts/${await postAndGetId(user, '/posts', POST)}/comments`,
+      POST,
+    ],
+    [
+      'opening',
+      async (user) => `/pages/${await postAndGetId(user, '/pages', PAGE)}/openings`,
+      OPENING,
+    ],
   ])('returns the first %s', async (_name, getPath, body) => {
     const user = await world.person({ verified: true, realName: 'Iria Couto' });
     const path = await getPath(user);
     world.clock.freeze();
-    const expected = await dataOf(withKey(user).post(path, body));
+    const expected = await dataOf(addKey(user).post(path, body));
 
-    const response = await withKey(user).post(path, body);
+    const response = await addKey(user).post(path, body);
 
     expect(response).toMatchObject({ status: 201, data: expected });
   });
@@ -38,9 +46,9 @@ describe('a request that is repeated with its Idempotency-Key', () => {
   test('adds no second experience entry', async () => {
     const user = await world.person();
     const path = `/profiles/${user.id}/experience`;
-    await dataOf(withKey(user).post(path, EXPERIENCE));
+    await dataOf(addKey(user).post(path, EXPERIENCE));
 
-    const { experience } = await dataOf(withKey(user).post(path, EXPERIENCE));
+    const { experience } = await dataOf(addKey(user).post(path, EXPERIENCE));
 
     expect(experience).toHaveLength(1);
   });
@@ -48,7 +56,7 @@ describe('a request that is repeated with its Idempotency-Key', () => {
   test('creates one row if both arrive at once', async () => {
     const user = await world.person();
 
-    await Promise.all([1, 2].map(() => createId(withKey(user), '/posts', POST)));
+    await Promise.all([1, 2].map(() => postAndGetId(addKey(user), '/posts', POST)));
 
     expect(await dataOf(user.get(`/actors/${user.id}/posts`))).toHaveLength(1);
   });
@@ -56,14 +64,14 @@ describe('a request that is repeated with its Idempotency-Key', () => {
   test('succeeds although the first has used its upload', async () => {
     const user = await world.person();
     const { url: mediaUrl } = await dataOf(user.upload(await photo()));
-    const expectedId = await createId(withKey(user), '/posts', { mediaUrl });
+    const expectedId = await postAndGetId(addKey(user), '/posts', { mediaUrl });
 
-    expect(await createId(withKey(user), '/posts', { mediaUrl })).toBe(expectedId);
+    expect(await postAndGetId(addKey(user), '/posts', { mediaUrl })).toBe(expectedId);
   });
 
   test('is refused with the first id if its body differs', async () => {
-    const user = withKey(await world.person());
-    const id = await createId(user, '/profiles', PROFILE);
+    const user = addKey(await world.person());
+    const id = await postAndGetId(user, '/profiles', PROFILE);
 
     const response = await user.post('/profiles', { ...PROFILE, searchable: false });
 
@@ -72,14 +80,14 @@ describe('a request that is repeated with its Idempotency-Key', () => {
 });
 
 test('a refused request does not use its key', async () => {
-  const user = withKey(await world.person());
+  const user = addKey(await world.person());
   await user.post('/posts', { text: '' });
 
   expect((await user.post('/posts', POST)).status).toBe(201);
 });
 
 test('two accounts can use the same key', async () => {
-  const otherId = await createId(withKey(await world.person()), '/posts', POST);
+  const otherId = await postAndGetId(addKey(await world.person()), '/posts', POST);
 
-  expect(await createId(withKey(await world.person()), '/posts', POST)).not.toBe(otherId);
+  expect(await postAndGetId(addKey(await world.person()), '/posts', POST)).not.toBe(otherId);
 });

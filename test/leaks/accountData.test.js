@@ -16,7 +16,7 @@ const UNEXPORTED_TABLES = {
   application_counts: 'derived',
   codes: 'credentials',
   conversations: 'ids only',
-  hidden_conversations: 'what a deleted account chose',
+  hidden_conversations: 'hides and blocks that involve a deleted actor',
   idempotency_keys: 'keyed digests',
   identity_checks: 'credentials',
   job_outbox: 'transient',

@@ -2,7 +2,7 @@ import { SECOND } from '@levelpitch/domain/time.js';
 import { createTransport } from 'nodemailer';
 
 const IDLE_TIMEOUT = 5 * SECOND;
-const TIMEOUT_CODES = ['ETIMEDOUT', 'EDNS'];
+const UNREACHABLE_CODES = ['ETIMEDOUT', 'EDNS'];
 
 /** The SMTP server's reply can quote the recipient or the message, so only its code is kept. */
 function throwSmtpError({ command, response, responseCode, message }) {
@@ -25,19 +25,19 @@ export function createMailer({ url, from, timeout }) {
     },
     { from },
   );
-  let hasTimedOut = false;
+  let isUnreachable = false;
   let pendingCount = 0;
 
   async function send({ to, subject, text, headers }) {
     // Otherwise every job slot would wait for a server that does not respond.
-    if (hasTimedOut && pendingCount > 0)
-      throw new Error('SMTP skipped: the last attempt timed out');
+    if (isUnreachable && pendingCount > 0)
+      throw new Error('SMTP skipped: the server was unreachable');
     pendingCount += 1;
     try {
       await transport.sendMail({ to: { address: to }, subject, text, headers });
-      hasTimedOut = false;
+      isUnreachable = false;
     } catch (error) {
-      hasTimedOut = TIMEOUT_CODES.includes(error.code);
+      isUnreachable = UNREACHABLE_CODES.includes(error.code);
       throwSmtpError(error);
     } finally {
       pendingCount -= 1;

@@ -1,3 +1,4 @@
+import { awaitInOrder } from '../../db/database.js';
 import { sql, update } from '../../db/sql.js';
 import { sendMail } from '../mail.js';
 import { findAccount } from './store.js';
@@ -16,9 +17,13 @@ export async function mailPasswordChange(ctx, { accountId }) {
 /** Notifies each previous address, then erases it. */
 export async function mailEmailChange(ctx, { accountId }) {
   const account = await findAccount(ctx, accountId);
-  for (const email of account?.previousEmails ?? []) {
+  if (!account) return;
+
+  async function notifyAddress(email) {
     await sendSecurityMail(ctx, { ...account, email }, 'email');
     const previousEmails = sql`array_remove(previous_emails, ${email})`;
     await ctx.db.run(update('accounts', accountId, { previousEmails }));
   }
+  // Concurrently, so that a closed mailbox does not hold up the others.
+  await awaitInOrder(account.previousEmails.map(notifyAddress));
 }

@@ -9,11 +9,24 @@ import { sendMail } from '../mail.js';
 import { presentNotifications, SHOWN_NOTIFICATIONS } from './reading.js';
 import { allowsMail } from './settings.js';
 
+// Each of these replaces the earlier ones about its subject.
+const STATUS_KINDS = [
+  'application_viewed',
+  'application_shortlisted',
+  'application_offered',
+  'application_rejected',
+  'contact_requested',
+  'contact_intercepted',
+  'page_verified',
+  'page_rejected',
+  'page_unverified',
+];
+
 const HAS_NEWER_STATUS = sql`
-  kind LIKE 'application%' AND EXISTS (
+  kind = ANY(${STATUS_KINDS}) AND EXISTS (
     SELECT FROM notifications AS newer
     WHERE newer.subject_id = notifications.subject_id AND newer.actor_id = notifications.actor_id
-      AND newer.kind LIKE 'application%' AND newer.created_at > notifications.created_at
+      AND newer.kind = ANY(${STATUS_KINDS}) AND newer.created_at > notifications.created_at
   )`;
 
 /** After an SMTP outage this can run days late, and after the job of a later decision. */
