@@ -178,7 +178,7 @@ test("once an account's rows are deleted, its decisions stay and nothing names i
   expect(await tablesHolding(world, 'Quintela')).toEqual([]);
   expect(await tablesHolding(world, person.email)).toEqual([]);
   expect((await moderator.get('/admin/audit?limit=2')).data).toMatchObject([
-    { action: 'account_restored', moderatorEmail: moderator.email, accountEmail: null },
+    { action: 'author_restored', moderatorEmail: moderator.email, party: null },
     { action: 'author_suspended', party: null },
   ]);
 });

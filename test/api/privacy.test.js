@@ -57,6 +57,16 @@ describe('unlocking', () => {
     );
   });
 
+  test('reaches an unsearchable profile only while the page is verified', async () => {
+    await dataOf(club.post(`${path}/unlocks`));
+    await dataOf(person.patch(path, { searchable: false }));
+    expect((await club.get(path)).status).toBe(200);
+
+    await setVerificationStatus(world.ctx, club.id, 'rejected');
+
+    expect((await club.get(path)).status).toBe(404);
+  });
+
   test('holds only while the page is verified and is the one acting', async () => {
     await club.post(`${path}/unlocks`);
     expect(await nameSeenBy(await secondProfileOf(club))).toBeNull();

@@ -195,6 +195,34 @@ describe('suspending from a report', () => {
     expect((await moderator.post(`/admin/reports/${filed.id}/restoration`)).status).toBe(409);
   });
 
+  test('is undone by address without an audit row that names the address', async () => {
+    const person = await world.person();
+    await dataOf(decide(await dataOf(report('profile', person)), { suspend: true }));
+
+    await dataOf(moderator.post(`/admin/accounts/${person.accountId}/restoration`));
+
+    expect(await dataOf(moderator.get('/admin/audit?limit=1'))).toMatchObject([
+      { action: 'author_restored', accountEmail: null, party: { id: person.id } },
+    ]);
+  });
+
+  test('lasts until each of two reports is restored', async () => {
+    const person = await world.person();
+    const reports = [
+      await dataOf(report('profile', person)),
+      await dataOf(report('profile', person, reporter, { reason: 'spam' })),
+    ];
+    for (const filed of reports) await dataOf(decide(filed, { suspend: true }));
+
+    const statuses = [];
+    for (const { id } of reports) {
+      await dataOf(moderator.post(`/admin/reports/${id}/restoration`));
+      statuses.push((await reporter.get(`/profiles/${person.id}`)).status);
+    }
+
+    expect(statuses).toEqual([404, 200]);
+  });
+
   test("on an opening shuts out its page's admins", async () => {
     const club = await world.club({ verified: true });
     await dataOf(

@@ -2,7 +2,8 @@ import { describe, expect, test } from '@jest/globals';
 import { PASSWORD } from '../support/cast.js';
 import { dataOf } from '../support/client.js';
 import { requestConfirmation } from '../support/confirmations.js';
-import { addMember, submitApplication } from '../support/hiring.js';
+import { addMember, getMemberPath, submitApplication } from '../support/hiring.js';
+import { moderatorIn } from '../support/moderator.js';
 import { addComment, followActor, publishPost } from '../support/posts.js';
 import { useWorld } from '../support/useWorld.js';
 
@@ -108,6 +109,19 @@ test.each([
     expect(await listConversations(club)).toEqual([]);
   },
 );
+
+test("a former member exports no moderator's note about the page", async () => {
+  const club = await world.club({}, { checkedName: 'Nuria Valcarce' });
+  await addMember(club, await createVerifiedPerson(), 'admin');
+  await dataOf(club.post(`/pages/${club.id}/verification`, { evidence: 'League licence' }));
+  await dataOf(club.delete(await getMemberPath(club, club)));
+  const moderator = await moderatorIn(world);
+
+  const decision = { approve: false, note: 'The licence has expired.' };
+  await dataOf(moderator.post(`/admin/pages/${club.id}/decision`, decision));
+
+  expect((await club.get('/account/export')).data.auditLog).toEqual([]);
+});
 
 describe('a member of two pages, from one of which a person hides,', () => {
   async function createHiddenPerson() {

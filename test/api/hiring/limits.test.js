@@ -19,8 +19,8 @@ describe('a page has at most 100 members and invitations', () => {
   async function createNearlyFullClub() {
     const club = await world.club();
     await world.ctx.db.run(sql`
-      INSERT INTO member_invitations (page_id, email, role, expires_at)
-      SELECT ${club.id}, index || '@example.test', 'member', now() + interval '1 day'
+      INSERT INTO member_invitations (page_id, sender_id, email, role, expires_at)
+      SELECT ${club.id}, ${club.accountId}, index || '@example.test', 'member', now() + interval '1 day'
       FROM generate_series(1, 98) AS index`);
     return club;
   }

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from '@jest/globals';
 import { update } from '@levelpitch/backend/src/db/sql.js';
+import { changeStanding } from '@levelpitch/backend/src/services/accounts/standing.js';
 import { MEMBER_INVITATION_LIFETIME } from '@levelpitch/domain/hiring.js';
 import { dataOf } from '../../support/client.js';
 import { addMember, getMemberPath, submitApplication } from '../../support/hiring.js';
@@ -118,6 +119,19 @@ describe('a member', () => {
   test('the last admin can neither leave nor step down', async () => {
     expect((await club.delete(adminPath)).error.code).toBe('last_admin');
     expect((await club.patch(adminPath, { role: 'member' })).error.code).toBe('last_admin');
+  });
+
+  test('can leave while every admin is suspended', async () => {
+    await changeStanding(world.ctx, club.accountId, { suspended: true });
+    expect((await colleague.delete(memberPath)).status).toBe(200);
+  });
+
+  test('cannot return through an invitation that they sent before their removal', async () => {
+    const secondAccount = await world.account();
+    await club.patch(memberPath, { role: 'admin' });
+    const invitation = await dataOf(inviteMember(secondAccount.email, colleague));
+    await club.delete(memberPath);
+    expect((await acceptInvitation(secondAccount, invitation)).status).toBe(404);
   });
 
   test('only one of two admins who remove each other succeeds', async () => {

@@ -132,6 +132,8 @@ export function buildExportQueries(ctx, { accountId, emailVerified, email }) {
 
     reports: sql`
       SELECT target_type, reason, details, status, created_at FROM reports WHERE reporter_id = ${accountId}`,
-    auditLog: sql`SELECT action, note, created_at FROM audit_log WHERE account_id = ${accountId}`,
+    auditLog: sql`
+      SELECT action, note, created_at FROM audit_log
+      WHERE account_id = ${accountId} AND (actor_id IS NULL OR actor_id IN ${ownActors})`,
   };
 }

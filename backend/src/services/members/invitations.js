@@ -15,7 +15,7 @@ import { sendMail } from '../mail.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { getPage, pageCards, requireAdmin } from '../pages/reading.js';
 import { lockPage, revisePage } from '../pages/revise.js';
-import { findMembers } from './members.js';
+import { findMembers, selectValidInvitations } from './members.js';
 
 /** Inviting an address again renews its invitation. The result never depends on its account. */
 export function inviteMember(ctx, viewer, pageId, input) {
@@ -32,8 +32,9 @@ export function inviteMember(ctx, viewer, pageId, input) {
 
     const expiresAt = later(ctx.now(), MEMBER_INVITATION_LIFETIME);
     const { id } = await ctx.db.one(sql`
-      ${insert('member_invitations', { pageId, email, role, expiresAt })}
-      ON CONFLICT (page_id, email) DO UPDATE SET role = excluded.role, expires_at = excluded.expires_at
+      ${insert('member_invitations', { pageId, email, role, expiresAt, senderId: viewer.accountId })}
+      ON CONFLICT (page_id, email)
+      DO UPDATE SET role = excluded.role, expires_at = excluded.expires_at, sender_id = excluded.sender_id
       RETURNING id`);
     await addOutboxJob(ctx, 'mailMemberInvitation', { id, language: viewer.language });
     await addOutboxJob(ctx, 'notifyInvitedMember', { id });
@@ -45,7 +46,7 @@ export function inviteMember(ctx, viewer, pageId, input) {
 /** A job. `language` is the inviter's, used if the address has no account. */
 export async function mailMemberInvitation(ctx, { id, language }) {
   const invitation = await ctx.db.one(sql`
-    SELECT email, name FROM member_invitations AS invitation
+    SELECT email, name FROM (${selectValidInvitations(ctx)}) AS invitation
     JOIN pages ON pages.id = page_id WHERE invitation.id = ${id}`);
   if (!invitation) return;
 
@@ -65,7 +66,7 @@ export async function mailMemberInvitation(ctx, { id, language }) {
 export async function notifyInvitedMember(ctx, { id }) {
   const recipient = await ctx.db.one(sql`
     SELECT accounts.id AS account_id, page_id AS source_id
-    FROM member_invitations AS invitation JOIN accounts USING (email)
+    FROM (${selectValidInvitations(ctx)}) AS invitation JOIN accounts USING (email)
     WHERE invitation.id = ${id} AND email_verified`);
   if (recipient) await sendNotifications(ctx, { kind: 'member_invited', ...recipient });
 }
@@ -78,17 +79,17 @@ export async function revokeMemberInvitation(ctx, viewer, { id: pageId, invitati
   await emitHiringChange(ctx, pageId);
 }
 
-/** SQL: the row of `member_invitations` is current and addressed to the viewer's confirmed e-mail. */
-function isAddressedTo(ctx, viewer) {
+/** SQL: the valid invitations to the viewer's confirmed e-mail. */
+function selectReceivedInvitations(ctx, viewer) {
   requireConfirmedEmail(viewer);
   return sql`
-    email = ${viewer.email} AND expires_at > ${ctx.now()}
+    ${selectValidInvitations(ctx)} AND email = ${viewer.email}
     AND (SELECT active FROM pages WHERE pages.id = page_id)`;
 }
 
 export async function listMemberInvitations(ctx, viewer) {
   const rows = await ctx.db.many(sql`
-    SELECT * FROM member_invitations WHERE ${isAddressedTo(ctx, viewer)} ORDER BY expires_at DESC`);
+    ${selectReceivedInvitations(ctx, viewer)} ORDER BY expires_at DESC`);
   const pageIds = rows.map(({ pageId }) => pageId);
   const pages = await pageCards(ctx, pageIds);
   return rows.map(({ id, role, pageId }) => ({ id, role, page: pages.get(pageId) }));
@@ -97,7 +98,8 @@ export async function listMemberInvitations(ctx, viewer) {
 const consumeInvitation = async (ctx, viewer, id) =>
   found(
     await ctx.db.one(sql`
-      DELETE FROM member_invitations WHERE id = ${id} AND ${isAddressedTo(ctx, viewer)} RETURNING *`),
+      DELETE FROM member_invitations
+      WHERE id = ${id} AND EXISTS (${selectReceivedInvitations(ctx, viewer)} AND id = ${id}) RETURNING *`),
   );
 
 /** Returns the page that the viewer has joined. */

@@ -8,6 +8,15 @@ import { emitHiringChange } from '../applications/events.js';
 import { requireAdmin, requireMember } from '../pages/reading.js';
 import { revisePage } from '../pages/revise.js';
 
+/** SQL: the `member_invitations` that have not expired, and whose sender is still an admin. */
+export const selectValidInvitations = (ctx) => sql`
+  SELECT * FROM member_invitations AS invitation
+  WHERE expires_at > ${ctx.now()} AND EXISTS (
+    SELECT FROM page_members AS sender JOIN accounts ON accounts.id = account_id
+    WHERE sender.page_id = invitation.page_id AND account_id = sender_id
+      AND sender.role = 'admin' AND NOT suspended
+  )`;
+
 /** Members are identified by e-mail only: a profile id would link two actors of one account. */
 export async function findMembers(ctx, viewer, pageId) {
   const [members, invitations] = await Promise.all([
@@ -16,8 +25,8 @@ export async function findMembers(ctx, viewer, pageId) {
       FROM page_members JOIN accounts ON accounts.id = account_id
       WHERE page_id = ${pageId} ORDER BY role, email`),
     ctx.db.many(sql`
-      SELECT id, email, role FROM member_invitations
-      WHERE page_id = ${pageId} AND expires_at > ${ctx.now()} ORDER BY email`),
+      SELECT id, email, role FROM (${selectValidInvitations(ctx)}) AS invitation
+      WHERE page_id = ${pageId} ORDER BY email`),
   ]);
   return { members, invitations };
 }
@@ -58,12 +67,11 @@ export async function setMemberRole(ctx, viewer, { id: pageId, memberId }, input
   });
 }
 
-/** Deletes the membership and everything that the account held as that page. */
+/** Deletes the membership and everything that the account held as that page. Returns its role. */
 async function deleteMembership(ctx, pageId, accountId) {
   const isHeldAsPage = sql`account_id = ${accountId} AND actor_id = ${pageId}`;
-  await ctx.db.run(
-    sql`DELETE FROM page_members WHERE page_id = ${pageId} AND account_id = ${accountId}`,
-  );
+  const membership = await ctx.db.one(sql`
+    DELETE FROM page_members WHERE page_id = ${pageId} AND account_id = ${accountId} RETURNING role`);
   await ctx.db.run(sql`DELETE FROM notifications WHERE ${isHeldAsPage}`);
   await ctx.db.run(sql`DELETE FROM saved_searches WHERE ${isHeldAsPage}`);
   await ctx.db.run(sql`
@@ -72,6 +80,7 @@ async function deleteMembership(ctx, pageId, accountId) {
       ORDER BY kind = 'profile' DESC, actor_id LIMIT 1
     )
     WHERE id = ${accountId} AND active_profile_id = ${pageId}`);
+  return membership?.role;
 }
 
 /** An admin can remove anyone, and any member can remove themselves. */
@@ -85,8 +94,11 @@ export async function removeMember(ctx, viewer, { id: pageId, memberId }) {
     await lockAccount(ctx, accountId);
     await revisePage(ctx, pageId, async (ctx, page) => {
       if (accountId !== viewer.accountId) await requireAdmin(ctx, viewer, pageId);
-      await deleteMembership(ctx, pageId, accountId);
-      await Promise.all([assignOwner(ctx, page), emitHiringChange(ctx, pageId)]);
+      const role = await deleteMembership(ctx, pageId, accountId);
+      await Promise.all([
+        role === 'admin' && assignOwner(ctx, page),
+        emitHiringChange(ctx, pageId),
+      ]);
     });
     disconnectSockets(ctx, { accountId });
   });

@@ -25,6 +25,9 @@ const lockAccounts = (ctx, ids) =>
     sql`SELECT id, suspended FROM accounts WHERE id IN (${ids}) ORDER BY id FOR NO KEY UPDATE`,
   );
 
+const findReportSuspension = (ctx, accountId) =>
+  ctx.db.one(sql`SELECT FROM report_suspensions WHERE account_id = ${accountId}`);
+
 /** The audit row names the author and no account, or it would tie an alias to an e-mail. */
 async function suspendAuthor(ctx, viewer, { id: reportId, authorId }, note) {
   const accounts = await lockAccounts(
@@ -34,9 +37,11 @@ async function suspendAuthor(ctx, viewer, { id: reportId, authorId }, note) {
       UNION SELECT account_id FROM page_members WHERE page_id = ${authorId} AND role = 'admin'`,
   );
   const auditId = await audit(ctx, viewer, 'author_suspended', { actorId: authorId, note });
-  for (const { id: accountId } of accounts.filter(({ suspended }) => !suspended)) {
-    await applySuspension(ctx, accountId, auditId);
+  for (const { id: accountId, suspended } of accounts) {
+    const isSuspendedDirectly = suspended && !(await findReportSuspension(ctx, accountId));
+    if (isSuspendedDirectly) continue;
     await ctx.db.run(insert('report_suspensions', { accountId, reportId }));
+    await applySuspension(ctx, accountId, auditId);
   }
 }
 
@@ -94,7 +99,7 @@ export async function decideReport(ctx, viewer, id, input) {
   });
 }
 
-/** Lifts the suspensions that a report's decision made. */
+/** Lifts the suspensions that a report's decision made, unless another report also holds them. */
 export async function restoreAuthor(ctx, viewer, id, input) {
   const { note } = accept(noteInput, input);
 
@@ -103,12 +108,17 @@ export async function restoreAuthor(ctx, viewer, id, input) {
     const [{ authorId }, , suspensions] = await Promise.all([
       lockReport(ctx, viewer, id),
       lockAccounts(ctx, accountIds),
-      // Read under the lock, because a direct suspension can have taken over in the meantime.
-      ctx.db.many(accountIds),
+      ctx.db.many(sql`
+        DELETE FROM report_suspensions AS deleted WHERE report_id = ${id}
+        RETURNING account_id, EXISTS (
+          SELECT FROM report_suspensions WHERE account_id = deleted.account_id AND report_id <> ${id}
+        ) AS has_other_report`),
     ]);
     if (suspensions.length === 0) throw new Refusal('already_decided');
 
     const auditId = await audit(ctx, viewer, 'author_restored', { actorId: authorId, note });
-    for (const { accountId } of suspensions) await liftSuspension(ctx, accountId, auditId);
+    for (const { accountId, hasOtherReport } of suspensions) {
+      if (!hasOtherReport) await liftSuspension(ctx, accountId, auditId);
+    }
   });
 }

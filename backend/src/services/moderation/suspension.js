@@ -8,8 +8,11 @@ import { changeStanding } from '../accounts/standing.js';
 import { lockAccount } from '../accounts/store.js';
 import { audit } from './audit.js';
 
-const deleteReportSuspension = (accountId) =>
-  sql`DELETE FROM report_suspensions WHERE account_id = ${accountId} RETURNING report_id`;
+/** Returns `{ authorId }` of one of the reports that had suspended the account, if any had. */
+const deleteReportSuspensions = (ctx, accountId) =>
+  ctx.db.one(sql`
+    DELETE FROM report_suspensions USING reports
+    WHERE account_id = ${accountId} AND reports.id = report_id RETURNING author_id`);
 
 export async function applySuspension(ctx, accountId, auditId) {
   await Promise.all([
@@ -22,7 +25,6 @@ export async function applySuspension(ctx, accountId, auditId) {
 export async function liftSuspension(ctx, accountId, auditId) {
   await Promise.all([
     changeStanding(ctx, accountId, { suspended: false }),
-    ctx.db.run(deleteReportSuspension(accountId)),
     addOutboxJob(ctx, 'mailStanding', { accountId, auditId, change: 'restored' }),
   ]);
 }
@@ -34,7 +36,7 @@ export async function suspendAccount(ctx, viewer, accountId, input) {
   await transaction(ctx, async (ctx) => {
     const { suspended } = found(await lockAccount(ctx, accountId));
     // This takes over from a report's suspension, so that undoing the report does not lift it.
-    if (suspended && !(await ctx.db.one(deleteReportSuspension(accountId))))
+    if (suspended && !(await deleteReportSuspensions(ctx, accountId)))
       throw new Refusal('already_decided');
     const auditId = await audit(ctx, viewer, 'account_suspended', { accountId, note });
     await applySuspension(ctx, accountId, auditId);
@@ -46,7 +48,11 @@ export async function restoreAccount(ctx, viewer, accountId, input) {
 
   await transaction(ctx, async (ctx) => {
     if (!found(await lockAccount(ctx, accountId)).suspended) throw new Refusal('already_decided');
-    const auditId = await audit(ctx, viewer, 'account_restored', { accountId, note });
+    // The log names what its suspension named, or the two rows would tie an alias to an e-mail.
+    const report = await deleteReportSuspensions(ctx, accountId);
+    const auditId = report
+      ? await audit(ctx, viewer, 'author_restored', { actorId: report.authorId, note })
+      : await audit(ctx, viewer, 'account_restored', { accountId, note });
     await liftSuspension(ctx, accountId, auditId);
   });
 }
