@@ -1,3 +1,4 @@
+import { updateCachedItem } from '../services/cache';
 import { useActor } from '../store/session';
 import { useApiQuery } from './useApiQuery';
 import { useApiMutation } from './useApiMutation';
@@ -15,7 +16,10 @@ export function useOwnProfile() {
 export const useCreateProfile = () =>
   useCreateMutation((api, input, key) => api.profiles.create(input, key));
 export const useUpdateProfile = (id) =>
-  useApiMutation((api, changes) => api.profiles.update(id, changes));
+  useApiMutation(async (api, changes) => {
+    // If the refetch fails, the screen must still show the privacy settings that were saved.
+    updateCachedItem(['profile'], id, await api.profiles.update(id, changes));
+  });
 
 export const useSaveEntry = (id, entryId) =>
   useCreateMutation((api, entry, key) =>

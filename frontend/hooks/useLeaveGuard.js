@@ -1,8 +1,13 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showDialog, showToast } from '../store/overlays';
 import { useWindowEvent } from './useWindowEvent';
+
+let unsavedFormCount = 0;
+
+export const hasUnsavedForm = () => unsavedFormCount > 0;
 
 /** Returns a function that shows the dialog for discarding unsaved changes. */
 export function useConfirmDiscard() {
@@ -25,6 +30,14 @@ export function useLeaveGuard({ isDirty, isSubmitting, isSuccess, isSavedRef }) 
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isUnsaved = isDirty && !isSuccess;
+
+  useEffect(() => {
+    if (!isUnsaved) return undefined;
+    unsavedFormCount += 1;
+    return () => {
+      unsavedFormCount -= 1;
+    };
+  }, [isUnsaved]);
 
   usePreventRemove(isUnsaved, async ({ data }) => {
     // A form's `onSuccess` navigates before `isSuccess` has rendered.

@@ -1,6 +1,7 @@
 import { fillField, getButton, getDialog, signIn } from '../support/app.js';
-import { expect, test } from '../support/browser.js';
+import { DESK, expect, test } from '../support/browser.js';
 import { dataOf } from '../support/client.js';
+import { publishPost } from '../support/posts.js';
 import { openConversation } from '../support/sockets.js';
 import { createGuardian, createYouthProfile, sendContactRequest } from '../support/youth.js';
 
@@ -37,6 +38,33 @@ test('leaving the form of a second profile asks before discarding it', async ({ 
   await fillField(page, 'Alias', 'Carril 17');
 
   await getButton(page, 'Back').click();
+
+  await expect(getButton(getDialog(page), 'Discard')).toBeVisible();
+});
+
+test('a comment on a profile’s own post is from that profile', async ({ world, page }) => {
+  const person = await world.person();
+  const path = `/posts/${(await publishPost(person)).id}`;
+  await activateNewPage(person);
+  await signIn(page, person, path);
+
+  await page.getByRole('textbox', { name: /^Comment as/ }).fill('Thank you.');
+  await getButton(page, 'Send comment').click();
+
+  await expect
+    .poll(() => dataOf(person.get(`${path}/comments`)))
+    .toMatchObject([{ authorProfileId: person.id }]);
+});
+
+test('switching actor beside an unsaved form asks first', async ({ world, newDevice }) => {
+  const page = await newDevice({ viewport: DESK });
+  const person = await world.person({ alias: 'Carril 17' });
+  await activateNewPage(person);
+  await signIn(page, person, `/profiles/${person.id}/edit`);
+  await fillField(page, 'Bio', 'Unsaved text');
+
+  await page.getByRole('button', { name: 'switch profile' }).click();
+  await page.getByRole('radio', { name: /Carril 17/ }).click();
 
   await expect(getButton(getDialog(page), 'Discard')).toBeVisible();
 });

@@ -1,4 +1,11 @@
-import { fillField, getButton, getDialog, getVisibleText, signIn } from '../support/app.js';
+import {
+  fillField,
+  getButton,
+  getDialog,
+  getVisibleText,
+  selectOption,
+  signIn,
+} from '../support/app.js';
 import { expect, test } from '../support/browser.js';
 import { dataOf } from '../support/client.js';
 import {
@@ -6,6 +13,7 @@ import {
   createYouthProfile,
   GUARDIAN,
   sendContactRequest,
+  YOUTH_INPUT,
 } from '../support/youth.js';
 
 const REPRESENTATIVE_CAPTION = 'Player’s representative';
@@ -44,6 +52,43 @@ test('an accepted club sees the representative of that player alone', async ({ w
   await expect(getVisibleText(page, REPRESENTATIVE_CAPTION)).toBeVisible();
   await expect(getVisibleText(page, youth.alias)).toBeVisible();
   await expect(getVisibleText(page, sibling.alias)).toHaveCount(0);
+});
+
+test('a child added from a job profile gets the guardian as representative', async ({
+  world,
+  page,
+}) => {
+  const guardian = await createGuardian(world);
+  const coachInput = { category: 'coaching', role: 'head_coach', alias: 'Mister', country: 'ES' };
+  const coach = await dataOf(guardian.post('/profiles', coachInput));
+  await dataOf(guardian.patch('/account', { activeProfileId: coach.id }));
+  await signIn(page, guardian, '/my-youth/new');
+
+  await page.getByRole('radio', { name: String(YOUTH_INPUT.birthYear) }).click();
+  await page.getByRole('checkbox', { name: 'Left-back' }).click();
+  await selectOption(page, 'Level', 'Amateur');
+  await page.getByRole('checkbox', { name: /I am the parent or legal guardian/ }).click();
+  await getButton(page, 'Add to the youth space').click();
+
+  await expect
+    .poll(() => dataOf(guardian.get('/account/youth')))
+    .toMatchObject([{ representativeProfileId: guardian.id }]);
+});
+
+test('hides name and photo on a guardian profile created after the check', async ({
+  world,
+  page,
+}) => {
+  const user = await world.person({ verified: true, realName: GUARDIAN.realName });
+  await signIn(page, user, '/new?type=guardian');
+  await selectOption(page, 'Country', 'Spain');
+
+  await getButton(page, 'Create profile').click();
+  await expect(page).toHaveURL('/my-youth');
+
+  const { activeProfileId } = await dataOf(user.get('/account'));
+  const { fieldVisibility } = await dataOf(user.get(`/profiles/${activeProfileId}`));
+  expect(fieldVisibility).toMatchObject({ realName: 'hidden', photo: 'hidden' });
 });
 
 test('a guardian who posts is not shown as a representative', async ({ world, page }) => {

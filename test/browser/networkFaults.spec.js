@@ -85,7 +85,7 @@ test('a form stays open while it is being saved', async ({ world, page }) => {
 
   await getButton(page, 'Back').click();
 
-  await expect(getVisibleText(page, 'Still saving').first()).toBeVisible();
+  await expect(getVisibleText(page, 'Saving…').first()).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Bio' })).toHaveValue('Unsaved text');
 });
 

@@ -109,3 +109,14 @@ test('asks before discarding unsaved changes', async ({ world, page }) => {
 
   await expect(page.getByRole('textbox', { name: 'Bio' })).toHaveValue('Unsaved text');
 });
+
+test('saves the visibility of experience at once, like its entries', async ({ world, page }) => {
+  const user = await openProfileEditor(world, page);
+
+  await getButton(page, /^Who sees .*Experience/).click();
+  await page.getByRole('radio', { name: /^Hidden/ }).click();
+
+  await expect
+    .poll(() => dataOf(user.get(`/profiles/${user.id}`)))
+    .toMatchObject({ fieldVisibility: { experience: 'hidden' } });
+});

@@ -6,6 +6,7 @@ import { useUnreadMessageCounts } from '../../hooks/chat';
 import { useAction } from '../../hooks/useAction';
 import { useToggle } from '../../hooks/useToggle';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
+import { hasUnsavedForm, useConfirmDiscard } from '../../hooks/useLeaveGuard';
 import { useAccount, useActor } from '../../store/session';
 import { Button, CountBadge, OptionRow, PartyLine, RowGroup, Sheet, Touchable } from '../ui';
 
@@ -32,7 +33,13 @@ function SwitcherSheet({ onClose }) {
   const activeActor = useActor();
   const unreadCounts = useUnreadMessageCounts();
   const switchActor = useSwitchActor();
-  const switchAction = useAction((id) => switchActor(id).then(onClose));
+  const confirmDiscard = useConfirmDiscard();
+  const switchAction = useAction(async (id) => {
+    // A form beside the sidebar is unmounted while its data loads for the new actor.
+    if (hasUnsavedForm() && !(await confirmDiscard())) return;
+    await switchActor(id);
+    onClose();
+  });
 
   function openNewActor() {
     onClose();

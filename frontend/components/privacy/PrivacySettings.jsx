@@ -7,10 +7,9 @@ import { RevealRow } from '../chat/RevealRow';
 import { Body } from '../layout';
 import { Hint, LinkRow, RowGroup, Section, SwitchRow } from '../ui';
 import { HiddenFrom, UnlockedBy } from './PageLists';
-import { VisibilityRow } from './Visibility';
+import { VisibilityRow, VisibilitySetting } from './Visibility';
 
-// Each setting has its own `useAction`, which ignores calls while it is running.
-
+/** Each switch has its own `useAction`, which ignores calls while it is running. */
 function ProfileSwitch({ profile, name, confirmDialog }) {
   const { t } = useTranslation();
   const save = useAction(useUpdateProfile(profile.id), { confirmDialog });
@@ -20,18 +19,6 @@ function ProfileSwitch({ profile, name, confirmDialog }) {
       hint={t(`privacy:${name}.hint`)}
       value={profile[name]}
       onChange={(isSelected) => save.run({ [name]: isSelected })}
-    />
-  );
-}
-
-function FieldSetting({ profile: { id, anonymous, fieldVisibility }, field }) {
-  const save = useAction(useUpdateProfile(id));
-  return (
-    <VisibilityRow
-      field={field}
-      value={fieldVisibility[field]}
-      anonymous={anonymous}
-      onChange={(value) => save.run({ fieldVisibility: { [field]: value } })}
     />
   );
 }
@@ -86,7 +73,12 @@ export function PrivacySettings({ profile }) {
       <Section title={t('privacy:fields.title')}>
         <RowGroup>
           {fields.map((field) => (
-            <FieldSetting key={field} profile={profile} field={field} />
+            <VisibilitySetting
+              key={field}
+              profile={profile}
+              field={field}
+              Trigger={VisibilityRow}
+            />
           ))}
         </RowGroup>
         {!isGuardian && <Hint>{t('privacy:fields.card')}</Hint>}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useRemoveEntry } from '../../hooks/profiles';
 import { useAction } from '../../hooks/useAction';
 import { useToggle } from '../../hooks/useToggle';
-import { VisibilityField } from '../privacy/Visibility';
+import { VisibilitySetting } from '../privacy/Visibility';
 import { Button, Card, IconButton, Section } from '../ui';
 import { ConfirmationControl } from './ConfirmationControl';
 import { EntrySheet } from './EntrySheet';
@@ -40,7 +40,10 @@ function EntryCard({ profile, entry }) {
   );
 }
 
-/** Entries are saved individually, because a club's confirmation references one entry. */
+/**
+ * Entries are saved individually, because a club's confirmation references one entry. Their
+ * visibility is therefore also saved at once.
+ */
 export function ExperienceEditor({ profile }) {
   const { t } = useTranslation();
   const sheet = useToggle();
@@ -48,7 +51,7 @@ export function ExperienceEditor({ profile }) {
     <Section
       title={t('profile:field.experience')}
       hint={t('profile:hint.experience')}
-      aside={<VisibilityField field="experience" />}
+      aside={<VisibilitySetting profile={profile} field="experience" />}
     >
       {profile.experience.map((entry) => (
         <EntryCard key={entry.id} profile={profile} entry={entry} />

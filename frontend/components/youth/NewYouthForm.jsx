@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../hooks/profiles';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useCreateYouth } from '../../hooks/youth';
-import { useAccount, useActor } from '../../store/session';
+import { useCreateYouth, useRepresentative } from '../../hooks/youth';
+import { useAccount } from '../../store/session';
 import { CheckField, ChoiceField, FormBody, useSetValues, useValue } from '../form';
 import { Hint, RowGroup, Section } from '../ui';
 import { YouthBanner } from './YouthBanner';
@@ -52,6 +52,12 @@ function ConsentField() {
   return <CheckField name="consent" label={t(`youth:form.consent.${useValue('relation')}`)} />;
 }
 
+function RepresentativeHint() {
+  const { t } = useTranslation();
+  const { name } = useRepresentative(useValue('relation'));
+  return <Hint>{t('youth:form.representedBy', { name })}</Hint>;
+}
+
 export function NewYouthForm() {
   const { t } = useTranslation();
   const country = useOwnProfile().data?.country ?? null;
@@ -74,7 +80,7 @@ export function NewYouthForm() {
         <RowGroup>
           <ConsentField />
         </RowGroup>
-        <Hint>{t('youth:form.representedBy', { name: useActor().name })}</Hint>
+        <RepresentativeHint />
       </Section>
     </FormBody>
   );
