@@ -147,7 +147,7 @@ paths:
   /admin/reports/{id}/restoration:
     parameters: [{ $ref: 'common.yaml#/parameters/id' }]
     post:
-      summary: Lift the suspensions that a report's decision made
+      summary: Lift the suspensions that a report's decision made, unless another report also holds them
       requestBody:
         content: { application/json: { schema: { $ref: '#/Remark' } } }
       responses:

@@ -71,7 +71,7 @@ const outcome = ({ id, author, removed, suspended, restorable }) => html`
   ${
     restorable
       ? decisionButton({
-          name: 'restore',
+          name: 'restoreAuthor',
           subject: author.name,
           path: `/reports/${id}/restoration`,
           icon: 'refresh-outline',

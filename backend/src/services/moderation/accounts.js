@@ -15,12 +15,13 @@ export const selectEmailsWithSameIdentity = (accountId) => sql`
   WHERE own.account_id = ${accountId} AND other.account_id <> own.account_id
   ORDER BY email`;
 
-const SUSPENDED_OVER_A_PROFILE = sql`
-  EXISTS (
-    SELECT FROM report_suspensions AS held
+// With a page report too the mark stays, because its disappearance would identify the account.
+const SUSPENDED_OVER_PROFILES_ONLY = sql`
+  (
+    SELECT coalesce(every(kind = 'profile'), false) FROM report_suspensions
     JOIN reports ON reports.id = report_id
-    JOIN profiles ON profiles.id = author_id
-    WHERE held.account_id = accounts.id
+    JOIN actors ON actors.id = author_id
+    WHERE account_id = accounts.id
   )`;
 
 /**
@@ -30,7 +31,7 @@ const SUSPENDED_OVER_A_PROFILE = sql`
 export async function getAccountCards(ctx, ids, typedAddress = '') {
   const cards = await ctx.db.many(sql`
     SELECT id, email, email_verified, kyc_status, checked_name, moderator,
-      suspended AND (email = ${typedAddress} OR NOT ${SUSPENDED_OVER_A_PROFILE}) AS suspended,
+      suspended AND (email = ${typedAddress} OR NOT ${SUSPENDED_OVER_PROFILES_ONLY}) AS suspended,
       ARRAY(${selectEmailsWithSameIdentity(sql`accounts.id`)}) AS same_identity_as
     FROM accounts WHERE id = ANY(${ids})`);
   return new Map(cards.map((card) => [card.id, card]));

@@ -20,7 +20,8 @@ export async function listAudit(ctx, paging) {
   const entries = sql`
     SELECT *, created_at AS sort_at,
       (SELECT email FROM accounts WHERE id = moderator_id) AS moderator_email,
-      (SELECT email FROM accounts WHERE id = account_id) AS account_email
+      -- Beside the row of its suspension, that e-mail would be tied to an alias.
+      (SELECT email FROM accounts WHERE id = account_id AND action <> 'author_restored') AS account_email
     FROM audit_log`;
   const { rows, meta } = await listNewestFirst(ctx, entries, paging);
   const parties = await getPublicParties(

@@ -8,11 +8,13 @@ import { changeStanding } from '../accounts/standing.js';
 import { lockAccount } from '../accounts/store.js';
 import { audit } from './audit.js';
 
-/** Returns `{ authorId }` of one of the reports that had suspended the account, if any had. */
-const deleteReportSuspensions = (ctx, accountId) =>
-  ctx.db.one(sql`
-    DELETE FROM report_suspensions USING reports
-    WHERE account_id = ${accountId} AND reports.id = report_id RETURNING author_id`);
+/** Returns the `kind` of the author of each report that had suspended the account. */
+async function deleteReportSuspensions(ctx, accountId) {
+  const authors = await ctx.db.many(sql`
+    DELETE FROM report_suspensions USING reports JOIN actors ON actors.id = author_id
+    WHERE account_id = ${accountId} AND reports.id = report_id RETURNING kind`);
+  return authors.map(({ kind }) => kind);
+}
 
 export async function applySuspension(ctx, accountId, auditId) {
   await Promise.all([
@@ -36,7 +38,7 @@ export async function suspendAccount(ctx, viewer, accountId, input) {
   await transaction(ctx, async (ctx) => {
     const { suspended } = found(await lockAccount(ctx, accountId));
     // This takes over from a report's suspension, so that undoing the report does not lift it.
-    if (suspended && !(await deleteReportSuspensions(ctx, accountId)))
+    if (suspended && (await deleteReportSuspensions(ctx, accountId)).length === 0)
       throw new Refusal('already_decided');
     const auditId = await audit(ctx, viewer, 'account_suspended', { accountId, note });
     await applySuspension(ctx, accountId, auditId);
@@ -48,11 +50,9 @@ export async function restoreAccount(ctx, viewer, accountId, input) {
 
   await transaction(ctx, async (ctx) => {
     if (!found(await lockAccount(ctx, accountId)).suspended) throw new Refusal('already_decided');
-    // The log names what its suspension named, or the two rows would tie an alias to an e-mail.
-    const report = await deleteReportSuspensions(ctx, accountId);
-    const auditId = report
-      ? await audit(ctx, viewer, 'author_restored', { actorId: report.authorId, note })
-      : await audit(ctx, viewer, 'account_restored', { accountId, note });
+    const authorKinds = await deleteReportSuspensions(ctx, accountId);
+    const action = authorKinds.includes('profile') ? 'author_restored' : 'account_restored';
+    const auditId = await audit(ctx, viewer, action, { accountId, note });
     await liftSuspension(ctx, accountId, auditId);
   });
 }
