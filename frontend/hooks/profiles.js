@@ -1,4 +1,4 @@
-import { updateCachedItem } from '../services/cache';
+import { queryClient } from '../services/cache';
 import { useActor } from '../store/session';
 import { useApiQuery } from './useApiQuery';
 import { useApiMutation } from './useApiMutation';
@@ -17,8 +17,9 @@ export const useCreateProfile = () =>
   useCreateMutation((api, input, key) => api.profiles.create(input, key));
 export const useUpdateProfile = (id) =>
   useApiMutation(async (api, changes) => {
+    const profile = await api.profiles.update(id, changes);
     // If the refetch fails, the screen must still show the privacy settings that were saved.
-    updateCachedItem(['profile'], id, await api.profiles.update(id, changes));
+    queryClient.setQueriesData({ queryKey: ['profile', id] }, profile);
   });
 
 export const useSaveEntry = (id, entryId) =>

@@ -1,12 +1,14 @@
 import { expect, test } from '@jest/globals';
-import { sql } from '@levelpitch/backend/src/db/sql.js';
+import { sql, update } from '@levelpitch/backend/src/db/sql.js';
 import { flushOutbox } from '@levelpitch/backend/src/jobs/outbox.js';
+import { mailEmailChange } from '@levelpitch/backend/src/services/accounts/securityMail.js';
 import { removeModerator } from '@levelpitch/backend/src/services/moderation/moderators.js';
 import { PASSWORD } from '../support/cast.js';
 import { dataOf } from '../support/client.js';
 import { submitApplication } from '../support/hiring.js';
 import { moderatorIn } from '../support/moderator.js';
 import { useWorld } from '../support/useWorld.js';
+import { createGuardian, createYouthProfile, sendContactRequest } from '../support/youth.js';
 
 const world = useWorld();
 
@@ -59,6 +61,20 @@ test('a late offer is not mailed after a rejection has replaced it', async () =>
   ]);
 });
 
+test('a late contact request is not mailed after a moderator has stopped it', async () => {
+  const [moderator, guardian] = [await moderatorIn(world), await createGuardian(world)];
+  const [club, youth] = [await world.club({ verified: true }), await createYouthProfile(guardian)];
+
+  await delayJobs('mailNotification', async () => {
+    const { id } = await dataOf(sendContactRequest(club, youth));
+    await dataOf(moderator.post(`/admin/contact-requests/${id}/stop`, { note: 'Spam.' }));
+  });
+
+  expect(await world.mailsTo(guardian.email)).toMatchObject([
+    { text: expect.stringContaining('stopped') },
+  ]);
+});
+
 test('a late suspension is not mailed after the account was restored', async () => {
   const [moderator, person] = [await moderatorIn(world), await world.person()];
   const path = `/admin/accounts/${person.accountId}`;
@@ -97,4 +113,14 @@ test('the first address is still warned if the e-mail changes twice before that'
   });
 
   expect(await world.findMails(person.email, 'another e-mail address')).toHaveLength(1);
+});
+
+test('an address that SMTP rejects does not hold up the warning to a later one', async () => {
+  const { accountId } = await world.account();
+  const previousEmails = ['rejected@', 'accepted@example.test'];
+  await world.ctx.db.run(update('accounts', accountId, { previousEmails }));
+
+  await expect(mailEmailChange(world.ctx, { accountId })).rejects.toThrow('SMTP');
+
+  expect(await world.mailsTo('accepted@example.test')).toHaveLength(1);
 });

@@ -35,7 +35,7 @@ function SwitcherSheet({ onClose }) {
   const switchActor = useSwitchActor();
   const confirmDiscard = useConfirmDiscard();
   const switchAction = useAction(async (id) => {
-    // A form beside the sidebar is unmounted while its data loads for the new actor.
+    // A form beside the sidebar can be reset by the switch.
     if (hasUnsavedForm() && !(await confirmDiscard())) return;
     await switchActor(id);
     onClose();
@@ -52,7 +52,7 @@ function SwitcherSheet({ onClose }) {
           <OptionRow
             key={actor.id}
             selected={actor.id === activeActor.id}
-            onPress={() => switchAction.run(actor.id)}
+            onPress={actor.id === activeActor.id ? onClose : () => switchAction.run(actor.id)}
           >
             <ActorLine actor={actor}>
               <CountBadge count={unreadCounts[actor.id]} />

@@ -40,8 +40,7 @@ export function NewPostForm() {
     successMessage: t('feed:composer.published'),
     onSuccess: () => navigateBack(),
   });
-  // Leaving cancels an upload, so until that has finished the draft can be discarded.
-  useLeaveGuard({ ...form, isSubmitting: form.isSubmitting && !upload.isUploading });
+  useLeaveGuard(form);
 
   const canRetry = form.error && form.error.code !== 'invalid_input';
   const buttons = upload.isUploading ? (

@@ -7,11 +7,11 @@ import { useAccount, useActor } from '../../../store/session';
 export default function NewYouth() {
   const { t } = useTranslation();
   const { kycStatus } = useAccount();
-  const { kind } = useActor();
+  const { id, kind } = useActor();
   if (kycStatus !== 'verified' || kind !== 'profile') return <Redirect href="/my-youth" />;
   return (
     <Screen title={t('youth:own.add')}>
-      <NewYouthForm />
+      <NewYouthForm key={id} />
     </Screen>
   );
 }
