@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from '@jest/globals';
 import { dataOf } from '../support/client.js';
+import { setVerificationStatus } from '../support/pages.js';
 import { useWorld } from '../support/useWorld.js';
 
 const world = useWorld();
@@ -103,6 +104,12 @@ test("a level above the club's own is refused", async () => {
 
 test('an unverified club cannot be asked', async () => {
   expect((await ask({}, await world.club())).error.code).toBe('verified_clubs_only');
+});
+
+test('a club that has lost its badge sees no checked names', async () => {
+  await ask();
+  await setVerificationStatus(world.ctx, club.id, 'rejected');
+  expect(await requests()).toEqual([]);
 });
 
 test('nobody confirms their own entry', async () => {

@@ -37,9 +37,10 @@ const present = ({
   entry: { title, organization, level, fromDate, toDate },
 });
 
+/** A page that has lost its badge sees none, because they hold checked names. */
 export async function listConfirmations(ctx, viewer, pageId, paging) {
-  await requireMember(ctx, viewer, pageId);
-  const requests = selectRequestsToPage(pageId, viewer);
+  const { verified } = await requireMember(ctx, viewer, pageId);
+  const requests = sql`${selectRequestsToPage(pageId, viewer)} AND ${verified}`;
   const [{ rows, meta }, { pending }] = await Promise.all([
     listNewestFirst(ctx, requests, paging),
     ctx.db.one(
@@ -50,13 +51,12 @@ export async function listConfirmations(ctx, viewer, pageId, paging) {
 }
 
 export async function answerConfirmation(ctx, viewer, { id: pageId, requestId }, input) {
-  const page = await requireMember(ctx, viewer, pageId);
+  const [page, request] = await Promise.all([
+    requireMember(ctx, viewer, pageId),
+    ctx.db.one(sql`${selectRequestsToPage(pageId, viewer)} AND confirmations.id = ${requestId}`),
+  ]);
   const { status } = accept(confirmationAnswerInput, input);
-  const request = found(
-    await ctx.db.one(
-      sql`${selectRequestsToPage(pageId, viewer)} AND confirmations.id = ${requestId}`,
-    ),
-  );
+  found(request);
   if (request.accountId === viewer.accountId) throw new Refusal('not_oneself');
   if (status === 'confirmed') requireMayConfirm(page, request.level);
 
