@@ -2,6 +2,7 @@ paths:
   /saved-searches:
     post:
       summary: Save a search as the acting profile or page, to be told of its new matches
+      parameters: [{ $ref: 'common.yaml#/parameters/idempotencyKey' }]
       requestBody:
         content:
           {

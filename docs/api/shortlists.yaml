@@ -15,6 +15,7 @@ paths:
         default: { $ref: 'common.yaml#/responses/refused' }
     post:
       summary: Create a shortlist, as a member
+      parameters: [{ $ref: 'common.yaml#/parameters/idempotencyKey' }]
       requestBody:
         content:
           application/json:

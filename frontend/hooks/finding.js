@@ -1,6 +1,7 @@
 import { toSearchParams } from '../services/searchParams';
 import { useApiQuery, useApiList } from './useApiQuery';
 import { useApiMutation } from './useApiMutation';
+import { useCreateMutation } from './useCreateMutation';
 
 export function useSearchResults(list, search, limit) {
   const query = { ...toSearchParams(list, search), limit };
@@ -18,7 +19,8 @@ export const useOpenSavedSearch = (id) =>
     gcTime: 0,
   });
 
-export const useSaveSearch = () => useApiMutation((api, input) => api.finding.saveSearch(input));
+export const useSaveSearch = () =>
+  useCreateMutation((api, input, key) => api.finding.saveSearch(input, key));
 export const useUpdateSearch = (id) =>
   useApiMutation((api, changes) => api.finding.updateSearch(id, changes));
 export const useDeleteSearch = (id) => useApiMutation((api) => api.finding.deleteSearch(id));

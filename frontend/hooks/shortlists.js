@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useHiringMutation } from './applications';
 import { useApiMutation } from './useApiMutation';
 import { useApiList, useApiQuery } from './useApiQuery';
+import { useCreateMutation } from './useCreateMutation';
 
 // Every person card reads this query, so a newly mounted card must not refetch it.
 export const useShortlists = (pageId) =>
@@ -22,11 +23,15 @@ export const useComparison = (id, profileIds) =>
 
 /** Adds `firstProfileId`, if given, to the new shortlist. */
 export function useCreateShortlist(pageId, firstProfileId) {
+  const create = useCreateMutation(
+    (api, input, key) => api.shortlists.create(pageId, input, key),
+    [],
+  );
   // Lets a retry after a failed `addEntry` reuse the shortlist.
   const createdIdRef = useRef(null);
   return useHiringMutation(async (api, input) => {
     if (createdIdRef.current) await api.shortlists.rename(createdIdRef.current, input);
-    else createdIdRef.current = (await api.shortlists.create(pageId, input)).id;
+    else createdIdRef.current = (await create(input)).id;
     if (firstProfileId) await api.shortlists.addEntry(createdIdRef.current, firstProfileId);
   });
 }

@@ -4,7 +4,8 @@ const getEntryPath = (id, profileId) => encodePath`/shortlists/${id}/entries/${p
 
 export const createShortlistService = (client) => ({
   list: (pageId) => client.get(encodePath`/pages/${pageId}/shortlists`),
-  create: (pageId, input) => client.post(encodePath`/pages/${pageId}/shortlists`, input),
+  create: (pageId, input, idempotencyKey) =>
+    client.create(encodePath`/pages/${pageId}/shortlists`, input, idempotencyKey),
   get: (id) => client.get(encodePath`/shortlists/${id}`),
   rename: (id, input) => client.patch(encodePath`/shortlists/${id}`, input),
   delete: (id) => client.delete(encodePath`/shortlists/${id}`),

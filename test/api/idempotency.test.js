@@ -32,6 +32,12 @@ describe('a request that is repeated with its Idempotency-Key', () => {
       async (user) => `/pages/${await postAndGetId(user, '/pages', PAGE)}/openings`,
       OPENING,
     ],
+    [
+      'shortlist',
+      async (user) => `/pages/${await postAndGetId(user, '/pages', PAGE)}/shortlists`,
+      { name: 'Targets' },
+    ],
+    ['saved search', () => '/saved-searches', { name: 'All', list: 'board', search: {} }],
   ])('returns the first %s', async (_name, getPath, body) => {
     const user = await world.person({ verified: true, realName: 'Iria Couto' });
     const path = await getPath(user);

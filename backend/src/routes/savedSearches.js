@@ -3,17 +3,19 @@ import {
   deleteSavedSearch,
   getSavedSearch,
   listSavedSearches,
+  parseSavedSearch,
   saveSearch,
   updateSavedSearch,
 } from '../services/alerts/savedSearches.js';
-import { created, ok, optionalQuery, paged } from './answers.js';
+import { createdOnce, ok, optionalQuery, paged } from './answers.js';
 
 export const addSavedSearchRoutes = (router, ctx) =>
   router
-    .post(
-      '/saved-searches',
-      created(({ viewer, body }) => saveSearch(ctx, viewer, body)),
-    )
+    .post('/saved-searches', async (req, res) => {
+      const values = await parseSavedSearch(ctx, req.viewer, req.body);
+      const create = (ctx, { viewer }) => saveSearch(ctx, viewer, values);
+      await createdOnce(ctx, getSavedSearch, create)(req, res);
+    })
     .get(
       '/saved-searches',
       paged(({ viewer, query }) => listSavedSearches(ctx, viewer, query)),

@@ -12,7 +12,7 @@ import {
   listShortlists,
   renameShortlist,
 } from '../services/shortlists/shortlists.js';
-import { created, ok, optionalQuery, paged } from './answers.js';
+import { createdOnce, ok, optionalQuery, paged } from './answers.js';
 
 export const addShortlistRoutes = (router, ctx) =>
   router
@@ -22,7 +22,9 @@ export const addShortlistRoutes = (router, ctx) =>
     )
     .post(
       '/pages/:id/shortlists',
-      created(({ viewer, params, body }) => createShortlist(ctx, viewer, params.id, body)),
+      createdOnce(ctx, getShortlist, (ctx, { viewer, params, body }) =>
+        createShortlist(ctx, viewer, params.id, body),
+      ),
     )
     .get(
       '/shortlists/:id',

@@ -1,4 +1,7 @@
-import { saveSearch } from '@levelpitch/backend/src/services/alerts/savedSearches.js';
+import {
+  parseSavedSearch,
+  saveSearch,
+} from '@levelpitch/backend/src/services/alerts/savedSearches.js';
 import { sendAlerts } from '@levelpitch/backend/src/services/alerts/telling.js';
 
 const AGE = 42;
@@ -24,7 +27,10 @@ const SEARCHES = {
 /** It runs before openings are published and levels confirmed, so that those are new matches. */
 export async function seedSavedSearches({ at, logins }) {
   for (const [login, searches] of Object.entries(SEARCHES)) {
-    for (const search of searches) await saveSearch(at(AGE), logins[login].viewer, search);
+    for (const search of searches) {
+      const { viewer } = logins[login];
+      await saveSearch(at(AGE), viewer, await parseSavedSearch(at(AGE), viewer, search));
+    }
   }
 }
 

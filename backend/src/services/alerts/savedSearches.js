@@ -47,19 +47,22 @@ export async function listSavedSearches(ctx, viewer, paging) {
   return { data: rows.map(({ sortAt, ...saved }) => saved), meta };
 }
 
-export async function saveSearch(ctx, viewer, input) {
+/** Returns the values for `saveSearch`. It takes a connection, so call it outside a transaction. */
+export async function parseSavedSearch(ctx, viewer, input) {
   const values = accept(savedSearchInput, input);
   if (values.list === 'people') requireConfirmedEmail(viewer);
-  const { accountId, actorId } = viewer;
-  const criteria = await criteriaOf(ctx, viewer, values);
+  return { ...values, criteria: await criteriaOf(ctx, viewer, values) };
+}
 
+export function saveSearch(ctx, viewer, values) {
+  const { accountId, actorId } = viewer;
   return transaction(ctx, async (ctx) => {
     const [, { count }] = await Promise.all([
       lockAccount(ctx, accountId),
       ctx.db.one(sql`SELECT count(*) ${ownedBy(viewer)}`),
     ]);
     requireBelowLimit(count, MAX_COUNT.savedSearches);
-    const row = { ...values, id: randomUUID(), accountId, actorId, criteria, createdAt: ctx.now() };
+    const row = { ...values, id: randomUUID(), accountId, actorId, createdAt: ctx.now() };
     await ctx.db.run(insert('saved_searches', row));
     return getSavedSearch(ctx, viewer, row.id);
   });
