@@ -112,6 +112,13 @@ test('a club that has lost its badge sees no checked names', async () => {
   expect(await requests()).toEqual([]);
 });
 
+test('a club that has lost its badge gets no checked name by declining', async () => {
+  await ask();
+  const [request] = await requests();
+  await setVerificationStatus(world.ctx, club.id, 'rejected');
+  expect((await answer(request, 'declined')).status).toBe(404);
+});
+
 test('nobody confirms their own entry', async () => {
   const own = {
     category: 'player',

@@ -8,6 +8,7 @@ import { allowsViewer } from '../privacy/hidden.js';
 import { reviseProfile } from '../profiles/revise.js';
 import { requireMayConfirm } from './asking.js';
 
+/** SQL: a page that has lost its badge has none, because they hold checked names. */
 const selectRequestsToPage = (pageId, { accountId }) => sql`
   SELECT confirmations.id, status, confirmations.created_at AS sort_at, checked_name, profile_id,
     account_id, title, organization, experiences.level, from_date, to_date
@@ -16,6 +17,7 @@ const selectRequestsToPage = (pageId, { accountId }) => sql`
   JOIN profiles ON profiles.id = profile_id
   JOIN accounts ON accounts.id = account_id
   WHERE page_id = ${pageId} AND profiles.active
+    AND (SELECT pages.verified FROM pages WHERE pages.id = ${pageId})
     AND ${allowsViewer({ accountId, actorId: pageId }, sql`profile_id`)}`;
 
 /** The checked name and the entry: never the alias, nor anything that leads to the profile. */
@@ -37,10 +39,9 @@ const present = ({
   entry: { title, organization, level, fromDate, toDate },
 });
 
-/** A page that has lost its badge sees none, because they hold checked names. */
 export async function listConfirmations(ctx, viewer, pageId, paging) {
-  const { verified } = await requireMember(ctx, viewer, pageId);
-  const requests = sql`${selectRequestsToPage(pageId, viewer)} AND ${verified}`;
+  await requireMember(ctx, viewer, pageId);
+  const requests = selectRequestsToPage(pageId, viewer);
   const [{ rows, meta }, { pending }] = await Promise.all([
     listNewestFirst(ctx, requests, paging),
     ctx.db.one(
