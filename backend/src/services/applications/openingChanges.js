@@ -1,5 +1,6 @@
 import { WAITING_STATUSES } from '@levelpitch/domain/statuses.js';
 import { transaction } from '../../db/database.js';
+import { acquireAdvisoryLock } from '../../db/locks.js';
 import { MIN_UUID, sql } from '../../db/sql.js';
 import { enqueue } from '../../jobs/queue.js';
 import { sendNotifications } from '../notifications/notify.js';
@@ -62,7 +63,7 @@ export async function updateApplicants(ctx, change) {
 export async function updateRemainingApplicants(ctx, { change, afterProfileId }) {
   const nextProfileId = await transaction(ctx, async (ctx) => {
     // Two concurrent jobs for one opening would both notify.
-    await ctx.db.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${change.openingId}, 0))`);
+    await acquireAdvisoryLock(ctx, change.openingId);
     return updateBatch(ctx, change, afterProfileId, APPLICANT_BATCH_SIZE.job);
   });
   if (nextProfileId)

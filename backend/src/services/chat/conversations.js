@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { conversationInput } from '@levelpitch/domain/inputs/chat.js';
 import { accept, Refusal } from '@levelpitch/domain/refusals.js';
 import { awaitInOrder, transaction } from '../../db/database.js';
+import { acquireAdvisoryLock } from '../../db/locks.js';
 import { sql } from '../../db/sql.js';
 import { createRateLimiter } from '../accounts/rates.js';
 import { requireActor, requireConfirmedEmail } from '../accounts/viewer.js';
@@ -25,7 +26,7 @@ const addToInboxes = (ctx, conversationId, actorIds) =>
  */
 async function upsertConversation(ctx, actorId, peerId, listedActorIds) {
   const pairKey = [actorId, peerId].sort().join();
-  await ctx.db.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${pairKey}, 0))`);
+  await acquireAdvisoryLock(ctx, pairKey);
   const existing = await findParticipant(ctx, actorId, peerId);
   if (existing) {
     await addToInboxes(ctx, existing.conversationId, listedActorIds);
