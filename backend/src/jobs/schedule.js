@@ -2,6 +2,7 @@
 export const SCHEDULE = {
   checkReadiness: '10 9 * * *',
   closeExpiredOpenings: '0 * * * *',
+  compactRowCounts: '* * * * *',
   deleteExpiredData: '30 * * * *',
   flushOutbox: '* * * * *',
   lapseConfirmations: '10 0 * * *',

@@ -1,10 +1,11 @@
 import { mailCode } from '../services/accounts/codes.js';
 import { mailEmailChange, mailPasswordChange } from '../services/accounts/securityMail.js';
 import { mailPageRequest, mailStanding } from '../services/moderation/mailing.js';
+import { compactRowCounts } from '../services/moderation/rowCounts.js';
 import { checkReadiness, lapseConfirmations } from '../services/alerts/ageing.js';
 import { mailMatches, planDailyMail } from '../services/alerts/dailyMail.js';
 import { planAlerts, sendAlerts } from '../services/alerts/telling.js';
-import { updateRemainingApplicants } from '../services/applications/openingChanges.js';
+import { updateApplicantsInBatches } from '../services/applications/openingChanges.js';
 import { mailMemberInvitation, notifyInvitedMember } from '../services/members/invitations.js';
 import { mailUnreadMessages, planUnreadMail } from '../services/chat/mailing.js';
 import { mailNotification } from '../services/notifications/mailing.js';
@@ -18,6 +19,7 @@ import { flushOutbox } from './outbox.js';
 export const TASKS = {
   checkReadiness,
   closeExpiredOpenings,
+  compactRowCounts,
   deleteExpiredData,
   flushOutbox,
   lapseConfirmations,
@@ -38,5 +40,5 @@ export const TASKS = {
   removeMediaFile: (ctx, { id }) => ctx.mediaFiles.remove(id),
   sendAlerts,
   unlockAbandonedJobs,
-  updateRemainingApplicants,
+  updateApplicantsInBatches,
 };

@@ -1,15 +1,14 @@
 import { beforeAll, beforeEach, expect, test } from '@jest/globals';
-import { MIN_UUID, sql, update } from '@levelpitch/backend/src/db/sql.js';
+import { sql, update } from '@levelpitch/backend/src/db/sql.js';
 import {
   APPLICANT_BATCH_SIZE,
-  updateRemainingApplicants,
+  updateApplicantsInBatches,
 } from '@levelpitch/backend/src/services/applications/openingChanges.js';
 import { rankOfFit } from '@levelpitch/domain/finding/fit.js';
 import { dataOf } from '../../support/client.js';
 import { useWorld } from '../../support/useWorld.js';
 
-// One batch for the request, one full batch for the job, and one applicant more.
-const APPLICANT_COUNT = APPLICANT_BATCH_SIZE.request + APPLICANT_BATCH_SIZE.job + 1;
+const APPLICANT_COUNT = APPLICANT_BATCH_SIZE + 1;
 
 const world = useWorld();
 let club, opening;
@@ -53,10 +52,7 @@ const countClosingNotifications = () =>
     FROM notifications WHERE kind = 'opening_closed'`);
 
 const runClosingJob = (closedAt) =>
-  updateRemainingApplicants(world.ctx, {
-    change: { openingId: opening.id, pageId: club.id, closedAt },
-    afterProfileId: MIN_UUID,
-  });
+  updateApplicantsInBatches(world.ctx, { openingId: opening.id, pageId: club.id, closedAt });
 
 test('closing notifies every applicant once', async () => {
   await updateOpening({ status: 'closed' });

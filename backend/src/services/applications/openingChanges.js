@@ -8,7 +8,8 @@ import { emitHiringChange } from './events.js';
 import { updateApplicationFitRanks } from './fit.js';
 import { addTimelineEvents } from './timeline.js';
 
-export const APPLICANT_BATCH_SIZE = { request: 50, job: 500 };
+const MAX_INLINE_APPLICANTS = 10;
+export const APPLICANT_BATCH_SIZE = 500;
 
 /** Skips those already notified since `closedAt`, so that the job can safely run twice. */
 async function notifyWaitingApplicants(ctx, applicationIds, closedAt) {
@@ -35,37 +36,51 @@ async function notifyWaitingApplicants(ctx, applicationIds, closedAt) {
   await sendNotifications(ctx, notifications);
 }
 
-/** Must run in a transaction. Returns the `afterProfileId` of the next batch, or null after the last. */
-async function updateBatch(ctx, change, afterProfileId, batchSize) {
-  const applications = await ctx.db.many(sql`
+const findApplicationBatch = (ctx, openingId, afterProfileId, batchSize) =>
+  ctx.db.many(sql`
     SELECT id, profile_id FROM applications
-    WHERE opening_id = ${change.openingId} AND profile_id > ${afterProfileId}
+    WHERE opening_id = ${openingId} AND profile_id > ${afterProfileId}
     ORDER BY profile_id LIMIT ${batchSize}`);
+
+async function applyChange(ctx, change, applications) {
   const ids = applications.map(({ id }) => id);
   const profileIds = applications.map(({ profileId }) => profileId);
 
   if (ids.length > 0 && change.closedAt) await notifyWaitingApplicants(ctx, ids, change.closedAt);
   if (ids.length > 0 && change.affectsFit) await updateApplicationFitRanks(ctx, ids);
   await emitHiringChange(ctx, change.pageId, profileIds);
-  return ids.length === batchSize ? profileIds.at(-1) : null;
 }
 
 /**
  * Notifies and ranks the applicants of an opening after its `change`, which is
  * `{ openingId, pageId, closedAt?, affectsFit? }`. Call it in the transaction that wrote the
- * opening. That handles the first batch, and a job handles the others.
+ * opening. With more than `MAX_INLINE_APPLICANTS`, a job does the work.
  */
 export async function updateApplicants(ctx, change) {
-  const afterProfileId = await updateBatch(ctx, change, MIN_UUID, APPLICANT_BATCH_SIZE.request);
-  if (afterProfileId) await enqueue(ctx, 'updateRemainingApplicants', { change, afterProfileId });
+  const applications = await findApplicationBatch(
+    ctx,
+    change.openingId,
+    MIN_UUID,
+    MAX_INLINE_APPLICANTS + 1,
+  );
+  if (applications.length > MAX_INLINE_APPLICANTS)
+    await enqueue(ctx, 'updateApplicantsInBatches', change);
+  else await applyChange(ctx, change, applications);
 }
 
-export async function updateRemainingApplicants(ctx, { change, afterProfileId }) {
-  const nextProfileId = await transaction(ctx, async (ctx) => {
+export async function updateApplicantsInBatches(ctx, change, afterProfileId = MIN_UUID) {
+  const batch = await transaction(ctx, async (ctx) => {
     // Two concurrent jobs for one opening would both notify.
     await acquireAdvisoryLock(ctx, change.openingId);
-    return updateBatch(ctx, change, afterProfileId, APPLICANT_BATCH_SIZE.job);
+    const applications = await findApplicationBatch(
+      ctx,
+      change.openingId,
+      afterProfileId,
+      APPLICANT_BATCH_SIZE,
+    );
+    await applyChange(ctx, change, applications);
+    return applications;
   });
-  if (nextProfileId)
-    await updateRemainingApplicants(ctx, { change, afterProfileId: nextProfileId });
+  if (batch.length === APPLICANT_BATCH_SIZE)
+    await updateApplicantsInBatches(ctx, change, batch.at(-1).profileId);
 }
