@@ -3,7 +3,7 @@ import { sql, update } from '../../db/sql.js';
 import { lockAccountPages, refreshPage } from '../pages/revise.js';
 import { refreshProfiles } from '../profiles/revise.js';
 import { findAccountProfiles } from '../profiles/store.js';
-import { relistRepresentedYouth } from '../youth/relisting.js';
+import { lockRepresentedYouth, relistLockedYouth } from '../youth/relisting.js';
 
 /**
  * The one way to change `emailVerified`, `suspended` or the result of the identity check, because the
@@ -11,15 +11,15 @@ import { relistRepresentedYouth } from '../youth/relisting.js';
  */
 export const changeStanding = (ctx, accountId, changes) =>
   transaction(ctx, async (ctx) => {
-    const [account, pages, profiles] = await Promise.all([
+    const [account, pages, profiles, youthIds] = await Promise.all([
       ctx.db.one(sql`${update('accounts', accountId, changes)} RETURNING *`),
       lockAccountPages(ctx, accountId),
       findAccountProfiles(ctx, accountId),
+      lockRepresentedYouth(ctx, accountId),
     ]);
     await refreshProfiles(ctx, account, profiles);
-    const profileIds = profiles.map(({ id }) => id);
     await Promise.all([
       ...pages.map((page) => refreshPage(ctx, page)),
-      relistRepresentedYouth(ctx, profileIds),
+      relistLockedYouth(ctx, youthIds),
     ]);
   });

@@ -42,7 +42,7 @@ export async function storeMessage(ctx, sender, { body, clientId }) {
     readAt: null,
   };
   emitToAccounts(ctx, sender.subscriberIds, 'message:new', message);
-  if (recipientUnreadCount === 1) await notifyRecipient(ctx, sender);
+  if (recipientUnreadCount === 1) await notifyRecipient(ctx, sender.peerId, message);
   return message;
 }
 

@@ -17,10 +17,11 @@ const lockParticipant = (ctx, conversationId, actorId) =>
     WHERE conversation_id = ${conversationId} AND actor_id = ${actorId} FOR NO KEY UPDATE`);
 
 /** Replaces the conversation's one notification. Call it in the transaction of `append_message`. */
-export async function notifyRecipient(ctx, sender) {
-  const { conversationId, actorId: senderId, peerId: recipientId } = sender;
-  await ctx.db.run(sql`
-    DELETE FROM notifications WHERE ${isNotificationFor(conversationId, recipientId)}`);
+export async function notifyRecipient(ctx, recipientId, { conversationId, senderId, sequence }) {
+  if (sequence > 1) {
+    await ctx.db.run(sql`
+      DELETE FROM notifications WHERE ${isNotificationFor(conversationId, recipientId)}`);
+  }
   await sendNotifications(ctx, {
     kind: NOTIFICATION_KIND,
     actorId: recipientId,

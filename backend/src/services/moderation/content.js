@@ -54,7 +54,9 @@ export async function insertReport(ctx, report, content) {
 /** Deletes the snapshots, files included, of the reports that match the SQL `condition`. */
 export const deleteSnapshots = (ctx, condition) =>
   ctx.db.run(sql`
-    WITH cleared AS (UPDATE reports SET snapshot = NULL WHERE ${condition} RETURNING id)
+    WITH cleared AS (
+      UPDATE reports SET snapshot = NULL WHERE ${condition} AND snapshot IS NOT NULL RETURNING id
+    )
     DELETE FROM media USING cleared WHERE report_id = cleared.id`);
 
 function signMediaFields(ctx, content) {

@@ -49,11 +49,12 @@ async function suspendAuthor(ctx, viewer, { id: reportId, authorId }, note) {
 async function removeContent(ctx, viewer, report, note) {
   const { targetType, targetId, authorId } = report;
   const kind = `${targetType}_removed`;
-  await audit(ctx, viewer, kind, { actorId: authorId, note });
-  await deleteSnapshots(ctx, sql`target_id = ${targetId}`);
-
   const { rows, remove } = TARGETS[targetType];
-  const target = await ctx.db.one(sql`SELECT FROM (${rows}) AS target WHERE id = ${targetId}`);
+  const [target] = await Promise.all([
+    ctx.db.one(sql`SELECT FROM (${rows}) AS target WHERE id = ${targetId}`),
+    audit(ctx, viewer, kind, { actorId: authorId, note }),
+    deleteSnapshots(ctx, sql`target_id = ${targetId}`),
+  ]);
   if (!target) return [];
 
   const details = { ...(await remove(ctx, targetId)), note };

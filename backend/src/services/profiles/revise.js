@@ -10,9 +10,10 @@ import { updateProfileFitRanks } from '../applications/fit.js';
 import { relistProfiles } from '../finding/relisting.js';
 import { findProfile } from './store.js';
 
-function deriveColumns(ctx, account, profile) {
+function addDerivedColumns(ctx, account, profile) {
   const verified = isVerified(profile, account);
   return {
+    ...profile,
     active: account.emailVerified && !account.suspended,
     verified,
     // A club vouched for the checked name, so the badge cannot pass to another one.
@@ -34,19 +35,14 @@ function saveDerivedColumns(ctx, profiles) {
     WHERE profiles.id = input.id`);
 }
 
-/**
- * Stores the badges, activity and listings that follow from `profiles` and their locked `account`,
- * and `updatedAt` if it is given. Returns the profiles as stored.
- */
-export async function refreshProfiles(ctx, account, profiles, updatedAt) {
-  const refreshed = profiles.map((profile) => ({
-    ...profile,
-    ...deriveColumns(ctx, account, profile),
-    updatedAt: updatedAt ?? profile.updatedAt,
-  }));
-  if (!isDeepStrictEqual(refreshed, profiles)) await saveDerivedColumns(ctx, refreshed);
-  await relistProfiles(ctx, refreshed);
-  return refreshed;
+/** Stores the badges, activity and listings that follow for `profiles` from their changed `account`. */
+export async function refreshProfiles(ctx, account, profiles) {
+  const changedProfiles = profiles
+    .map((profile) => addDerivedColumns(ctx, account, profile))
+    .filter((profile, index) => !isDeepStrictEqual(profile, profiles[index]));
+  if (changedProfiles.length === 0) return;
+  await saveDerivedColumns(ctx, changedProfiles);
+  await relistProfiles(ctx, changedProfiles);
 }
 
 /**
@@ -69,12 +65,10 @@ export const reviseProfile = (ctx, id, change) =>
     const affectsFit =
       before.anonymous !== after.anonymous ||
       !isDeepStrictEqual(traitsOf(publicBefore), traitsOf(publicAfter));
-    const [revised] = await refreshProfiles(
-      ctx,
-      account,
-      [after],
-      isPublicChange ? ctx.now() : null,
-    );
+    const updatedAt = isPublicChange ? ctx.now() : after.updatedAt;
+    const revised = addDerivedColumns(ctx, account, { ...after, updatedAt });
+    if (!isDeepStrictEqual(revised, after)) await saveDerivedColumns(ctx, [revised]);
+    await relistProfiles(ctx, [revised]);
     if (affectsFit) await updateProfileFitRanks(ctx, id);
     return revised;
   });

@@ -3,9 +3,23 @@ import { sql } from '../../db/sql.js';
 import { saveListings } from '../finding/relisting.js';
 import { selectYouth } from './store.js';
 
-/** Relists the locked youth profiles that match `condition`, and returns their rows. */
-async function relistLockedYouth(ctx, condition) {
-  const rows = await ctx.db.many(sql`SELECT * FROM ${selectYouth(ctx)} WHERE ${condition}`);
+/** Returns the ids. The lock serializes a change to the representative with one to the academy. */
+async function lockYouth(ctx, condition) {
+  const rows = await ctx.db.many(sql`
+    SELECT id FROM youth_profiles WHERE ${condition} ORDER BY id FOR NO KEY UPDATE`);
+  return rows.map(({ id }) => id);
+}
+
+export const lockRepresentedYouth = (ctx, accountId) =>
+  lockYouth(
+    ctx,
+    sql`representative_profile_id IN (SELECT id FROM profiles WHERE account_id = ${accountId})`,
+  );
+
+/** Returns the rows of `selectYouth` for `ids`. */
+export async function relistLockedYouth(ctx, ids) {
+  if (ids.length === 0) return [];
+  const rows = await ctx.db.many(sql`SELECT * FROM ${selectYouth(ctx)} WHERE id = ANY(${ids})`);
   const records = rows.map((youth) => ({
     id: youth.id,
     ownerId: youth.representativeProfileId,
@@ -15,21 +29,11 @@ async function relistLockedYouth(ctx, condition) {
   return rows;
 }
 
-/** The row lock serializes a change to the representative with a change to the academy. */
-async function relistYouthWhere(ctx, condition) {
-  const lockedRows = await ctx.db.many(sql`
-    SELECT FROM youth_profiles WHERE ${condition} ORDER BY id FOR NO KEY UPDATE`);
-  if (lockedRows.length > 0) await relistLockedYouth(ctx, condition);
-}
-
 /** Call it after writing the row `id`, which locks it. Returns that row of `selectYouth`. */
 export async function relistYouth(ctx, id) {
-  const [youth] = await relistLockedYouth(ctx, sql`id = ${id}`);
+  const [youth] = await relistLockedYouth(ctx, [id]);
   return youth;
 }
 
-export const relistRepresentedYouth = (ctx, profileIds) =>
-  relistYouthWhere(ctx, sql`representative_profile_id = ANY(${profileIds})`);
-
-export const relistAcademyYouth = (ctx, pageId) =>
-  relistYouthWhere(ctx, sql`academy_page_id = ${pageId}`);
+export const relistAcademyYouth = async (ctx, pageId) =>
+  relistLockedYouth(ctx, await lockYouth(ctx, sql`academy_page_id = ${pageId}`));
