@@ -78,3 +78,35 @@ export const getApplicableFilters = (list, categories) =>
       (category) => VALUES_BY_CATEGORY[filter][category].length > 0,
     ),
   );
+
+/** Whether someone of `category` can have `value`. `movesTo` also takes confederations. */
+export const isApplicable = (category, filter, value) =>
+  filter === 'category'
+    ? value === category
+    : filter === 'movesTo' || VALUES_BY_CATEGORY[filter][category].includes(value);
+
+/**
+ * Adds the `typed` filters to the `chosen` ones, and returns an array for each filter of `list`. A
+ * typed category replaces the chosen one, and a chosen filter that excludes the typed job is cleared.
+ */
+export function mergeFilters(list, chosen, typed) {
+  const typedCategories = CATEGORIES.filter((category) =>
+    Object.entries(typed).every(([filter, values]) =>
+      values.some((value) => isApplicable(category, filter, value)),
+    ),
+  );
+
+  function mergeValues(filter) {
+    const values = [].concat(chosen[filter] ?? []);
+    if (filter === 'category' && typed.category) return typed.category;
+    if (typed[filter]) return [...values, ...typed[filter]];
+    const isCompatible = values.some((value) =>
+      typedCategories.some((category) => isApplicable(category, filter, value)),
+    );
+    return isCompatible ? values : [];
+  }
+
+  return Object.fromEntries(
+    LISTS[list].filters.map((filter) => [filter, [...new Set(mergeValues(filter))]]),
+  );
+}

@@ -29,6 +29,8 @@ function findCompletingSenses(typed, { lexicon, before, filters }) {
       if (!startsPhrase && understood.role) return [];
       const sense = suitableSense(inContext(phrase, { before, after: [], filters }), understood);
       if (!sense || sense.values.length > MOST_VALUES) return [];
+      // The category that stays in the text would replace the suggested one.
+      if (sense.filter === 'category' && understood.category) return [];
       return {
         sense,
         startsPhrase,

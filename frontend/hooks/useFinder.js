@@ -1,7 +1,6 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import {
-  clearConflictingCategory,
   restrictToCategories,
   toSearchParams,
   parseSearchParams,
@@ -43,9 +42,11 @@ export function useFinder(list) {
   const hasCurrentResults = Boolean(meta) && !results.isPlaceholderData && text === inUrl.q;
   // Filters parsed from the previous text stay visible during typing, to avoid flicker.
   const parsedSearch =
-    meta && inUrl.q && inUrl.q !== meta.text ? mergeParsedFilters(inUrl, meta) : inUrl;
+    meta && inUrl.q && inUrl.q !== meta.text ? mergeParsedFilters(list, inUrl, meta) : inUrl;
   const literal = text === inUrl.q ? inUrl.literal : undefined;
   const search = hasCurrentResults ? parsedSearch : { ...parsedSearch, q: text, literal };
+  // What is written to the URL or saved has no filters from the previous text.
+  const currentSearch = hasCurrentResults ? parsedSearch : { ...inUrl, q: text, literal };
 
   function replaceSearch(nextSearch) {
     if (text.trim()) addRecentSearch(list, text.trim());
@@ -53,7 +54,7 @@ export function useFinder(list) {
     navigation.setParams(toSearchParams(list, nextSearch));
   }
 
-  const applyParsedFilters = () => replaceSearch(clearConflictingCategory(list, search));
+  const applyParsedFilters = () => replaceSearch(currentSearch);
 
   // A submit that precedes the server's parse of the text is applied when the response arrives.
   const submittedTextRef = useRef(null);
@@ -69,23 +70,25 @@ export function useFinder(list) {
     flushText();
   }
 
-  const updateSearch = (changes) => replaceSearch({ ...search, ...changes });
+  const updateSearch = (changes) => replaceSearch({ ...currentSearch, ...changes });
   const setFilter = (filter, values) =>
     updateSearch(
-      filter === 'category' ? restrictToCategories(list, search, values) : { [filter]: values },
+      filter === 'category'
+        ? restrictToCategories(list, currentSearch, values)
+        : { [filter]: values },
     );
 
   function applySuggestion({ filter, value, text: remainingText }) {
     submittedTextRef.current = remainingText;
     discardPendingText();
-    navigation.setParams(
-      toSearchParams(list, { ...inUrl, q: remainingText, [filter]: [...inUrl[filter], value] }),
-    );
+    const parsedText = { understood: { [filter]: [value] }, text: remainingText };
+    navigation.setParams(toSearchParams(list, mergeParsedFilters(list, inUrl, parsedText)));
   }
 
   return {
     list,
     search,
+    currentSearch,
     results,
     meta,
     text,

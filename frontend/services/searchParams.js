@@ -1,8 +1,9 @@
 import {
   acceptedValues,
   BOARD_KINDS,
-  filterValues,
+  isApplicable,
   LISTS,
+  mergeFilters,
 } from '@levelpitch/domain/finding/filters.js';
 import { isGuardianProfile } from '@levelpitch/domain/youth.js';
 
@@ -47,37 +48,20 @@ export const buildSearchHref = (list, search) => {
 };
 
 /** Moves the filters that the server parsed from the text (`understood`) into `search`. */
-export function mergeParsedFilters(search, { understood, text }) {
-  const mergedFilters = Object.entries(understood).map(([filter, values]) => [
-    filter,
-    [...new Set([...search[filter], ...values])],
-  ]);
-  return mergedFilters.length === 0
+export const mergeParsedFilters = (list, search, { understood, text }) =>
+  Object.keys(understood).length === 0
     ? search
-    : { ...search, ...Object.fromEntries(mergedFilters), q: text };
-}
+    : { ...search, ...mergeFilters(list, search, understood), q: text };
 
-/** Sets `category` and removes the filter values that do not apply to it. */
-export function restrictToCategories(list, search, category) {
-  const isApplicable = (filter, value) =>
-    filterValues(filter, category).includes(value) || !filterValues(filter).includes(value);
+/** Sets the `category` filter and removes the values that apply to none of `categories`. */
+export function restrictToCategories(list, search, categories) {
+  const isKept = (filter, value) =>
+    categories.length === 0 || categories.some((category) => isApplicable(category, filter, value));
   const applicableFilters = LISTS[list].filters.map((filter) => [
     filter,
-    search[filter].filter((value) => isApplicable(filter, value)),
+    search[filter].filter((value) => isKept(filter, value)),
   ]);
-  return { ...search, ...Object.fromEntries(applicableFilters), category };
-}
-
-/**
- * Clears `category` if it excludes every value of another filter, as when a player's default
- * search meets the typed role "goalkeeper coach".
- */
-export function clearConflictingCategory(list, search) {
-  const restrictedSearch = restrictToCategories(list, search, search.category);
-  const hasConflict = LISTS[list].filters.some(
-    (filter) => search[filter].length > 0 && restrictedSearch[filter].length === 0,
-  );
-  return hasConflict ? { ...search, category: [] } : search;
+  return { ...search, ...Object.fromEntries(applicableFilters), category: categories };
 }
 
 /**

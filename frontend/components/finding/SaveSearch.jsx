@@ -8,10 +8,10 @@ import { FormSheet, SwitchField, TextField } from '../form';
 import { Hint, RowGroup } from '../ui';
 import { useSearchLabel } from './useChipLabel';
 
-function SaveSheet({ finder: { list, search }, onClose }) {
+function SaveSheet({ finder: { list, currentSearch }, onClose }) {
   const { t } = useTranslation();
-  const { sort, openingId, ...criteria } = search;
-  const name = useSearchLabel(list, search).slice(0, MAX_LENGTH.name);
+  const { sort, openingId, ...criteria } = currentSearch;
+  const name = useSearchLabel(list, currentSearch).slice(0, MAX_LENGTH.name);
   const form = useForm({
     schema: savedSearchInput,
     values: { name, list, search: criteria, dailyEmail: false },

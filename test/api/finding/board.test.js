@@ -72,6 +72,17 @@ test('a profile sees its fit, from its private values too, wherever an opening i
   });
 });
 
+test.each([
+  ['coach', 'PT'],
+  ['goalkeeper coach', 'BE'],
+])('"%s" overrides the chosen player category', async (q, country) => {
+  const club = await world.club();
+  await club.publish({ country });
+  const { id } = await club.publish({ country, category: 'coaching', role: 'goalkeeper_coach' });
+
+  expect(idsOf(await club.get(`/board?category=player&country=${country}&q=${q}`))).toEqual([id]);
+});
+
 test('empty parameters are as good as none', async () => {
   const club = await world.club();
   await club.publish();

@@ -1,4 +1,4 @@
-import { LISTS } from '@levelpitch/domain/finding/filters.js';
+import { mergeFilters } from '@levelpitch/domain/finding/filters.js';
 import { readQuery } from '@levelpitch/domain/words/query.js';
 
 /** `readQuery` on a search's `q`, with `filters`: those that it chose and those understood. */
@@ -9,11 +9,8 @@ export function readSearch({ table, scope, list, language }, { q = '', literal, 
       ? { understood: {}, text: q.trim(), suggestions: [] }
       : readQuery(q, { language, list, isName });
 
-  const filters = {};
-  for (const filter of LISTS[list].filters) {
-    const values = [].concat(chosen[filter] ?? [], reading.understood[filter] ?? []);
-    if (values.length > 0) filters[filter] = [...new Set(values)];
-  }
+  const entries = Object.entries(mergeFilters(list, chosen, reading.understood));
+  const filters = Object.fromEntries(entries.filter(([, values]) => values.length > 0));
   return { filters, ...reading };
 }
 
