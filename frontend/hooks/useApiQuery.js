@@ -26,8 +26,18 @@ export function useApiQuery(key, fetchData, options) {
   return { data: query.data, error: query.error, refetch: query.refetch };
 }
 
+/** An item whose rank drops between two requests is in both pages. Items without an `id` all stay. */
+function removeDuplicates(items) {
+  const seenIds = new Set();
+  return items.filter(({ id }) => {
+    const isDuplicate = seenIds.has(id);
+    if (id) seenIds.add(id);
+    return !isDuplicate;
+  });
+}
+
 const mergePages = ({ pages }) => ({
-  items: pages.flatMap((page) => page.data),
+  items: removeDuplicates(pages.flatMap((page) => page.data)),
   meta: pages[0].meta,
 });
 
