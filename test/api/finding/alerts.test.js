@@ -197,6 +197,27 @@ describe('alerts', () => {
     expect([await exact.alerts(), await mistyped.alerts()]).toEqual([[1], [1]]);
   });
 
+  test('stop forgiving a typo once the list has an exact match', async () => {
+    await world.person({ alias: 'Maria' });
+    const saved = await watch(await world.club(), 'people', { q: 'Marta' });
+    await world.person({ alias: 'Marta' });
+    await runJob('sendAlerts');
+    await world.person({ alias: 'Martin' });
+
+    expect(await saved.alerts()).toEqual([1]);
+  });
+
+  test('keep forgiving a typo while the exact match is hidden from the searcher', async () => {
+    const club = await world.club();
+    const hiding = await world.person({ alias: 'Zubeldio' });
+    await dataOf(hiding.put(`/profiles/${hiding.id}/hidden-from/${club.id}`));
+    await world.person({ alias: 'Zubeldia' });
+    const saved = await watch(club, 'people', { q: 'Zubeldio' });
+    await world.person({ alias: 'Ane Zubeldia' });
+
+    expect(await saved.alerts()).toEqual([1]);
+  });
+
   test('end for a member who has left the page', async () => {
     const [club, member] = [await world.club(), await world.account()];
     const { accountId } = member;

@@ -1,5 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { sql } from '../../db/sql.js';
+import { findText } from '../finding/matching.js';
+import { withView } from '../finding/views.js';
 import { createMatchDetector } from './history.js';
 
 export const CHANGE_BATCH_SIZE = 2000;
@@ -21,12 +23,24 @@ const CHANGED_LISTINGS = sql`
 async function* searchesOf(ctx, list) {
   for (let after = 0; ;) {
     const searches = await ctx.db.many(sql`
-      SELECT id, criteria, since FROM saved_searches WHERE list = ${list} AND since > ${after}
-      ORDER BY since LIMIT ${SEARCH_BATCH_SIZE}`);
+      SELECT id, account_id, actor_id, list, criteria, since FROM saved_searches
+      WHERE list = ${list} AND since > ${after} ORDER BY since LIMIT ${SEARCH_BATCH_SIZE}`);
     if (searches.length === 0) return;
     yield searches;
     after = searches.at(-1).since;
   }
+}
+
+/** Like the searcher's list, stops tolerating typos once the text has an exact match. */
+async function compareForgivingSearch(ctx, search, compare) {
+  const { accountId, actorId, list, criteria } = search;
+  const changes = compare(search);
+  if (changes.entered.length === 0) return changes;
+  const { forgiving } = await withView(ctx, { accountId, actorId }, list, ({ table, scope }) =>
+    findText(table, scope, criteria.text),
+  );
+  const { entered } = compare({ ...search, criteria: { ...criteria, forgiving } });
+  return { ...changes, entered };
 }
 
 /** What leaves the results is recorded too: it was there already, so its return is no news. */
@@ -34,7 +48,9 @@ async function recordMatches(ctx, searches, compare) {
   const matches = [];
   for (const [index, search] of searches.entries()) {
     if (index % SEARCHES_PER_TURN === 0) await setImmediate();
-    const { entered, left } = compare(search);
+    const { entered, left } = search.criteria.forgiving
+      ? await compareForgivingSearch(ctx, search, compare)
+      : compare(search);
     for (const listing of entered) matches.push({ saved: search.id, listing, state: 'found' });
     for (const listing of left) matches.push({ saved: search.id, listing, state: 'past' });
   }
