@@ -278,7 +278,11 @@ Findings:
         For each filter that applies to the chosen categories, how many results each option gives
         with all the other filters. Only `level` lists options with none.
       additionalProperties: { $ref: 'common.yaml#/Counts' }
-    understood: { $ref: '#/Filters' }
+    understood:
+      $ref: '#/Filters'
+      description: >-
+        The filters read from `q`. They are added to the parameters, except that a category replaces
+        `category`, and a parameter that applies to none of their categories is ignored.
     text: { type: string, description: The part of `q` that was searched as text. }
     suggestions:
       type: array

@@ -52,6 +52,15 @@ const WORD = new RegExp(
 
 // The dot between two lone letters, so that "F.C." is "fc" while "St.Pauli" stays two words.
 const DOT_IN_INITIALS = /(?<=(?<![\p{L}\p{N}])\p{L})\.(?=\p{L}(?![\p{L}\p{N}]))/gu;
+// The dot and the space in "F. C.".
+const GAP_IN_INITIALS = /(?<=(?<![\p{L}\p{N}])\p{L})\. (?=\p{L}\.)/gu;
+const HANGUL = /\p{scx=Hangul}/u;
+
+export const joinInitials = (text) => text.replace(GAP_IN_INITIALS, '.');
+export const splitAtApostrophes = (text) => text.split(APOSTROPHES);
+
+/** A Korean syllable is typed letter by letter, so "흐" must be a prefix of "흥". */
+const decomposeHangul = (word) => (HANGUL.test(word) ? word.normalize('NFD') : word);
 
 const foldLetters = (text) =>
   text
@@ -68,23 +77,24 @@ const foldLetters = (text) =>
 export function fold(text) {
   const bare = text.replace(APOSTROPHES, '');
   const folded = NOT_ASCII.test(bare) ? foldLetters(bare) : bare.toLowerCase();
-  return folded.includes('.') ? folded.replace(DOT_IN_INITIALS, '') : folded;
+  return folded.includes('.') ? joinInitials(folded).replace(DOT_IN_INITIALS, '') : folded;
 }
 
 /** The folded words of stored text or of a query. Punctuation, symbols and emoji make no word. */
 export function wordsOf(text) {
   const folded = fold(text);
-  return folded.match(NOT_ASCII.test(folded) ? WORD : ASCII_WORD) ?? [];
+  if (!NOT_ASCII.test(folded)) return folded.match(ASCII_WORD) ?? [];
+  return folded.match(WORD)?.map(decomposeHangul) ?? [];
 }
 
 /** Whether a folded word is a character of a script that is written without spaces. */
 export const isUnspaced = (word) => STARTS_UNSPACED.test(word);
 
 /**
- * The words that stored text is found by. An apostrophe may also part two words, as in
- * "L'Hospitalet", so that spelling follows, after an empty word that keeps the two apart.
+ * The words that stored text is found by. "L'Hospitalet" and "C. D." are also two words each, so
+ * that spelling follows, after an empty word that keeps the two apart.
  */
 export function storedWordsOf(text) {
-  const parted = text.replace(APOSTROPHES, ' ');
+  const parted = text.replace(APOSTROPHES, ' ').replace(GAP_IN_INITIALS, ' ');
   return parted === text ? wordsOf(text) : [...wordsOf(text), '', ...wordsOf(parted)];
 }

@@ -2,9 +2,9 @@ import { LISTS, NUMERIC_FILTERS } from '../finding/filters.js';
 import { countriesIn } from '../vocabulary/countries.js';
 import { wordsOf } from './fold.js';
 
-const ALL_FILTERS = new Set(Object.values(LISTS).flatMap(({ filters }) => filters));
+export const ALL_FILTERS = [...new Set(Object.values(LISTS).flatMap(({ filters }) => filters))];
 
-export const FILTERS = [...ALL_FILTERS].filter((filter) => !NUMERIC_FILTERS.includes(filter));
+export const FILTERS = ALL_FILTERS.filter((filter) => !NUMERIC_FILTERS.includes(filter));
 
 const PATTERN_TOKEN = /[{},]|[^{},]+/g;
 const ACRONYM = /[(（].*/;
@@ -74,12 +74,20 @@ function labelGroups({ vocabulary, countries }) {
 
 /** The phrases of `locale`, which is `{ vocabulary, countries, synonyms }`. */
 function listPhrases(locale) {
-  const { filters, filler, movesTo, ambiguous, onlySuggested } = locale.synonyms;
+  const { filters, filler, movesTo, or, ambiguous, onlySuggested } = locale.synonyms;
   const labels = groupSensesByKey(labelGroups(locale));
   const synonyms = groupSensesByKey(Object.entries(filters));
   const precedingKeys = expandKeys(movesTo.before);
   const followingKeys = expandKeys(movesTo.after);
-  const fillerKeys = new Set([...expandKeys(filler), ...precedingKeys, ...followingKeys]);
+  const originKeys = expandKeys(movesTo.origin);
+  const orKeys = expandKeys(or);
+  const fillerKeys = new Set([
+    ...expandKeys(filler),
+    ...precedingKeys,
+    ...followingKeys,
+    ...originKeys,
+    ...orKeys,
+  ]);
   const ambiguousKeys = expandKeys(ambiguous);
   const suggestedKeys = expandKeys(onlySuggested);
 
@@ -97,6 +105,8 @@ function listPhrases(locale) {
     isFiller: fillerKeys.has(key),
     precedesDestination: precedingKeys.has(key),
     followsDestination: followingKeys.has(key),
+    marksOrigin: originKeys.has(key),
+    isOr: orKeys.has(key),
     isAmbiguous: ambiguousKeys.has(key),
     isOnlySuggested: suggestedKeys.has(key),
   }));

@@ -1,11 +1,13 @@
-import { isUnspaced, wordsOf } from './fold.js';
+import { isUnspaced, joinInitials, wordsOf } from './fold.js';
 
 const SHORTEST_FORGIVEN = 5;
+// A code or a year with one wrong character is another valid one.
+const DIGIT = /\d/;
 
 /** What typed text asks for: runs of folded words. Only unspaced characters share a run. */
 export function runsOf(text) {
   const runs = [];
-  for (const piece of text.split(/\s+/)) {
+  for (const piece of joinInitials(text).split(/\s+/)) {
     wordsOf(piece).forEach((word, at, words) => {
       if (at > 0 && isUnspaced(word) && isUnspaced(words[at - 1])) runs.at(-1).push(word);
       else runs.push([word]);
@@ -21,7 +23,7 @@ export function isNearlyStartOf(typed, word) {
   let at = 0;
   while (at < typed.length && typed[at] === word[at]) at++;
   if (at === typed.length) return true;
-  if (typed.length < SHORTEST_FORGIVEN) return false;
+  if (typed.length < SHORTEST_FORGIVEN || DIGIT.test(typed)) return false;
 
   const isSwap = typed[at] === word[at + 1] && typed[at + 1] === word[at];
   return (

@@ -1,16 +1,17 @@
 import { filterValues } from '../finding/filters.js';
+import { PITCH_POSITIONS } from '../vocabulary/positions.js';
 import { CATEGORIES } from '../vocabulary/roles.js';
-import { FILTERS } from './lexicon.js';
+import { ALL_FILTERS } from './lexicon.js';
 import { isMeaningful, isText } from './parts.js';
 
 // When words disagree, the one that names the job wins: a "goalkeeper scout" is a scout.
-const WEIGHT = { role: 3, category: 2, position: 1 };
+const WEIGHT = { role: 4, category: 3, pitchPosition: 2, position: 1 };
 
 const PLACE_FILTERS = ['country', 'movesTo'];
 
 const VALUES_BY_CATEGORY = CATEGORIES.map((category) =>
   Object.fromEntries(
-    FILTERS.map((filter) => [
+    ALL_FILTERS.map((filter) => [
       filter,
       new Set(filter === 'category' ? [category] : filterValues(filter, [category])),
     ]),
@@ -28,6 +29,12 @@ const withSense = (understood, { filter, values }) => ({
   [filter]: [...new Set([...(understood[filter] ?? []), ...values])],
 });
 
+const isPitchPosition = (value) => PITCH_POSITIONS.includes(value);
+
+/** The `position` filter holds both, but "attacking left back" does not ask for attacking coaches. */
+const mixesPlayersAndStaff = ({ position = [] }) =>
+  position.some(isPitchPosition) && !position.every(isPitchPosition);
+
 /**
  * The sense of a phrase that suits what is understood so far, if any. One that describes the same
  * person comes first ("academy physio"), then one that adds an alternative ("physio or scout").
@@ -38,15 +45,22 @@ export function suitableSense({ senses, isFiller }, understood) {
     canAllHold([...conditions, [filter, values]]),
   );
   if (agreeing || isFiller) return agreeing;
-  return senses.find((sense) => canAllHold(Object.entries(withSense(understood, sense))));
+  return senses.find((sense) => {
+    const filters = withSense(understood, sense);
+    return canAllHold(Object.entries(filters)) && !mixesPlayersAndStaff(filters);
+  });
 }
 
 const placeIn = ({ senses }) => senses.find(({ filter }) => PLACE_FILTERS.includes(filter));
 
-/** Whether `neighbours`, nearest first, reach the cue through nothing but places and filler. */
+/** Whether `neighbours`, nearest first, reach `cue` through only places and filler, except "from". */
 function reachesCue(neighbours, cue) {
   const stop = neighbours.find(
-    (part) => isText(part) || part.phrase[cue] || (isMeaningful(part) && !placeIn(part.phrase)),
+    (part) =>
+      isText(part) ||
+      part.phrase[cue] ||
+      part.phrase.marksOrigin ||
+      (isMeaningful(part) && !placeIn(part.phrase)),
   );
   return Boolean(stop?.phrase?.[cue]);
 }
@@ -67,14 +81,18 @@ export function inContext(phrase, { before, after, filters }) {
 }
 
 const hasChoice = ({ senses, isFiller }) => senses.length > 1 || isFiller;
-const weightOf = ({ senses }) => WEIGHT[senses[0].filter] ?? 0;
+
+function getWeight({ senses: [{ filter, values }] }) {
+  if (filter === 'position' && values.every(isPitchPosition)) return WEIGHT.pitchPosition;
+  return WEIGHT[filter] ?? 0;
+}
 
 /** The filters that the parts ask for, less any phrase that would leave nobody to find. */
 export function understand(parts) {
   return parts
     .filter(isMeaningful)
     .map(({ phrase }) => phrase)
-    .sort((a, b) => hasChoice(a) - hasChoice(b) || weightOf(b) - weightOf(a))
+    .sort((a, b) => hasChoice(a) - hasChoice(b) || getWeight(b) - getWeight(a))
     .reduce((understood, phrase) => {
       const sense = suitableSense(phrase, understood);
       return sense ? withSense(understood, sense) : understood;

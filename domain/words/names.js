@@ -1,7 +1,8 @@
 import { isUnspaced } from './fold.js';
 import { asFiller, asText, isMeaningful, isText } from './parts.js';
 
-const CODE_IN_CAPITALS = /^\p{Lu}{2,3}$/u;
+// "ST", or the "A" of "with A licence".
+const CODE_IN_CAPITALS = /^\p{Lu}{2,3}$| \p{Lu} /u;
 
 /**
  * Settles the phrases that are also names or everyday words: "st" is a striker in "pro st" and as
@@ -28,7 +29,7 @@ const canBeNameBoundary = (part) => isMeaningful(part) || isUnspaced(part.words[
 
 /**
  * Converts to text the `parts` that belong to a listed name. A match extends only from a part that
- * is not vocabulary, so an alias such as "Left Back Spain" never overrides a query's filters.
+ * is not vocabulary, so a name such as "Left Back Spain" never overrides a query's filters.
  */
 export function keepListedNames(parts, isName) {
   const named = new Set();
@@ -37,7 +38,7 @@ export function keepListedNames(parts, isName) {
     for (let to = from + step; parts[to] && !isText(parts[to]); to += step) {
       if (!canBeNameBoundary(parts[to])) continue;
       const run = parts.slice(Math.min(from, to), Math.max(from, to) + 1);
-      if (!isName(run.flatMap(({ words }) => words))) return;
+      if (!isName(run)) return;
       for (const part of run) named.add(part);
     }
   }

@@ -1,8 +1,9 @@
-import { fold, wordsOf } from './fold.js';
+import { fold, splitAtApostrophes, wordsOf } from './fold.js';
 import { keyOf } from './lexicon.js';
 
 const CHARACTER = /.[\p{M}\p{Grapheme_Extend}]*/gsu;
 const LETTER = /[\p{L}\p{N}]/gu;
+const NO_PHRASE = { phrase: null, length: 1 };
 
 const lettersOf = (folded) => folded.normalize('NFD').match(LETTER) ?? [];
 
@@ -22,7 +23,14 @@ function findLongestPhrase({ getPhrase, maxWordCount }, words) {
     const phrase = getPhrase(keyOf(words.slice(0, length)));
     if (phrase) return { phrase, length };
   }
-  return { phrase: null, length: 1 };
+  return NO_PHRASE;
+}
+
+/** The phrase after elided filler, as in "d'attaquant". A name such as "N'Golo" has none. */
+function findElidedPhrase(lexicon, typedWord, nextWords) {
+  const pieces = splitAtApostrophes(typedWord).map(fold);
+  if (pieces.length !== 2 || !lexicon.getPhrase(pieces[0])?.isFiller) return NO_PHRASE;
+  return findLongestPhrase(lexicon, [pieces[1], ...nextWords]);
 }
 
 /**
@@ -34,8 +42,11 @@ export function splitQuery(lexicon, text) {
   const words = located.map(({ word }) => word);
   const parts = [];
   for (let at = 0; at < words.length;) {
-    const { phrase, length } = findLongestPhrase(lexicon, words.slice(at));
     const { start } = located[at];
+    const match = findLongestPhrase(lexicon, words.slice(at));
+    const { phrase, length } = match.phrase
+      ? match
+      : findElidedPhrase(lexicon, text.slice(start, located[at].end), words.slice(at + 1));
     const { end } = located[at + length - 1];
     parts.push({ words: words.slice(at, at + length), start, end, phrase });
     at += length;

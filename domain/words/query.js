@@ -2,6 +2,7 @@ import { DEFAULT_LANGUAGE, LANGUAGES } from '../languages.js';
 import { buildLexicon, combineLexicons } from './lexicon.js';
 import { LOCALES } from './locales.js';
 import { readWith } from './reader.js';
+import { createYouthLexicon } from './youth.js';
 
 const lexicons = {};
 
@@ -13,16 +14,21 @@ export function preloadLexicons() {
 }
 
 /**
- * Reads a query typed in a `list` ('people' or 'board') into
+ * Reads a query typed in a `list` (a key of `LISTS`) into
  * - `understood`: filters, as `{ level: ['semi_pro'], position: ['LB'] }`;
  * - `text`: the rest, spelt as it was typed;
  * - `suggestions`: completions of the last words, each `{ filter, value, text }`, where `text` is
  *   the query without the words that the suggestion replaces.
  *
- * `isName(words)` says whether folded words follow one another in a listed name, the last of them
- * perhaps unfinished.
+ * `isName(parts)` says whether consecutive parts of the query are in a listed name, and
+ * `hasExactMatch(text)` whether a listing has all the words of `text`. The youth list needs `now`.
  */
-export function readQuery(text, { language = DEFAULT_LANGUAGE, list, isName }) {
+export function readQuery(text, { language = DEFAULT_LANGUAGE, now, ...options }) {
   const languages = [...new Set([language, DEFAULT_LANGUAGE])];
-  return readWith(combineLexicons(languages.map(getLexicon)), text, { list, isName });
+  const lexicon = combineLexicons(languages.map(getLexicon));
+  return readWith(
+    options.list === 'youth' ? createYouthLexicon(lexicon, now) : lexicon,
+    text,
+    options,
+  );
 }

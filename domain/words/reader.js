@@ -1,7 +1,8 @@
 import { LISTS } from '../finding/filters.js';
+import { expandAlternativeCategories } from './alternatives.js';
 import { inContext, understand } from './meaning.js';
 import { keepListedNames, settleAmbiguous } from './names.js';
-import { asText, isMeaningful, isText, splitQuery } from './parts.js';
+import { asText, isFiller, isMeaningful, isText, splitQuery } from './parts.js';
 import { getSuggestions } from './suggestions.js';
 
 function readableIn(filters, parts) {
@@ -13,8 +14,17 @@ function readableIn(filters, parts) {
   });
 }
 
-function unreadText(text, parts) {
-  if (!parts.some(isMeaningful)) return text.trim();
+/** True for "jobs in Vigo". Filler that no space separates, as in "이하은", is part of a name. */
+function hasFillerAndText(text, parts) {
+  const tokens = text.split(/\s+/);
+  const isSeparate = ({ start, end }) => tokens.includes(text.slice(start, end));
+  return parts.some(isText) && parts.filter(isFiller).some(isSeparate);
+}
+
+function unreadText(text, parts, hasExactMatch) {
+  const dropsFiller =
+    parts.some(isMeaningful) || (hasFillerAndText(text, parts) && !hasExactMatch(text));
+  if (!dropsFiller) return text.trim();
   const pieces = parts.map((part, at) => {
     if (!isText(part)) return '';
     const previous = parts[at - 1];
@@ -25,14 +35,18 @@ function unreadText(text, parts) {
 }
 
 /** `readQuery`, with a lexicon in place of a language. */
-export function readWith(lexicon, text, { list, isName = () => false }) {
+export function readWith(
+  lexicon,
+  text,
+  { list, isName = () => false, hasExactMatch = () => true },
+) {
   const { filters } = LISTS[list];
   const readable = readableIn(filters, splitQuery(lexicon, text));
   const parts = keepListedNames(settleAmbiguous(readable, text), isName);
-  const understood = understand(parts);
+  const understood = understand(expandAlternativeCategories(parts, text));
   return {
     understood,
-    text: unreadText(text, parts),
+    text: unreadText(text, parts, hasExactMatch),
     suggestions: getSuggestions(text, { lexicon, parts, filters, understood }),
   };
 }

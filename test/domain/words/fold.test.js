@@ -28,9 +28,10 @@ describe('wordsOf', () => {
   test.each([
     ["O'Neill N’Golo D´Souza", 'oneill ngolo dsouza'],
     ['F.C. Norte, 1.F.C. Süd', 'fc norte 1 fc sud'],
+    ['R. C. D. Norte, J. Smith', 'rcd norte j smith'],
     ['St.Anne J.Smith-Jones', 'st anne j smith jones'],
     ['FC東京U18', 'fc 東 京 u18'],
-    ['ゴール・김민', 'ゴ ー ル 김 민'],
+    ['ゴール・김민', `ゴ ー ル ${'김 민'.normalize('NFD')}`],
     ['نادي النور، Динамо', 'نادي النور динамо'],
     ['100%_a\\b\0c"d⚽e', '100 a b c d e'],
   ])('%j has the words %s', (text, words) => {

@@ -2,6 +2,23 @@ import { describe, expect, test } from '@jest/globals';
 import { readQuery } from '../../../domain/words/query.js';
 
 const AGE_PHASES = ['foundation', 'youth_development', 'professional_development'];
+const COACHING_ROLES = [
+  'head_coach',
+  'assistant_coach',
+  'goalkeeper_coach',
+  'set_piece_coach',
+  'individual_development_coach',
+  'community_coach',
+];
+const ANALYST_ROLES = [
+  'performance_analyst',
+  'data_analyst',
+  'recruitment_analyst',
+  'opposition_analyst',
+  'scout',
+  'chief_scout',
+  'sporting_director',
+];
 
 const PHRASES = {
   en: [
@@ -40,6 +57,26 @@ const PHRASES = {
       'striker in england willing to relocate to spain or portugal',
       { position: ['ST'], country: ['GB-ENG'], movesTo: ['ES', 'PT'] },
     ],
+    ['would move to denmark from spain', { movesTo: ['DK'], country: ['ES'] }],
+    [
+      'striker willing to move to Denmark based in Spain',
+      { position: ['ST'], movesTo: ['DK'], country: ['ES'] },
+    ],
+    ['attacking left back', { position: ['LB'] }],
+    ['defensive full back', { position: ['LB', 'RB'] }],
+    ['youth goalkeeper', { position: ['GK'] }],
+    ['u18 striker', { position: ['ST'] }],
+    ['academy striker', { position: ['ST'] }],
+    ['analyst or scout', { role: ANALYST_ROLES }],
+    ['analyst/scout', { role: ANALYST_ROLES }],
+    ['coach or scout', { role: [...COACHING_ROLES, 'scout'] }],
+    ['physio or coach', { role: ['physiotherapist', ...COACHING_ROLES] }],
+    ['coach or analyst', { category: ['coaching', 'analyst_scout'] }],
+    ['nutrition coach or physio', { role: ['nutritionist', 'physiotherapist'] }],
+    ['performance or data analyst', { role: ['performance_analyst', 'data_analyst'] }],
+    ['coach with a licence', { category: ['coaching'] }],
+    ['coach with A licence', { category: ['coaching'], licence: ['uefa_a'] }],
+    ['a licence coach', { category: ['coaching'], licence: ['uefa_a'] }],
     ['coach', { category: ['coaching'] }],
     ['player coach', { category: ['player', 'coaching'] }],
     ['uefa b coach', { licence: ['uefa_b'], category: ['coaching'] }],
@@ -133,6 +170,9 @@ const PHRASES = {
       'lateral izquierdo semipro espana',
       { position: ['LB'], level: ['semi_pro'], country: ['ES'] },
     ],
+    ['lateral izquierdo ofensivo', { position: ['LB'] }],
+    ['entrenador o fisio', { role: [...COACHING_ROLES, 'physiotherapist'] }],
+    ['técnico/a de marketing', { role: ['marketing'] }],
     ['portero', { position: ['GK'] }],
     ['arquera argentina', { position: ['GK'], country: ['AR'] }],
     ['POR', { position: ['GK'] }],

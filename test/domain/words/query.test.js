@@ -13,8 +13,10 @@ import { readWith } from '../../../domain/words/reader.js';
 const read = (query, options) => readQuery(query, { language: 'en', list: 'people', ...options });
 const reading = (understood, text) => ({ understood, text, suggestions: expect.any(Array) });
 
-const listing = (names) => (words) =>
-  names.some((name) => ` ${wordsOf(name).join(' ')}`.includes(` ${words.join(' ')}`));
+const listing = (names) => (parts) => {
+  const phrase = parts.flatMap(({ words }) => words).join(' ');
+  return names.some((name) => ` ${wordsOf(name).join(' ')}`.includes(` ${phrase}`));
+};
 
 describe('the rest of a query', () => {
   test.each([
@@ -34,6 +36,19 @@ describe('the rest of a query', () => {
       expect(read(text)).toEqual({ understood: {}, text, suggestions: [] });
     },
   );
+});
+
+describe('filler in a query without filters or an exact match', () => {
+  test.each([
+    ['en', 'jobs in valladolid', 'valladolid'],
+    ['en', 'clubs in Madrid', 'Madrid'],
+    ['de', 'Jobs in München', 'München'],
+    ['ko', '서울 구인', '서울'],
+    ['ko', '이하은', '이하은'],
+    ['en', 'club', 'club'],
+  ])('in %s, "%s" is searched as "%s"', (language, query, text) => {
+    expect(read(query, { language, hasExactMatch: () => false })).toEqual(reading({}, text));
+  });
 });
 
 test('a continent stands for its countries', () => {
@@ -88,6 +103,9 @@ describe('names', () => {
     ['en', 'jobs in jordan', { country: ['JO'] }, ''],
     ['en', 'winger st albans', { position: ['LW', 'RW'] }, 'st albans'],
     ['en', 'coach new jersey', { category: ['coaching'] }, 'new jersey'],
+    ['es', "portero O'Neill", { position: ['GK'] }, "O'Neill"],
+    ['fr', "gardien N'Golo", { position: ['GK'] }, "N'Golo"],
+    ['it', "portiere D'Angelo", { position: ['GK'] }, "D'Angelo"],
     ['es', 'Li Wen', {}, 'Li Wen'],
     ['es', 'fisio en Granada', { role: ['physiotherapist'] }, 'Granada'],
   ])('a word that is also a name, in %s: %s', (language, query, understood, text) => {
@@ -119,6 +137,10 @@ describe('suggestions', () => {
 
   test('find a label by a later word', () => {
     expect(valuesFor('analy')).toContain('data_analyst');
+  });
+
+  test('offer no category that the remaining text would replace', () => {
+    expect(valuesFor('player coa')).not.toContain('coaching');
   });
 
   test('stop at six', () => {
@@ -192,7 +214,7 @@ test('any string gives values that its list knows and that one person could hold
     fc.constantFrom(...LANGUAGES),
     fc.constantFrom(...Object.keys(LISTS)),
     (query, language, list) => {
-      const { understood, suggestions } = readQuery(query, { language, list });
+      const { understood, suggestions } = readQuery(query, { language, list, now: new Date() });
       const conditions = Object.entries(understood);
       const suggested = suggestions.map(({ filter, value }) => [filter, [value]]);
       for (const [filter, values] of [...conditions, ...suggested]) {

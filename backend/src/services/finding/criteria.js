@@ -1,15 +1,12 @@
 import { mergeFilters } from '@levelpitch/domain/finding/filters.js';
-import { readQuery } from '@levelpitch/domain/words/query.js';
+import { readTypedQuery } from './typedQuery.js';
 
-/** `readQuery` on a search's `q`, with `filters`: those that it chose and those understood. */
-export function readSearch({ table, scope, list, language }, { q = '', literal, ...chosen }) {
-  const isName = (phrase) => !table.findPhrases(scope, table.shape.names, [{ phrase }]).isEmpty();
+/** `readTypedQuery` on a search's `q`, with `filters`: those that it chose and those understood. */
+export function readSearch(view, { q = '', literal, ...chosen }) {
   const reading =
-    literal || !q
-      ? { understood: {}, text: q.trim(), suggestions: [] }
-      : readQuery(q, { language, list, isName });
+    literal || !q ? { understood: {}, text: q.trim(), suggestions: [] } : readTypedQuery(view, q);
 
-  const entries = Object.entries(mergeFilters(list, chosen, reading.understood));
+  const entries = Object.entries(mergeFilters(view.list, chosen, reading.understood));
   const filters = Object.fromEntries(entries.filter(([, values]) => values.length > 0));
   return { filters, ...reading };
 }

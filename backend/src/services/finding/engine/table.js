@@ -122,8 +122,8 @@ export class Table {
   }
 
   /**
-   * The rows of `scope` in which each of `queries`, a `{ phrase, allowsTypo }`, matches one of
-   * `texts`. It is fastest with the rarest phrase first.
+   * The rows of `scope` in which each of `queries`, a `{ phrase, allowsTypo, isComplete }`, matches
+   * one of `texts`. It is fastest with the rarest phrase first.
    */
   findPhrases(scope, texts, queries) {
     const words = this.#words;

@@ -46,6 +46,12 @@ export class WordDictionary {
     return this.#words.findCode(word);
   }
 
+  /** Returns `(code) => boolean`: whether that word is `word`. */
+  createWordTest(word) {
+    const wordCode = this.findCode(word);
+    return (code) => code === wordCode;
+  }
+
   /** Returns `(code) => boolean`: whether that word starts with `prefix`. */
   createPrefixTest(prefix, allowsTypo) {
     const isPrefixMatch = allowsTypo ? isNearlyStartOf : isStartOf;

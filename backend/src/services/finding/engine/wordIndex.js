@@ -10,8 +10,8 @@ const NO_ROW = 0;
 
 /**
  * An inverted index over the `textCount` texts of every row. A query is `{ phrase, allowsTypo,
- * textIndexes }`. Its `phrase` is a list of folded words that must be consecutive in one of those
- * texts: the last matches as a prefix, with one typo if `allowsTypo`, and the others exactly.
+ * isComplete, textIndexes }`. Its `phrase` is a list of folded words that must be consecutive in one
+ * of those texts. Unless `isComplete`, the last matches as a prefix, with one typo if `allowsTypo`.
  */
 export class WordIndex {
   #dictionary = new WordDictionary();
@@ -99,9 +99,11 @@ export class WordIndex {
   }
 
   /** Returns `(offset) => boolean`: whether the phrase starts with the occurrence at that offset. */
-  #createPhraseTest({ phrase, allowsTypo, textIndexes }) {
+  #createPhraseTest({ phrase, allowsTypo, isComplete, textIndexes }) {
     const leadingCodes = phrase.slice(0, -1).map((word) => this.#dictionary.findCode(word));
-    const testLastWord = this.#dictionary.createPrefixTest(phrase.at(-1), allowsTypo);
+    const testLastWord = isComplete
+      ? this.#dictionary.createWordTest(phrase.at(-1))
+      : this.#dictionary.createPrefixTest(phrase.at(-1), allowsTypo);
     return (startOffset) => {
       let offset = startOffset;
       for (const code of leadingCodes) {
@@ -130,11 +132,11 @@ export class WordIndex {
   /** The rows in the set `candidates`, each once for every match of `query`. */
   findRows(query, candidates) {
     const [firstTerm] = query.phrase;
-    const isSingleTerm = query.phrase.length === 1;
-    const codes = isSingleTerm
+    const isSinglePrefix = query.phrase.length === 1 && !query.isComplete;
+    const codes = isSinglePrefix
       ? this.#dictionary.findCodesByPrefix(firstTerm, query.allowsTypo)
       : [this.#dictionary.findCode(firstTerm)].filter((code) => code !== null);
-    const testOccurrence = isSingleTerm
+    const testOccurrence = isSinglePrefix
       ? (offset) => query.textIndexes.includes(this.#getTextIndex(offset))
       : this.#createPhraseTest(query);
 
