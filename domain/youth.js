@@ -15,6 +15,7 @@ export const GUARDIAN_PROFILE = {
   role: 'other',
   searchable: false,
   anonymous: true,
+  guardian: true,
 };
 
 /** The guarded fields that a guardian fills in. Free text and an area could identify the child. */
@@ -24,9 +25,9 @@ export const GUARDIAN_FIELDS = ['realName', 'photo', 'country'];
 export const hasGuardianCard = ({ category, role, level }) =>
   category === GUARDIAN_PROFILE.category && role === GUARDIAN_PROFILE.role && !level;
 
-/** For the viewer's own `profile`: nobody else receives `searchable`. */
+/** For the viewer's own `profile`. A guardian becomes a professional by appearing in search. */
 export const isGuardianProfile = (profile) =>
-  hasGuardianCard(profile) && profile.searchable === GUARDIAN_PROFILE.searchable;
+  hasGuardianCard(profile) && profile.guardian && !profile.searchable;
 
 const MIN_AGE = 6;
 
@@ -88,6 +89,10 @@ export const toYouthCard = (youth) => ({
     sprint30mSec: youth.sprintSeconds,
   },
 });
+
+/** FIFA's regulations restrict agents' approaches to minors, and minors' international transfers. */
+export const getContactFlags = (page, youth) =>
+  [page.type === 'agency' && 'agency', page.country !== youth.country && 'abroad'].filter(Boolean);
 
 /** Returns the refusal code for a new request after the page's `latestRequest`, or null. */
 export function getContactRefusal(latestRequest, now) {

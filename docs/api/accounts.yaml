@@ -247,4 +247,5 @@ Account:
           - allOf: [{ $ref: 'profiles.yaml#/ProfileCard' }]
             properties:
               searchable: { type: boolean }
+              guardian: { type: boolean }
           - $ref: 'pages.yaml#/PageCard'

@@ -171,6 +171,7 @@ Settings:
   properties:
     birthYear: { type: [integer, 'null'], description: Players only. Others see the age band. }
     searchable: { type: boolean }
+    guardian: { type: boolean, description: The profile exists to represent a young player. }
     fieldVisibility: { $ref: '#/FieldVisibility' }
 
 ProfileInput:

@@ -80,6 +80,7 @@ const createProfileSchema = (currentYear) =>
       expectations: expectations.prefault({}),
       searchable: z.boolean().default(true),
       anonymous: z.boolean().default(true),
+      guardian: z.boolean().default(false),
       fieldVisibility: fieldVisibility.prefault({}),
     })
     .check(

@@ -53,6 +53,18 @@ describe('a new request', () => {
     expect((await sendContactRequest(agency, youth)).data.flags).toEqual(['agency', 'abroad']);
   });
 
+  test('is flagged once the player’s country differs from the page’s', async () => {
+    await dataOf(guardian.patch(`/youth/${youth.id}`, { country: 'PT' }));
+    expect((await guardian.get('/contact-requests')).data).toMatchObject([{ flags: ['abroad'] }]);
+  });
+
+  test('is in its author’s export without the player or the answer', async () => {
+    const { contactRequests } = await dataOf(club.get('/account/export'));
+    expect(contactRequests).toMatchObject([
+      { message: REQUEST_MESSAGE, youthProfileId: null, status: null },
+    ]);
+  });
+
   test('is refused to an unverified page', async () => {
     const { error } = await sendContactRequest(await world.club(), youth);
     expect(error.code).toBe('verified_pages_only');
@@ -121,6 +133,17 @@ describe('moderators', () => {
   const getQueueIds = async (status) =>
     (await moderator.get(`/admin/contact-requests?status=${status}`)).data.map(({ id }) => id);
 
+  function reportRequest() {
+    const input = { targetType: 'contact_request', targetId: request.id, reason: 'child_safety' };
+    return dataOf(guardian.post('/reports', input));
+  }
+
+  // A new moderator, because these tests advance the clock past the end of a session.
+  async function upholdReport({ id }) {
+    const decision = { remove: true, suspend: false, note: 'Not appropriate.' };
+    await dataOf((await moderatorIn(world)).post(`/admin/reports/${id}/decision`, decision));
+  }
+
   test('get an e-mail that leads to the queue', async () => {
     const { name } = await dataOf(club.get(`/pages/${club.id}`));
     const [mail] = await world.findMails(moderator.email, `${name} asked`);
@@ -154,13 +177,31 @@ describe('moderators', () => {
   });
 
   test('stop a request by upholding the report of its representative', async () => {
-    const input = { targetType: 'contact_request', targetId: request.id, reason: 'child_safety' };
-    const report = await dataOf(guardian.post('/reports', input));
+    const report = await reportRequest();
     const [queued] = await dataOf(moderator.get('/admin/reports'));
     expect(queued.content.texts).toEqual([REQUEST_MESSAGE]);
 
-    const decision = { remove: true, suspend: false, note: 'Not appropriate.' };
-    await dataOf(moderator.post(`/admin/reports/${report.id}/decision`, decision));
+    await upholdReport(report);
     expect((await getSentRequest()).stopped).toBe(true);
+  });
+
+  test('stop a later request by upholding the report of an earlier one', async () => {
+    await dataOf(answerRequest('declined'));
+    world.clock.advance(30 * DAY);
+    const laterRequest = await dataOf(sendContactRequest(club, youth));
+
+    await upholdReport(await reportRequest());
+    expect(await getSentRequest()).toMatchObject({ id: laterRequest.id, stopped: true });
+  });
+
+  test('stop a page permanently whose later request was declined', async () => {
+    await dataOf(answerRequest('declined'));
+    world.clock.advance(30 * DAY);
+    const { id } = await dataOf(sendContactRequest(club, youth));
+    await dataOf(guardian.patch(`/contact-requests/${id}`, { status: 'declined' }));
+
+    await upholdReport(await reportRequest());
+    world.clock.advance(30 * DAY);
+    expect((await sendContactRequest(club, youth)).error.code).toBe('contact_stopped');
   });
 });

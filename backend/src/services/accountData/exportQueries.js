@@ -122,13 +122,14 @@ export function buildExportQueries(ctx, { accountId, emailVerified, email }) {
       FROM (${SHOWN_NOTIFICATIONS} AND account_id = ${accountId}) AS own`,
 
     youthProfiles: sql`SELECT * FROM youth_profiles WHERE representative_profile_id IN ${ownProfiles}`,
+    // Of a sent request only the text is the author's, who may since have left the page.
     contactRequests: sql`
-      SELECT youth_profile_id, page_id AS party_id, flags, status, stopped, created_at, answered_at,
-        CASE WHEN NOT stopped OR author_account_id = ${accountId} THEN message END AS message
-      FROM contact_requests WHERE id IN (
-        SELECT id FROM contact_requests WHERE author_account_id = ${accountId}
-        UNION SELECT id FROM (${selectReceivedRequests(ctx, { accountId })}) AS received
-      )`,
+      SELECT page_id AS party_id, CASE WHEN NOT stopped THEN message END AS message, created_at,
+        youth_profile_id, flags, status, stopped, answered_at
+      FROM (${selectReceivedRequests(ctx, { accountId })}) AS received
+      UNION ALL
+      SELECT page_id, message, created_at, NULL, NULL, NULL, NULL, NULL
+      FROM contact_requests WHERE author_account_id = ${accountId}`,
 
     reports: sql`
       SELECT target_type, reason, details, status, created_at FROM reports WHERE reporter_id = ${accountId}`,

@@ -65,6 +65,7 @@ export function ownProfile(ctx, viewer, stored) {
     experience: stored.experience,
     birthYear: stored.birthYear,
     searchable: stored.searchable,
+    guardian: stored.guardian,
     fieldVisibility: stored.fieldVisibility,
     readinessInDoubt: stored.readinessInDoubt,
     completionPct: percent,
@@ -124,6 +125,7 @@ export async function listOwnProfileCards(ctx, accountId) {
   return rows.map((stored) => ({
     ...buildCard(ctx, stored, 'anyone'),
     searchable: stored.searchable,
+    guardian: stored.guardian,
   }));
 }
 

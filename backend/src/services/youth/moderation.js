@@ -1,7 +1,7 @@
 import { reasonInput } from '@levelpitch/domain/inputs/moderation.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
-import { sql, update } from '../../db/sql.js';
+import { buildAssignments, sql, update } from '../../db/sql.js';
 import { audit } from '../moderation/audit.js';
 import { mailModerator } from '../moderation/mailing.js';
 import { requireImpartial } from '../moderation/moderators.js';
@@ -35,11 +35,16 @@ export const reviewContactRequest = (ctx, viewer, id) =>
     await audit(ctx, viewer, 'contact_request_reviewed', { actorId: pageId });
   });
 
-/** Notifies the representative, and sends `otherNotifications` in the same statement. */
+/**
+ * Also stops a later pending request of the same page about the same player. Notifies the
+ * representative, and sends `otherNotifications` in the same statement.
+ */
 async function markStopped(ctx, request, otherNotifications = []) {
-  const { id, pageId, alias, representativeProfileId } = request;
+  const { id, pageId, youthProfileId, alias, representativeProfileId } = request;
   const changes = { status: 'declined', stopped: true, reviewed: true, answeredAt: ctx.now() };
-  await ctx.db.run(update('contact_requests', id, changes));
+  await ctx.db.run(sql`
+    UPDATE contact_requests SET ${buildAssignments(changes)}
+    WHERE youth_profile_id = ${youthProfileId} AND page_id = ${pageId} AND (id = ${id} OR status = 'pending')`);
   const notification = {
     kind: 'contact_intercepted',
     actorId: representativeProfileId,

@@ -13,7 +13,7 @@ export async function requireNotYouth(ctx, id) {
   if (isYouth) throw new Refusal('youth_not_messageable');
 }
 
-/** Returns the cards that the viewer's page may see, by id, each with the page's latest request. */
+/** The cards that the viewer's page may see, by id, each with its stopped or else latest request. */
 export async function getYouthCards(ctx, viewer, ids) {
   const rows = await ctx.db.many(sql`
     SELECT youth.id, alias, birth_year, positions, level, game, country, height_cm, dominant_foot,
@@ -22,7 +22,7 @@ export async function getYouthCards(ctx, viewer, ids) {
     FROM ${selectYouth(ctx)}
     LEFT JOIN LATERAL (
       SELECT * FROM contact_requests WHERE youth_profile_id = youth.id AND page_id = ${viewer.actorId}
-      ORDER BY created_at DESC LIMIT 1
+      ORDER BY stopped DESC, created_at DESC LIMIT 1
     ) AS request ON true
     WHERE youth.id = ANY(${ids}) AND ${isVisibleToPage(viewer)}`);
 

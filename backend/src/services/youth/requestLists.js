@@ -1,4 +1,4 @@
-import { toYouthCard } from '@levelpitch/domain/youth.js';
+import { getContactFlags, toYouthCard } from '@levelpitch/domain/youth.js';
 import { listNewestFirst } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { pageCards } from '../pages/reading.js';
@@ -40,11 +40,14 @@ export async function presentWithCards(ctx, requests) {
     pageCards(ctx, pageIds),
   ]);
   const youthCards = new Map(youthRows.map((youth) => [youth.id, toYouthCard(youth)]));
-  return requests.map((request) => ({
-    ...toContactRequest(request),
-    youth: youthCards.get(request.youthProfileId),
-    page: pages.get(request.pageId),
-  }));
+  return requests.map((request) => {
+    const youth = youthCards.get(request.youthProfileId);
+    const page = pages.get(request.pageId);
+    // Either side's type or country can have changed since the request was sent.
+    const currentFlags = request.status === 'pending' ? getContactFlags(page, youth) : [];
+    const flags = [...new Set([...request.flags, ...currentFlags])];
+    return { ...toContactRequest(request), flags, youth, page };
+  });
 }
 
 export async function listReceivedRequests(ctx, viewer, paging) {

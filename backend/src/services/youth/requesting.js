@@ -1,6 +1,6 @@
 import { contactRequestInput } from '@levelpitch/domain/inputs/youth.js';
 import { accept, found, Refusal } from '@levelpitch/domain/refusals.js';
-import { getContactRefusal } from '@levelpitch/domain/youth.js';
+import { getContactFlags, getContactRefusal } from '@levelpitch/domain/youth.js';
 import { transaction } from '../../db/database.js';
 import { insert, sql } from '../../db/sql.js';
 import { createRateLimiter } from '../accounts/rates.js';
@@ -10,10 +10,6 @@ import { reachPage } from '../pages/reading.js';
 import { getYouthCards, requireVerifiedPage } from './reading.js';
 import { toContactRequest } from './requestLists.js';
 import { findYouth } from './store.js';
-
-/** FIFA's regulations restrict agents' approaches to minors, and minors' international transfers. */
-const getFlags = (page, youth) =>
-  [page.type === 'agency' && 'agency', page.country !== youth.country && 'abroad'].filter(Boolean);
 
 export async function requestContact(ctx, viewer, youthProfileId, input) {
   requireVerifiedPage(viewer);
@@ -39,7 +35,7 @@ export async function requestContact(ctx, viewer, youthProfileId, input) {
       pageId: page.id,
       authorAccountId: viewer.accountId,
       message,
-      flags: getFlags(page, youth),
+      flags: getContactFlags(page, youth),
       createdAt: ctx.now(),
     };
     const request = await ctx.db.one(sql`${insert('contact_requests', row)} RETURNING *`);
