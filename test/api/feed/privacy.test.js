@@ -63,6 +63,16 @@ describe.each([
     expect(await dataOf(club.get(`/posts/${post.id}/comments`))).toEqual([]);
     expect((await club.get(`/posts/${post.id}`)).data.commentCount).toBe(0);
   });
+
+  test('has no comments under its posts for anyone else', async () => {
+    const [author, club, reader] = [await world.person(), await world.club(), await world.person()];
+    const post = await publishPost(club);
+    await addComment(author, post);
+    await conceal(author, club);
+
+    expect(await dataOf(reader.get(`/posts/${post.id}/comments`))).toEqual([]);
+    expect((await reader.get(`/posts/${post.id}`)).data.commentCount).toBe(0);
+  });
 });
 
 // The page's own block changes neither of these counts: see test/leaks/inference.test.js.

@@ -2,6 +2,7 @@ import { MIN_APPLICATIONS_FOR_ANSWER_RATE } from '@levelpitch/domain/hiring.js';
 import { APPLICATION_STATUSES } from '@levelpitch/domain/statuses.js';
 import { DAY, SECOND } from '@levelpitch/domain/time.js';
 import { sql } from '../../db/sql.js';
+import { selectHiddenActorIds } from '../privacy/hidden.js';
 
 const ANSWER_TIME_SAMPLE_SIZE = 50;
 
@@ -42,8 +43,7 @@ export function buildFunnel(countRows) {
  */
 export async function getAnswerRate(ctx, pageId) {
   // The rate is public, so it must not depend on which other pages a member belongs to.
-  const hiddenIds = sql`
-    SELECT id FROM hidden_actors(NULL, ${pageId}) UNION SELECT profile_id FROM hidden_from WHERE page_id = ${pageId}`;
+  const hiddenIds = selectHiddenActorIds(pageId);
   const { totalCount, answeredCount, medianSeconds } = await ctx.db.one(sql`
     SELECT coalesce(sum(answered_count), 0) AS answered_count,
       coalesce(sum(CASE status WHEN 'withdrawn' THEN answered_count ELSE total_count END), 0) AS total_count,

@@ -2,11 +2,24 @@ import { getRemainingEditMs } from '@levelpitch/domain/editWindow.js';
 import { Refusal } from '@levelpitch/domain/refusals.js';
 import { sql } from '../../db/sql.js';
 import { partiesOf } from '../parties.js';
-import { allowsViewer, isActorActive, notHiddenFrom } from '../privacy/hidden.js';
+import {
+  allowsViewer,
+  isActorActive,
+  notHiddenFrom,
+  selectHiddenActorIds,
+} from '../privacy/hidden.js';
 
 /** SQL: the actor in the table-qualified `column` is not suspended, hidden or blocked. */
 export const isActorVisible = (viewer, column) =>
   sql`${isActorActive(column)} AND ${notHiddenFrom(viewer, column)}`;
+
+/**
+ * SQL: the viewer may see the row of `comments` under the row of `posts`. Nobody sees one that is
+ * hidden from the post's author, who could neither delete nor report it.
+ */
+export const isCommentVisible = (viewer) => sql`
+  ${isActorVisible(viewer, sql`comments.author_id`)}
+  AND comments.author_id NOT IN (${selectHiddenActorIds(sql`posts.author_id`)})`;
 
 /** SQL: a like or follow by the actor in `column` is in the counts that the viewer sees. */
 export const isActorCounted = (viewer, column) =>

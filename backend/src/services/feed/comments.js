@@ -9,6 +9,7 @@ import { sendNotifications } from '../notifications/notify.js';
 import { requireNotHiding } from '../privacy/hidden.js';
 import {
   isActorVisible,
+  isCommentVisible,
   isOwnActor,
   loadAuthors,
   requireEditable,
@@ -22,8 +23,7 @@ const selectVisibleComments = (viewer) => sql`
     ${isOwnActor(viewer, sql`comments.author_id`)} AS is_own,
     ${isOwnActor(viewer, sql`posts.author_id`)} AS is_on_own_post
   FROM comments JOIN posts ON posts.id = post_id
-  WHERE ${isActorVisible(viewer, sql`comments.author_id`)}
-    AND ${isActorVisible(viewer, sql`posts.author_id`)}`;
+  WHERE ${isCommentVisible(viewer)} AND ${isActorVisible(viewer, sql`posts.author_id`)}`;
 
 const canDeleteComment = ({ isOwn, isOnOwnPost }) => isOwn || isOnOwnPost;
 

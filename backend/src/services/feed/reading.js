@@ -7,6 +7,7 @@ import { reachParty } from '../parties.js';
 import {
   isActorCounted,
   isActorVisible,
+  isCommentVisible,
   isOwnActor,
   loadAuthors,
   serializeAuthoredRow,
@@ -30,10 +31,7 @@ export const selectPosts = (viewer) => sql`
     (
       SELECT count(*) > 0 FROM reactions WHERE post_id = posts.id AND actor_id = ${viewer.actorId}
     ) AS has_reacted,
-    (
-      SELECT count(*) FROM comments
-      WHERE post_id = posts.id AND ${isActorVisible(viewer, sql`comments.author_id`)}
-    ) AS comment_count
+    (SELECT count(*) FROM comments WHERE post_id = posts.id AND ${isCommentVisible(viewer)}) AS comment_count
   FROM posts`;
 
 function serializeMedia(ctx, { media, posterId }) {

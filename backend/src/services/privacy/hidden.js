@@ -5,6 +5,10 @@ import { sql } from '../../db/sql.js';
 export const notHiddenFrom = ({ accountId, actorId }, column) => sql`
   NOT EXISTS (SELECT FROM hidden_actors(${accountId}, ${actorId}) AS hidden WHERE hidden.id = ${column})`;
 
+/** SQL: the ids of the actors that hide from `actorId` itself, or are in a block with it. */
+export const selectHiddenActorIds = (actorId) => sql`
+  SELECT id FROM hidden_actors(NULL, ${actorId}) UNION SELECT profile_id FROM hidden_from WHERE page_id = ${actorId}`;
+
 /** SQL: `active` of the profile or page in the table-qualified `column`; null if there is none. */
 export const isActorActive = (column) => sql`
   coalesce(
