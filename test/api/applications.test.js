@@ -14,6 +14,17 @@ const apply = (note, { id } = opening) =>
   person.post(`/openings/${id}/applications`, { profileId: person.id, note });
 const applicants = async () => (await club.get(`/openings/${opening.id}/applications`)).data;
 
+test('a block by another of the account’s profiles does not hide an application', async () => {
+  const { id } = (await apply()).data;
+  const input = { category: 'coaching', role: 'head_coach', alias: 'Dugout', country: 'ES' };
+  const coach = person.withHeaders({
+    'X-Acting-As': (await person.post('/profiles', input)).data.id,
+  });
+  await coach.put(`/blocks/${club.id}`);
+
+  expect((await coach.get('/applications')).data).toMatchObject([{ id }]);
+});
+
 test('the club gets the note and the alias, never the name', async () => {
   expect((await apply(' Free from January. ')).status).toBe(201);
   expect(await applicants()).toMatchObject([

@@ -12,7 +12,8 @@ export const isApplicantVisible = ({ accountId, pageId }) => sql`
 /** SQL: the applications that the viewer sent, or that a page of theirs received. Add `AND …`. */
 export function selectApplications(viewer) {
   const member = { accountId: viewer.accountId, pageId: sql`pages.id` };
-  const isCandidate = sql`(profiles.account_id = ${viewer.accountId} AND ${pageShownTo(viewer)})`;
+  const candidate = { accountId: viewer.accountId, actorId: sql`applications.profile_id` };
+  const isCandidate = sql`(profiles.account_id = ${viewer.accountId} AND ${pageShownTo(candidate)})`;
   const isMember = sql`(${memberRoleOf(viewer)} IS NOT NULL AND ${isApplicantVisible(member)})`;
   return sql`
     SELECT applications.*, applications.created_at AS sort_at, openings.page_id, openings.title,

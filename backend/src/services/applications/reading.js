@@ -28,7 +28,8 @@ async function serializeWithProfiles(ctx, viewer, rows) {
   const openingIds = [...new Set(rows.map(({ openingId }) => openingId))];
   const profileIds = rows.map(({ profileId }) => profileId);
   const [openings, profiles] = await Promise.all([
-    getOpeningCards(ctx, viewer, openingIds),
+    // The blocks that count are those of each application's own sides, not of the acting actor.
+    getOpeningCards(ctx, { ...viewer, actorId: null }, openingIds),
     findProfilesForViewer(ctx, viewer, profileIds),
   ]);
   return rows.flatMap((row) => {
