@@ -2,6 +2,9 @@ import getVideoId from 'get-video-id';
 import { HOUR, MINUTE, SECOND } from './time.js';
 
 const START_TIME = /^(?:(\d{1,2})h)?(?:(\d{1,4})m)?(?:(\d{1,6})(?:\.\d+)?s?)?$/;
+// These paths end in what looks like a video id, but name a playlist, a live stream or a collection.
+const YOUTUBE_NON_VIDEO_PATH = /^\/embed\/(videoseries|live_stream)/;
+const VIMEO_NON_VIDEO_PATH = /^\/(event\/|(album|channels|groups|showcase)\/[^/]+\/?$)/;
 const VIMEO_PATH_HASH = /^\/\d+\/([\da-f]{6,})\/?$/;
 const TIKTOK_PATH = /^\/@[^/]*\/video\/(\d+)/;
 const HUDL_PATH = /^(?:\/embed)?\/video\/(\d+\/\d+\/[\da-f]+)(?:\/|$)/;
@@ -32,7 +35,8 @@ export const EMBED_PROVIDERS = {
   youtube: {
     name: 'YouTube',
     hostPattern: /^((www|m|music)\.)?(youtube\.com|youtube-nocookie\.com|youtu\.be)$/,
-    extractId: extractVideoId,
+    extractId: (url) =>
+      YOUTUBE_NON_VIDEO_PATH.test(url.pathname) ? undefined : extractVideoId(url),
     idPattern: /^[\w-]{11}$/,
     origin: 'https://www.youtube-nocookie.com',
     buildPath: (id, url) => `/embed/${id}${buildQuery({ start: parseStartSeconds(url) })}`,
@@ -40,8 +44,7 @@ export const EMBED_PROVIDERS = {
   vimeo: {
     name: 'Vimeo',
     hostPattern: /^((www|player)\.)?vimeo\.com$/,
-    // A live event's number is not a video id.
-    extractId: (url) => (url.pathname.startsWith('/event/') ? undefined : extractVideoId(url)),
+    extractId: (url) => (VIMEO_NON_VIDEO_PATH.test(url.pathname) ? undefined : extractVideoId(url)),
     idPattern: /^\d+$/,
     origin: 'https://player.vimeo.com',
     buildPath(id, url) {

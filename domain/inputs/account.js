@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '../languages.js';
 import { CODE, MAX_LENGTH, PASSWORD } from '../limits.js';
+import { fold } from '../words/fold.js';
 import { fault, id, line } from './fields.js';
 
 // Letters of any script, but nothing that a mail header reads as a second address or a name.
@@ -23,7 +24,7 @@ const newPassword = password
 
 const code = z
   .string()
-  .overwrite((text) => text.normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite((text) => fold(text).replace(/[\s-]/g, ''))
   .min(1)
   .refine(
     (text) => text.length === CODE.digits && /^\d+$/.test(text),

@@ -122,6 +122,13 @@ describe('codes', () => {
     expect(data.emailVerified).toBe(true);
   });
 
+  test('are accepted in the digits of an Arabic keypad', async () => {
+    const account = await world.account({ confirmed: false });
+    const code = await world.getCode(account.email, 'confirm');
+    const arabicCode = code.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
+    expect((await confirm(account, arabicCode)).data.emailVerified).toBe(true);
+  });
+
   test('end after five tries, and a new one can be sent', async () => {
     const account = await world.account({ confirmed: false });
     const code = await world.getCode(account.email, 'confirm');

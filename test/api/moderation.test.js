@@ -119,6 +119,11 @@ describe('search', () => {
       expect((await moderator.get(`/admin/pages?q=${q}`)).data).toMatchObject([{ id }]);
     }
   });
+
+  test('finds a name whose letters Unicode does not decompose', async () => {
+    const { id } = await world.club({ name: 'Bødø Łąkı' }, { confirmed: false });
+    expect((await moderator.get('/admin/pages?q=bodo%20laki')).data).toMatchObject([{ id }]);
+  });
 });
 
 test('a suspension ends sessions and unlists at once, until the account is restored', async () => {

@@ -20,6 +20,10 @@ test.each([
   expect(parseNumber(text, locale)).toEqual({ value: expected });
 });
 
+test.each(['4.125', '4,125'])('parses the sprint time %j with three fraction digits', (text) => {
+  expect(parseNumber(text, 'en', { maxFractionDigits: 3 })).toEqual({ value: 4.125 });
+});
+
 test.each([
   ['2.000', 'en', 'ambiguous_number'],
   ['2,000', 'es', 'ambiguous_number'],

@@ -95,13 +95,14 @@ export function PasswordField({ isNew, ...props }) {
  * Displays the raw text and stores the parsed number. Unparseable text is stored as is, so that
  * validation rejects it.
  */
-export function NumberField({ name, ...props }) {
+export function NumberField({ name, maxFractionDigits, ...props }) {
   const { t, locale } = useI18n();
   const { value, onChange } = useField(name);
   const [rawText, setRawText] = useState('');
-  const parseValue = (text) => parseNumber(text, locale).value ?? text;
+  const parseText = (text) => parseNumber(text, locale, { maxFractionDigits });
+  const parseValue = (text) => parseText(text).value ?? text;
   const displayedText = parseValue(rawText) === value ? rawText : String(value ?? '');
-  const { errorCode } = displayedText.trim() ? parseNumber(displayedText, locale) : {};
+  const { errorCode } = displayedText.trim() ? parseText(displayedText) : {};
 
   function handleChangeText(text) {
     setRawText(text);

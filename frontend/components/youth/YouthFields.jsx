@@ -9,6 +9,8 @@ import { CountryField, LevelField } from '../vocabulary/fields';
 import { Pitch } from '../vocabulary/Pitch';
 import { YouthSummary } from './YouthSummary';
 
+const TIMING_GATE_FRACTION_DIGITS = 3;
+
 /** Renders the form's values as a page will see them, once they are valid. */
 export function YouthPreview({ alias }) {
   const { t } = useTranslation();
@@ -50,7 +52,11 @@ export function YouthFields() {
       <Section title={t('youth:form.metrics')} gap="md">
         <FieldPair>
           <NumberField name="metrics.heightCm" label={t('youth:form.height')} />
-          <NumberField name="metrics.sprint30mSec" label={t('youth:form.sprint')} />
+          <NumberField
+            name="metrics.sprint30mSec"
+            maxFractionDigits={TIMING_GATE_FRACTION_DIGITS}
+            label={t('youth:form.sprint')}
+          />
         </FieldPair>
         <ChoiceField
           optional

@@ -8,7 +8,9 @@ import { getAccountCards } from './accounts.js';
 
 const ACCENTS = '[\u0300-\u036f]';
 
-const plain = (text) => sql`lower(regexp_replace(normalize(${text}, NFKD), ${ACCENTS}, '', 'g'))`;
+/** SQL: `text` without case or accents. Unicode does not decompose the letters with a stroke. */
+const foldText = (text) => sql`
+  lower(translate(regexp_replace(normalize(${text}, NFKD), ${ACCENTS}, '', 'g'), 'ØøŁłĐđÐðı', 'OoLlDdDdi'))`;
 
 export const WAITING_PAGES = sql`
   SELECT id, queued_at AS sort_at FROM pages WHERE verification_status = 'pending'`;
@@ -53,7 +55,7 @@ export const listPageRequests = async (ctx, paging) =>
 /** Every page, listed or not, by a part of its name or by its id. */
 export async function searchPages(ctx, query) {
   const { q } = accept(pageSearchInput, query);
-  const matches = sql`strpos(${plain(sql`name`)}, ${plain(q)}) > 0 OR pages.id::text = ${q}`;
+  const matches = sql`strpos(${foldText(sql`name`)}, ${foldText(q)}) > 0 OR pages.id::text = ${q}`;
   const pages = sql`${PAGES_WITH_VERIFICATION} WHERE ${matches}`;
   return serializePages(ctx, await listNewestFirst(ctx, pages, query));
 }
