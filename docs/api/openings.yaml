@@ -173,12 +173,7 @@ Opening:
   properties:
     description: { $ref: '#/Description' }
     shareUrl: { type: [string, 'null'], description: Opens without an account. Null unless open. }
-    answerRate:
-      type: [object, 'null']
-      description: Of the page. Null until it has five applications.
-      properties:
-        percent: { type: integer }
-        usualDays: { type: [integer, 'null'] }
+    answerRate: { $ref: 'pages.yaml#/AnswerRate' }
     ownApplications:
       type: array
       items:

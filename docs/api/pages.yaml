@@ -77,6 +77,13 @@ PageCard:
   properties:
     kind: { const: page }
 
+AnswerRate:
+  type: [object, 'null']
+  description: The share of applications that the page answered. Null until it has five.
+  properties:
+    percent: { type: integer }
+    usualDays: { type: [integer, 'null'] }
+
 Page:
   allOf: [{ $ref: '#/PageCard' }, { $ref: '#/Details' }]
   description: '`memberRole`, `verificationStatus` and `browsesAnonymously` are for its members only.'
@@ -86,6 +93,7 @@ Page:
         type: [string, 'null'],
         description: "A verified club's link, which opens without an account.",
       }
+    answerRate: { $ref: '#/AnswerRate' }
     browsesAnonymously: { type: boolean }
     memberRole: { enum: [admin, member] }
     verificationStatus: { $ref: 'accounts.yaml#/CheckStatus' }

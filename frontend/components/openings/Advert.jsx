@@ -1,4 +1,5 @@
 import { joinDetails, useI18n } from '../../hooks/useI18n';
+import { formatAnswerRate } from '../pages/answerRate';
 import {
   FormattedText,
   Notice,
@@ -17,12 +18,9 @@ function usePublisherCaption({ page, status, publishedAt, answerRate }) {
   const { t, getLabel, formatTimeAgo } = useI18n();
   const pageType = getLabel('pageType', page.type);
   if (status !== 'open') return joinDetails(pageType, t(`openings:status.${status}`));
-  if (!answerRate) return joinDetails(pageType, formatTimeAgo(publishedAt));
-
-  const { percent, usualDays } = answerRate;
-  return usualDays
-    ? t('openings:answerRate', { percent, count: usualDays })
-    : t('openings:noAnswers');
+  return answerRate
+    ? formatAnswerRate(t, answerRate)
+    : joinDetails(pageType, formatTimeAgo(publishedAt));
 }
 
 /** The opening's page with its answer rate. It is a link if `href` is set. */

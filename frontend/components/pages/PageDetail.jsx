@@ -13,6 +13,7 @@ import { ShareButton } from '../sharing/ShareButton';
 import { Hint, InlineList, LevelMeter, Section, StatTile, StatTiles, toggleItem } from '../ui';
 import { LevelGuideButton } from '../vocabulary/LevelGuide';
 import { LevelLadder } from '../vocabulary/LevelLadder';
+import { formatAnswerRate } from './answerRate';
 import { PageAbout } from './PageAbout';
 import { PageHeader } from './PageHeader';
 
@@ -38,7 +39,11 @@ function PageView({ page, menu }) {
         {counts && <StatTile value={formatNumber(total)} caption={t('pages:openNow')} />}
       </StatTiles>
       <PageAbout page={page} />
-      <Section title={t('common:nav.openings')} aside={total > 0 && <LevelGuideButton />}>
+      <Section
+        title={t('common:nav.openings')}
+        hint={page.answerRate && formatAnswerRate(t, page.answerRate)}
+        aside={total > 0 && <LevelGuideButton />}
+      >
         {total > 0 && (
           <LevelLadder
             counts={counts}

@@ -166,6 +166,11 @@ describe('the answer rate', () => {
     expect(await getAnswerRate()).toEqual({ percent: 0, usualDays: null });
   });
 
+  test('is also on the page itself', async () => {
+    const { data } = await applicants[0].get(`/pages/${club.id}`);
+    expect(data.answerRate).toEqual({ percent: 0, usualDays: null });
+  });
+
   test('needs five applications that the page could answer', async () => {
     await applicants[1].patch(applicants[1].path, { status: 'withdrawn' });
     expect(await getAnswerRate()).toBeNull();

@@ -5,6 +5,7 @@ import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
 import { digest } from '../../digest.js';
 import { incrementCounter } from '../accounts/rates.js';
+import { getAnswerRate } from '../applications/counts.js';
 import { isActorVisible } from '../feed/authors.js';
 import { sendNotifications } from '../notifications/notify.js';
 import { getOpening } from '../openings/reading.js';
@@ -97,14 +98,16 @@ export async function viewProfile(ctx, viewer, id, { skipView } = {}) {
 
 /** A person is never named to a page, because their visit suggests that they are looking for work. */
 export async function viewPage(ctx, viewer, id, { skipView } = {}) {
-  const page = await getPage(ctx, viewer, id);
-  if (skipView) return page;
-  await insertViews(ctx, viewer, {
-    subject: 'actor',
-    targets: [{ id, ownerId: id }],
-    namedViewer: selectNamedPage(viewer),
-  });
-  return page;
+  const [page, answerRate] = await Promise.all([getPage(ctx, viewer, id), getAnswerRate(ctx, id)]);
+  if (!skipView) {
+    const targets = [{ id, ownerId: id }];
+    await insertViews(ctx, viewer, {
+      subject: 'actor',
+      targets,
+      namedViewer: selectNamedPage(viewer),
+    });
+  }
+  return { ...page, answerRate };
 }
 
 export async function viewOpening(ctx, viewer, id) {
