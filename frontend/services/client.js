@@ -15,10 +15,13 @@ export class ApiError extends Error {
 export const isClientError = (error) =>
   error?.status >= 400 && error.status < 429 && error.code !== 'unavailable';
 
-function toApiError({ response, code }) {
+function toApiError({ response, code, config }, elapsedTime) {
   if (response)
     return new ApiError(response.data?.error ?? { code: 'unavailable' }, response.status);
-  return new ApiError({ code: code === 'ETIMEDOUT' ? 'timeout' : 'offline' });
+  // Android reports a timeout as an ordinary network error.
+  const hasTimedOut =
+    code === 'ETIMEDOUT' || (config?.timeout > 0 && elapsedTime >= config.timeout);
+  return new ApiError({ code: hasTimedOut ? 'timeout' : 'offline' });
 }
 
 /** Template tag that URL-encodes each value, so that an id from a link cannot alter the route. */
@@ -39,6 +42,7 @@ export function createClient(http, { token, actorId, onError }) {
 
   async function sendRequest(request) {
     if (!onlineManager.isOnline()) throw new ApiError({ code: 'offline' });
+    const startTime = Date.now();
     try {
       const response = await http.request({
         ...request,
@@ -47,7 +51,7 @@ export function createClient(http, { token, actorId, onError }) {
       useConnection.setState({ isApiReachable: true });
       return response.data;
     } catch (error) {
-      const apiError = toApiError(error);
+      const apiError = toApiError(error, Date.now() - startTime);
       if (!request.signal?.aborted) {
         useConnection.setState({ isApiReachable: !UNREACHABLE_CODES.includes(apiError.code) });
       }
