@@ -7,7 +7,7 @@ import { setMessageDraft, useMessageDrafts } from '../../store/messageDrafts';
 import { enqueueMessage } from '../../store/outbox';
 import { useAccount } from '../../store/session';
 import { Column, controlStyles, ErrorText, Icon, Row, Text, Touchable } from '../ui';
-import { useInputAlignment } from '../ui/Input';
+import { INPUT_COLOR_PROPS, useInputAlignment } from '../ui/Input';
 import { getComposerInputProps } from './composerInput';
 import { RevealButton } from './RevealButton';
 
@@ -42,7 +42,10 @@ export function Composer({ conversation }) {
     enqueueMessage({ conversationId, senderId, body: data.body });
     setMessageDraft(conversationId, '');
   }
-  const { style: platformStyle, ...platformProps } = getComposerInputProps(sendDraft);
+  const { style: platformStyle, ...platformProps } = getComposerInputProps({
+    draft,
+    onSend: sendDraft,
+  });
 
   return (
     <>
@@ -53,9 +56,7 @@ export function Composer({ conversation }) {
           aria-label={t('chat:placeholder')}
           aria-invalid={isTooLong}
           placeholder={t('chat:placeholder')}
-          placeholderTextColor={colors.soft}
-          selectionColor={colors.brand}
-          keyboardAppearance="dark"
+          {...INPUT_COLOR_PROPS}
           value={draft}
           onChangeText={(text) => setMessageDraft(conversationId, text)}
           style={[

@@ -1,2 +1,5 @@
-/** On a phone, Return adds a line and a multiline input grows by itself. */
-export const getComposerInputProps = () => ({});
+import { Platform } from 'react-native';
+
+/** On a phone, Return adds a line. iOS keeps the height of text that code has cleared. */
+export const getComposerInputProps = ({ draft }) =>
+  Platform.OS === 'ios' && !draft ? { numberOfLines: 1 } : {};

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 const hasTouchKeyboard = () => window.matchMedia('(pointer: coarse)').matches;
 
 /** At a desk, Enter calls `onSend` and Shift+Enter adds a line. */
-export const getComposerInputProps = (onSend) => ({
+export const getComposerInputProps = ({ onSend }) => ({
   style: styles.input,
   onKeyPress(event) {
     const { key, shiftKey, isComposing } = event.nativeEvent;

@@ -13,6 +13,9 @@ const BRAND_GRADIENT = {
   end: [1, 1],
 };
 
+/** Without an explicit label, TalkBack names a button only "busy", even after it has finished. */
+const getAccessibilityProps = (label, busy) => ({ label, 'aria-busy': Boolean(busy) });
+
 function ButtonContent({ icon, label, busy, tone, variant }) {
   return (
     <Row style={styles.content}>
@@ -40,7 +43,7 @@ export function Button({
 }) {
   return (
     <Touchable
-      aria-busy={busy}
+      {...getAccessibilityProps(label, busy)}
       style={[styles.button, outlined && styles.outlined, grow && styles.grow]}
       {...props}
     >
@@ -53,7 +56,11 @@ export function Button({
 /** A borderless button. `description` overrides `label` for screen readers. */
 export function TextButton({ label, description, icon, busy, tone = 'brand', ...props }) {
   return (
-    <Touchable aria-busy={busy} label={description} style={styles.textButton} {...props}>
+    <Touchable
+      {...getAccessibilityProps(description ?? label, busy)}
+      style={styles.textButton}
+      {...props}
+    >
       <ButtonContent
         icon={icon}
         label={label}

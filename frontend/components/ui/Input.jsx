@@ -1,9 +1,18 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { colors, radius, size, space, type } from '../../constants/theme';
 import { useLocale } from '../../store/locale';
 import { Row } from './Box';
 import { Icon } from './Icon';
+
+export const INPUT_COLOR_PROPS = {
+  placeholderTextColor: colors.soft,
+  // Android draws this behind selected text without making it translucent.
+  selectionColor: Platform.OS === 'android' ? colors.selection : colors.brand,
+  cursorColor: colors.brand,
+  selectionHandleColor: colors.brand,
+  keyboardAppearance: 'dark',
+};
 
 /** Unlike `Text`, a native text input does not mirror its alignment in a right-to-left layout. */
 export const useInputAlignment = () => useLocale().direction === 'rtl' && styles.rightAligned;
@@ -38,9 +47,7 @@ export function Input({
         multiline={multiline}
         // iOS then scrolls the form, not the input, to keep the caret above the keyboard.
         scrollEnabled={false}
-        placeholderTextColor={colors.soft}
-        selectionColor={colors.brand}
-        keyboardAppearance="dark"
+        {...INPUT_COLOR_PROPS}
         onFocus={() => {
           setFocus(true);
           onFocus?.();

@@ -2,7 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../constants/theme';
 
 export const ProgressBar = ({ label, percent }) => (
-  <View role="progressbar" aria-label={label} aria-valuenow={percent} style={styles.track}>
+  <View
+    accessible
+    role="progressbar"
+    aria-label={label}
+    aria-valuenow={percent}
+    style={styles.track}
+  >
     <View style={[styles.progress, { width: `${percent}%` }]} />
   </View>
 );

@@ -9,7 +9,12 @@ import { PulsingView } from './Transitions';
 function SkeletonContainer({ children }) {
   const { t } = useTranslation();
   return (
-    <PulsingView role="progressbar" aria-label={t('common:loading')} style={styles.stack}>
+    <PulsingView
+      accessible
+      role="progressbar"
+      aria-label={t('common:loading')}
+      style={styles.stack}
+    >
       {children}
     </PulsingView>
   );
