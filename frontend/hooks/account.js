@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { setLanguage } from '../services/language';
+import { useGuestLanguage } from '../store/guestLanguage';
 import { usePendingRedirect } from '../store/pendingRedirect';
 import { startSession, endSession, storeAccount, useAccount } from '../store/session';
 import { useAction } from './useAction';
@@ -11,12 +12,20 @@ import { useApiMutation } from './useApiMutation';
 /** Sends no actor header, so it still works after the active actor has been removed. */
 export const useAccountService = () => useApiAs(null).account;
 
+async function saveGuestLanguage(service) {
+  const { language } = useGuestLanguage.getState();
+  if (!language) return;
+  await service.update({ language });
+  useGuestLanguage.setState({ language: null });
+}
+
 /** Refreshes the stored account on mount, on app focus and after mutations. */
 export function useAccountSync() {
   const service = useAccountService();
   useQuery({
     queryKey: ['account'],
     async queryFn({ signal }) {
+      await saveGuestLanguage(service);
       const account = await service.get();
       if (!signal.aborted) storeAccount(account);
       return null;
@@ -48,7 +57,7 @@ export function useHadActorOnMount() {
 }
 
 export async function completeSignIn(session) {
-  await setLanguage(session.account.language);
+  await setLanguage(useGuestLanguage.getState().language ?? session.account.language);
   startSession(session);
 }
 
@@ -60,8 +69,10 @@ export function useSignOut() {
 
 export function useSwitchActor() {
   const service = useAccountService();
-  return async (activeProfileId) =>
+  return async (activeProfileId) => {
     storeAccount(await service.update({ activeProfileId }), activeProfileId);
+    router.setParams({ actor: undefined });
+  };
 }
 
 /** Returns a function that activates a newly created actor and navigates to `getHref(actor)`. */
@@ -80,6 +91,7 @@ export function useSetLanguage() {
   const isSignedIn = Boolean(useAccount());
   return async (language) => {
     await setLanguage(language);
+    useGuestLanguage.setState({ language: isSignedIn ? null : language });
     if (isSignedIn) storeAccount(await service.update({ language }));
   };
 }

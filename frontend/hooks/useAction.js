@@ -1,4 +1,6 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirmAndNavigate } from '../services/navigation';
 import { showDialog, showToast } from '../store/overlays';
 import { useErrorFormatter } from './useErrorFormatter';
 
@@ -7,9 +9,20 @@ import { useErrorFormatter } from './useErrorFormatter';
  * shows `successMessage` or the error as a toast. `onError` returns true to suppress the toast.
  */
 export function useAction(handler, { confirmDialog, successMessage, onError } = {}) {
+  const { t } = useTranslation();
   const [isBusy, setBusy] = useState(false);
   const isRunningRef = useRef(false);
   const formatError = useErrorFormatter();
+
+  function showError(error) {
+    const message = formatError(error);
+    if (error.code !== 'email_unconfirmed') return showToast(message, 'danger');
+    const title = t('account:email.confirmFirst');
+    return confirmAndNavigate(
+      { title, message, confirmLabel: t('account:email.enterCode') },
+      '/verification',
+    );
+  }
 
   async function run(...args) {
     if (isRunningRef.current) return;
@@ -20,7 +33,7 @@ export function useAction(handler, { confirmDialog, successMessage, onError } = 
       await handler(...args);
       if (successMessage) showToast(successMessage);
     } catch (error) {
-      if (!onError?.(error)) showToast(formatError(error), 'danger');
+      if (!onError?.(error)) showError(error);
     } finally {
       isRunningRef.current = false;
       setBusy(false);

@@ -1,7 +1,7 @@
 import { notificationPath, notificationText } from '@levelpitch/domain/notifications.js';
 import { use, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { navigateTo } from '../services/navigation';
+import { getActorHref, navigateTo } from '../services/navigation';
 import { showToast } from '../store/overlays';
 import { useSession } from '../store/session';
 import { ConnectionsContext } from './useApi';
@@ -27,7 +27,8 @@ export function usePushNotifications() {
   const title = t('notifications:pushTitle');
 
   const handleNotification = useEffectEvent((notification, { wasOpened }) => {
-    if (wasOpened) navigateTo(notificationPath(notification));
+    const path = notificationPath(notification);
+    if (wasOpened) navigateTo(getActorHref(useSession.getState(), path, notification.actorId));
     else showToast(notificationText(t, notification));
   });
 

@@ -1,3 +1,4 @@
+import { addActorParam } from '@levelpitch/domain/actorLinks.js';
 import { router } from 'expo-router';
 import { showDialog } from '../store/overlays';
 
@@ -6,6 +7,13 @@ const TAB_PATH = /^\/(feed|openings|people|inbox|me)(\?|$)/;
 /** Navigates to `href`. A tab is opened by popping the stack, to avoid a second tab navigator. */
 export const navigateTo = (href) =>
   TAB_PATH.test(href) && router.canDismiss() ? router.dismissTo(href) : router.navigate(href);
+
+/** Returns an `href` whose screen acts as `actorId`. A tab always acts as the active actor. */
+export function getActorHref({ account, actorId: activeActorId }, href, actorId) {
+  if (!href || !actorId || actorId === activeActorId || TAB_PATH.test(href)) return href;
+  const isOwnActor = account?.actors.some(({ id }) => id === actorId);
+  return isOwnActor && href.startsWith('/') ? addActorParam(href, account.id, actorId) : href;
+}
 
 /** Goes to `fallbackHref` if there is no history, as after a deep link. */
 export const navigateBack = (fallbackHref = '/feed') =>

@@ -54,3 +54,9 @@ export function useActor() {
 
 export const useIsOwn = (actorId) =>
   useSession(({ account }) => account?.actors.some(({ id }) => id === actorId));
+
+/** Returns the card of `actorId` if it is one of the account's actors, but not the active one. */
+export const useInactiveActor = (actorId) =>
+  useSession((session) =>
+    session.account?.actors.find(({ id }) => id === actorId && id !== session.actorId),
+  );

@@ -1,7 +1,14 @@
-import { fillField, getButton, getDialog, signIn } from '../support/app.js';
+import {
+  fillField,
+  getButton,
+  getDialog,
+  getVisibleText,
+  signIn,
+  signInWithForm,
+} from '../support/app.js';
 import { DESK, expect, test } from '../support/browser.js';
 import { dataOf } from '../support/client.js';
-import { publishPost } from '../support/posts.js';
+import { addComment, publishPost } from '../support/posts.js';
 import { openConversation } from '../support/sockets.js';
 import { createGuardian, createYouthProfile, sendContactRequest } from '../support/youth.js';
 
@@ -76,6 +83,11 @@ const SET_UP_BY_SCREEN = {
     await dataOf(club.get(`/profiles/${person.id}`));
     return `/actors/${person.id}/analytics`;
   },
+  async post(club, person) {
+    const post = await publishPost(person);
+    await addComment(club, post);
+    return `/posts/${post.id}`;
+  },
   async 'contact request'(club, person) {
     await dataOf(sendContactRequest(club, await createYouthProfile(person)));
     return '/my-youth?show=requests';
@@ -83,7 +95,7 @@ const SET_UP_BY_SCREEN = {
 };
 
 for (const [screenName, setUpScreen] of Object.entries(SET_UP_BY_SCREEN)) {
-  test(`a club opened from a profile’s ${screenName} sees no view by the active page`, async ({
+  test(`a club opened from a profile’s ${screenName} is viewed by it, not by the active page`, async ({
     world,
     page,
   }) => {
@@ -94,8 +106,60 @@ for (const [screenName, setUpScreen] of Object.entries(SET_UP_BY_SCREEN)) {
     await signIn(page, person, path);
 
     await page.getByRole('link', { name: 'Ribamar' }).click();
-    await expect(page.getByRole('heading', { name: 'Ribamar' })).toBeVisible();
 
-    expect((await dataOf(club.get('/analytics/views'))).viewers).toEqual([]);
+    await expect
+      .poll(() => dataOf(club.get('/analytics/views')))
+      .toMatchObject({ viewers: [{ kind: 'profile', anonymous: true }] });
   });
 }
+
+test.describe('an invitation to a profile that is not the active one', () => {
+  async function inviteInactiveProfile(world) {
+    const [club, person] = [
+      await world.club({ verified: true }),
+      await world.person({ alias: 'Carril 17' }),
+    ];
+    const opening = await club.publish();
+    await dataOf(club.post(`/openings/${opening.id}/invitations`, { profileId: person.id }));
+    const input = { category: 'coaching', role: 'head_coach', alias: 'Dugout', country: 'ES' };
+    const { id: activeProfileId } = await dataOf(person.post('/profiles', input));
+    await dataOf(person.patch('/account', { activeProfileId }));
+    return person;
+  }
+
+  test('opens as that profile from its notification', async ({ world, page }) => {
+    const person = await inviteInactiveProfile(world);
+    await signIn(page, person, '/notifications');
+
+    await page.getByRole('link', { name: /invite/ }).click();
+
+    await expect(getButton(page, 'Apply as Carril 17')).toBeVisible();
+    await expect(getVisibleText(page, 'Acting as Carril 17')).toBeVisible();
+    expect(page.url()).not.toContain(person.id);
+  });
+
+  test('opens as that profile from its e-mail, after signing in', async ({ world, page }) => {
+    const person = await inviteInactiveProfile(world);
+    const [mail] = await world.findMails(person.email, '/openings/');
+
+    await signInWithForm(page, person, mail.text.match(/http\S+/)[0]);
+
+    await expect(getButton(page, 'Apply as Carril 17')).toBeVisible();
+  });
+});
+
+test('a search saved by an inactive profile opens after switching to it', async ({
+  world,
+  page,
+}) => {
+  const person = await world.person({ alias: 'Carril 17' });
+  const { id } = await dataOf(
+    person.post('/saved-searches', { name: 'Pro', list: 'board', search: { level: ['pro'] } }),
+  );
+  await activateNewPage(person);
+  await signIn(page, person, `/saved-searches/${id}`);
+
+  await getButton(page, 'Switch to Carril 17').click();
+
+  await expect(page).toHaveURL(/\/openings\?.*level=pro/);
+});

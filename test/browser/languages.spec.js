@@ -1,5 +1,7 @@
 import { getButton, signIn, signInWithForm } from '../support/app.js';
 import { expect, test } from '../support/browser.js';
+import { PASSWORD } from '../support/cast.js';
+import { dataOf } from '../support/client.js';
 
 const getLeftEdge = async (locator) => (await locator.boundingBox()).x;
 
@@ -14,6 +16,20 @@ test('starts in the language of the device', async ({ newDevice }) => {
   await page.goto('/');
 
   await expect(getButton(page, 'Anmelden')).toBeVisible();
+});
+
+test('a language chosen before signing in replaces the account’s', async ({ world, page }) => {
+  const person = await world.person();
+  await page.goto('/welcome');
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(person.email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
+  await page.getByRole('button', { name: 'English' }).click();
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+
+  await getButton(page, 'Anmelden').click();
+
+  await expect.poll(() => dataOf(person.get('/account'))).toMatchObject({ language: 'de' });
+  await expect(page.locator('html')).toHaveAttribute('lang', 'de');
 });
 
 test('downloads only the current language', async ({ newDevice }) => {

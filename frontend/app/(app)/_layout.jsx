@@ -1,4 +1,4 @@
-import { Redirect, usePathname } from 'expo-router';
+import { Redirect, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useState } from 'react';
 import { SignedInShell } from '../../components/layout/SignedInShell';
 import { useSavePendingRedirect } from '../../hooks/useSavePendingRedirect';
@@ -9,9 +9,9 @@ const SHAREABLE_PATH = /^\/(openings|pages)\/[^/]+$/;
 /** A shared link opened without a session has a public screen. A session that ends later does not. */
 function useSignedOutHref(account) {
   const pathname = usePathname();
-  const [href] = useState(
-    !account && SHAREABLE_PATH.test(pathname) ? `/public${pathname}` : '/welcome',
-  );
+  // A link with an actor is from the account's own e-mail, and the public screen would drop it.
+  const isShared = !useGlobalSearchParams().actor && SHAREABLE_PATH.test(pathname);
+  const [href] = useState(!account && isShared ? `/public${pathname}` : '/welcome');
   return href;
 }
 

@@ -5,7 +5,7 @@ import { useConfirmDiscard } from '../../hooks/useLeaveGuard';
 import { useIsDirty } from '../form';
 import { NewPageForm } from '../pages/NewPageForm';
 import { NewProfileForm } from '../profile/NewProfileForm';
-import { Column, Hint, Icon, OptionRow, Row, RowGroup, Text } from '../ui';
+import { Column, Hint, Icon, LinkRow, OptionRow, Row, RowGroup, Text } from '../ui';
 import { NewGuardianForm } from '../youth/NewGuardianForm';
 
 const ACCOUNT_TYPES = {
@@ -44,12 +44,23 @@ function AccountTypeOptions({ selectedType, onSelect }) {
 
 /** Creates a profile or a page, for a new or an existing account. */
 export function Onboarding() {
+  const { t } = useTranslation();
   const initialType = useLocalSearchParams().type === 'guardian' ? 'guardian' : 'professional';
   const [selectedType, setSelectedType] = useState(initialType);
   const { CreateForm } = ACCOUNT_TYPES[selectedType];
   return (
     <CreateForm>
       <AccountTypeOptions selectedType={selectedType} onSelect={setSelectedType} />
+      {selectedType === 'organization' && (
+        <RowGroup>
+          <LinkRow
+            icon="people-outline"
+            title={t('members:join.action')}
+            hint={t('members:join.hint')}
+            href="/join"
+          />
+        </RowGroup>
+      )}
     </CreateForm>
   );
 }

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size } from '../../constants/theme';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
-import { usePartyHref } from '../../hooks/viewTracking';
 import { getPartyHref } from '../../services/navigation';
 import {
   Avatar,
@@ -28,7 +27,6 @@ const AnonymousAvatar = ({ kind }) => (
 function ViewerRow({ viewer }) {
   const { t, formatTimeAgo } = useI18n();
   const { anonymous, kind, viewCount, lastViewedAt } = viewer;
-  const href = usePartyHref(viewer);
   const content = (
     <RowBody>
       <Row gap="md">
@@ -43,7 +41,7 @@ function ViewerRow({ viewer }) {
       </Row>
     </RowBody>
   );
-  return anonymous ? content : <Touchable href={href}>{content}</Touchable>;
+  return anonymous ? content : <Touchable href={getPartyHref(viewer)}>{content}</Touchable>;
 }
 
 export function Viewers({ actor, list }) {

@@ -7,8 +7,8 @@ import { Body, Footer, QueryBody } from '../layout';
 import { FitPoints } from '../openings/Fit';
 import { UnlockButton } from '../privacy/Unlock';
 import { WithheldFields } from '../privacy/WithheldFields';
+import { ProfileActions } from '../profile/ProfileActions';
 import { ProfileHeader, ProfileSections } from '../profile/ProfileView';
-import { ShortlistButton } from '../shortlists/ShortlistButton';
 import { Card, FormattedText, Row, Section, Text } from '../ui';
 import { DecisionButtons } from './DecisionButtons';
 import { ReplyButton } from './ReplyButton';
@@ -72,7 +72,7 @@ export const ApplicantDetail = ({ id, inPane }) => (
     {(application) => (
       <ApplicantView
         application={application}
-        menu={inPane && <ShortlistButton profile={application.profile} />}
+        menu={inPane && <ProfileActions profile={application.profile} />}
       />
     )}
   </QueryBody>

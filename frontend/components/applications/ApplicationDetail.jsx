@@ -58,10 +58,7 @@ export function ApplicationDetail({ application }) {
       )}
       {canApplyAgain && (
         <Footer>
-          <Button
-            label={t('applications:apply.again')}
-            href={`${openingHref}?apply=${profile.id}`}
-          />
+          <Button label={t('applications:apply.again')} href={`${openingHref}?apply=true`} />
         </Footer>
       )}
     </>

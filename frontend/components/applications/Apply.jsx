@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApply } from '../../hooks/applications';
 import { useForm } from '../../hooks/useForm';
-import { useAccount, useActor } from '../../store/session';
+import { useAccount, useActorId } from '../../store/session';
 import { ConfirmEmailSheet } from '../account/ConfirmEmail';
 import { ActorLine } from '../account/Switcher';
 import { useStopHidingAction } from '../chat/useStopHidingAction';
@@ -111,15 +111,14 @@ function ApplyControl({ opening, profiles, profile, onApply }) {
 
 /**
  * The Apply button, replaced by a status if already applied or the opening is closed. The sheet is
- * open while the `apply` URL param is set; a profile id there preselects that profile.
+ * open while the `apply` URL param is set.
  */
 export function ApplyButton({ opening }) {
   const { apply: applyParam } = useLocalSearchParams();
   const { actors, emailVerified } = useAccount();
-  const activeActor = useActor();
+  const actorId = useActorId();
   const profiles = actors.filter(({ kind }) => kind === 'profile');
-  const findProfile = (profileId) => profiles.find(({ id }) => id === profileId);
-  const profile = findProfile(applyParam) ?? findProfile(activeActor.id) ?? profiles[0];
+  const profile = profiles.find(({ id }) => id === actorId) ?? profiles[0];
   const sharedProps = { opening, profiles, profile };
   const ActiveSheet = emailVerified ? ApplySheet : ConfirmEmailSheet;
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDismissInvitation } from '../../hooks/applications';
 import { useAction } from '../../hooks/useAction';
-import { useAccount } from '../../store/session';
+import { ActorContext, useAccount } from '../../store/session';
 import { Card, TextButton } from '../ui';
 import { OpeningSummary } from './ApplicationCard';
 
@@ -21,16 +21,18 @@ export function InvitationCard({ invitation: { id, opening, profileId } }) {
       <TextButton
         icon="paper-plane-outline"
         label={t('applications:apply.title')}
-        href={`${href}?apply=${profileId}`}
+        href={`${href}?apply=true`}
       />
     </>
   );
   return (
-    <Card highlighted href={href} footer={footer}>
-      <OpeningSummary
-        opening={opening}
-        caption={t('applications:invitations.caption', { name: profile?.name })}
-      />
-    </Card>
+    <ActorContext value={profileId}>
+      <Card highlighted href={href} footer={footer}>
+        <OpeningSummary
+          opening={opening}
+          caption={t('applications:invitations.caption', { name: profile?.name })}
+        />
+      </Card>
+    </ActorContext>
   );
 }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenConversation } from '../../hooks/chat';
 import { useAction } from '../../hooks/useAction';
-import { confirmAndNavigate, navigateTo } from '../../services/navigation';
+import { navigateTo } from '../../services/navigation';
 import { useActor, useIsOwn } from '../../store/session';
 import { Button, TextButton } from '../ui';
 import { useStopHidingAction } from './useStopHidingAction';
 
-/** Opens the active actor's conversation with `party`. `compact` is for a card's footer. */
+/** Opens the acting actor's conversation with `party`. `compact` is for a card's footer. */
 export function MessageButton({ party, compact, outlined }) {
   const { t } = useTranslation();
   const openConversation = useOpenConversation();
@@ -16,24 +16,7 @@ export function MessageButton({ party, compact, outlined }) {
     navigateTo(`/conversations/${id}`);
   }
   const stopHiding = useStopHidingAction(useActor().id, party, openThread);
-
-  function offerRemedy({ code }) {
-    if (code === 'hidden_from_page') {
-      stopHiding.run();
-      return true;
-    }
-    if (code === 'email_unconfirmed') {
-      const dialog = {
-        title: t('account:email.confirmFirst'),
-        message: t('chat:confirmEmail'),
-        confirmLabel: t('account:email.enterCode'),
-      };
-      confirmAndNavigate(dialog, '/verification');
-      return true;
-    }
-    return false;
-  }
-  const open = useAction(openThread, { onError: offerRemedy });
+  const open = useAction(openThread, { onError: stopHiding.handleError });
   if (useIsOwn(party.id)) return null;
 
   const props = {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, size, space } from '../../constants/theme';
-import { usePartyHref } from '../../hooks/viewTracking';
-import { navigateBack } from '../../services/navigation';
+import { useHeaderVisibilityStyle } from '../../hooks/keyboard';
+import { getPartyHref, navigateBack } from '../../services/navigation';
 import { SafetyMenu } from '../privacy/SafetyMenu';
 import { Column, IconButton, PartyLine, Row, Touchable } from '../ui';
 import { usePeer } from './usePeer';
@@ -11,15 +11,15 @@ import { usePeer } from './usePeer';
 export function ThreadHeader({ conversation, hasBackButton, onReportMessage }) {
   const { t } = useTranslation();
   const peer = usePeer(conversation);
-  const peerHref = usePartyHref(peer);
   const isUnverifiedPage = peer.kind === 'page' && !peer.verified;
   const caption = isUnverifiedPage
     ? t('openings:unverifiedPage')
     : conversation.identityRevealed[peer.id] && t('chat:reveal.byPeer');
   const peerLine = <PartyLine party={peer} caption={caption} />;
+  const visibilityStyle = useHeaderVisibilityStyle();
 
   return (
-    <Row gap="xxs" style={[styles.bar, hasBackButton && styles.withBackButton]}>
+    <Row gap="xxs" style={[styles.bar, hasBackButton && styles.withBackButton, visibilityStyle]}>
       {hasBackButton && (
         <IconButton
           icon="chevron-back"
@@ -27,7 +27,9 @@ export function ThreadHeader({ conversation, hasBackButton, onReportMessage }) {
           onPress={() => navigateBack('/inbox')}
         />
       )}
-      <Column fill>{peer.id ? <Touchable href={peerHref}>{peerLine}</Touchable> : peerLine}</Column>
+      <Column fill>
+        {peer.id ? <Touchable href={getPartyHref(peer)}>{peerLine}</Touchable> : peerLine}
+      </Column>
       {peer.id && <SafetyMenu target={peer} party={peer} onReportMessage={onReportMessage} />}
     </Row>
   );

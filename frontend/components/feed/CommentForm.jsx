@@ -4,19 +4,20 @@ import { useCreateComment } from '../../hooks/posts';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useActor } from '../../store/session';
+import { useStopHidingAction } from '../chat/useStopHidingAction';
 import { Form, FormError, TextField } from '../form';
 import { Footer } from '../layout';
-import { IconButton } from '../ui';
+import { IconButton, TextButton } from '../ui';
 
 const EMPTY_COMMENT = { text: '' };
 
-export function CommentForm({ postId, onCreated }) {
+export function CommentForm({ post, onCreated }) {
   const { t } = useTranslation();
-  const { anonymous, alias, name } = useActor();
+  const { id: actorId, anonymous, alias, name } = useActor();
   const form = useForm({
     schema: commentInput,
     values: EMPTY_COMMENT,
-    onSubmit: useCreateComment(postId),
+    onSubmit: useCreateComment(post.id),
     onSuccess: () => {
       form.resetField('text');
       onCreated();
@@ -24,11 +25,20 @@ export function CommentForm({ postId, onCreated }) {
   });
   // The form is reused after each comment, so an earlier success must not disable the guard.
   useLeaveGuard({ ...form, isSuccess: false });
+  const stopHiding = useStopHidingAction(actorId, post.author, form.submit);
 
   return (
     <Form form={form}>
       <Footer>
-        <FormError hideValidationError />
+        <FormError hideValidationError>
+          {form.error?.code === 'hidden_from_page' && (
+            <TextButton
+              label={t('privacy:hide.stop')}
+              onPress={stopHiding.run}
+              busy={stopHiding.isBusy}
+            />
+          )}
+        </FormError>
         <TextField
           inlineLabel
           name="text"

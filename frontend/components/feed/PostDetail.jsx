@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { size } from '../../constants/theme';
 import { useComments } from '../../hooks/posts';
 import { useImpressions } from '../../hooks/viewTracking';
-import { ActorContext, useAccount } from '../../store/session';
+import { useAccount } from '../../store/session';
 import { Hint, PagedList, RowsSkeleton, SectionLabel } from '../ui';
 import { Comment } from './Comment';
 import { CommentForm } from './CommentForm';
@@ -46,10 +46,7 @@ export function PostDetail({ post }) {
         skeleton={<RowsSkeleton count={2} />}
         empty={<Hint style={styles.empty}>{t('feed:comments.none')}</Hint>}
       />
-      {/* An author who replied as another of their profiles would link the two. */}
-      <ActorContext value={post.authorProfileId}>
-        {emailVerified && <CommentForm postId={post.id} onCreated={scrollToComments} />}
-      </ActorContext>
+      {emailVerified && <CommentForm post={post} onCreated={scrollToComments} />}
     </>
   );
 }

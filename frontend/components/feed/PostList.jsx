@@ -1,10 +1,12 @@
+import { SECOND } from '@levelpitch/domain/time.js';
 import { useVisibleIds } from '../../hooks/useVisibleIds';
 import { useImpressions } from '../../hooks/viewTracking';
 import { PagedList } from '../ui';
 import { PostCard } from './PostCard';
+import { getScrollAnchoring } from './scrollAnchoring';
 
 const PARTLY_VISIBLE = { itemVisiblePercentThreshold: 15, minimumViewTime: 0 };
-const HALF_VISIBLE = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
+const HALF_VISIBLE = { itemVisiblePercentThreshold: 50, minimumViewTime: SECOND };
 
 /** A virtualized `useApiList` of posts. Only those in `visibleIds` may hold a player. */
 export function PostList({ list, ...props }) {
@@ -19,7 +21,7 @@ export function PostList({ list, ...props }) {
       renderItem={(post) => <PostCard post={post} isVisible={visibleIds.includes(post.id)} />}
       getItemType={({ media }) => media?.kind ?? 'text'}
       viewabilityConfigCallbackPairs={[callbackPair, halfVisible.callbackPair]}
-      maintainVisibleContentPosition={{ disabled: isAtTop }}
+      maintainVisibleContentPosition={getScrollAnchoring(isAtTop)}
       {...props}
     />
   );

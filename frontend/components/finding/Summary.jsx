@@ -6,7 +6,8 @@ import { useOpening } from '../../hooks/openings';
 import { useLayout } from '../../hooks/useLayout';
 import { useToggle } from '../../hooks/useToggle';
 import { joinDetails } from '../../hooks/useI18n';
-import { useActor } from '../../store/session';
+import { useActor, useInactiveActor } from '../../store/session';
+import { SwitchActorButton } from '../account/SwitchActorButton';
 import {
   Column,
   Hint,
@@ -96,6 +97,7 @@ export function BoardSummary({ finder }) {
 function CandidatesFor({ finder }) {
   const { t } = useTranslation();
   const { data: opening } = useOpening(finder.search.openingId);
+  const inactivePage = useInactiveActor(opening?.pageId);
   return (
     <Notice
       icon="briefcase-outline"
@@ -104,6 +106,7 @@ function CandidatesFor({ finder }) {
         opening ? t('finding:candidatesFor', { title: opening.title }) : t('finding:candidates')
       }
     >
+      {inactivePage && <SwitchActorButton compact actor={inactivePage} />}
       <TextButton
         label={t('finding:everyone')}
         onPress={() => finder.updateSearch({ openingId: undefined })}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { size, space } from '../../constants/theme';
+import { useHeaderVisibilityStyle } from '../../hooks/keyboard';
 import { useUnreadCount } from '../../hooks/notifications';
 import { useLayout } from '../../hooks/useLayout';
 import { navigateBack } from '../../services/navigation';
@@ -21,7 +22,7 @@ function Bar({ style, children }) {
 export function BackHeader({ title, children }) {
   const { t } = useTranslation();
   return (
-    <Bar>
+    <Bar style={useHeaderVisibilityStyle()}>
       <IconButton icon="chevron-back" label={t('common:back')} onPress={navigateBack} />
       <Column fill>
         {title && (

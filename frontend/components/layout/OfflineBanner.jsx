@@ -1,11 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { colors, space } from '../../constants/theme';
 import { useConnection } from '../../store/connection';
 import { useActor } from '../../store/session';
-import { Icon, LiveText, Row } from '../ui';
+import { Banner } from './Banner';
 
 const subscribe = (listener) => onlineManager.subscribe(listener);
 
@@ -17,15 +15,9 @@ export function OfflineBanner() {
   const hasActor = Boolean(useActor());
   if (isOnline && isApiReachable) return null;
   return (
-    <Row style={styles.banner}>
-      <Icon name="cloud-offline-outline" size="sm" tone="soft" />
-      <LiveText role="status" variant="small" tone="soft">
-        {t(hasActor ? 'common:offlineBanner' : 'common:offline')}
-      </LiveText>
-    </Row>
+    <Banner
+      icon="cloud-offline-outline"
+      message={t(hasActor ? 'common:offlineBanner' : 'common:offline')}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { justifyContent: 'center', padding: space.xs, backgroundColor: colors.raised },
-});

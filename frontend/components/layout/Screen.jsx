@@ -2,11 +2,12 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space, width } from '../../constants/theme';
 import { useScreenFocus } from '../../hooks/focus';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBottomInset } from '../../hooks/keyboard';
 import { useDocumentTitle } from '../../hooks/useDocumentTitle';
 import { useLayout } from '../../hooks/useLayout';
 import { Column, DetailSkeleton, QueryResult, ScrollArea } from '../ui';
 import { useRefreshControl } from '../ui/useRefreshControl';
+import { ActorBanner } from './ActorBanner';
 import { BackHeader } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -31,6 +32,7 @@ export function Screen({
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <OfflineBanner />
+      <ActorBanner />
       <Column fill style={!full && styles.column} {...focusProps}>
         {header}
         {children}

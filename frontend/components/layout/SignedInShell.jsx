@@ -3,8 +3,11 @@ import { useAccountSync } from '../../hooks/account';
 import { useLayout } from '../../hooks/useLayout';
 import { useLiveSync } from '../../hooks/useLiveSync';
 import { usePushNotifications } from '../../hooks/usePushNotifications';
+import { RouteActor } from './RouteActor';
 import { ScreenStack } from './ScreenStack';
 import { Sidebar } from './Sidebar';
+
+const renderScreenLayout = (props) => <RouteActor {...props} />;
 
 export function SignedInShell() {
   const { isWide } = useLayout();
@@ -14,7 +17,7 @@ export function SignedInShell() {
   return (
     <View style={styles.shell}>
       {isWide && <Sidebar />}
-      <ScreenStack />
+      <ScreenStack screenLayout={renderScreenLayout} />
     </View>
   );
 }

@@ -21,15 +21,18 @@ const PlayBadge = ({ busy }) => (
 );
 
 /** An uploaded video: its poster, and after a tap a player for the URL from `fetchUrl()`. */
-export function InlineVideo({ id, media, fetchUrl, onPosterError, isVisible }) {
+export function InlineVideo({ id, media, fetchUrl, onPosterError, isVisible = true }) {
   const { t } = useTranslation();
-  const { activeUrl, play, stop } = usePlayback(id, isVisible);
+  // Rotating the phone in full screen can move the post out of the list's viewport.
+  const [isFullscreen, setFullscreen] = useState(false);
+  const { activeUrl, play, stop } = usePlayback(id, isVisible || isFullscreen);
   const [errorKey, setErrorKey] = useState(null);
 
   const playAction = useAction(async () => {
     if (!canPlayVideo(media)) return setErrorKey('feed:video.unsupported');
     play(await fetchUrl());
     setErrorKey(null);
+    setFullscreen(false);
   });
 
   function handleError(key) {
@@ -41,7 +44,7 @@ export function InlineVideo({ id, media, fetchUrl, onPosterError, isVisible }) {
     <>
       <MediaFrame dimensions={media} imageUrl={media.posterUrl} onImageError={onPosterError}>
         {activeUrl ? (
-          <VideoPlayer url={activeUrl} onError={handleError} />
+          <VideoPlayer url={activeUrl} onError={handleError} onFullscreenChange={setFullscreen} />
         ) : (
           <Touchable
             label={t('feed:video.play')}

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 /** Plays `url` while mounted, with the platform's controls. `onError` gets a translation key. */
-export function VideoPlayer({ url, onError }) {
+export function VideoPlayer({ url, onError, onFullscreenChange }) {
   const player = useVideoPlayer(url);
   useEffect(() => {
     player.play();
@@ -25,6 +25,8 @@ export function VideoPlayer({ url, onError }) {
       playsInline
       contentFit="contain"
       fullscreenOptions={{ enable: true }}
+      onFullscreenEnter={() => onFullscreenChange(true)}
+      onFullscreenExit={() => onFullscreenChange(false)}
       style={styles.video}
     />
   );

@@ -4,8 +4,8 @@ import { space } from '../../constants/theme';
 import { useMarkRead } from '../../hooks/notifications';
 import { useAction } from '../../hooks/useAction';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
-import { navigateTo } from '../../services/navigation';
-import { useAccount } from '../../store/session';
+import { getActorHref, navigateTo } from '../../services/navigation';
+import { useAccount, useSession } from '../../store/session';
 import { Column, Hint, Row, Status, Text, Touchable } from '../ui';
 import { NotificationAvatar } from './NotificationAvatar';
 
@@ -15,7 +15,9 @@ export function NotificationRow({ notification }) {
   const markRead = useAction(useMarkRead(), { onError: ({ code }) => code === 'offline' });
   const { id, actorId, details, readAt, createdAt } = notification;
   const recipient = actors.find((actor) => actor.id === actorId);
-  const href = notificationPath(notification);
+  const href = useSession((session) =>
+    getActorHref(session, notificationPath(notification), actorId),
+  );
 
   function openNotification() {
     if (!readAt) markRead.run(id);

@@ -6,14 +6,13 @@ import { MessageButton } from '../chat/MessageButton';
 import { FollowBar } from '../feed/FollowBar';
 import { RecentPosts } from '../feed/RecentPosts';
 import { BackHeader, Body, Footer, QueryBody } from '../layout';
-import { SafetyMenu } from '../privacy/SafetyMenu';
 import { UnlockButton } from '../privacy/Unlock';
 import { WithheldFields } from '../privacy/WithheldFields';
 import { InviteButton } from '../shortlists/InviteButton';
-import { ShortlistButton } from '../shortlists/ShortlistButton';
 import { Row } from '../ui';
 import { RepresentativeProfile } from '../youth/RepresentativeProfile';
 import { OwnProfile } from './OwnProfile';
+import { ProfileActions } from './ProfileActions';
 import { ProfileHeader, ProfileSections } from './ProfileView';
 
 function ProfessionalProfile({ profile, menu }) {
@@ -52,12 +51,7 @@ function OtherProfile({ profile, menu }) {
 export function ProfileDetail({ id, inPane }) {
   const query = useProfile(id);
   useRecordView('profile', id);
-  const actions = query.data && (
-    <>
-      <ShortlistButton profile={query.data} />
-      <SafetyMenu target={query.data} party={query.data} />
-    </>
-  );
+  const actions = query.data && <ProfileActions profile={query.data} />;
   return (
     <>
       {!inPane && <BackHeader>{actions}</BackHeader>}

@@ -5,7 +5,7 @@ import BottomSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space, width } from '../../constants/theme';
 import { useSheetFocus } from '../../hooks/focus';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBottomInset, useHeaderVisibilityStyle } from '../../hooks/keyboard';
 import { useLayout } from '../../hooks/useLayout';
 import { Column, Row } from './Box';
 import { IconButton } from './Button';
@@ -24,6 +24,7 @@ export function Sheet({ title, aside, onClose, header, footer, tall, hasForm, ch
   const { isWide } = useLayout();
   const { top, left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const headVisibilityStyle = useHeaderVisibilityStyle();
   const focusProps = useSheetFocus();
   const sheet = useRef(null);
   useEffect(() => {
@@ -60,7 +61,7 @@ export function Sheet({ title, aside, onClose, header, footer, tall, hasForm, ch
         style={[styles.content, { paddingBottom: isWide ? 0 : bottomInset }]}
         {...focusProps}
       >
-        <Row style={styles.head}>
+        <Row style={[styles.head, headVisibilityStyle]}>
           <Text variant="title" role="heading" style={styles.title}>
             {title}
           </Text>

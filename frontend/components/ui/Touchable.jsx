@@ -1,6 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import { opacity, radius, size } from '../../constants/theme';
+import { useActorHref } from '../../hooks/useActorHref';
 import { navigateTo } from '../../services/navigation';
 
 const SELECTION_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
@@ -15,21 +16,24 @@ export function Touchable({
   style,
   ...props
 }) {
+  const actorHref = useActorHref(href);
+
   function handlePress(event) {
     // With a modifier key, the browser opens the link in a new tab.
     if (href && (event.metaKey || event.ctrlKey)) return;
     event.preventDefault();
     if (Platform.OS !== 'web' && SELECTION_ROLES.includes(role)) selectionAsync();
     if (onPress) onPress();
-    else navigateTo(href);
+    else navigateTo(actorHref);
   }
 
   return (
     <Pressable
       role={role}
-      href={href}
+      href={actorHref}
       aria-label={label}
-      disabled={disabled}
+      // Android keeps a view disabled if this goes from true to undefined.
+      disabled={Boolean(disabled)}
       onPress={handlePress}
       onKeyDown={(event) =>
         event.key === ' ' && SELECTION_ROLES.includes(role) && handlePress(event)

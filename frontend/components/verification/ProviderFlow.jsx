@@ -1,14 +1,16 @@
 import { parseUrl } from '@levelpitch/domain/embeds.js';
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { openURL } from 'expo-linking';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WebView } from 'react-native-webview';
 import { colors } from '../../constants/theme';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBottomInset } from '../../hooks/keyboard';
 import { getServerOrigin } from '../../services/serverOrigin';
 import { showToast } from '../../store/overlays';
-import { IconButton, Row, Text } from '../ui';
+import { IconButton, Overlays, Row, Text } from '../ui';
 
 const WEB_VIEW_SCHEME = /^(https?|about|blob|data):/;
 
@@ -21,8 +23,13 @@ function isReturnUrl(url) {
 /** Shows the provider's `url` in a web view. Calls `onEnd` when the server redirects back. */
 export function ProviderFlow({ url, onEnd }) {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+
+  useEffect(() => {
+    // Android's web view does not ask for it before a file input opens the camera.
+    if (Platform.OS === 'android') requestCameraPermissionsAsync();
+  }, []);
 
   function handleError() {
     onEnd();
@@ -32,7 +39,7 @@ export function ProviderFlow({ url, onEnd }) {
   function shouldStartLoad(request) {
     // A provider can hand over to another app, such as a bank's.
     if (!WEB_VIEW_SCHEME.test(request.url)) {
-      openURL(request.url).catch(handleError);
+      openURL(request.url).catch(() => showToast(t('account:identity.appMissing'), 'danger'));
       return false;
     }
     if (!isReturnUrl(request.url)) return true;
@@ -41,12 +48,16 @@ export function ProviderFlow({ url, onEnd }) {
   }
 
   return (
-    <Modal animationType="slide" onRequestClose={onEnd}>
+    <Modal
+      animationType="slide"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onEnd}
+    >
       {/* iOS's web view avoids the keyboard by itself. */}
       <KeyboardAvoidingView
         behavior="padding"
         enabled={Platform.OS === 'android'}
-        style={[styles.page, { paddingTop: top }]}
+        style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
       >
         <Row>
           <IconButton icon="close" label={t('common:close')} onPress={onEnd} />
@@ -59,6 +70,8 @@ export function ProviderFlow({ url, onEnd }) {
           allowsInlineMediaPlayback
           mediaPlaybackRequiresUserAction={false}
           mediaCapturePermissionGrantType="grantIfSameHostElsePrompt"
+          // Otherwise Android loads a new window into a view that it never shows.
+          setSupportMultipleWindows={false}
           source={{ uri: url }}
           originWhitelist={['*']}
           onShouldStartLoadWithRequest={shouldStartLoad}
@@ -66,6 +79,7 @@ export function ProviderFlow({ url, onEnd }) {
           containerStyle={{ marginBottom: bottomInset }}
         />
       </KeyboardAvoidingView>
+      <Overlays />
     </Modal>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount, useActor } from '../../store/session';
 import { Footer } from '../layout';
 import { Button, Hint } from '../ui';
-import { SwitchActorButton } from './SwitchActorButton';
+import { SwitchActorButton } from '../account/SwitchActorButton';
 
 /** The footer that adds a player, or leads to whichever requirement is still missing. */
 export function NextStep() {

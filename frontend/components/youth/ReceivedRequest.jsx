@@ -1,10 +1,10 @@
 import { CONTACT_COOLDOWN_DAYS } from '@levelpitch/domain/youth.js';
 import { useAction } from '../../hooks/useAction';
 import { joinDetails, useI18n } from '../../hooks/useI18n';
-import { usePartyHref } from '../../hooks/viewTracking';
 import { useAnswerRequest } from '../../hooks/youth';
+import { getPartyHref, navigateTo } from '../../services/navigation';
 import { ActorContext, useActor } from '../../store/session';
-import { navigateTo } from '../layout';
+import { useStopHidingAction } from '../chat/useStopHidingAction';
 import { SafetyMenu } from '../privacy/SafetyMenu';
 import {
   Button,
@@ -34,7 +34,15 @@ function AnswerButtons({ request }) {
     const { conversationId } = await answerRequest('accepted');
     navigateTo(`/conversations/${conversationId}`);
   }
-  const acceptAction = useAction(acceptAndOpenChat, { confirmDialog: createDialog('accept') });
+  const stopHiding = useStopHidingAction(
+    request.representativeProfileId,
+    request.page,
+    acceptAndOpenChat,
+  );
+  const acceptAction = useAction(acceptAndOpenChat, {
+    confirmDialog: createDialog('accept'),
+    onError: stopHiding.handleError,
+  });
   const declineAction = useAction(() => answerRequest('declined'), {
     confirmDialog: { ...createDialog('decline'), destructive: true },
   });
@@ -61,7 +69,7 @@ function AnswerButtons({ request }) {
 function SenderLink({ request: { page, createdAt } }) {
   const { getLabel, formatTimeAgo } = useI18n();
   return (
-    <Touchable href={usePartyHref(page)}>
+    <Touchable href={getPartyHref(page)}>
       <PartyLine
         party={page}
         caption={joinDetails(

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount, useActor } from '../../store/session';
 import { Body, Screen } from '../layout';
 import { Button, EmptyState } from '../ui';
-import { SwitchActorButton } from './SwitchActorButton';
+import { SwitchActorButton } from '../account/SwitchActorButton';
 
 const isVerifiedPage = ({ kind, verified }) => kind === 'page' && verified;
 

@@ -1,3 +1,4 @@
+import { addActorParam } from '@levelpitch/domain/actorLinks.js';
 import {
   notificationPath,
   NOTIFICATIONS,
@@ -43,13 +44,14 @@ export async function mailNotification(ctx, { id }) {
   const [notification] = await presentNotifications(ctx, { ...viewer, isVerifiedPage: false }, [
     row,
   ]);
+  const path = notificationPath(notification);
   await sendMail(ctx, viewer, (t) => ({
     // A subject shows on a locked phone, perhaps at work, so it names nobody.
     subject: t('notification.subject'),
     paragraphs: [
       notificationText(t, notification),
       notification.details.note,
-      ctx.config.appUrl + notificationPath(notification),
+      ctx.config.appUrl + (row.actorId ? addActorParam(path, row.accountId, row.actorId) : path),
     ],
   }));
 }

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ApplicantDetail } from '../../../components/applicants/ApplicantDetail';
 import { ApplicationDetail } from '../../../components/applications/ApplicationDetail';
 import { QueryBody, Screen } from '../../../components/layout';
-import { SafetyMenu } from '../../../components/privacy/SafetyMenu';
-import { ShortlistButton } from '../../../components/shortlists/ShortlistButton';
+import { ProfileActions } from '../../../components/profile/ProfileActions';
 import { CardsSkeleton } from '../../../components/ui';
 import { useApplication } from '../../../hooks/applications';
 import { ActorContext } from '../../../store/session';
@@ -18,15 +17,7 @@ export default function Application() {
     const { opening, profile } = query.data;
     return (
       <ActorContext value={opening.pageId}>
-        <Screen
-          title={t('applications:applicant')}
-          actions={
-            <>
-              <ShortlistButton profile={profile} />
-              <SafetyMenu target={profile} party={profile} />
-            </>
-          }
-        >
+        <Screen title={t('applications:applicant')} actions={<ProfileActions profile={profile} />}>
           <ApplicantDetail id={id} />
         </Screen>
       </ActorContext>
@@ -35,7 +26,11 @@ export default function Application() {
   return (
     <Screen title={t('applications:application')}>
       <QueryBody query={query} skeleton={<CardsSkeleton count={2} />}>
-        {(application) => <ApplicationDetail application={application} />}
+        {(application) => (
+          <ActorContext value={application.profileId}>
+            <ApplicationDetail application={application} />
+          </ActorContext>
+        )}
       </QueryBody>
     </Screen>
   );

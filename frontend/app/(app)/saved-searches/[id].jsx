@@ -1,11 +1,32 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { QueryBody, Screen } from '../../../components/layout';
-import { CardsSkeleton } from '../../../components/ui';
+import { SwitchActorButton } from '../../../components/account/SwitchActorButton';
+import { Body, QueryBody, Screen } from '../../../components/layout';
+import { CardsSkeleton, EmptyState } from '../../../components/ui';
 import { useOpenSavedSearch, useSavedSearches } from '../../../hooks/finding';
 import { buildSearchHref } from '../../../services/searchParams';
+import { useInactiveActor } from '../../../store/session';
 
 const SORT_BY_LIST = { board: 'newest', people: 'ready' };
+
+/** The results are in a tab, which acts as the active actor. */
+function SearchRedirect({ savedSearch: { name, list, search, actorId } }) {
+  const { t } = useTranslation();
+  const owner = useInactiveActor(actorId);
+  if (!owner)
+    return <Redirect href={buildSearchHref(list, { ...search, sort: SORT_BY_LIST[list] })} />;
+  return (
+    <Body>
+      <EmptyState
+        icon="bookmark-outline"
+        title={name}
+        message={t('finding:saved.owner', { name: owner.name })}
+      >
+        <SwitchActorButton actor={owner} />
+      </EmptyState>
+    </Body>
+  );
+}
 
 export default function SavedSearch() {
   const { t } = useTranslation();
@@ -16,9 +37,7 @@ export default function SavedSearch() {
   return (
     <Screen title={t('finding:saved.title')}>
       <QueryBody query={{ ...query, data }} skeleton={<CardsSkeleton />}>
-        {({ list, search }) => (
-          <Redirect href={buildSearchHref(list, { ...search, sort: SORT_BY_LIST[list] })} />
-        )}
+        {(savedSearch) => <SearchRedirect savedSearch={savedSearch} />}
       </QueryBody>
     </Screen>
   );

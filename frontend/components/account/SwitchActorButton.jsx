@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useSwitchActor } from '../../hooks/account';
 import { useAction } from '../../hooks/useAction';
-import { Button } from '../ui';
+import { Button, TextButton } from '../ui';
 
-export function SwitchActorButton({ actor }) {
+/** `compact` is for a notice. */
+export function SwitchActorButton({ actor, compact }) {
   const { t } = useTranslation();
   const switchAction = useAction(useSwitchActor());
+  const Control = compact ? TextButton : Button;
   return (
-    <Button
+    <Control
       icon="swap-horizontal"
-      label={t('youth:switchTo', { name: actor.name })}
+      label={t('account:switcher.switchTo', { name: actor.name })}
       onPress={() => switchAction.run(actor.id)}
       busy={switchAction.isBusy}
     />
