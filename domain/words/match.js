@@ -1,4 +1,4 @@
-import { isUnspaced, joinInitials, wordsOf } from './fold.js';
+import { isUnspaced, wordsOf } from './fold.js';
 
 const SHORTEST_FORGIVEN = 5;
 // A code or a year with one wrong character is another valid one.
@@ -7,7 +7,7 @@ const DIGIT = /\d/;
 /** What typed text asks for: runs of folded words. Only unspaced characters share a run. */
 export function runsOf(text) {
   const runs = [];
-  for (const piece of joinInitials(text).split(/\s+/)) {
+  for (const piece of text.split(/\s+/)) {
     wordsOf(piece).forEach((word, at, words) => {
       if (at > 0 && isUnspaced(word) && isUnspaced(words[at - 1])) runs.at(-1).push(word);
       else runs.push([word]);

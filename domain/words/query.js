@@ -2,7 +2,7 @@ import { DEFAULT_LANGUAGE, LANGUAGES } from '../languages.js';
 import { buildLexicon, combineLexicons } from './lexicon.js';
 import { LOCALES } from './locales.js';
 import { readWith } from './reader.js';
-import { createYouthLexicon } from './youth.js';
+import { createYouthLexicon, expandYearRanges } from './youth.js';
 
 const lexicons = {};
 
@@ -26,9 +26,6 @@ export function preloadLexicons() {
 export function readQuery(text, { language = DEFAULT_LANGUAGE, now, ...options }) {
   const languages = [...new Set([language, DEFAULT_LANGUAGE])];
   const lexicon = combineLexicons(languages.map(getLexicon));
-  return readWith(
-    options.list === 'youth' ? createYouthLexicon(lexicon, now) : lexicon,
-    text,
-    options,
-  );
+  if (options.list !== 'youth') return readWith(lexicon, text, options);
+  return readWith(createYouthLexicon(lexicon, now), expandYearRanges(text), options);
 }

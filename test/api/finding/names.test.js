@@ -21,7 +21,8 @@ describe('people', () => {
     await world.person({ ...PHYSIO, alias: 'Sideline', area: 'London' });
     await world.person({ ...PHYSIO, alias: 'London Physio' });
     await world.person({ alias: 'Brisamar Keeper', positions: ['ST'] });
-    await world.person({ alias: '손흥민' });
+    for (const alias of ['손흥민', 'John Robert Smith', 'Maria Francesca'])
+      await world.person({ alias });
   });
 
   test('an alias does not disable a filter that has results', async () => {
@@ -30,6 +31,14 @@ describe('people', () => {
 
   test('an alias is found when its filter word has no results', async () => {
     expect(await searchNames('/people', 'brisamar keeper')).toEqual(['Brisamar Keeper']);
+  });
+
+  test('initials match the names that they stand for', async () => {
+    expect(await searchNames('/people', 'J. R. Smith')).toEqual(['John Robert Smith']);
+  });
+
+  test('an unfinished name is found although it reads as a filter', async () => {
+    expect(await searchNames('/people', 'Maria France')).toEqual(['Maria Francesca']);
   });
 
   test.each(['손ㅎ', '손흐', '손흥ㅁ', '손흥미'])(

@@ -14,6 +14,8 @@ test.each([
   ['en', 'striker born in 2012', { birthYear: ['2012'], position: ['ST'] }],
   ['en', 'players 2012', { birthYear: ['2012'] }],
   ['en', '2011 2012', { birthYear: ['2011', '2012'] }],
+  ['en', '2012-2014', { birthYear: ['2012', '2013', '2014'] }],
+  ['en', '2012/13', { birthYear: ['2012', '2013'] }],
   ['en', 'left-footed academy player', { foot: ['left'] }],
 ])('in %s, the youth list reads "%s" as filters', (language, query, expectedFilters) => {
   const { understood, text } = readYouthQuery(query, language);

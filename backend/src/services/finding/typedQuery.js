@@ -19,7 +19,7 @@ function isSimilarName({ table, scope }, parts) {
   const queries = parts.map((part) => ({
     phrase: part.words,
     allowsTypo: isText(part),
-    isComplete: !isText(part),
+    isComplete: !isText(part) && part !== parts.at(-1),
   }));
   return table.shape.names.some((name) => !table.findPhrases(scope, [name], queries).isEmpty());
 }
