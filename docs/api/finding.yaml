@@ -54,7 +54,12 @@ paths:
         - { $ref: '#/parameters/game' }
         - { $ref: '#/parameters/verified' }
         - { name: sort, in: query, schema: { enum: [newest, fit, closing] } }
-        - { name: kind, in: query, schema: { $ref: '#/Kind' } }
+        - {
+            name: kind,
+            in: query,
+            explode: false,
+            schema: { type: array, items: { $ref: '#/Kind' } },
+          }
       responses:
         '200':
           description: OK

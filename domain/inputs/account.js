@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '../languages.js';
 import { CODE, MAX_LENGTH, PASSWORD } from '../limits.js';
 import { fold } from '../words/fold.js';
-import { fault, id, line } from './fields.js';
+import { fault, id, line, oneOf } from './fields.js';
 
 // Letters of any script, but nothing that a mail header reads as a second address or a name.
 const ADDRESS = /^[^\s@<>()[\]\\,;:"]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u;
@@ -31,7 +31,7 @@ const code = z
     fault('bad_code', { limit: CODE.digits }),
   );
 
-const language = z.enum(LANGUAGES);
+const language = oneOf(LANGUAGES);
 
 export const signUpInput = z.object({
   email,

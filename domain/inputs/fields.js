@@ -21,6 +21,10 @@ const isBlank = (value) => value === undefined || (typeof value === 'string' && 
 export const optional = (schema) =>
   z.preprocess((value) => (isBlank(value) ? null : value), schema.nullable()).default(null);
 
+/** A list or object for which a missing value and null both mean `emptyValue`. */
+export const emptiable = (schema, emptyValue) =>
+  z.preprocess((value) => value ?? emptyValue, schema).prefault(emptyValue);
+
 const tidy = (text) => text.replace(LINE_END, '\n').replace(UNPRINTABLE, '').normalize().trim();
 
 /** Text of several lines. May be empty. */
@@ -49,10 +53,20 @@ export const date = z.iso.date().refine((day) => day >= '1900', fault('invalid')
 
 export const amount = z.number().min(1).max(MAX_AMOUNT);
 
+/** Returns the one of `values` that `input` spells apart from case and spaces, or else `input`. */
+export function normalizeCode(values, input) {
+  if (typeof input !== 'string' || values.includes(input)) return input;
+  const code = input.trim().toLowerCase();
+  return values.find((value) => value.toLowerCase() === code) ?? input;
+}
+
+export const oneOf = (values) =>
+  z.preprocess((input) => normalizeCode(values, input), z.enum(values));
+
 /** Any of `values`, each once, in the order given. */
 export const someOf = (values, limit = values.length) =>
   z
-    .array(z.enum(values))
+    .array(oneOf(values))
     .overwrite((chosen) => [...new Set(chosen)])
     .max(limit);
 

@@ -3,7 +3,7 @@ import { MEMBER_ROLES } from '../hiring.js';
 import { MAX_COUNT, MAX_LENGTH } from '../limits.js';
 import { APPLICATION_STATUSES, DECISION_STATUSES } from '../statuses.js';
 import { email } from './account.js';
-import { id, line, note, optional, paragraphs } from './fields.js';
+import { id, line, note, oneOf, optional, paragraphs } from './fields.js';
 
 export const applicationInput = z.object({
   profileId: id,
@@ -14,20 +14,20 @@ export const applicationInput = z.object({
 export const statusMessageInput = z.object({ message: optional(paragraphs(MAX_LENGTH.message)) });
 
 export const applicationStatusInput = statusMessageInput.extend({
-  status: z.enum(APPLICATION_STATUSES),
+  status: oneOf(APPLICATION_STATUSES),
 });
 
 export const bulkStatusInput = statusMessageInput.extend({
   ids: z.array(id).min(1).max(MAX_COUNT.bulkApplications),
-  status: z.enum(DECISION_STATUSES),
+  status: oneOf(DECISION_STATUSES),
 });
 
 export const openingInvitationInput = z.object({ profileId: id });
 
-export const memberRoleInput = z.object({ role: z.enum(MEMBER_ROLES) });
+export const memberRoleInput = z.object({ role: oneOf(MEMBER_ROLES) });
 export const memberInvitationInput = z.object({
   email,
-  role: z.enum(MEMBER_ROLES).default('member'),
+  role: oneOf(MEMBER_ROLES).default('member'),
 });
 
 export const shortlistInput = z.object({ name: line(MAX_LENGTH.name).min(1) });

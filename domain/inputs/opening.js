@@ -15,7 +15,17 @@ import { LICENCES, LICENCES_BY_CATEGORY } from '../vocabulary/licences.js';
 import { GAMES } from '../vocabulary/people.js';
 import { POSITIONS, POSITIONS_BY_CATEGORY } from '../vocabulary/positions.js';
 import { CATEGORIES, ROLES, ROLES_BY_CATEGORY } from '../vocabulary/roles.js';
-import { amount, date, fault, line, name, ofCategory, optional, paragraphs } from './fields.js';
+import {
+  amount,
+  date,
+  fault,
+  line,
+  name,
+  ofCategory,
+  oneOf,
+  optional,
+  paragraphs,
+} from './fields.js';
 
 const UNPAID = { unpaid: true, min: null, max: null, currency: null, period: null };
 
@@ -28,8 +38,8 @@ export const payInput = z
     unpaid: z.boolean().default(false),
     min: optional(amount),
     max: optional(amount),
-    currency: optional(z.enum(CURRENCIES)),
-    period: optional(z.enum(PAY_PERIODS)),
+    currency: optional(oneOf(CURRENCIES)),
+    period: optional(oneOf(PAY_PERIODS)),
   })
   .overwrite((stated) => (stated.unpaid ? UNPAID : stated))
   .check(statedWhenPaid('min'), statedWhenPaid('currency'), statedWhenPaid('period'))
@@ -39,19 +49,19 @@ const createOpeningSchema = (today) =>
   z
     .object({
       title: name(MAX_LENGTH.title),
-      category: z.enum(CATEGORIES),
-      role: z.enum(ROLES),
-      position: optional(z.enum(POSITIONS)),
-      level: z.enum(LEVELS),
-      game: optional(z.enum(GAMES)),
-      licence: optional(z.enum(LICENCES)),
-      country: z.enum(COUNTRIES),
+      category: oneOf(CATEGORIES),
+      role: oneOf(ROLES),
+      position: optional(oneOf(POSITIONS)),
+      level: oneOf(LEVELS),
+      game: optional(oneOf(GAMES)),
+      licence: optional(oneOf(LICENCES)),
+      country: oneOf(COUNTRIES),
       city: optional(line(MAX_LENGTH.name)),
-      contractType: z.enum(CONTRACT_TYPES),
+      contractType: oneOf(CONTRACT_TYPES),
       pay: optional(payInput),
       closesOn: optional(date),
       description: paragraphs(MAX_LENGTH.description).default(''),
-      status: z.enum(OPENING_STATUSES).default('draft'),
+      status: oneOf(OPENING_STATUSES).default('draft'),
     })
     .check(
       ofCategory('role', ROLES_BY_CATEGORY),

@@ -3,15 +3,15 @@ import { MAX_LENGTH } from '../limits.js';
 import { PAGE_TYPES } from '../pages.js';
 import { COUNTRIES } from '../vocabulary/countries.js';
 import { LEVELS } from '../vocabulary/levels.js';
-import { line, link, name, note, optional, paragraphs } from './fields.js';
+import { line, link, name, note, oneOf, optional, paragraphs } from './fields.js';
 
 /** A whole page. Only a club has a level. */
 export const pageInput = z
   .object({
-    type: z.enum(PAGE_TYPES),
+    type: oneOf(PAGE_TYPES),
     name: name(MAX_LENGTH.name),
-    country: z.enum(COUNTRIES),
-    level: optional(z.enum(LEVELS)),
+    country: oneOf(COUNTRIES),
+    level: optional(oneOf(LEVELS)),
     city: optional(line(MAX_LENGTH.name)),
     about: note,
     website: optional(link),

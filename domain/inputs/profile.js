@@ -13,6 +13,7 @@ import { CATEGORIES, ROLES, ROLES_BY_CATEGORY } from '../vocabulary/roles.js';
 import {
   amount,
   date,
+  emptiable,
   fault,
   id,
   line,
@@ -20,6 +21,7 @@ import {
   name,
   note,
   ofCategory,
+  oneOf,
   optional,
   someOf,
 } from './fields.js';
@@ -29,9 +31,9 @@ const FIRST_BIRTH_YEAR = 1930;
 const expectations = z
   .object({
     salaryMin: optional(amount.refine(Number.isInteger, fault('not_whole'))),
-    currency: optional(z.enum(CURRENCIES)),
-    regions: someOf(REGIONS, MAX_COUNT.regions).default([]),
-    contractTypes: someOf(CONTRACT_TYPES).default([]),
+    currency: optional(oneOf(CURRENCIES)),
+    regions: emptiable(someOf(REGIONS, MAX_COUNT.regions), []),
+    contractTypes: emptiable(someOf(CONTRACT_TYPES), []),
   })
   .refine(
     ({ salaryMin, currency }) => !salaryMin || currency,
@@ -43,7 +45,7 @@ const fieldVisibility = z.strictObject(
   Object.fromEntries(
     Object.entries(DEFAULT_FIELD_VISIBILITY).map(([field, usual]) => [
       field,
-      z.enum(VISIBILITIES).default(usual),
+      oneOf(VISIBILITIES).default(usual),
     ]),
   ),
 );
@@ -53,19 +55,19 @@ const highlight = z.object({ url: link, title: optional(line(MAX_LENGTH.name)) }
 const createProfileSchema = (currentYear) =>
   z
     .object({
-      category: z.enum(CATEGORIES),
-      role: z.enum(ROLES),
+      category: oneOf(CATEGORIES),
+      role: oneOf(ROLES),
       alias: name(MAX_LENGTH.alias),
-      country: z.enum(COUNTRIES),
+      country: oneOf(COUNTRIES),
       area: optional(line(MAX_LENGTH.name)),
       realName: optional(name(MAX_LENGTH.name)),
       photoUrl: optional(line(MAX_LENGTH.link)),
       bio: note,
-      positions: someOf(POSITIONS, MAX_COUNT.positions).default([]),
-      level: optional(z.enum(LEVELS)),
-      readiness: optional(z.enum(READINESS)),
-      game: optional(z.enum(GAMES)),
-      foot: optional(z.enum(FEET)),
+      positions: emptiable(someOf(POSITIONS, MAX_COUNT.positions), []),
+      level: optional(oneOf(LEVELS)),
+      readiness: optional(oneOf(READINESS)),
+      game: optional(oneOf(GAMES)),
+      foot: optional(oneOf(FEET)),
       birthYear: optional(
         z
           .int()
@@ -75,9 +77,9 @@ const createProfileSchema = (currentYear) =>
             fault('under_age', { limit: ADULT_AGE }),
           ),
       ),
-      licences: someOf(LICENCES).default([]),
-      highlights: z.array(highlight).max(MAX_COUNT.highlights).default([]),
-      expectations: expectations.prefault({}),
+      licences: emptiable(someOf(LICENCES), []),
+      highlights: emptiable(z.array(highlight).max(MAX_COUNT.highlights), []),
+      expectations: emptiable(expectations, {}),
       searchable: z.boolean().default(true),
       anonymous: z.boolean().default(true),
       guardian: z.boolean().default(false),
@@ -98,7 +100,7 @@ const createExperienceSchema = (today) =>
     .object({
       title: name(MAX_LENGTH.name),
       organization: name(MAX_LENGTH.name),
-      level: optional(z.enum(LEVELS)),
+      level: optional(oneOf(LEVELS)),
       fromDate: date.refine((day) => day <= today, fault('in_future')),
       toDate: optional(date),
     })
@@ -117,4 +119,4 @@ export const getProfileInput = (now) => getProfileSchema(now.getUTCFullYear());
 export const getExperienceInput = (now) => getExperienceSchema(latestToday(now));
 
 export const confirmationRequestInput = z.object({ pageId: id });
-export const confirmationAnswerInput = z.object({ status: z.enum(['confirmed', 'declined']) });
+export const confirmationAnswerInput = z.object({ status: oneOf(['confirmed', 'declined']) });

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MAX_LENGTH } from '../limits.js';
-import { id, note, paragraphs } from './fields.js';
+import { id, note, oneOf, paragraphs } from './fields.js';
 
 export const REPORT_TARGETS = [
   'profile',
@@ -25,7 +25,7 @@ export const REPORT_REASONS = [
 ];
 
 export const reportInput = z.object({
-  targetType: z.enum(REPORT_TARGETS),
+  targetType: oneOf(REPORT_TARGETS),
   targetId: id,
   reason: paragraphs(MAX_LENGTH.note).min(1),
   details: note,

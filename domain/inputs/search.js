@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { acceptedValues, BOARD_KINDS, LISTS } from '../finding/filters.js';
 import { MAX_LENGTH } from '../limits.js';
-import { line, someOf } from './fields.js';
+import { line, oneOf, someOf } from './fields.js';
 
 const name = line(MAX_LENGTH.name).min(1);
 
@@ -22,7 +22,7 @@ function savedIn(list, extras) {
 
 export const savedSearchInput = z.discriminatedUnion('list', [
   savedIn('people'),
-  savedIn('board', { kind: z.enum(BOARD_KINDS) }),
+  savedIn('board', { kind: oneOf(BOARD_KINDS) }),
 ]);
 
 export const savedSearchPatch = z

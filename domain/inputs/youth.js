@@ -6,7 +6,7 @@ import { LEVELS } from '../vocabulary/levels.js';
 import { FEET, GAMES } from '../vocabulary/people.js';
 import { PITCH_POSITIONS } from '../vocabulary/positions.js';
 import { getBirthYearRange, HEIGHT_CM, RELATIONS, SPRINT_SECONDS } from '../youth.js';
-import { fault, id, optional, paragraphs, someOf } from './fields.js';
+import { fault, id, oneOf, optional, paragraphs, someOf } from './fields.js';
 
 const createMeasurement = ({ min, max }, decimalPlaces) =>
   z
@@ -17,7 +17,7 @@ const createMeasurement = ({ min, max }, decimalPlaces) =>
 
 const metrics = z.object({
   heightCm: optional(createMeasurement(HEIGHT_CM, 0)),
-  dominantFoot: optional(z.enum(FEET)),
+  dominantFoot: optional(oneOf(FEET)),
   sprint30mSec: optional(createMeasurement(SPRINT_SECONDS, 2)),
 });
 
@@ -28,9 +28,9 @@ const createYouthSchema = (birthYears) =>
       (positions) => positions.length > 0,
       fault('required'),
     ),
-    level: z.enum(LEVELS),
-    game: optional(z.enum(GAMES)),
-    country: z.enum(COUNTRIES),
+    level: oneOf(LEVELS),
+    game: optional(oneOf(GAMES)),
+    country: oneOf(COUNTRIES),
     metrics: metrics.prefault({}),
     paused: z.boolean().default(false),
   });
@@ -38,7 +38,7 @@ const createYouthSchema = (birthYears) =>
 const getYouthSchemas = memoize((year) => {
   const edit = createYouthSchema(getBirthYearRange(new Date(Date.UTC(year))));
   const create = edit.extend({
-    relation: z.enum(RELATIONS),
+    relation: oneOf(RELATIONS),
     academyPageId: optional(id),
     consent: z.boolean().refine(Boolean, fault('consent_needed')),
   });
@@ -52,4 +52,4 @@ export const getYouthInput = (now) => getYouthSchemas(now.getUTCFullYear()).edit
 export const getNewYouthInput = (now) => getYouthSchemas(now.getUTCFullYear()).create;
 
 export const contactRequestInput = z.object({ message: paragraphs(MAX_LENGTH.note).min(1) });
-export const contactAnswerInput = z.object({ status: z.enum(['accepted', 'declined']) });
+export const contactAnswerInput = z.object({ status: oneOf(['accepted', 'declined']) });

@@ -26,16 +26,54 @@ describe('errors', () => {
     expect((await person.get('/applications?cursor=%00')).error.fields.cursor.code).toBe('invalid');
   });
 
+  test('include a body that is not sent as JSON', async () => {
+    const person = await world.person();
+    const textClient = person.withHeaders({ 'Content-Type': 'text/plain' });
+    const { error } = await textClient.patch(`/profiles/${person.id}`, '{"searchable":false}');
+    expect(error.code).toBe('unreadable_request');
+  });
+
   test("keep an exception's text in the log", async () => {
     const person = await world.person();
-    await world.ctx.db.run(sql`ALTER TABLE saved_openings RENAME TO mislaid`);
+    await world.ctx.db.run(sql`ALTER TABLE saved_openings RENAME TO renamed_table`);
     const { status, error } = await person.get('/saved-openings');
+    await world.ctx.db.run(sql`ALTER TABLE renamed_table RENAME TO saved_openings`);
 
     expect([status, error]).toEqual([
       500,
       { code: 'server_fault', message: 'Something went wrong on our side' },
     ]);
     expect(world.faults.splice(0)).toEqual([expect.stringContaining('saved_openings')]);
+  });
+});
+
+describe('input', () => {
+  test('may spell a code in any case and with spaces around it', async () => {
+    const person = await world.person();
+    const { data } = await person.patch(`/profiles/${person.id}`, {
+      country: ' de ',
+      positions: ['lb'],
+    });
+    expect(data).toMatchObject({ country: 'DE', positions: ['LB'] });
+  });
+
+  test('may spell a filter value in any case', async () => {
+    const { id } = await world.person({ country: 'IS' });
+    expect((await (await world.person()).get('/people?country=is')).data).toMatchObject([{ id }]);
+  });
+
+  test('may ask for both kinds on the board', async () => {
+    const club = await world.club({ verified: true });
+    await club.publish();
+    const { data } = await club.get('/board?kind=opening,club');
+    expect(data.map(({ kind }) => kind)).toEqual(['opening', 'club']);
+  });
+
+  test('may clear a list with null', async () => {
+    const person = await world.person({ positions: ['LB'] });
+    expect(
+      (await person.patch(`/profiles/${person.id}`, { positions: null })).data.positions,
+    ).toEqual([]);
   });
 });
 

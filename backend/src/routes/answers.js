@@ -1,4 +1,4 @@
-import { id as uuid } from '@levelpitch/domain/inputs/fields.js';
+import { id as uuid, normalizeCode } from '@levelpitch/domain/inputs/fields.js';
 import { PAGE_SIZE } from '@levelpitch/domain/limits.js';
 import { found, Refusal } from '@levelpitch/domain/refusals.js';
 import { matchedData, query, validationResult } from 'express-validator';
@@ -21,12 +21,12 @@ export const optionalQuery = (name) =>
 /** A query parameter that holds any of `values`, separated by commas. */
 export const listQuery = (name, values) =>
   createQueryRule(name)
-    .customSanitizer(
-      (given) =>
-        [given ?? []]
-          .flat()
-          .join()
-          .match(/[^\s,]+/g) ?? undefined,
+    .customSanitizer((given) =>
+      [given ?? []]
+        .flat()
+        .join()
+        .match(/[^\s,]+/g)
+        ?.map((value) => normalizeCode(values, value)),
     )
     .optional()
     .custom((given) => given.every((value) => values.includes(value)));

@@ -10,6 +10,11 @@ const TYPED = optionalQuery('q')
   .isLength({ max: MAX_LENGTH.query })
   .withMessage({ code: 'too_long', limit: MAX_LENGTH.query });
 
+// Both kinds are the same as neither.
+const KIND_RULE = listQuery('kind', BOARD_KINDS).customSanitizer((kinds) =>
+  new Set(kinds).size === 1 ? kinds[0] : undefined,
+);
+
 const createFilterRule = (filter) => listQuery(filter, acceptedValues(filter));
 
 export const createSearchRules = ({ filters, sorts }) => [
@@ -32,7 +37,7 @@ export const addFindingRoutes = (router, ctx) =>
       '/board',
       paged(
         ({ viewer, query }) => findOnBoard(ctx, viewer, query),
-        [...createSearchRules(LISTS.board), optionalQuery('kind').isIn(BOARD_KINDS)],
+        [...createSearchRules(LISTS.board), KIND_RULE],
       ),
     )
     .get(

@@ -2,6 +2,7 @@ import { MAX_JSON_BYTES } from '@levelpitch/domain/limits.js';
 import { json, Router } from 'express';
 import { neverCached } from '../middleware/securityHeaders.js';
 import { createAddressLimiter } from '../middleware/requestLimits.js';
+import { requireJsonBody } from '../middleware/requireJsonBody.js';
 import { requireSession } from '../middleware/requireSession.js';
 import { addAccountRoutes } from './account.js';
 import { addAnalyticsRoutes } from './analytics.js';
@@ -74,5 +75,12 @@ export function createApiRouter(ctx) {
   for (const addRoutes of SESSION_ROUTES) addRoutes(sessionRouter, ctx);
 
   const parseBody = json({ limit: MAX_JSON_BYTES });
-  return Router().use(neverCached, parseBody, guestRouter, requireSession(ctx), sessionRouter);
+  return Router().use(
+    neverCached,
+    parseBody,
+    guestRouter,
+    requireSession(ctx),
+    requireJsonBody,
+    sessionRouter,
+  );
 }
