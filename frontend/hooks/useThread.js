@@ -51,13 +51,13 @@ export function useThread({ id, actorId, lastMessage }) {
 }
 
 /** Fetches a conversation's unread messages ahead of time, so that they can be read offline. */
-export function usePrefetchThread({ id, unreadCount }) {
+export function usePrefetchThread({ id, unreadCount, lastMessage }) {
   const api = useApiAs(null);
   const threadCache = useThreadCache(id);
-  const hasUnread = unreadCount > 0;
+  const lastUnreadSequence = unreadCount > 0 && lastMessage?.sequence;
   useEffect(() => {
-    if (hasUnread) queryClient.prefetchQuery(threadCache.getQueryOptions(api));
-  }, [api, threadCache, hasUnread]);
+    if (lastUnreadSequence) queryClient.prefetchQuery(threadCache.getQueryOptions(api));
+  }, [api, threadCache, lastUnreadSequence]);
 }
 
 /** Marks the received `messages` read while they are on screen. */

@@ -1,8 +1,9 @@
 import { applyReadReceipt, mergeMessages, syncThread } from '@levelpitch/domain/chat/thread.js';
 import { queryClient } from './cache';
 
-const PAGE_SIZE = 50;
-const MAX_RETAINED_MESSAGES = 200;
+const PAGE_SIZE = 100;
+// A sync refetches one page, so an older message would miss its removal or its read receipt.
+const MAX_RETAINED_MESSAGES = PAGE_SIZE;
 
 /** Reads and updates an account's cached messages of one conversation. */
 export function getThreadCache(accountId, conversationId) {

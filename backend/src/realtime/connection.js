@@ -56,7 +56,8 @@ export function handleConnection(ctx, socket) {
   socket.onAny((event, ...args) => {
     const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
     eventQueue = eventQueue.then(async () => {
-      if (!socket.connected) return;
+      // A client that awaits an acknowledgement sends the event again. Any other would lose it.
+      if (!socket.connected && acknowledge) return;
       const response = await handleEvent(ctx, socket, event, args[0]);
       if (!response.error) await flushEvents(ctx);
       acknowledge?.(response);

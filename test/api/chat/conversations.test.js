@@ -48,6 +48,19 @@ describe('opening a conversation', () => {
 
     expect((await club.get(`/profiles/${person.id}`)).status).toBe(200);
   });
+
+  test('an empty conversation ends when its recipient leaves search', async () => {
+    const { club, person } = await startChat(world);
+    await dataOf(person.patch(`/profiles/${person.id}`, { searchable: false }));
+    expect(await dataOf(club.get('/conversations'))).toEqual([]);
+  });
+
+  test('a conversation with a message outlasts its recipient leaving search', async () => {
+    const { club, person, conversationId } = await startChat(world);
+    await club.send('Hello');
+    await dataOf(person.patch(`/profiles/${person.id}`, { searchable: false }));
+    expect(await dataOf(club.get('/conversations'))).toMatchObject([{ id: conversationId }]);
+  });
 });
 
 describe('sending', () => {

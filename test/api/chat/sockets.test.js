@@ -48,6 +48,26 @@ describe('live events', () => {
     expect(memberSocket.events.map(({ name }) => name)).toEqual(['probe']);
   });
 
+  test('messages sent without a callback are stored although the client disconnects', async () => {
+    const { club, person, conversationId } = await startChat(world);
+    const bodies = ['One', 'Two', 'Three'];
+
+    for (const body of bodies)
+      club.socket.emit('message:send', { conversationId, body, clientId: body });
+    club.socket.disconnect();
+
+    await waitUntil(() => person.socket.getEvents('message:new').length === bodies.length);
+    expect(person.socket.getEvents('message:new').map(({ body }) => body)).toEqual(bodies);
+  });
+
+  test('a retry of a stored message succeeds after its sender hides from the page', async () => {
+    const { club, person } = await startChat(world);
+    const { id } = await dataOf(person.send('Hello', { clientId: 'a' }));
+    await dataOf(person.put(`/profiles/${person.id}/hidden-from/${club.id}`));
+
+    expect(await person.send('Hello', { clientId: 'a' })).toMatchObject({ data: { id } });
+  });
+
   test('a repeated clientId prompts a refetch instead of a second delivery', async () => {
     const { club, person } = await startChat(world);
 

@@ -49,8 +49,10 @@ export async function requireSender(ctx, viewer, { conversationId, senderId }) {
   return found(participants[0]);
 }
 
+export const isPeerReachable = ({ peerId, hidesFromPeer }) => Boolean(peerId) && !hidesFromPeer;
+
 /** Refuses if the peer of `sender`, a row from `requireSender`, can receive nothing from it. */
 export function requireReachablePeer(sender) {
-  if (!sender.peerId) throw new Refusal('recipient_deleted');
-  if (sender.hidesFromPeer) throw new Refusal('hidden_from_page');
+  if (!isPeerReachable(sender))
+    throw new Refusal(sender.peerId ? 'hidden_from_page' : 'recipient_deleted');
 }

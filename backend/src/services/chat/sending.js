@@ -4,14 +4,15 @@ import { transaction } from '../../db/database.js';
 import { sql } from '../../db/sql.js';
 import { emitToAccounts } from '../../realtime/events.js';
 import { MESSAGE_ROWS } from './history.js';
-import { requireReachablePeer, requireSender } from './participants.js';
+import { isPeerReachable, requireReachablePeer, requireSender } from './participants.js';
 import { notifyRecipient } from './unread.js';
 
-/** Returns the message that an earlier attempt with `clientId` stored. */
+/** Returns the message that an earlier attempt with `clientId` stored, if there is one. */
 async function acknowledgeDuplicate(ctx, { conversationId, actorId, subscriberIds }, clientId) {
-  const message = found(
-    await ctx.db.one(sql`${MESSAGE_ROWS} WHERE sender_id = ${actorId} AND client_id = ${clientId}`),
+  const message = await ctx.db.one(
+    sql`${MESSAGE_ROWS} WHERE sender_id = ${actorId} AND client_id = ${clientId}`,
   );
+  if (!message) return undefined;
   if (message.conversationId !== conversationId) throw invalidField('clientId', 'invalid');
   // The process that stored it may have died before emitting `message:new`.
   emitToAccounts(ctx, subscriberIds, 'conversation:changed', { conversationId });
@@ -23,12 +24,16 @@ async function acknowledgeDuplicate(ctx, { conversationId, actorId, subscriberId
  * commit, and returns it. Must run in a transaction.
  */
 export async function storeMessage(ctx, sender, { body, clientId }) {
+  // The peer can have become unreachable between a stored attempt and its retry.
+  const earlierMessage =
+    !isPeerReachable(sender) && (await acknowledgeDuplicate(ctx, sender, clientId));
+  if (earlierMessage) return earlierMessage;
   requireReachablePeer(sender);
 
   const { conversationId, actorId: senderId } = sender;
   const stored = await ctx.db.one(sql`
     SELECT * FROM append_message(${conversationId}, ${senderId}, ${clientId}, ${body}, ${ctx.now()})`);
-  if (!stored) return acknowledgeDuplicate(ctx, sender, clientId);
+  if (!stored) return found(await acknowledgeDuplicate(ctx, sender, clientId));
 
   const { id, sequence, createdAt, recipientUnreadCount } = stored;
   const message = {

@@ -4,6 +4,7 @@ import { accept } from '@levelpitch/domain/refusals.js';
 import { transaction } from '../../db/database.js';
 import { insert, update } from '../../db/sql.js';
 import { addActor } from '../accounts/actors.js';
+import { deleteEmptyConversations } from '../chat/emptyConversations.js';
 import { replacePhoto } from '../media/photos.js';
 import { ownProfile, requireOwnProfile } from './reading.js';
 import { reviseProfile } from './revise.js';
@@ -47,4 +48,8 @@ export const updateProfile = (ctx, viewer, id, patch) =>
     };
     const columns = await columnsOf(ctx, viewer, stored, values);
     await ctx.db.run(update('profiles', id, { ...columns, ...restated }));
+
+    const changesPrivacy =
+      values.searchable !== stored.searchable || values.anonymous !== stored.anonymous;
+    if (changesPrivacy && !values.searchable) await deleteEmptyConversations(ctx, id);
   });
