@@ -231,7 +231,7 @@ Status: { enum: [submitted, viewed, shortlisted, rejected, offered, withdrawn] }
 ShareDetails:
   type: boolean
   default: false
-  description: Shows the page the bio, experience, highlights and licences that are not hidden, until withdrawal.
+  description: Shows the page the bio, experience, highlights and licences that are not hidden, until withdrawal or rejection.
 
 StatusMessage:
   type: [string, 'null']

@@ -16,7 +16,10 @@ export function SafetyMenu({ target, party, onReportMessage }) {
   const block = useAction(() => blockParty(party).then(closeSheet), {
     confirmDialog: {
       title: t('privacy:block.question', names),
-      message: t('privacy:block.message', names),
+      message: t(
+        party.kind === 'page' ? 'privacy:block.pageMessage' : 'privacy:block.message',
+        names,
+      ),
       confirmLabel: t('privacy:block.short'),
       destructive: true,
     },

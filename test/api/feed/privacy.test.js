@@ -101,6 +101,13 @@ test('commenting on a page that one hides from is refused', async () => {
   expect(error.code).toBe('hidden_from_page');
 });
 
+test('a comment can be deleted after hiding from the page that it is for', async () => {
+  const [person, club] = [await world.person(), await world.club()];
+  const comment = await addComment(person, await publishPost(club));
+  await person.put(`/profiles/${person.id}/hidden-from/${club.id}`);
+  expect((await person.delete(`/comments/${comment.id}`)).status).toBe(200);
+});
+
 test('follows ended by a block do not return after it', async () => {
   const [first, second] = [await world.person(), await world.person()];
   await followActor(first, second);

@@ -132,6 +132,12 @@ describe('sharing details on applying', () => {
     expect((await club.get(person.path)).data.profile.bio).toBeNull();
   });
 
+  test('ends on rejection', async () => {
+    const { path } = await createApplicant(PROFILE, { shareDetails: true });
+    await club.patch(path, { status: 'rejected' });
+    expect((await club.get(path)).data.profile.bio).toBeNull();
+  });
+
   test.each([true, false])(
     'the preview for shareDetails=%s equals what the page then sees',
     async (shareDetails) => {

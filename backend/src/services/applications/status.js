@@ -35,7 +35,8 @@ async function writeStatus(ctx, applications, status) {
   const changes = {
     status,
     updatedAt: ctx.now(),
-    ...(status === 'withdrawn' && { shareDetails: false }),
+    // A rejected candidate cannot withdraw, so would have no way to stop sharing.
+    ...(['withdrawn', 'rejected'].includes(status) && { shareDetails: false }),
   };
   const isAnswer = DECISION_STATUSES.includes(status);
   await ctx.db.run(sql`

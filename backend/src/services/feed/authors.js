@@ -14,12 +14,15 @@ export const isActorVisible = (viewer, column) =>
   sql`${isActorActive(column)} AND ${notHiddenFrom(viewer, column)}`;
 
 /**
- * SQL: the viewer may see the row of `comments` under the row of `posts`. Nobody sees one that is
- * hidden from the post's author, who could neither delete nor report it.
+ * SQL: the viewer may see the row of `comments` under the row of `posts`. Only its author sees one
+ * that is hidden from the post's author, who could neither delete nor report it.
  */
 export const isCommentVisible = (viewer) => sql`
   ${isActorVisible(viewer, sql`comments.author_id`)}
-  AND comments.author_id NOT IN (${selectHiddenActorIds(sql`posts.author_id`)})`;
+  AND (
+    comments.author_id NOT IN (${selectHiddenActorIds(sql`posts.author_id`)})
+    OR ${isOwnActor(viewer, sql`comments.author_id`)}
+  )`;
 
 /** SQL: a like or follow by the actor in `column` is in the counts that the viewer sees. */
 export const isActorCounted = (viewer, column) =>

@@ -117,6 +117,7 @@ export async function restoreAuthor(ctx, viewer, id, input) {
     ]);
     if (suspensions.length === 0) throw new Refusal('already_decided');
 
+    await deleteSnapshots(ctx, sql`id = ${id}`);
     const auditId = await audit(ctx, viewer, 'author_restored', { actorId: authorId, note });
     for (const { accountId, hasOtherReport } of suspensions) {
       if (!hasOtherReport) await liftSuspension(ctx, accountId, auditId);
