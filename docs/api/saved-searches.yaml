@@ -96,6 +96,5 @@ SavedSearch:
   allOf: [{ $ref: '#/Values' }]
   properties:
     id: { $ref: 'common.yaml#/Id' }
-    actorId: { $ref: 'common.yaml#/OptionalId', description: The profile or page that saved it. }
     newCount: { type: integer, description: New matches that have not been marked seen. }
     createdAt: { $ref: 'common.yaml#/Time' }

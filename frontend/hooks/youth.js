@@ -33,7 +33,7 @@ export const useReceivedRequests = () =>
 export const useSentRequests = () =>
   useApiList(['sentRequests'], (api, page) => api.youth.listSentRequests(page));
 
-/** The active page's requests that the profile `acceptedBy` has accepted. */
+/** The acting page's requests that the profile `acceptedBy` has accepted. */
 export const useAcceptedRequests = (acceptedBy) =>
   useApiList(['sentRequests', acceptedBy], (api, page) =>
     api.youth.listSentRequests({ ...page, acceptedBy }),

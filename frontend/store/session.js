@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { createContext, use } from 'react';
 import { getI18n } from 'react-i18next';
 import { clearCache } from '../services/cache';
+import { deleteCachedMedia } from '../services/cachedMedia';
 import { deleteExportFile } from '../services/exportFile';
 import { showToast } from './overlays';
 import { createPersistedStore, clearPersistedStores } from './persisted';
@@ -27,7 +28,13 @@ export function startSession({ token, account }) {
 }
 
 export const endSession = () =>
-  Promise.all([clearPersistedStores(), clearCache(), deleteExportFile(), Image.clearDiskCache()]);
+  Promise.all([
+    clearPersistedStores(),
+    clearCache(),
+    deleteCachedMedia(),
+    deleteExportFile(),
+    Image.clearDiskCache(),
+  ]);
 
 /** For a session that the server has ended, which the user did not ask for on this device. */
 export function endRevokedSession() {
@@ -56,7 +63,8 @@ export const useIsOwn = (actorId) =>
   useSession(({ account }) => account?.actors.some(({ id }) => id === actorId));
 
 /** Returns the card of `actorId` if it is one of the account's actors, but not the active one. */
+export const findInactiveActor = (session, actorId) =>
+  session.account?.actors.find(({ id }) => id === actorId && id !== session.actorId);
+
 export const useInactiveActor = (actorId) =>
-  useSession((session) =>
-    session.account?.actors.find(({ id }) => id === actorId && id !== session.actorId),
-  );
+  useSession((session) => findInactiveActor(session, actorId));

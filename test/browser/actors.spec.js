@@ -1,3 +1,4 @@
+import { addActorParam } from '@levelpitch/domain/actorLinks.js';
 import {
   fillField,
   getButton,
@@ -157,7 +158,7 @@ test('a search saved by an inactive profile opens after switching to it', async 
     person.post('/saved-searches', { name: 'Pro', list: 'board', search: { level: ['pro'] } }),
   );
   await activateNewPage(person);
-  await signIn(page, person, `/saved-searches/${id}`);
+  await signIn(page, person, addActorParam(`/saved-searches/${id}`, person.accountId, person.id));
 
   await getButton(page, 'Switch to Carril 17').click();
 

@@ -9,9 +9,9 @@ const SHAREABLE_PATH = /^\/(openings|pages)\/[^/]+$/;
 /** A shared link opened without a session has a public screen. A session that ends later does not. */
 function useSignedOutHref(account) {
   const pathname = usePathname();
-  // A link with an actor is from the account's own e-mail, and the public screen would drop it.
-  const isShared = !useGlobalSearchParams().actor && SHAREABLE_PATH.test(pathname);
-  const [href] = useState(!account && isShared ? `/public${pathname}` : '/welcome');
+  const { actor } = useGlobalSearchParams();
+  const publicHref = { pathname: `/public${pathname}`, params: { actor } };
+  const [href] = useState(!account && SHAREABLE_PATH.test(pathname) ? publicHref : '/welcome');
   return href;
 }
 

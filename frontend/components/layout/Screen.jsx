@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space, width } from '../../constants/theme';
@@ -5,6 +6,7 @@ import { useScreenFocus } from '../../hooks/focus';
 import { useBottomInset } from '../../hooks/keyboard';
 import { useDocumentTitle } from '../../hooks/useDocumentTitle';
 import { useLayout } from '../../hooks/useLayout';
+import { ActorContext, useIsOwn } from '../../store/session';
 import { Column, DetailSkeleton, QueryResult, ScrollArea } from '../ui';
 import { useRefreshControl } from '../ui/useRefreshControl';
 import { ActorBanner } from './ActorBanner';
@@ -13,31 +15,36 @@ import { OfflineBanner } from './OfflineBanner';
 
 /**
  * Layout of every screen: avoids safe areas and the keyboard, and limits the content width unless
- * `full`. `header` defaults to a back button and `title`.
+ * `full`. `header` defaults to a back button and `title`. The screen acts as `actorId` if that is
+ * one of the account's actors.
  */
 export function Screen({
   title,
   actions,
   header = <BackHeader title={title}>{actions}</BackHeader>,
   full,
+  actorId,
   children,
 }) {
   const { top, left, right } = useSafeAreaInsets();
   const focusProps = useScreenFocus();
+  const routeActorId = use(ActorContext);
   useDocumentTitle(title);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      role="main"
-      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
-    >
-      <OfflineBanner />
-      <ActorBanner />
-      <Column fill style={!full && styles.column} {...focusProps}>
-        {header}
-        {children}
-      </Column>
-    </KeyboardAvoidingView>
+    <ActorContext value={useIsOwn(actorId) ? actorId : routeActorId}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        role="main"
+        style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
+        <OfflineBanner />
+        <ActorBanner />
+        <Column fill style={!full && styles.column} {...focusProps}>
+          {header}
+          {children}
+        </Column>
+      </KeyboardAvoidingView>
+    </ActorContext>
   );
 }
 

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import { useCreateOpening } from '../../hooks/openings';
+import { getActorHref } from '../../services/navigation';
+import { useSession } from '../../store/session';
 import { OpeningEditor } from './OpeningEditor';
 import { createBlankOpening } from './OpeningFields';
 
@@ -14,7 +16,9 @@ export function NewOpeningEditor({ page, source }) {
       opening={opening}
       draftKey={`new:${source?.id ?? page.id}`}
       onSubmit={useCreateOpening(page.id)}
-      onSuccess={({ id }) => router.replace(`/openings/${id}`)}
+      onSuccess={({ id }) =>
+        router.replace(getActorHref(useSession.getState(), `/openings/${id}`, page.id))
+      }
     />
   );
 }

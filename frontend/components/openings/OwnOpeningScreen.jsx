@@ -1,6 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useOpening } from '../../hooks/openings';
-import { ActorContext } from '../../store/session';
 import { QueryBody, Screen } from '../layout';
 import { FormSkeleton } from '../ui';
 
@@ -10,16 +9,11 @@ import { FormSkeleton } from '../ui';
  */
 export function OwnOpeningScreen({ title, skeleton = <FormSkeleton />, children }) {
   const { id } = useLocalSearchParams();
+  const query = useOpening(id);
   return (
-    <Screen full title={title}>
-      <QueryBody query={useOpening(id)} skeleton={skeleton}>
-        {(opening) =>
-          opening.funnel ? (
-            <ActorContext value={opening.pageId}>{children(opening)}</ActorContext>
-          ) : (
-            <Redirect href={`/openings/${id}`} />
-          )
-        }
+    <Screen full title={title} actorId={query.data?.pageId}>
+      <QueryBody query={query} skeleton={skeleton}>
+        {(opening) => (opening.funnel ? children(opening) : <Redirect href={`/openings/${id}`} />)}
       </QueryBody>
     </Screen>
   );

@@ -1,6 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { usePage } from '../../hooks/pages';
-import { ActorContext } from '../../store/session';
 import { QueryBody, Screen } from '../layout';
 import { FormSkeleton } from '../ui';
 
@@ -8,15 +7,9 @@ import { FormSkeleton } from '../ui';
 export function OwnPageScreen({ title, full, skeleton = <FormSkeleton />, children }) {
   const { id } = useLocalSearchParams();
   return (
-    <Screen title={title} full={full}>
+    <Screen title={title} full={full} actorId={id}>
       <QueryBody query={usePage(id)} skeleton={skeleton}>
-        {(page) =>
-          page.memberRole ? (
-            <ActorContext value={page.id}>{children(page)}</ActorContext>
-          ) : (
-            <Redirect href={`/pages/${id}`} />
-          )
-        }
+        {(page) => (page.memberRole ? children(page) : <Redirect href={`/pages/${id}`} />)}
       </QueryBody>
     </Screen>
   );

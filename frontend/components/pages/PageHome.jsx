@@ -80,7 +80,7 @@ function VerificationNotice({ page: { id, verified, verificationStatus } }) {
   );
 }
 
-/** These screens act as the active actor, so a member must switch to the page to open them. */
+/** Searching acts as the active actor, so a member is asked to switch to the page first. */
 function ActivePageLinks({ page }) {
   const { t } = useTranslation();
   const isActive = useSession(({ actorId }) => actorId === page.id);

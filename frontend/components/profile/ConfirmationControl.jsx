@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { STATUS_TONES } from '../../constants/tones';
 import { useRequestConfirmation } from '../../hooks/profiles';
+import { useActorHref } from '../../hooks/useActorHref';
 import { useToggle } from '../../hooks/useToggle';
 import { showDialog, showToast } from '../../store/overlays';
 import { confirmAndNavigate } from '../layout';
@@ -14,6 +15,7 @@ export function ConfirmationControl({ profile, entry: { id, level, confirmation 
   const { t } = useTranslation();
   const picker = useToggle();
   const requestConfirmation = useRequestConfirmation(profile.id, id);
+  const verificationHref = useActorHref('/verification');
   if (!level) return <Hint>{t('profile:confirm.needsLevel')}</Hint>;
 
   const explainVerification = () =>
@@ -23,7 +25,7 @@ export function ConfirmationControl({ profile, entry: { id, level, confirmation 
         message: t('errors:own_profile_unverified'),
         confirmLabel: t('account:verification.title'),
       },
-      '/verification',
+      verificationHref,
     );
 
   async function sendRequest(club) {

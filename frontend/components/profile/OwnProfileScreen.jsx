@@ -14,7 +14,7 @@ export function OwnProfileScreen({ title, skeleton = <FormSkeleton />, children 
   const ownProfiles = useAccount().actors.filter(({ kind }) => kind === 'profile');
   const name = ownProfiles.length > 1 && ownProfiles.find((profile) => profile.id === id)?.name;
   return (
-    <Screen title={name ? joinDetails(title, name) : title}>
+    <Screen title={name ? joinDetails(title, name) : title} actorId={id}>
       <QueryBody query={useProfile(id)} skeleton={skeleton}>
         {(profile) =>
           profile.fieldVisibility ? children(profile) : <Redirect href={`/profiles/${id}`} />

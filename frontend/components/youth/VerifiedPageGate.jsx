@@ -16,7 +16,7 @@ function RecoveryButton() {
   return <Button label={t('account:onboarding.guardian.title')} href="/my-youth" />;
 }
 
-/** Renders `children`, a whole screen, only while the active actor is a verified page. */
+/** Renders `children`, a whole screen, only while the acting actor is a verified page. */
 export function VerifiedPageGate({ children }) {
   const { t } = useTranslation();
   if (isVerifiedPage(useActor())) return children;

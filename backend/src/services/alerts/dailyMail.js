@@ -1,10 +1,11 @@
-import { notificationPath, notificationText } from '@levelpitch/domain/notifications.js';
+import { notificationText } from '@levelpitch/domain/notifications.js';
 import { invalidField } from '@levelpitch/domain/refusals.js';
 import { sql } from '../../db/sql.js';
 import { digest, isDigestOf } from '../../digest.js';
 import { addOutboxJobs, JOB_PRIORITY } from '../../jobs/outbox.js';
 import { findViewer } from '../accounts/viewer.js';
 import { sendMail } from '../mail.js';
+import { getNotificationUrl } from '../notifications/links.js';
 import { allowsMail } from '../notifications/settings.js';
 import { STILL_THEIRS, UNSEEN_MATCHES } from './matches.js';
 
@@ -24,7 +25,7 @@ export const planDailyMail = (ctx) =>
 export async function mailMatches(ctx, { accountId }) {
   const viewer = await findViewer(ctx, accountId);
   const dailySearches = await ctx.db.many(sql`
-    SELECT id, name, ARRAY(${NOT_YET_MAILED}) AS listing_ids
+    SELECT id, name, actor_id, ARRAY(${NOT_YET_MAILED}) AS listing_ids
     ${DAILY_SEARCHES} AND account_id = ${accountId} ORDER BY since`);
   // With this condition in the SQL, the plan could start from the matches of all accounts.
   const searches = dailySearches.filter(({ listingIds }) => listingIds.length > 0);
@@ -33,8 +34,9 @@ export async function mailMatches(ctx, { accountId }) {
 
   const { appUrl, publicUrl } = ctx.config;
   const leaving = `/unsubscribe?token=${accountId}.${digest(ctx, 'unsubscribe', accountId)}`;
-  const notices = searches.map(({ id, name, listingIds }) => ({
+  const notices = searches.map(({ id, name, actorId, listingIds }) => ({
     kind: 'saved_search_matches',
+    actorId,
     subjectId: id,
     details: { title: name, count: listingIds.length },
   }));
@@ -42,7 +44,7 @@ export async function mailMatches(ctx, { accountId }) {
     subject: t('notification.subject'),
     paragraphs: [
       ...notices.map(
-        (notice) => `${notificationText(t, notice)}\n${appUrl}${notificationPath(notice)}`,
+        (notice) => `${notificationText(t, notice)}\n${getNotificationUrl(ctx, accountId, notice)}`,
       ),
       `${t('unsubscribe')}\n${appUrl}${leaving}`,
     ],

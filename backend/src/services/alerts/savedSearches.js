@@ -16,8 +16,7 @@ const ownedBy = ({ accountId }) => sql`
   FROM saved_searches WHERE account_id = ${accountId} AND ${STILL_THEIRS}`;
 
 const SHOWN = sql`
-  id, actor_id, name, list, search, daily_email, created_at,
-  (SELECT count(*) ${UNSEEN_MATCHES}) AS new_count`;
+  id, name, list, search, daily_email, created_at, (SELECT count(*) ${UNSEEN_MATCHES}) AS new_count`;
 
 const notificationsOf = ({ accountId }, id) =>
   sql`account_id = ${accountId} AND subject_id = ${id}`;

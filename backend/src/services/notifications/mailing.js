@@ -1,12 +1,8 @@
-import { addActorParam } from '@levelpitch/domain/actorLinks.js';
-import {
-  notificationPath,
-  NOTIFICATIONS,
-  notificationText,
-} from '@levelpitch/domain/notifications.js';
+import { NOTIFICATIONS, notificationText } from '@levelpitch/domain/notifications.js';
 import { sql } from '../../db/sql.js';
 import { findViewer } from '../accounts/viewer.js';
 import { sendMail } from '../mail.js';
+import { getNotificationUrl } from './links.js';
 import { presentNotifications, SHOWN_NOTIFICATIONS } from './reading.js';
 import { allowsMail } from './settings.js';
 
@@ -44,14 +40,13 @@ export async function mailNotification(ctx, { id }) {
   const [notification] = await presentNotifications(ctx, { ...viewer, isVerifiedPage: false }, [
     row,
   ]);
-  const path = notificationPath(notification);
   await sendMail(ctx, viewer, (t) => ({
     // A subject shows on a locked phone, perhaps at work, so it names nobody.
     subject: t('notification.subject'),
     paragraphs: [
       notificationText(t, notification),
       notification.details.note,
-      ctx.config.appUrl + (row.actorId ? addActorParam(path, row.accountId, row.actorId) : path),
+      getNotificationUrl(ctx, row.accountId, notification),
     ],
   }));
 }

@@ -6,7 +6,6 @@ import { QueryBody, Screen } from '../../../components/layout';
 import { ProfileActions } from '../../../components/profile/ProfileActions';
 import { CardsSkeleton } from '../../../components/ui';
 import { useApplication } from '../../../hooks/applications';
-import { ActorContext } from '../../../store/session';
 
 export default function Application() {
   const { t } = useTranslation();
@@ -16,21 +15,19 @@ export default function Application() {
   if (query.data?.side === 'page') {
     const { opening, profile } = query.data;
     return (
-      <ActorContext value={opening.pageId}>
-        <Screen title={t('applications:applicant')} actions={<ProfileActions profile={profile} />}>
-          <ApplicantDetail id={id} />
-        </Screen>
-      </ActorContext>
+      <Screen
+        title={t('applications:applicant')}
+        actorId={opening.pageId}
+        actions={<ProfileActions profile={profile} />}
+      >
+        <ApplicantDetail id={id} />
+      </Screen>
     );
   }
   return (
-    <Screen title={t('applications:application')}>
+    <Screen title={t('applications:application')} actorId={query.data?.profileId}>
       <QueryBody query={query} skeleton={<CardsSkeleton count={2} />}>
-        {(application) => (
-          <ActorContext value={application.profileId}>
-            <ApplicationDetail application={application} />
-          </ActorContext>
-        )}
+        {(application) => <ApplicationDetail application={application} />}
       </QueryBody>
     </Screen>
   );

@@ -5,21 +5,31 @@ import { Body, QueryBody, Screen } from '../../../components/layout';
 import { CardsSkeleton, EmptyState } from '../../../components/ui';
 import { useOpenSavedSearch, useSavedSearches } from '../../../hooks/finding';
 import { buildSearchHref } from '../../../services/searchParams';
-import { useInactiveActor } from '../../../store/session';
+import { useActorId, useInactiveActor } from '../../../store/session';
 
 const SORT_BY_LIST = { board: 'newest', people: 'ready' };
 
-/** The results are in a tab, which acts as the active actor. */
-function SearchRedirect({ savedSearch: { name, list, search, actorId } }) {
+function SearchRedirect() {
+  const { id } = useLocalSearchParams();
+  const query = useOpenSavedSearch(id);
+  const cachedSearch = useSavedSearches({ enabled: false }).data?.find((saved) => saved.id === id);
+  const data = query.error?.code === 'offline' ? cachedSearch : query.data;
+  return (
+    <QueryBody query={{ ...query, data }} skeleton={<CardsSkeleton />}>
+      {({ list, search }) => (
+        <Redirect href={buildSearchHref(list, { ...search, sort: SORT_BY_LIST[list] })} />
+      )}
+    </QueryBody>
+  );
+}
+
+function SwitchPrompt({ owner }) {
   const { t } = useTranslation();
-  const owner = useInactiveActor(actorId);
-  if (!owner)
-    return <Redirect href={buildSearchHref(list, { ...search, sort: SORT_BY_LIST[list] })} />;
   return (
     <Body>
       <EmptyState
         icon="bookmark-outline"
-        title={name}
+        title={t('account:switcher.title')}
         message={t('finding:saved.owner', { name: owner.name })}
       >
         <SwitchActorButton actor={owner} />
@@ -28,17 +38,13 @@ function SearchRedirect({ savedSearch: { name, list, search, actorId } }) {
   );
 }
 
+/** The results open in a tab, which acts as the active actor, so that must be the search's owner. */
 export default function SavedSearch() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams();
-  const query = useOpenSavedSearch(id);
-  const cachedSearch = useSavedSearches({ enabled: false }).data?.find((saved) => saved.id === id);
-  const data = query.error?.code === 'offline' ? cachedSearch : query.data;
+  const inactiveOwner = useInactiveActor(useActorId());
   return (
     <Screen title={t('finding:saved.title')}>
-      <QueryBody query={{ ...query, data }} skeleton={<CardsSkeleton />}>
-        {(savedSearch) => <SearchRedirect savedSearch={savedSearch} />}
-      </QueryBody>
+      {inactiveOwner ? <SwitchPrompt owner={inactiveOwner} /> : <SearchRedirect />}
     </Screen>
   );
 }

@@ -9,14 +9,14 @@ import { usePublicOpening } from '../../../hooks/sharing';
 
 export default function PublicOpening() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams();
+  const { id, actor } = useLocalSearchParams();
   const query = usePublicOpening(id);
-  const href = `/openings/${id}`;
+  const getHref = (params) => ({ pathname: `/openings/${id}`, params: { actor, ...params } });
   return (
     <PublicScreen
       title={query.data?.title ?? t('openings:opening')}
       query={query}
-      signedInHref={href}
+      signedInHref={getHref()}
     >
       {(opening) => (
         <>
@@ -30,7 +30,7 @@ export default function PublicOpening() {
           <Footer>
             <Button
               label={t('applications:apply.title')}
-              onPress={() => startAuthentication('/sign-up', `${href}?apply=true`)}
+              onPress={() => startAuthentication('/sign-up', getHref({ apply: 'true' }))}
             />
           </Footer>
         </>

@@ -4,7 +4,7 @@ import { Analytics } from '../../../../components/analytics/Analytics';
 import { Body, Screen } from '../../../../components/layout';
 import { ErrorState } from '../../../../components/ui';
 import { joinDetails } from '../../../../hooks/useI18n';
-import { ActorContext, useAccount } from '../../../../store/session';
+import { useAccount } from '../../../../store/session';
 
 export default function AnalyticsScreen() {
   const { t } = useTranslation();
@@ -12,11 +12,12 @@ export default function AnalyticsScreen() {
   const { actors } = useAccount();
   const actor = actors.find((candidate) => candidate.id === id);
   return (
-    <Screen title={joinDetails(t('analytics:title'), actors.length > 1 && actor?.name)}>
+    <Screen
+      title={joinDetails(t('analytics:title'), actors.length > 1 && actor?.name)}
+      actorId={id}
+    >
       {actor ? (
-        <ActorContext value={id}>
-          <Analytics actor={actor} />
-        </ActorContext>
+        <Analytics actor={actor} />
       ) : (
         <Body>
           <ErrorState error={{ code: 'not_found' }} />

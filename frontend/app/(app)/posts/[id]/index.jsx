@@ -23,7 +23,7 @@ export default function Post() {
   const { data: post } = usePost(id);
   const actorId = useActorId();
   return (
-    <ActorContext value={(post?.isOwn && post.authorProfileId) || actorId}>
+    <ActorContext value={post?.isOwn ? post.author.id : actorId}>
       <PostScreen id={id} />
     </ActorContext>
   );

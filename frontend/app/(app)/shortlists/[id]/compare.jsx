@@ -4,7 +4,6 @@ import { QueryBody, Screen } from '../../../../components/layout';
 import { Comparison } from '../../../../components/shortlists/Comparison';
 import { ColumnsSkeleton } from '../../../../components/ui';
 import { useShortlist } from '../../../../hooks/shortlists';
-import { ActorContext } from '../../../../store/session';
 
 export default function Compare() {
   const { t } = useTranslation();
@@ -14,13 +13,9 @@ export default function Compare() {
 
   const skeleton = <ColumnsSkeleton count={2} />;
   return (
-    <Screen full title={t('shortlists:compare.action')}>
+    <Screen full title={t('shortlists:compare.action')} actorId={query.data?.pageId}>
       <QueryBody query={query} skeleton={skeleton}>
-        {({ pageId }) => (
-          <ActorContext value={pageId}>
-            <Comparison shortlistId={id} profileIds={profileIds} skeleton={skeleton} />
-          </ActorContext>
-        )}
+        {() => <Comparison shortlistId={id} profileIds={profileIds} skeleton={skeleton} />}
       </QueryBody>
     </Screen>
   );

@@ -7,7 +7,6 @@ import {
 } from '../../../../components/shortlists/ShortlistDetail';
 import { CardsSkeleton } from '../../../../components/ui';
 import { useShortlist } from '../../../../hooks/shortlists';
-import { ActorContext } from '../../../../store/session';
 
 export default function Shortlist() {
   const { t } = useTranslation();
@@ -15,14 +14,11 @@ export default function Shortlist() {
   return (
     <Screen
       title={query.data?.name ?? t('shortlists:title')}
+      actorId={query.data?.pageId}
       actions={query.data && <ShortlistActions shortlist={query.data} />}
     >
       <QueryBody query={query} skeleton={<CardsSkeleton />}>
-        {(shortlist) => (
-          <ActorContext value={shortlist.pageId}>
-            <ShortlistDetail shortlist={shortlist} />
-          </ActorContext>
-        )}
+        {(shortlist) => <ShortlistDetail shortlist={shortlist} />}
       </QueryBody>
     </Screen>
   );
