@@ -9,9 +9,11 @@ import { requireImpartial } from './moderators.js';
 import { applySuspension, liftSuspension } from './suspension.js';
 import { TARGETS } from './targets.js';
 
+const selectAuthorId = (reportId) => sql`(SELECT author_id FROM reports WHERE id = ${reportId})`;
+
 /** Locks the report's author, because one decision can resolve several of their reports. */
 async function lockReport(ctx, viewer, id) {
-  const authorId = sql`(SELECT author_id FROM reports WHERE id = ${id})`;
+  const authorId = selectAuthorId(id);
   const [, report] = await Promise.all([
     ctx.db.run(sql`SELECT FROM actors WHERE id = ${authorId} FOR NO KEY UPDATE`),
     ctx.db.one(sql`SELECT * FROM reports WHERE id = ${id}`),
@@ -25,17 +27,15 @@ const lockAccounts = (ctx, ids) =>
     sql`SELECT id, suspended FROM accounts WHERE id IN (${ids}) ORDER BY id FOR NO KEY UPDATE`,
   );
 
+const selectAuthorAccountIds = (reportId) => sql`
+  SELECT account_id FROM profiles WHERE id = ${selectAuthorId(reportId)}
+  UNION SELECT account_id FROM page_members WHERE page_id = ${selectAuthorId(reportId)} AND role = 'admin'`;
+
 const findReportSuspension = (ctx, accountId) =>
   ctx.db.one(sql`SELECT FROM report_suspensions WHERE account_id = ${accountId}`);
 
 /** The audit row names the author and no account, or it would tie an alias to an e-mail. */
-async function suspendAuthor(ctx, viewer, { id: reportId, authorId }, note) {
-  const accounts = await lockAccounts(
-    ctx,
-    sql`
-      SELECT account_id FROM profiles WHERE id = ${authorId}
-      UNION SELECT account_id FROM page_members WHERE page_id = ${authorId} AND role = 'admin'`,
-  );
+async function suspendAuthor(ctx, viewer, { id: reportId, authorId }, accounts, note) {
   const auditId = await audit(ctx, viewer, 'author_suspended', { actorId: authorId, note });
   for (const { id: accountId, suspended } of accounts) {
     const isSuspendedDirectly = suspended && !(await findReportSuspension(ctx, accountId));
@@ -66,9 +66,9 @@ async function dismissReport(ctx, viewer, { id, authorId }, note) {
   await deleteSnapshots(ctx, sql`id = ${id}`);
 }
 
-/** Returns the notifications for the author. */
-async function applyDecision(ctx, viewer, report, { remove, suspend, note }) {
-  if (suspend) await suspendAuthor(ctx, viewer, report, note);
+/** Returns the notifications for the author. `accounts` are the locked ones to suspend. */
+async function applyDecision(ctx, viewer, report, accounts, { remove, suspend, note }) {
+  if (suspend) await suspendAuthor(ctx, viewer, report, accounts, note);
   if (!remove && !suspend) await dismissReport(ctx, viewer, report, note);
   return remove ? removeContent(ctx, viewer, report, note) : [];
 }
@@ -90,10 +90,13 @@ export async function decideReport(ctx, viewer, id, input) {
   const decision = accept(reportDecisionInput, input);
 
   await transaction(ctx, async (ctx) => {
-    const report = await lockReport(ctx, viewer, id);
+    const [report, accounts] = await Promise.all([
+      lockReport(ctx, viewer, id),
+      decision.suspend ? lockAccounts(ctx, selectAuthorAccountIds(id)) : [],
+    ]);
     if (report.status !== 'open') throw new Refusal('already_decided');
     const notifications = await Promise.all([
-      applyDecision(ctx, viewer, report, decision),
+      applyDecision(ctx, viewer, report, accounts, decision),
       resolveReports(ctx, report, decision),
     ]);
     await sendNotifications(ctx, notifications.flat());
