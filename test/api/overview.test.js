@@ -2,7 +2,6 @@ import { beforeAll, expect, test } from '@jest/globals';
 import { transaction } from '@levelpitch/backend/src/db/database.js';
 import { sql } from '@levelpitch/backend/src/db/sql.js';
 import { changeStanding } from '@levelpitch/backend/src/services/accounts/standing.js';
-import { compactRowCounts } from '@levelpitch/backend/src/services/moderation/rowCounts.js';
 import { MINUTE } from '@levelpitch/domain/time.js';
 import { PASSWORD } from '../support/cast.js';
 import { dataOf } from '../support/client.js';
@@ -79,19 +78,6 @@ test('the counts equal those of the tables after cascading deletions', async () 
   const { pendingClub, verifiedClub, person } = await fillQueues();
   for (const client of [pendingClub, verifiedClub, person]) await deleteAccount(client);
   expect(await getOverviewCounts()).toMatchObject(await world.ctx.db.one(TABLE_COUNTS));
-});
-
-test('the counts equal those of the tables after compaction', async () => {
-  await fillQueues();
-  await compactRowCounts(world.ctx);
-  expect(await getOverviewCounts()).toMatchObject(await world.ctx.db.one(TABLE_COUNTS));
-});
-
-test('compaction leaves one row for each count', async () => {
-  await fillQueues();
-  await compactRowCounts(world.ctx);
-  const duplicates = sql`SELECT FROM row_counts GROUP BY table_name, status HAVING count(*) > 1`;
-  expect(await world.ctx.db.many(duplicates)).toEqual([]);
 });
 
 test('a write is counted without waiting for a transaction that changed the same count', async () => {

@@ -2,7 +2,6 @@
 export const SCHEDULE = {
   checkReadiness: '10 9 * * *',
   closeExpiredOpenings: '0 * * * *',
-  compactRowCounts: '* * * * *',
   deleteExpiredData: '30 * * * *',
   flushOutbox: '* * * * *',
   lapseConfirmations: '10 0 * * *',

@@ -1,7 +1,6 @@
 import { mailCode } from '../services/accounts/codes.js';
 import { mailEmailChange, mailPasswordChange } from '../services/accounts/securityMail.js';
 import { mailPageRequest, mailStanding } from '../services/moderation/mailing.js';
-import { compactRowCounts } from '../services/moderation/rowCounts.js';
 import { checkReadiness, lapseConfirmations } from '../services/alerts/ageing.js';
 import { mailMatches, planDailyMail } from '../services/alerts/dailyMail.js';
 import { planAlerts, sendAlerts } from '../services/alerts/telling.js';
@@ -19,7 +18,6 @@ import { flushOutbox } from './outbox.js';
 export const TASKS = {
   checkReadiness,
   closeExpiredOpenings,
-  compactRowCounts,
   deleteExpiredData,
   flushOutbox,
   lapseConfirmations,

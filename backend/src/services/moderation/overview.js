@@ -4,7 +4,11 @@ import { UNREVIEWED_CONTACT_REQUESTS } from '../youth/moderation.js';
 import { IDENTITY_RESULTS } from './identityResults.js';
 import { WAITING_PAGES } from './pages.js';
 import { REPORTS } from './reports.js';
-import { selectRowCount } from './rowCounts.js';
+
+/** SQL: the number of rows in `tableName` that have `status`, or any status if it is null. */
+const selectRowCount = (tableName, status = null) => sql`
+  SELECT coalesce(sum(row_count), 0) FROM row_counts
+  WHERE table_name = ${tableName} AND status = coalesce(${status}, status)`;
 
 const QUEUES = {
   contactRequests: {
