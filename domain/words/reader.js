@@ -1,6 +1,5 @@
 import { LISTS } from '../finding/filters.js';
 import { expandAlternativeCategories } from './alternatives.js';
-import { joinInitials } from './fold.js';
 import { inContext, understand } from './meaning.js';
 import { keepListedNames, settleAmbiguous } from './names.js';
 import { asText, isFiller, isMeaningful, isText, splitQuery } from './parts.js';
@@ -35,12 +34,6 @@ function unreadText(text, parts, hasExactMatch) {
   return pieces.join('').trim();
 }
 
-/** "J. R. Smith" can be "John Robert Smith", but "F. C. Norte" is "FC Norte". */
-function resolveInitials(text, hasExactMatch) {
-  const joinedText = joinInitials(text);
-  return joinedText === text || hasExactMatch(text) ? text : joinedText;
-}
-
 /** `readQuery`, with a lexicon in place of a language. */
 export function readWith(
   lexicon,
@@ -53,7 +46,7 @@ export function readWith(
   const understood = understand(expandAlternativeCategories(parts, text));
   return {
     understood,
-    text: resolveInitials(unreadText(text, parts, hasExactMatch), hasExactMatch),
+    text: unreadText(text, parts, hasExactMatch),
     suggestions: getSuggestions(text, { lexicon, parts, filters, understood }),
   };
 }

@@ -2,13 +2,13 @@ import { isApplicable } from '../finding/filters.js';
 import { listYears } from '../youth.js';
 
 const AGE = /\d+/;
-const YEAR_RANGE = /\b(20\d\d) ?(?:[-–] ?(?:20)?|\/)(\d\d)\b/g;
+const YEAR_RANGE = /\b(20\d\d) ?(?:[-–] ?(?:20)?|\/)(\d\d)\b(?![-/]\d)/g;
 
 /** Spells out the years of "2012-2014" and of "2012/13". */
 export const expandYearRanges = (text) =>
-  text.replace(YEAR_RANGE, (_range, firstYear, lastDigits) => {
-    const [min, max] = [Number(firstYear), Number(`20${lastDigits}`)].sort();
-    return listYears({ min, max }).join(' ');
+  text.replace(YEAR_RANGE, (range, firstYear, lastDigits) => {
+    const [min, max] = [Number(firstYear), Number(`20${lastDigits}`)];
+    return min < max ? listYears({ min, max }).join(' ') : range;
   });
 
 /** "U14" covers two birth years, because seasons and cut-off dates differ between countries. */

@@ -79,4 +79,8 @@ describe('the board', () => {
   ])('"%s" finds %j', async (q, expectedNames) => {
     expect(await searchNames('/board', q)).toEqual(expectedNames);
   });
+
+  test('the page picker also joins initials', async () => {
+    expect(await searchNames('/pages', 'F. C. Porto')).toEqual(['FC Porto']);
+  });
 });

@@ -22,6 +22,10 @@ test.each([
   expect({ understood, text }).toEqual({ understood: expectedFilters, text: '' });
 });
 
+test.each(['2012-05', '2012-03-15'])('the date %s is not a range of years', (query) => {
+  expect(readYouthQuery(query, 'en').understood).toEqual({ birthYear: ['2012'] });
+});
+
 test.each(LANGUAGES)('in %s, a birth year is read as the card shows it', (language) => {
   const query = loadCatalog(language).get('youth:born').replace('{{year}}', '2012');
   const { understood, text } = readYouthQuery(query, language);

@@ -1,3 +1,4 @@
+import { joinInitials } from '@levelpitch/domain/words/fold.js';
 import { runsOf } from '@levelpitch/domain/words/match.js';
 import { RowSet } from './engine/rowSet.js';
 
@@ -5,9 +6,7 @@ const RARE_PHRASE_LENGTH = 5;
 
 const estimateRarity = (phrase) => Math.min(phrase.join('').length, RARE_PHRASE_LENGTH);
 
-/** The rows of `scope` with every word of `text`. Text without a word, such as "%", matches none. */
-export function matchText(table, scope, { text, forgiving }, texts = table.shape.texts) {
-  if (!text) return scope;
+function matchWords(table, scope, { text, forgiving }, texts) {
   // Starting with a rare phrase leaves few rows to check. Of the long ones, a surname is usually last.
   const phrases = runsOf(text)
     .reverse()
@@ -15,6 +14,17 @@ export function matchText(table, scope, { text, forgiving }, texts = table.shape
   if (phrases.length === 0) return new RowSet();
   const queries = phrases.map((phrase) => ({ phrase, allowsTypo: forgiving }));
   return table.findPhrases(scope, texts, queries);
+}
+
+/** The rows of `scope` with every word of `text`. Text without a word, such as "%", matches none. */
+export function matchText(table, scope, { text, forgiving }, texts = table.shape.texts) {
+  if (!text) return scope;
+  const rows = matchWords(table, scope, { text, forgiving }, texts);
+  // "J. R. Smith" can be "John Robert Smith", and "F. C. Norte" can be "FC Norte".
+  const joinedText = joinInitials(text);
+  if (joinedText !== text)
+    matchWords(table, scope, { text: joinedText, forgiving }, texts).copyRowsTo(rows);
+  return rows;
 }
 
 /** Tolerates typos only if `text` has no exact match, so that "Marta" does not also match "Maria". */

@@ -3,6 +3,9 @@ import { readQuery } from '@levelpitch/domain/words/query.js';
 import { Selection } from './engine/selection.js';
 import { findRowsByFilter, findText, matchText } from './matching.js';
 
+// "France" can be an unfinished "Francesca", but "pro" starts too many names.
+const MIN_PREFIX_LENGTH = 5;
+
 const selection = new Selection();
 
 /** Whether `parts` are consecutive in a name. "Pro" is a whole word, not a prefix of "Promesas". */
@@ -16,10 +19,12 @@ function isExactName({ table, scope }, parts) {
 
 /** Whether one name or alias has all of `parts`. Those that are not vocabulary may have a typo. */
 function isSimilarName({ table, scope }, parts) {
+  const canBePrefix = (part) =>
+    part === parts.at(-1) && part.words.at(-1).length >= MIN_PREFIX_LENGTH;
   const queries = parts.map((part) => ({
     phrase: part.words,
     allowsTypo: isText(part),
-    isComplete: !isText(part) && part !== parts.at(-1),
+    isComplete: !isText(part) && !canBePrefix(part),
   }));
   return table.shape.names.some((name) => !table.findPhrases(scope, [name], queries).isEmpty());
 }
