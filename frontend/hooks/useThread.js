@@ -54,10 +54,14 @@ export function useThread({ id, actorId, lastMessage }) {
 export function usePrefetchThread({ id, unreadCount, lastMessage }) {
   const api = useApiAs(null);
   const threadCache = useThreadCache(id);
-  const lastUnreadSequence = unreadCount > 0 && lastMessage?.sequence;
+  const lastSequence = lastMessage?.sequence;
   useEffect(() => {
-    if (lastUnreadSequence) queryClient.prefetchQuery(threadCache.getQueryOptions(api));
-  }, [api, threadCache, lastUnreadSequence]);
+    const cachedUnread = threadCache
+      .getThread()
+      .filter(({ sequence }) => sequence > lastSequence - unreadCount);
+    if (cachedUnread.length < unreadCount)
+      queryClient.prefetchQuery(threadCache.getQueryOptions(api));
+  }, [api, threadCache, lastSequence, unreadCount]);
 }
 
 /** Marks the received `messages` read while they are on screen. */

@@ -46,7 +46,8 @@ async function handleEvent(ctx, socket, event, input) {
   }
 }
 
-export function handleConnection(ctx, socket) {
+/** Adds a promise to the set `pendingEvents` for each event, until it has been handled. */
+export function handleConnection(ctx, socket, pendingEvents) {
   socket.join([getAccountRoom(socket.data.accountId), getSessionRoom(socket.data.sessionId)]);
   // A session that ended after the handshake's check found no socket in its room to close.
   getViewer(ctx, socket).catch(() => socket.disconnect(true));
@@ -55,12 +56,14 @@ export function handleConnection(ctx, socket) {
   let eventQueue = Promise.resolve();
   socket.onAny((event, ...args) => {
     const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
-    eventQueue = eventQueue.then(async () => {
+    const completion = eventQueue.then(async () => {
       // A client that awaits an acknowledgement sends the event again. Any other would lose it.
       if (!socket.connected && acknowledge) return;
       const response = await handleEvent(ctx, socket, event, args[0]);
       if (!response.error) await flushEvents(ctx);
       acknowledge?.(response);
     });
+    pendingEvents.add(completion);
+    eventQueue = completion.finally(() => pendingEvents.delete(completion));
   });
 }

@@ -15,11 +15,13 @@ export function startSocketServer(ctx, httpServer) {
   io.engine.on('connection', (connection) => (connection.request = null));
   const clusterAdapter = attachClusterAdapter(ctx, io);
   const eventRelay = createEventRelay(io, clusterAdapter);
+  const pendingEvents = new Set();
   io.use((socket, next) => authenticateSocket(ctx, socket, next));
-  io.on('connection', (socket) => handleConnection(ctx, socket));
+  io.on('connection', (socket) => handleConnection(ctx, socket, pendingEvents));
 
   async function close() {
     await io.close();
+    await Promise.all(pendingEvents);
     await eventRelay.flush();
     await clusterAdapter.close();
   }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConversation } from '../../hooks/chat';
 import { useQueuedMessages, useReadReceipt, useThread } from '../../hooks/useThread';
 import { useToggle } from '../../hooks/useToggle';
+import { useMessageDrafts } from '../../store/messageDrafts';
 import { ActorContext } from '../../store/session';
 import { BackHeader, Body, Footer } from '../layout';
 import { ReportSheet } from '../privacy/ReportSheet';
@@ -11,8 +12,10 @@ import {
   EmptyState,
   Hint,
   LiveText,
+  Panel,
   QueryResult,
   Row,
+  Text,
   TextButton,
   ThreadSkeleton,
 } from '../ui';
@@ -70,9 +73,10 @@ function LoadedThread({ conversation, hasBackButton }) {
   );
 }
 
-/** Queued messages stay visible here, so that their text can be copied or discarded. */
+/** Queued messages and the draft stay visible here, so that their text can be copied or discarded. */
 function UnavailableThread({ id }) {
   const { t } = useTranslation();
+  const draft = useMessageDrafts((drafts) => drafts[id]);
   return (
     <>
       <EmptyState
@@ -85,6 +89,11 @@ function UnavailableThread({ id }) {
       {useQueuedMessages(id).map((message) => (
         <MessageBubble key={message.clientId} message={message} isOwn endsGroup />
       ))}
+      {Boolean(draft) && (
+        <Panel>
+          <Text selectable>{draft}</Text>
+        </Panel>
+      )}
     </>
   );
 }

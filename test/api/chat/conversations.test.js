@@ -55,6 +55,14 @@ describe('opening a conversation', () => {
     expect(await dataOf(club.get('/conversations'))).toEqual([]);
   });
 
+  test('an empty conversation stays if its recipient has applied to the page', async () => {
+    const { club, person, conversationId } = await startChat(world);
+    const opening = await club.publish();
+    await dataOf(person.post(`/openings/${opening.id}/applications`, { profileId: person.id }));
+    await dataOf(person.patch(`/profiles/${person.id}`, { searchable: false }));
+    expect(await dataOf(club.get('/conversations'))).toMatchObject([{ id: conversationId }]);
+  });
+
   test('a conversation with a message outlasts its recipient leaving search', async () => {
     const { club, person, conversationId } = await startChat(world);
     await club.send('Hello');

@@ -195,3 +195,21 @@ describe('with a second server on the same database', () => {
     expect(await disconnection).toBe('io server disconnect');
   });
 });
+
+test('a server that closes first handles the events that it has received', async () => {
+  const { club, conversationId } = await startChat(world);
+  const { config, log } = world.ctx;
+  const port = await reservePort();
+  const server = await startServer({ ...config, port }, { log });
+  const socket = await connectSocket(`http://127.0.0.1:${port}`, club);
+  const bodies = Array.from({ length: 20 }, (_, index) => `Message ${index}`);
+
+  for (const body of bodies) socket.emit('message:send', { conversationId, body, clientId: body });
+  socket.disconnect();
+  await waitUntil(() => server.ctx.io.of('/').sockets.size === 0);
+  await server.close();
+
+  expect(await dataOf(club.get(`/conversations/${conversationId}/messages`))).toHaveLength(
+    bodies.length,
+  );
+});

@@ -24,10 +24,11 @@ async function acknowledgeDuplicate(ctx, { conversationId, actorId, subscriberId
  * commit, and returns it. Must run in a transaction.
  */
 export async function storeMessage(ctx, sender, { body, clientId }) {
-  // The peer can have become unreachable between a stored attempt and its retry.
-  const earlierMessage =
-    !isPeerReachable(sender) && (await acknowledgeDuplicate(ctx, sender, clientId));
-  if (earlierMessage) return earlierMessage;
+  if (!isPeerReachable(sender)) {
+    // The peer can have become unreachable between a stored attempt and its retry.
+    const earlierMessage = await acknowledgeDuplicate(ctx, sender, clientId);
+    if (earlierMessage) return earlierMessage;
+  }
   requireReachablePeer(sender);
 
   const { conversationId, actorId: senderId } = sender;
