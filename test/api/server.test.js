@@ -26,12 +26,15 @@ describe('errors', () => {
     expect((await person.get('/applications?cursor=%00')).error.fields.cursor.code).toBe('invalid');
   });
 
-  test('include a body that is not sent as JSON', async () => {
-    const person = await world.person();
-    const textClient = person.withHeaders({ 'Content-Type': 'text/plain' });
-    const { error } = await textClient.patch(`/profiles/${person.id}`, '{"searchable":false}');
-    expect(error.code).toBe('unreadable_request');
-  });
+  test.each(['text/plain', 'multipart/form-data; boundary=a'])(
+    'include a body that is sent as %s',
+    async (type) => {
+      const person = await world.person();
+      const client = person.withHeaders({ 'Content-Type': type });
+      const { error } = await client.patch(`/profiles/${person.id}`, '{"searchable":false}');
+      expect(error.code).toBe('unreadable_request');
+    },
+  );
 
   test("keep an exception's text in the log", async () => {
     const person = await world.person();
