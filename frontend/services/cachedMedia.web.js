@@ -1,2 +1,2 @@
 /** A browser holds picked files in memory only. */
-export function deleteCachedMedia() {}
+export async function deleteCachedMedia() {}

@@ -12,7 +12,7 @@ export async function saveExportFile(json) {
 }
 
 /** The receiving app may read the file after `shareAsync` resolves, so sign-out deletes it. */
-export function deleteExportFile() {
+export async function deleteExportFile() {
   const file = getExportFile();
   if (file.exists) file.delete();
 }

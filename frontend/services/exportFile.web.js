@@ -7,4 +7,4 @@ export function saveExportFile(json) {
 }
 
 /** A download leaves no copy in the app's storage. */
-export function deleteExportFile() {}
+export async function deleteExportFile() {}

@@ -28,7 +28,7 @@ export function startSession({ token, account }) {
 }
 
 export const endSession = () =>
-  Promise.all([
+  Promise.allSettled([
     clearPersistedStores(),
     clearCache(),
     deleteCachedMedia(),

@@ -1,4 +1,5 @@
-import { Redirect, router } from 'expo-router';
+import { addActorHandle } from '@levelpitch/domain/actorLinks.js';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
@@ -11,6 +12,12 @@ import { Row, TextButton, Wordmark } from '../ui';
 export function startAuthentication(authHref, returnHref) {
   usePendingRedirect.setState({ href: returnHref, resumesAfterOnboarding: true });
   router.navigate(authHref);
+}
+
+/** Returns a function that builds an href with this URL's `actor`, which applies after sign-in. */
+export function useHrefBuilder() {
+  const { actor } = useLocalSearchParams();
+  return (path) => (actor ? addActorHandle(path, actor) : path);
 }
 
 /** Renders `children(data)` of `query` without an account. A signed-in user goes to `signedInHref`. */

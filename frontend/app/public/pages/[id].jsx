@@ -3,7 +3,11 @@ import { Body, Footer } from '../../../components/layout';
 import { OpeningCard } from '../../../components/openings/OpeningCard';
 import { PageAbout } from '../../../components/pages/PageAbout';
 import { PageHeader } from '../../../components/pages/PageHeader';
-import { PublicScreen, startAuthentication } from '../../../components/sharing/PublicScreen';
+import {
+  PublicScreen,
+  startAuthentication,
+  useHrefBuilder,
+} from '../../../components/sharing/PublicScreen';
 import { Button, Hint, InlineList, LevelTag, Section, Tags } from '../../../components/ui';
 import { usePublicClub, usePublicClubOpenings } from '../../../hooks/sharing';
 import { useI18n } from '../../../hooks/useI18n';
@@ -13,7 +17,8 @@ export default function PublicClub() {
   const { id } = useLocalSearchParams();
   const query = usePublicClub(id);
   const openings = usePublicClubOpenings(id);
-  const href = `/pages/${id}`;
+  const buildHref = useHrefBuilder();
+  const href = buildHref(`/pages/${id}`);
   return (
     <PublicScreen
       title={query.data?.name ?? t('common:nav.page')}
@@ -34,7 +39,7 @@ export default function PublicClub() {
                 renderItem={(opening) => (
                   <OpeningCard
                     opening={opening}
-                    href={`/public/openings/${opening.id}`}
+                    href={buildHref(`/public/openings/${opening.id}`)}
                     corner={null}
                   />
                 )}
