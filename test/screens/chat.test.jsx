@@ -47,6 +47,22 @@ describe('the inbox', () => {
 
     expect(await screen.findByText('Are you free?')).toBeTruthy();
   });
+
+  test('stores missed unread messages for reading offline', async () => {
+    await peer.send('First');
+    await openScreen('/inbox');
+    await screen.findByText('First');
+    await act(async () => onlineManager.setOnline(false));
+    await peer.send('Second');
+    await peer.send('Third');
+    await act(async () => onlineManager.setOnline(true));
+    await screen.findByText('Third');
+
+    await setReachable(false);
+    await navigateTo(peer.path);
+
+    expect(await screen.findByText('Second')).toBeTruthy();
+  });
 });
 
 describe('a thread', () => {
@@ -95,6 +111,17 @@ describe('a thread', () => {
     await answerDialog('Discard this message?', 'Discard');
 
     expect(screen.queryByText('Hello?')).toBeNull();
+  });
+
+  test('shows the draft of a conversation that is no longer available', async () => {
+    await openScreen(peer.path);
+    await typeMessage('About Saturday');
+    await peer.block();
+
+    await setReachable(false);
+    await setReachable(true);
+
+    expect(await screen.findByText('About Saturday')).toBeTruthy();
   });
 
   test('keeps a draft after leaving', async () => {
