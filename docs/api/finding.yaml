@@ -7,6 +7,7 @@ paths:
         - { $ref: 'common.yaml#/parameters/limit' }
         - { $ref: '#/parameters/q' }
         - { $ref: '#/parameters/literal' }
+        - { $ref: '#/parameters/preferTyped' }
         - { $ref: '#/parameters/category' }
         - { $ref: '#/parameters/level' }
         - { $ref: '#/parameters/role' }
@@ -44,6 +45,7 @@ paths:
         - { $ref: 'common.yaml#/parameters/limit' }
         - { $ref: '#/parameters/q' }
         - { $ref: '#/parameters/literal' }
+        - { $ref: '#/parameters/preferTyped' }
         - { $ref: '#/parameters/category' }
         - { $ref: '#/parameters/level' }
         - { $ref: '#/parameters/role' }
@@ -99,6 +101,11 @@ parameters:
     name: literal
     in: query
     description: Search `q` as text, and read no filters from it.
+    schema: { type: boolean }
+  preferTyped:
+    name: preferTyped
+    in: query
+    description: Ignore a given filter that excludes the job or category in `q`.
     schema: { type: boolean }
   category:
     name: category

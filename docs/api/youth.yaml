@@ -21,6 +21,7 @@ paths:
         - { $ref: 'common.yaml#/parameters/limit' }
         - { $ref: 'finding.yaml#/parameters/q' }
         - { $ref: 'finding.yaml#/parameters/literal' }
+        - { $ref: 'finding.yaml#/parameters/preferTyped' }
         - { $ref: 'finding.yaml#/parameters/level' }
         - { $ref: 'finding.yaml#/parameters/position' }
         - { $ref: 'finding.yaml#/parameters/country' }

@@ -85,28 +85,29 @@ export const isApplicable = (category, filter, value) =>
     ? value === category
     : filter === 'movesTo' || VALUES_BY_CATEGORY[filter][category].includes(value);
 
-/**
- * Adds the `typed` filters to the `chosen` ones, and returns an array for each filter of `list`. A
- * typed category replaces the chosen one, and a chosen filter that excludes the typed job is cleared.
- */
-export function mergeFilters(list, chosen, typed) {
+/** Adds the `typed` filters to the `chosen` ones, and returns an array for each filter of `list`. */
+export const mergeFilters = (list, chosen, typed) =>
+  Object.fromEntries(
+    LISTS[list].filters.map((filter) => [
+      filter,
+      [...new Set([].concat(chosen[filter] ?? [], typed[filter] ?? []))],
+    ]),
+  );
+
+/** `mergeFilters`, but without the chosen filters that exclude the typed job or category. */
+export function overrideFilters(list, chosen, typed) {
+  const allowsCategory = (category, filter, values) =>
+    values.some((value) => isApplicable(category, filter, value));
   const typedCategories = CATEGORIES.filter((category) =>
-    Object.entries(typed).every(([filter, values]) =>
-      values.some((value) => isApplicable(category, filter, value)),
-    ),
+    Object.entries(typed).every(([filter, values]) => allowsCategory(category, filter, values)),
   );
 
-  function mergeValues(filter) {
-    const values = [].concat(chosen[filter] ?? []);
-    if (filter === 'category' && typed.category) return typed.category;
-    if (typed[filter]) return [...values, ...typed[filter]];
-    const isCompatible = values.some((value) =>
-      typedCategories.some((category) => isApplicable(category, filter, value)),
+  function isKept(filter) {
+    if (typed[filter]) return filter !== 'category';
+    return typedCategories.some((category) =>
+      allowsCategory(category, filter, chosen[filter] ?? []),
     );
-    return isCompatible ? values : [];
   }
-
-  return Object.fromEntries(
-    LISTS[list].filters.map((filter) => [filter, [...new Set(mergeValues(filter))]]),
-  );
+  const keptEntries = LISTS[list].filters.filter(isKept).map((filter) => [filter, chosen[filter]]);
+  return mergeFilters(list, Object.fromEntries(keptEntries), typed);
 }

@@ -4,7 +4,11 @@ import { useApiMutation } from './useApiMutation';
 import { useCreateMutation } from './useCreateMutation';
 
 export function useSearchResults(list, search, limit) {
-  const query = { ...toSearchParams(list, search), limit };
+  const query = {
+    ...toSearchParams(list, search),
+    preferTyped: search.q ? true : undefined,
+    limit,
+  };
   return useApiList([list, query], (api, page) => api.finding.find(list, { ...query, ...page }), {
     keepPrevious: true,
   });

@@ -3,7 +3,7 @@ import {
   BOARD_KINDS,
   isApplicable,
   LISTS,
-  mergeFilters,
+  overrideFilters,
 } from '@levelpitch/domain/finding/filters.js';
 import { isGuardianProfile } from '@levelpitch/domain/youth.js';
 
@@ -51,7 +51,7 @@ export const buildSearchHref = (list, search) => {
 export const mergeParsedFilters = (list, search, { understood, text }) =>
   Object.keys(understood).length === 0
     ? search
-    : { ...search, ...mergeFilters(list, search, understood), q: text };
+    : { ...search, ...overrideFilters(list, search, understood), q: text };
 
 /** Sets the `category` filter and removes the values that apply to none of `categories`. */
 export function restrictToCategories(list, search, categories) {

@@ -20,6 +20,7 @@ const createFilterRule = (filter) => listQuery(filter, acceptedValues(filter));
 export const createSearchRules = ({ filters, sorts }) => [
   TYPED,
   optionalQuery('literal').isBoolean().toBoolean(),
+  optionalQuery('preferTyped').isBoolean().toBoolean(),
   optionalQuery('sort').isIn(sorts),
   ...filters.map(createFilterRule),
 ];

@@ -75,12 +75,20 @@ test('a profile sees its fit, from its private values too, wherever an opening i
 test.each([
   ['coach', 'PT'],
   ['goalkeeper coach', 'BE'],
-])('"%s" overrides the chosen player category', async (q, country) => {
+])('"%s" overrides the chosen player category with preferTyped', async (q, country) => {
   const club = await world.club();
   await club.publish({ country });
   const { id } = await club.publish({ country, category: 'coaching', role: 'goalkeeper_coach' });
 
-  expect(idsOf(await club.get(`/board?category=player&country=${country}&q=${q}`))).toEqual([id]);
+  const path = `/board?category=player&country=${country}&q=${q}&preferTyped=true`;
+  expect(idsOf(await club.get(path))).toEqual([id]);
+});
+
+test('a given filter holds against a typed job by default', async () => {
+  const club = await world.club();
+  await club.publish({ category: 'coaching', role: 'goalkeeper_coach' });
+
+  expect(idsOf(await club.get('/board?category=player&q=goalkeeper coach'))).toEqual([]);
 });
 
 test('empty parameters are as good as none', async () => {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
-import { mergeFilters } from '../../../domain/finding/filters.js';
+import { overrideFilters } from '../../../domain/finding/filters.js';
 
-describe('mergeFilters', () => {
+describe('overrideFilters', () => {
   test.each([
     [
       'a typed value is added to the chosen ones',
@@ -46,6 +46,6 @@ describe('mergeFilters', () => {
       { category: ['coaching'], position: ['LB'] },
     ],
   ])('%s', (_name, chosen, typed, expected) => {
-    expect(mergeFilters('people', chosen, typed)).toMatchObject(expected);
+    expect(overrideFilters('people', chosen, typed)).toMatchObject(expected);
   });
 });

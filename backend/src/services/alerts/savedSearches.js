@@ -31,7 +31,7 @@ const lockOwn = async (ctx, viewer, id) =>
 /** How words are read depends on all who are listed, so it is settled now, for the alerts to come. */
 const criteriaOf = (ctx, viewer, { list, search }) =>
   withView(ctx, viewer, list, (view) => {
-    const { text, filters } = readSearch(view, search);
+    const { text, filters } = readSearch(view, { ...search, preferTyped: true });
     const { forgiving } = findText(view.table, view.scope, text);
     return { text, forgiving, filters, kind: search.kind };
   });
