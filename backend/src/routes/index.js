@@ -59,7 +59,6 @@ const SESSION_ROUTES = [
   addSavedSearchRoutes,
   addSettingsRoutes,
   addShortlistRoutes,
-  addUploadRoute,
   addVerificationRoutes,
   addYouthRoutes,
 ];
@@ -71,6 +70,7 @@ export function createApiRouter(ctx) {
   for (const path of ADDRESS_LIMITED_PATHS) guestRouter.use(path, createAddressLimiter(ctx));
   for (const addRoutes of GUEST_ROUTES) addRoutes(guestRouter, ctx);
 
+  const uploadRouter = addUploadRoute(createIndexedRouter(), ctx);
   const sessionRouter = createIndexedRouter();
   for (const addRoutes of SESSION_ROUTES) addRoutes(sessionRouter, ctx);
 
@@ -80,6 +80,7 @@ export function createApiRouter(ctx) {
     parseBody,
     guestRouter,
     requireSession(ctx),
+    uploadRouter,
     requireJsonBody,
     sessionRouter,
   );
