@@ -6,8 +6,10 @@ const HANDLE_LENGTH = 8;
 export const getActorHandle = (accountId, actorId) =>
   createNameBasedUuid(actorId, accountId).slice(0, HANDLE_LENGTH);
 
-export const addActorHandle = (path, handle) =>
-  `${path}${path.includes('?') ? '&' : '?'}actor=${encodeURIComponent(handle)}`;
+export function addActorHandle(path, handle) {
+  if (!handle) return path;
+  return `${path}${path.includes('?') ? '&' : '?'}actor=${encodeURIComponent(handle)}`;
+}
 
 /** Returns a `path` whose screen acts as `actorId`, whichever actor is active. */
 export const addActorParam = (path, accountId, actorId) =>

@@ -1,3 +1,4 @@
+import { addActorHandle } from '@levelpitch/domain/actorLinks.js';
 import { Redirect, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useState } from 'react';
 import { SignedInShell } from '../../components/layout/SignedInShell';
@@ -10,7 +11,7 @@ const SHAREABLE_PATH = /^\/(openings|pages)\/[^/]+$/;
 function useSignedOutHref(account) {
   const pathname = usePathname();
   const { actor } = useGlobalSearchParams();
-  const publicHref = { pathname: `/public${pathname}`, params: { actor } };
+  const publicHref = addActorHandle(`/public${pathname}`, actor);
   const [href] = useState(!account && SHAREABLE_PATH.test(pathname) ? publicHref : '/welcome');
   return href;
 }

@@ -17,7 +17,7 @@ export function startAuthentication(authHref, returnHref) {
 /** Returns a function that builds an href with this URL's `actor`, which applies after sign-in. */
 export function useHrefBuilder() {
   const { actor } = useLocalSearchParams();
-  return (path) => (actor ? addActorHandle(path, actor) : path);
+  return (path) => addActorHandle(path, actor);
 }
 
 /** Renders `children(data)` of `query` without an account. A signed-in user goes to `signedInHref`. */
