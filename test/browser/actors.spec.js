@@ -21,6 +21,12 @@ async function activateNewPage(person) {
   await dataOf(person.patch('/account', { activeProfileId: id }));
 }
 
+async function activateNewProfile(person) {
+  const input = { category: 'coaching', role: 'head_coach', alias: 'Dugout', country: 'ES' };
+  const { id: activeProfileId } = await dataOf(person.post('/profiles', input));
+  await dataOf(person.patch('/account', { activeProfileId }));
+}
+
 test('Block in a conversation acts as its profile, not as the active page', async ({
   world,
   page,
@@ -122,9 +128,7 @@ test.describe('an invitation to a profile that is not the active one', () => {
     ];
     const opening = await club.publish();
     await dataOf(club.post(`/openings/${opening.id}/invitations`, { profileId: person.id }));
-    const input = { category: 'coaching', role: 'head_coach', alias: 'Dugout', country: 'ES' };
-    const { id: activeProfileId } = await dataOf(person.post('/profiles', input));
-    await dataOf(person.patch('/account', { activeProfileId }));
+    await activateNewProfile(person);
     return person;
   }
 
@@ -163,4 +167,21 @@ test('a search saved by an inactive profile opens after switching to it', async 
   await getButton(page, 'Switch to Carril 17').click();
 
   await expect(page).toHaveURL(/\/openings\?.*level=pro/);
+});
+
+test('a screen that acts as a page applies as the active profile', async ({ world, page }) => {
+  const person = await world.person();
+  const opening = await (await world.club()).publish();
+  const ownPage = await dataOf(
+    person.post('/pages', { type: 'scout', name: 'Own Scouting', country: 'ES' }),
+  );
+  await activateNewProfile(person);
+
+  await signIn(
+    page,
+    person,
+    addActorParam(`/openings/${opening.id}`, person.accountId, ownPage.id),
+  );
+
+  await expect(getButton(page, 'Apply as Dugout')).toBeVisible();
 });

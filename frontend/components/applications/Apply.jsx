@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApply } from '../../hooks/applications';
 import { useForm } from '../../hooks/useForm';
-import { useAccount, useActorId } from '../../store/session';
+import { useAccount, useActorId, useSession } from '../../store/session';
 import { ConfirmEmailSheet } from '../account/ConfirmEmail';
 import { ActorLine } from '../account/Switcher';
 import { useStopHidingAction } from '../chat/useStopHidingAction';
@@ -117,8 +117,10 @@ export function ApplyButton({ opening }) {
   const { apply: applyParam } = useLocalSearchParams();
   const { actors, emailVerified } = useAccount();
   const actorId = useActorId();
+  const activeActorId = useSession((session) => session.actorId);
   const profiles = actors.filter(({ kind }) => kind === 'profile');
-  const profile = profiles.find(({ id }) => id === actorId) ?? profiles[0];
+  const findProfile = (profileId) => profiles.find(({ id }) => id === profileId);
+  const profile = findProfile(actorId) ?? findProfile(activeActorId) ?? profiles[0];
   const sharedProps = { opening, profiles, profile };
   const ActiveSheet = emailVerified ? ApplySheet : ConfirmEmailSheet;
   return (
