@@ -28,7 +28,7 @@ export function startSession({ token, account }) {
 }
 
 export const endSession = () =>
-  Promise.allSettled([
+  Promise.all([
     clearPersistedStores(),
     clearCache(),
     deleteCachedMedia(),
