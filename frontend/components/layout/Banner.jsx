@@ -13,5 +13,10 @@ export const Banner = ({ icon, message }) => (
 );
 
 const styles = StyleSheet.create({
-  banner: { justifyContent: 'center', padding: space.xs, backgroundColor: colors.raised },
+  banner: {
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    backgroundColor: colors.raised,
+  },
 });
